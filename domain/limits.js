@@ -1,0 +1,26 @@
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+export const MAX_REPORT_FILE_BYTES = 20 * MEGABYTE;
+export const MAX_PHOTO_BYTES = 5 * MEGABYTE;
+export const MAX_PHOTO_EDGE_PIXELS = 2048;
+export const MAX_SIGNATURE_BYTES = 500 * KILOBYTE;
+
+export const MAX_SAMPLES_PER_ORDER = 200;
+export const MAX_SAMPLES_PER_INSPECTION = 1000;
+export const MAX_PHOTOS_PER_INSPECTION = 1000;
+
+export const MAX_TEMPLATE_FIELDS = 500;
+export const MAX_TEMPLATE_BYTES = 200 * KILOBYTE;
+export const MAX_FORMULA_LENGTH = 500;
+export const MAX_FORMULA_DEPTH = 32;
+export const MAX_REPEATING_ROWS = 500;
+export const MAX_ANSWERS_BYTES = 500 * KILOBYTE;
+
+export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 5000;
+
+export const MAX_FINDINGS_PER_SAMPLE = 100;
+export const MAX_FINDINGS_PER_REPORT = 5000;
+export const MAX_RESULTS_BYTES = 900 * KILOBYTE;
+export const MAX_RESULTS_CSV_BYTES = 2 * MEGABYTE;
