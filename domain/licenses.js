@@ -1,0 +1,65 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
+import sortBy from "lodash/sortBy";
+import { object, string } from "yup";
+
+import { formatCount } from "../utils/format";
+import { getSchemaErrors, shortTextSchema } from "./validation";
+
+export const EXPIRY_WARNING_DAY_COUNT = 60;
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const EXPIRY_DATE_MESSAGE = "Choose the expiry date";
+
+function isCalendarDate(text) {
+  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
+}
+
+const licenseSchema = object({
+  kind: shortTextSchema.required("Enter the license type"),
+  number: shortTextSchema.required("Enter the license number"),
+  issuer: shortTextSchema.required("Enter who issued it"),
+  expiresOn: string()
+    .required(EXPIRY_DATE_MESSAGE)
+    .test("calendar-date", EXPIRY_DATE_MESSAGE, isCalendarDate),
+});
+
+export function validateLicense(values) {
+  return getSchemaErrors(licenseSchema, values);
+}
+
+/** Returns the editable fields of a valid license in their stored form. */
+export function normalizeLicense(values) {
+  const { kind, number, issuer, expiresOn } = licenseSchema.cast(values);
+  return { kind, number, issuer, expiresOn };
+}
+
+/** A license is valid through its expiry date. `date` is a YYYY-MM-DD calendar date. */
+export function isLicenseValidOn(license, date) {
+  return license.expiresOn >= date;
+}
+
+/** Returns `{ state, label }` on the calendar date `today`; state is expired, expiring or valid. */
+export function describeLicenseExpiry(license, today) {
+  const dayCount = differenceInCalendarDays(parseISO(license.expiresOn), parseISO(today));
+  if (dayCount < 0) {
+    return { state: "expired", label: "Expired" };
+  }
+  if (dayCount === 0) {
+    return { state: "expiring", label: "Last day" };
+  }
+  if (dayCount <= EXPIRY_WARNING_DAY_COUNT) {
+    return { state: "expiring", label: `${formatCount(dayCount, "day")} left` };
+  }
+  return { state: "valid", label: "Valid" };
+}
+
+/** Returns `{ expiring, expired, valid }`, each ordered by expiry date. */
+export function groupLicensesByExpiry(licenses, today) {
+  const groups = { expiring: [], expired: [], valid: [] };
+  for (const license of sortBy(licenses, "expiresOn")) {
+    groups[describeLicenseExpiry(license, today).state].push(license);
+  }
+  return groups;
+}
