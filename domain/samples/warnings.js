@@ -1,0 +1,133 @@
+import partition from "lodash/partition";
+
+import { formatCount } from "../../utils/format";
+import { formatSamplingProgress, getSamplingProgress } from "../homogeneousAreas";
+import {
+  calculateFlowDrift,
+  calculatePcmDetectionLimit,
+  MAX_FLOW_DRIFT_PERCENT,
+} from "./measurements";
+import { isFieldBlank } from "./types";
+
+const MIN_ASBESTOS_BLANK_COUNT = 2;
+const AIR_SAMPLES_PER_BLANK = 10;
+const PCM_CLEARANCE_FIBERS_PER_CC = 0.01;
+const MAX_LISTED_CODE_COUNT = 3;
+
+function formatCodeList(codes) {
+  const listedCodes = codes.slice(0, MAX_LISTED_CODE_COUNT).join(", ");
+  const remainingCount = codes.length - MAX_LISTED_CODE_COUNT;
+  return remainingCount > 0 ? `${listedCodes} and ${remainingCount} more` : listedCodes;
+}
+
+/** Returns `[fieldBlanks, otherSamples]` among the `samples` of `type`. */
+function partitionBlanks(samples, type) {
+  const matchingSamples = samples.filter((sample) => sample.type === type);
+  return partition(matchingSamples, isFieldBlank);
+}
+
+export function hasExcessiveDrift(sample) {
+  return calculateFlowDrift(sample) > MAX_FLOW_DRIFT_PERCENT;
+}
+
+/** Returns whether the volume of an asbestos `sample` is too low for PCM to show clearance. */
+export function isClearanceVolumeLow({ purpose, volumeL }) {
+  if (purpose !== "clearance" || !volumeL) {
+    return false;
+  }
+  return calculatePcmDetectionLimit(volumeL) > PCM_CLEARANCE_FIBERS_PER_CC;
+}
+
+function checkAsbestosBlanks({ specialty, samples }) {
+  const [blanks, airSamples] = partitionBlanks(samples, "air");
+  const requiredCount = Math.max(
+    MIN_ASBESTOS_BLANK_COUNT,
+    Math.ceil(airSamples.length / AIR_SAMPLES_PER_BLANK),
+  );
+  if (specialty !== "asbestos" || airSamples.length === 0 || blanks.length >= requiredCount) {
+    return null;
+  }
+  return `Asbestos air samples need ${requiredCount} field blanks. You have ${blanks.length}.`;
+}
+
+function checkWipeBlank({ specialty, samples }) {
+  const [blanks, wipes] = partitionBlanks(samples, "dust-wipe");
+  if (specialty !== "lead" || wipes.length === 0 || blanks.length > 0) {
+    return null;
+  }
+  return "No field blank yet. Lead wipes usually ship with one.";
+}
+
+function checkOutdoorReference({ hasSporeTraps, samples }) {
+  const [, airSamples] = partitionBlanks(samples, "air");
+  const hasReference = airSamples.some((sample) => sample.purpose === "outdoor_reference");
+  if (!hasSporeTraps || airSamples.length === 0 || hasReference) {
+    return null;
+  }
+  return "No outdoor reference sample yet.";
+}
+
+function checkMixedShipment({ specialty, samples }) {
+  const types = new Set(samples.map((sample) => sample.type));
+  if (specialty !== "asbestos" || !types.has("air") || !types.has("bulk")) {
+    return null;
+  }
+  return "Ship asbestos bulk samples apart from air cassettes.";
+}
+
+function checkAreaMinimums({ homogeneousAreas, inspectionSamples }) {
+  const incompleteAreas = getSamplingProgress(homogeneousAreas, inspectionSamples).filter(
+    (progress) => !progress.isComplete,
+  );
+  if (incompleteAreas.length === 0) {
+    return null;
+  }
+  const codeList = formatCodeList(incompleteAreas.map(({ area }) => area.code));
+  if (incompleteAreas.length === 1) {
+    return `${codeList} has only ${formatSamplingProgress(incompleteAreas[0])}.`;
+  }
+  return `${formatCount(incompleteAreas.length, "area")} have too few samples: ${codeList}.`;
+}
+
+function checkClearanceVolume({ specialty, samples }) {
+  const codes = samples.filter(isClearanceVolumeLow).map((sample) => sample.sampleCode);
+  if (specialty !== "asbestos" || codes.length === 0) {
+    return null;
+  }
+  return `PCM clearance needs at least 270 L of air. Too low: ${formatCodeList(codes)}.`;
+}
+
+function checkFlowDrift({ samples }) {
+  const codes = samples.filter(hasExcessiveDrift).map((sample) => sample.sampleCode);
+  if (codes.length === 0) {
+    return null;
+  }
+  return `Flow drifted more than ${MAX_FLOW_DRIFT_PERCENT}% on ${formatCodeList(codes)}.`;
+}
+
+const CHECKS_BY_KEY = {
+  asbestos_blanks: checkAsbestosBlanks,
+  wipe_blank: checkWipeBlank,
+  outdoor_reference: checkOutdoorReference,
+  mixed_shipment: checkMixedShipment,
+  area_minimum: checkAreaMinimums,
+  clearance_volume: checkClearanceVolume,
+  flow_drift: checkFlowDrift,
+};
+
+/**
+ * Returns `[{ key, message }]` for the `samples` that ship together. Warnings never block an order.
+ * Area minimums count `inspectionSamples`, which include the samples of earlier orders.
+ */
+export function getSamplingWarnings({
+  specialty,
+  samples,
+  homogeneousAreas = [],
+  inspectionSamples = samples,
+  hasSporeTraps = specialty === "mold",
+}) {
+  const context = { specialty, samples, homogeneousAreas, inspectionSamples, hasSporeTraps };
+  return Object.entries(CHECKS_BY_KEY)
+    .map(([key, runCheck]) => ({ key, message: runCheck(context) }))
+    .filter((warning) => warning.message !== null);
+}
