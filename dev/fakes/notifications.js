@@ -1,0 +1,31 @@
+import { createEmitter } from "./emitter";
+import { createFakePermission } from "./permission";
+
+export function createFakeNotifications({ deviceId }) {
+  const taps = createEmitter();
+  const remindersById = new Map();
+  let launchTap = null;
+
+  return {
+    ...createFakePermission(),
+    getPushToken: async () => `ExponentPushToken[${deviceId}]`,
+    subscribeToTaps: taps.subscribe,
+    takeLaunchTap() {
+      const data = launchTap;
+      launchTap = null;
+      return data;
+    },
+    async scheduleReminder(reminder) {
+      remindersById.set(reminder.id, reminder);
+    },
+    async cancelReminder(id) {
+      remindersById.delete(id);
+    },
+
+    tapNotification: taps.emit,
+    setLaunchTap(data) {
+      launchTap = data;
+    },
+    getReminders: () => [...remindersById.values()],
+  };
+}
