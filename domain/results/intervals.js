@@ -10,7 +10,7 @@ import { convertValue } from "./units";
 // A result is compared as the interval in which its true value lies, in multiples of the limit:
 // against 5, "<10" is { min: 0, max: 2, isMaxOpen: true }. An interval that spans 1 is
 // indeterminate.
-export const UNKNOWN_INTERVAL = { min: 0, max: Infinity };
+const UNKNOWN_INTERVAL = { min: 0, max: Infinity };
 const ZERO_INTERVAL = { min: 0, max: 0 };
 const BELOW_LIMIT_INTERVAL = { min: 0, max: 1, isMaxOpen: true };
 

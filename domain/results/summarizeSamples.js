@@ -1,0 +1,86 @@
+import { formatCount } from "../../utils/format";
+import { isMoldMethod } from "./analytes";
+import { BULK_ASBESTOS_LIMIT } from "./referenceLimits";
+
+// Each predicate is [singular, plural].
+const ASBESTOS_PREDICATES = {
+  exceeds: ["contains more than 1 % asbestos", "contain more than 1 % asbestos"],
+  reportable: ["has asbestos at 1 % or less", "have asbestos at 1 % or less"],
+};
+const INCLUSIVE_PREDICATES = {
+  exceeds: ["is at or above its action level", "are at or above their action level"],
+  reportable: ["has reportable lead", "have reportable lead"],
+};
+const GENERAL_PREDICATES = {
+  exceeds: ["exceeds its limit", "exceed their limit"],
+  reportable: ["has a reportable detection", "have a reportable detection"],
+};
+const INDETERMINATE_PREDICATE = ["can't be judged", "can't be judged"];
+const UNANALYZED_PREDICATE = ["was not analyzed", "were not analyzed"];
+const OUTSTANDING_PREDICATE = ["has no result yet", "have no result yet"];
+
+function getPredicates(samples) {
+  if (samples.every(({ limit }) => limit === BULK_ASBESTOS_LIMIT)) {
+    return ASBESTOS_PREDICATES;
+  }
+  return samples.every(({ limit }) => limit.isInclusive)
+    ? INCLUSIVE_PREDICATES
+    : GENERAL_PREDICATES;
+}
+
+/** "1 of 4 samples is…" with `totalCount`, otherwise "1 is…"; null when `count` is 0. */
+function buildSentence(count, [singular, plural], totalCount) {
+  if (count === 0) {
+    return null;
+  }
+  const subject = totalCount ? `${count} of ${formatCount(totalCount, "sample")}` : count;
+  return `${subject} ${count === 1 ? singular : plural}.`;
+}
+
+function buildSummary(tone, sentences) {
+  return { tone, text: sentences.filter(Boolean).join(" ") };
+}
+
+function summarizeUncomparedSamples(samples) {
+  const unanalyzedCount = samples.filter(({ result }) => result.disposition !== "analyzed").length;
+  const isMold = samples.every(({ line }) => isMoldMethod(line.method));
+  return buildSummary(unanalyzedCount > 0 ? "warning" : "info", [
+    buildSentence(unanalyzedCount, UNANALYZED_PREDICATE, samples.length),
+    isMold ? "There is no federal limit for mold." : "No reference limit applies to these results.",
+  ]);
+}
+
+/** Returns the one-line `{ tone, text }` for InterpretedSamples of one order or of several. */
+export function summarizeSamples(samples) {
+  const comparedSamples = samples.filter(({ outcome }) => outcome !== "not_applicable");
+  const exceedingSamples = samples.filter(({ outcome }) => outcome === "exceeds");
+  const indeterminateCount = samples.filter(({ outcome }) => outcome === "indeterminate").length;
+  const outstandingCount = samples.filter(({ result }) => result === null).length;
+
+  if (exceedingSamples.length > 0) {
+    const predicate = getPredicates(exceedingSamples).exceeds;
+    return buildSummary("danger", [
+      buildSentence(exceedingSamples.length, predicate, samples.length),
+      buildSentence(indeterminateCount, INDETERMINATE_PREDICATE),
+    ]);
+  }
+  if (outstandingCount > 0) {
+    return buildSummary("neutral", [
+      buildSentence(outstandingCount, OUTSTANDING_PREDICATE, samples.length),
+    ]);
+  }
+  if (indeterminateCount > 0) {
+    return buildSummary("warning", [
+      buildSentence(indeterminateCount, INDETERMINATE_PREDICATE, samples.length),
+    ]);
+  }
+  if (comparedSamples.length === 0) {
+    return summarizeUncomparedSamples(samples);
+  }
+  const predicates = getPredicates(comparedSamples);
+  const reportableCount = samples.filter(({ isReportable }) => isReportable).length;
+  return buildSummary(reportableCount > 0 ? "warning" : "success", [
+    `No sample ${predicates.exceeds[0]}.`,
+    buildSentence(reportableCount, predicates.reportable),
+  ]);
+}
