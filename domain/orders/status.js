@@ -1,0 +1,7 @@
+export function isOrderActive(order) {
+  return order.status !== "cancelled";
+}
+
+export function isAwaitingResults(order) {
+  return isOrderActive(order) && order.status !== "results_posted";
+}
