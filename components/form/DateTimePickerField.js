@@ -1,0 +1,64 @@
+import { useState } from "react";
+
+import { useServices } from "../../context/ServicesContext";
+import FieldFrame from "./FieldFrame";
+import PickerButton from "./PickerButton";
+import PickerSheet from "./PickerSheet";
+
+/** The shared part of DateField and TimeField. `date` is a Date or null; `onPick` receives a Date. */
+export default function DateTimePickerField({
+  label,
+  mode,
+  date,
+  text,
+  placeholder,
+  icon,
+  onPick,
+  onClear,
+  isReadOnly,
+  ...frameProps
+}) {
+  const { DateTimePicker, getTime } = useServices();
+  // Null while the picker is closed.
+  const [initialDate, setInitialDate] = useState(null);
+
+  function closePicker() {
+    setInitialDate(null);
+  }
+
+  // An inline wheel reports nothing until it moves, so Done accepts the value that it opened on.
+  function handleDone() {
+    if (!date) {
+      onPick(initialDate);
+    }
+    closePicker();
+  }
+
+  return (
+    <FieldFrame label={label} {...frameProps}>
+      <PickerButton
+        label={label}
+        text={text}
+        placeholder={placeholder}
+        icon={icon}
+        hasError={Boolean(frameProps.error)}
+        isReadOnly={isReadOnly}
+        onPress={() => setInitialDate(date ?? new Date(getTime()))}
+        onClear={frameProps.isRequired ? undefined : onClear}
+      />
+      {initialDate && (
+        <DateTimePicker
+          mode={mode}
+          value={date ?? initialDate}
+          onChange={onPick}
+          onDismiss={closePicker}
+          renderSheet={(content) => (
+            <PickerSheet title={label} onClose={closePicker} onDone={handleDone}>
+              {content}
+            </PickerSheet>
+          )}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import xor from "lodash/xor";
+import { StyleSheet, View } from "react-native";
+
+import OptionButton from "../ui/OptionButton";
+import FieldFrame from "./FieldFrame";
+
+/** `value` is an array of option values or null. `onChange` receives them in the options' order. */
+export default function MultiSelectField({ options, value, onChange, isReadOnly, ...frameProps }) {
+  const selectedValues = value ?? [];
+
+  function toggleOption(optionValue) {
+    const nextValues = xor(selectedValues, [optionValue]);
+    const allValues = options.map((option) => option.value);
+    return onChange(allValues.filter((candidate) => nextValues.includes(candidate)));
+  }
+
+  return (
+    <FieldFrame {...frameProps}>
+      <View role="group" aria-label={frameProps.label} style={styles.options}>
+        {options.map((option) => (
+          <OptionButton
+            key={option.value}
+            role="checkbox"
+            label={option.label}
+            isSelected={selectedValues.includes(option.value)}
+            hasError={Boolean(frameProps.error)}
+            isDisabled={isReadOnly}
+            onPress={() => toggleOption(option.value)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+});

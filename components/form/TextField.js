@@ -1,0 +1,59 @@
+import { StyleSheet } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+
+import { SPACING } from "../../styles/theme";
+import AppText from "../ui/AppText";
+import TextBox from "../ui/TextBox";
+import FieldFrame from "./FieldFrame";
+
+const NEXT_KEY_PROPS = {
+  enterKeyHint: "next",
+  submitBehavior: "submit",
+  onSubmitEditing: () => KeyboardController.setFocusTo("next"),
+};
+
+/**
+ * `unit` and the `right` element sit inside the outline; other props go to the TextInput.
+ * The return key moves to the next input, unless the field is `multiline` or has `onSubmitEditing`.
+ */
+export default function TextField({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  isRequired,
+  unit,
+  right,
+  ...inputProps
+}) {
+  const hasNextKey = !inputProps.multiline && !inputProps.onSubmitEditing;
+  const accessibilityHint = [unit, isRequired && "Required", error].filter(Boolean).join(". ");
+  return (
+    <FieldFrame label={label} isRequired={isRequired} hint={hint} error={error}>
+      <TextBox
+        aria-label={label}
+        accessibilityHint={accessibilityHint}
+        {...(hasNextKey && NEXT_KEY_PROPS)}
+        {...inputProps}
+        value={value ?? ""}
+        onChangeText={onChange}
+        hasError={Boolean(error)}
+        right={
+          <>
+            {Boolean(unit) && (
+              <AppText variant="detail" color="mutedText" style={styles.unit}>
+                {unit}
+              </AppText>
+            )}
+            {right}
+          </>
+        }
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { paddingRight: SPACING.md },
+});

@@ -1,0 +1,17 @@
+import IconButton from "./IconButton";
+
+/** `label` is the accessible name. For a whole row that toggles, use CheckboxRow. */
+export default function Checkbox({ label, isChecked, onChange, isDisabled, style }) {
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={isChecked}
+      label={label}
+      icon={isChecked ? "checkbox" : "square-outline"}
+      color={isChecked ? "primary" : "inputBorder"}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!isChecked)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { ScrollView, View } from "react-native";
+
+import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from "../../styles/theme";
+import AppText from "./AppText";
+import Touchable from "./Touchable";
+
+/** A single choice among `options`, each `{ value, label }`, in a row that scrolls sideways. */
+export default function FilterChips({ label, options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, isSelected && styles.selected]}>
+              <AppText variant="label" color={isSelected ? "info" : "mutedText"} isCentered>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  // The row extends over the screen's side padding, so chips scroll to the edge.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -6 },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: "center" },
+  chip: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: tones.info.fill },
+}));

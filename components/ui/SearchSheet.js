@@ -1,0 +1,101 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles/theme";
+import { createRowSearch } from "../../utils/search";
+import Button from "./Button";
+import CardList from "./CardList";
+import Icon from "./Icon";
+import ListRow from "./ListRow";
+import NoMatchState from "./NoMatchState";
+import SearchBar from "./SearchBar";
+import Sheet from "./Sheet";
+
+const searchOptions = createRowSearch((option) => [option.label, option.description]);
+
+/**
+ * Picks one of `options`, each `{ value, label, description, icon, tone }`, and closes.
+ * `noun` is plural ("sites") and `empty` renders when there are no options at all.
+ * With `createTitle`, a footer button calls `onCreate(query)`.
+ */
+export default function SearchSheet({
+  isVisible,
+  title,
+  noun,
+  options,
+  value,
+  onSelect,
+  onClose,
+  empty,
+  createTitle,
+  onCreate,
+}) {
+  const [query, setQuery] = useState("");
+
+  function handleClose() {
+    setQuery("");
+    onClose();
+  }
+
+  function handleSelect(option) {
+    handleClose();
+    return onSelect(option.value);
+  }
+
+  function handleCreate() {
+    handleClose();
+    onCreate(query.trim());
+  }
+
+  function renderOption(option) {
+    const isSelected = option.value === value;
+    return (
+      <ListRow
+        aria-selected={isSelected}
+        icon={option.icon}
+        tone={option.tone}
+        title={option.label}
+        subtitle={option.description}
+        right={isSelected ? <Icon name="checkmark-circle" color="primary" /> : null}
+        onPress={() => handleSelect(option)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      onClose={handleClose}
+      isScrollable={false}
+      footer={
+        createTitle && (
+          <Button title={createTitle} icon="add" variant="secondary" onPress={handleCreate} />
+        )
+      }
+    >
+      <View style={styles.search}>
+        <SearchBar
+          label={`Search ${noun}`}
+          placeholder={`Search ${noun}`}
+          value={query}
+          onChange={setQuery}
+        />
+      </View>
+      <CardList
+        rows={searchOptions(options, query)}
+        getRowKey={getOptionKey}
+        renderRow={renderOption}
+        empty={options.length === 0 ? empty : <NoMatchState noun={noun} />}
+      />
+    </Sheet>
+  );
+}
+
+function getOptionKey(option) {
+  return String(option.value);
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,16 @@
+import { useEffect, useState } from "react";
+
+import { useServices } from "../context/ServicesContext";
+
+/** Returns the time in epoch milliseconds and re-renders the caller every `intervalMs`. */
+export function useNow(intervalMs = 60_000) {
+  const { getTime } = useServices();
+  const [now, setNow] = useState(getTime);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(getTime()), intervalMs);
+    return () => clearInterval(timer);
+  }, [getTime, intervalMs]);
+
+  return now;
+}

@@ -1,0 +1,71 @@
+// Colours that do not follow the theme: the camera and photo viewer, and anything shown as paper.
+const FIXED_COLORS = {
+  onBrand: "#FFFFFF",
+  onBrandMuted: "#B9CBEB",
+  brandAccent: "#7AA7FF",
+  brandTrack: "#34496F",
+  brandTile: "#2563EB",
+  paper: "#FFFFFF",
+  ink: "#000000",
+  media: "#000000",
+  onMedia: "#FFFFFF",
+  mediaScrim: "rgba(0, 0, 0, 0.65)",
+};
+
+export const LIGHT_THEME = {
+  isDark: false,
+  colors: {
+    ...FIXED_COLORS,
+    background: "#F4F6F9",
+    surface: "#FFFFFF",
+    border: "#E2E6EC",
+    inputBorder: "#8591A3",
+    text: "#111827",
+    mutedText: "#566173",
+    primary: "#2563EB",
+    onPrimary: "#FFFFFF",
+    brand: "#12233F",
+    backdrop: "rgba(13, 20, 32, 0.5)",
+  },
+  tones: {
+    info: { text: "#1D4ED8", fill: "#EFF6FF" },
+    success: { text: "#166534", fill: "#E8F5E9" },
+    warning: { text: "#92400E", fill: "#FEF3C7" },
+    danger: { text: "#B91C1C", fill: "#FFEBEE" },
+    neutral: { text: "#475569", fill: "#E9EDF2" },
+    indoor_air: { text: "#0E7490", fill: "#E0F5FA" },
+    mold: { text: "#3F6212", fill: "#ECF7DA" },
+    lead: { text: "#6D28D9", fill: "#F1EBFE" },
+    asbestos: { text: "#B43C0B", fill: "#FFEFE3" },
+    other: { text: "#475569", fill: "#E9EDF2" },
+  },
+};
+
+export const DARK_THEME = {
+  isDark: true,
+  colors: {
+    ...FIXED_COLORS,
+    background: "#0D1420",
+    surface: "#172133",
+    border: "#27344A",
+    inputBorder: "#66758D",
+    text: "#F1F4F9",
+    mutedText: "#A3AFC2",
+    primary: "#7AA7FF",
+    onPrimary: "#0D1420",
+    brand: "#1C3358",
+    backdrop: "rgba(0, 0, 0, 0.65)",
+  },
+  tones: {
+    info: { text: "#9DBEFF", fill: "#1A2C4D" },
+    success: { text: "#86DDA3", fill: "#14321F" },
+    warning: { text: "#F6CD7A", fill: "#3A2C0E" },
+    danger: { text: "#FFA3A3", fill: "#421A1D" },
+    neutral: { text: "#BAC4D4", fill: "#243044" },
+    indoor_air: { text: "#7DD8EC", fill: "#10323C" },
+    mold: { text: "#B9E081", fill: "#243315" },
+    lead: { text: "#CBB4FD", fill: "#2D2152" },
+    asbestos: { text: "#FDB68B", fill: "#422312" },
+    other: { text: "#BAC4D4", fill: "#243044" },
+  },
+};
