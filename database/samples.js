@@ -1,0 +1,92 @@
+import { AppError } from "../domain/errors";
+import { MAX_SAMPLES_PER_INSPECTION } from "../domain/limits";
+import { calculateVolume, isPumpRunning } from "../domain/samples/measurements";
+import { isSampleOrdered } from "../domain/samples/types";
+import { getUsedSampleCodes, validateSample } from "../domain/samples/validateSample";
+import { assertNoErrors } from "../domain/validation";
+import { formatNumber } from "../utils/format";
+
+/** Device-only list of the inspections that can have a running pump, so Home loads no others. */
+export const PUMP_INDEX_KEY = "pumpInspectionIds";
+
+function getCurrentInstant(database) {
+  return new Date(database.getTime()).toISOString();
+}
+
+function assertNotOrdered(sample) {
+  if (isSampleOrdered(sample)) {
+    throw new AppError(`Sample ${sample.id} is locked by order ${sample.orderId}`, {
+      reason: "sample_ordered",
+      userMessage: `${sample.sampleCode} is in a lab order, so it can't be changed.`,
+    });
+  }
+}
+
+function assertBelowSampleLimit(samples) {
+  if (samples.length >= MAX_SAMPLES_PER_INSPECTION) {
+    throw new AppError(`Sample count ${samples.length} is at the limit`, {
+      code: "resource-exhausted",
+      reason: "too_many_samples",
+      userMessage: `An inspection holds at most ${formatNumber(MAX_SAMPLES_PER_INSPECTION)} samples. Start another inspection for the rest.`,
+    });
+  }
+}
+
+async function loadSample(database, { inspectionId, id }) {
+  const samples = await database.loadChildRows("samples", inspectionId);
+  const sample = samples.find((row) => row.id === id);
+  if (!sample) {
+    throw new AppError(`Inspection ${inspectionId} has no sample ${id}`, { code: "not-found" });
+  }
+  return sample;
+}
+
+// Entries whose pumps have all stopped are removed here, which keeps the index short.
+async function addToPumpIndex(database, inspectionId) {
+  const indexedIds = (await database.readDraft(PUMP_INDEX_KEY)) ?? [];
+  if (indexedIds.includes(inspectionId)) {
+    return;
+  }
+  const sampleLists = await Promise.all(
+    indexedIds.map((indexedId) => database.loadChildRows("samples", indexedId)),
+  );
+  const runningIds = indexedIds.filter((_, index) => sampleLists[index].some(isPumpRunning));
+  await database.writeDraft(PUMP_INDEX_KEY, [inspectionId, ...runningIds]);
+}
+
+/** Creates or updates the sample `fields.id` of `fields.inspectionId`, and returns its row. */
+export async function saveSample(database, fields) {
+  const samples = await database.loadChildRows("samples", fields.inspectionId);
+  assertNoErrors(validateSample(fields, getUsedSampleCodes(samples, fields.id)));
+  // The index is written first, so that termination between the two writes hides no pump.
+  if (isPumpRunning(fields)) {
+    await addToPumpIndex(database, fields.inspectionId);
+  }
+
+  const sample = { ...fields, collectedAt: fields.collectedAt ?? getCurrentInstant(database) };
+  const storedSample = samples.find((row) => row.id === fields.id);
+  if (storedSample) {
+    assertNotOrdered(storedSample);
+    return database.updateRow("samples", sample.id, sample);
+  }
+  assertBelowSampleLimit(samples);
+  return database.createRow("samples", sample);
+}
+
+/** Records the current time as `stopAt` and returns the row. A stopped pump keeps its `stopAt`. */
+export async function stopPump(database, sample) {
+  const stopAt = getCurrentInstant(database);
+  const storedSample = await loadSample(database, sample);
+  if (!isPumpRunning(storedSample)) {
+    return storedSample;
+  }
+  const stoppedSample = { ...storedSample, stopAt };
+  assertNoErrors(validateSample(stoppedSample));
+  const volumeL = calculateVolume(stoppedSample);
+  return database.updateRow("samples", sample.id, { stopAt, volumeL });
+}
+
+export async function deleteSample(database, sample) {
+  assertNotOrdered(await loadSample(database, sample));
+  await database.deleteRow("samples", sample.id);
+}

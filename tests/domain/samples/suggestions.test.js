@@ -1,0 +1,136 @@
+import {
+  getRecentValues,
+  suggestNewSample,
+  suggestNextSample,
+  suggestSampleCode,
+} from "../../../domain/samples/suggestions";
+import {
+  buildAirSample,
+  buildBulkSample,
+  buildFieldBlank,
+  buildHomogeneousArea,
+  buildWipeSample,
+} from "../../support/factories/samples";
+
+const inspectionNumber = "270108-A301";
+const inspection = { number: inspectionNumber, specialty: "asbestos" };
+
+describe("suggestSampleCode", () => {
+  const letteredSamples = [
+    buildBulkSample({ sampleCode: "01A", homogeneousAreaId: "tile", createdAt: 1 }),
+    buildBulkSample({ sampleCode: "02A", homogeneousAreaId: "mastic", createdAt: 2 }),
+  ];
+
+  test("starts at the inspection number followed by 01", () => {
+    expect(suggestSampleCode({ samples: [], inspectionNumber })).toBe("270108-A301-01");
+  });
+
+  test("ignores a newer code that has no number", () => {
+    const samples = [
+      buildAirSample({ sampleCode: "270108-A301-04", createdAt: 1 }),
+      buildAirSample({ sampleCode: "Outside", createdAt: 2 }),
+    ];
+
+    expect(suggestSampleCode({ samples, inspectionNumber })).toBe("270108-A301-05");
+  });
+
+  test.each([
+    ["02B", null],
+    ["01B", "tile"],
+    ["03A", "plaster"],
+  ])("suggests %s for homogeneousAreaId %j", (expectedCode, homogeneousAreaId) => {
+    const code = suggestSampleCode({
+      samples: letteredSamples,
+      inspectionNumber,
+      homogeneousAreaId,
+    });
+
+    expect(code).toBe(expectedCode);
+  });
+});
+
+describe("suggestNewSample", () => {
+  test.each([
+    ["indoor_air", "air"],
+    ["mold", "air"],
+    ["lead", "dust-wipe"],
+    ["asbestos", "bulk"],
+    ["other", "air"],
+  ])("the first %s sample has type %s", (specialty, type) => {
+    const sample = suggestNewSample({ inspection: { ...inspection, specialty }, samples: [] });
+
+    expect(sample).toEqual({ sampleCode: "270108-A301-01", type, purpose: "routine" });
+  });
+
+  test("takes type, purpose and flow from the newest sample that is not a blank", () => {
+    const samples = [
+      buildAirSample({ purpose: "clearance", flowLpm: 10, createdAt: 1 }),
+      buildFieldBlank({ createdAt: 2 }),
+    ];
+
+    const sample = suggestNewSample({ inspection, samples });
+
+    expect(sample).toMatchObject({ type: "air", purpose: "clearance", flowLpm: 10 });
+  });
+
+  test("a sample added from an area is a bulk sample of its material", () => {
+    const area = buildHomogeneousArea({ id: "tile", description: "Floor tile" });
+
+    const sample = suggestNewSample({ inspection, samples: [buildAirSample()], area });
+
+    expect(sample).toMatchObject({
+      type: "bulk",
+      homogeneousAreaId: "tile",
+      material: "Floor tile",
+    });
+  });
+});
+
+describe("suggestNextSample", () => {
+  test("keeps type, material and area and advances the code", () => {
+    const savedSample = buildWipeSample({ sampleCode: "W9", material: "Vinyl", length: 6 });
+
+    const sample = suggestNextSample({ savedSample, samples: [savedSample] });
+
+    expect(sample).toMatchObject({
+      sampleCode: "W10",
+      type: "dust-wipe",
+      material: "Vinyl",
+      length: 6,
+    });
+  });
+
+  test.each([
+    "locationDesc",
+    "startAt",
+    "stopAt",
+    "collectedAt",
+    "postCalibrationFlowLpm",
+    "cassetteSerialNumber",
+    "surfaceType",
+    "notes",
+  ])("clears %s", (field) => {
+    const savedSample = buildAirSample();
+
+    expect(suggestNextSample({ savedSample, samples: [savedSample] })).not.toHaveProperty(field);
+  });
+
+  test.each([
+    ["field_blank", "field_blank"],
+    ["outdoor_reference", "clearance"],
+    ["duplicate", "clearance"],
+  ])("in a clearance job, purpose %s is followed by %s", (purpose, expectedPurpose) => {
+    const savedSample = buildAirSample({ purpose, createdAt: 2 });
+    const samples = [buildAirSample({ purpose: "clearance", createdAt: 1 }), savedSample];
+
+    expect(suggestNextSample({ savedSample, samples }).purpose).toBe(expectedPurpose);
+  });
+});
+
+test("getRecentValues returns each location once, newest first", () => {
+  const samples = ["room 104", "Library", null, "Room 104"].map((locationDesc, createdAt) =>
+    buildBulkSample({ locationDesc, createdAt }),
+  );
+
+  expect(getRecentValues(samples, "locationDesc")).toEqual(["Room 104", "Library"]);
+});
