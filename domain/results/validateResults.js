@@ -82,8 +82,19 @@ export function getResultError({ disposition, comment, findings }) {
   return findings.map(getFindingError).find(Boolean) ?? null;
 }
 
+/** Returns the message for individually valid `results` that are too many or too large, or null. */
+export function getReportSizeError(results) {
+  if (sumBy(results, "findings.length") > MAX_FINDINGS_PER_REPORT) {
+    return `A report can have at most ${formatNumber(MAX_FINDINGS_PER_REPORT)} findings`;
+  }
+  if (getJsonByteCount(results) > MAX_RESULTS_BYTES) {
+    return `Results can take at most ${formatByteCount(MAX_RESULTS_BYTES)}. Shorten the comments`;
+  }
+  return null;
+}
+
 /** Returns the `homogeneousAreaId` of each line with more than 1 % asbestos; null is included. */
-export function findPositiveAreaIds(order, resultsBySampleId) {
+function findPositiveAreaIds(order, resultsBySampleId) {
   const positiveLines = order.sampleLines.filter((line) =>
     isAsbestosPositive(resultsBySampleId.get(line.sampleId)?.findings ?? [], line),
   );
@@ -123,14 +134,9 @@ function validateSampleResults(results, order) {
   if (hasErrors(errors)) {
     return errors;
   }
-  if (sumBy(results, "findings.length") > MAX_FINDINGS_PER_REPORT) {
-    return {
-      results: `A report can have at most ${formatNumber(MAX_FINDINGS_PER_REPORT)} findings`,
-    };
-  }
-  if (getJsonByteCount(results) > MAX_RESULTS_BYTES) {
-    const maxSize = formatByteCount(MAX_RESULTS_BYTES);
-    return { results: `Results can take at most ${maxSize}. Shorten the comments` };
+  const sizeError = getReportSizeError(results);
+  if (sizeError) {
+    return { results: sizeError };
   }
   const positiveAreaIds = findPositiveAreaIds(order, resultsBySampleId);
   return collectLineErrors(order, (line) => {

@@ -1,0 +1,114 @@
+import minBy from "lodash/minBy";
+import Papa from "papaparse";
+
+export const CSV_COLUMN_TITLES = {
+  sampleCode: "Sample ID",
+  text: "Result",
+  unit: "Unit",
+  analyte: "Analyte",
+  layer: "Layer",
+  comment: "Comment",
+};
+
+const REQUIRED_FIELDS = ["sampleCode", "text", "unit"];
+const DELIMITERS = [",", ";", "\t", "|"];
+const MAX_TITLE_ROW_COUNT = 50;
+
+// Matched against the letters and digits of a header cell, lower-cased.
+const HEADER_PATTERNS = {
+  sampleCode: /^(client)?sample(id|code|no|number)?$/,
+  text: /^results?$/,
+  unit: /^units?$/,
+  analyte: /^(analytes?|taxon)$/,
+  layer: /^layers?$/,
+  comment: /^comments?$/,
+  flag: /^(lab|result)?(qualifiers?|qual|flags?)$/,
+};
+const FIELDS = Object.keys(HEADER_PATTERNS);
+
+function getHeaderFields(cells) {
+  return cells.map((cell) => {
+    const key = cell.toLowerCase().replace(/[^a-z0-9]/g, "");
+    return FIELDS.find((field) => HEADER_PATTERNS[field].test(key));
+  });
+}
+
+/** The header is the first row that names the most required columns under any delimiter. */
+function findHeader(text) {
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const { data } = Papa.parse(text, {
+      delimiter,
+      newline: "\n",
+      preview: MAX_TITLE_ROW_COUNT + 1,
+    });
+    return data.map((cells, rowIndex) => {
+      const fields = getHeaderFields(cells);
+      const missingFields = REQUIRED_FIELDS.filter((field) => !fields.includes(field));
+      return { delimiter, rowIndex, fields, missingFields };
+    });
+  });
+  return minBy(candidates, ({ missingFields }) => missingFields.length);
+}
+
+function getHeaderError(header) {
+  if (!header || header.missingFields.length === REQUIRED_FIELDS.length) {
+    return {
+      rowNumber: null,
+      message: "This isn't a CSV file with the columns Sample ID, Result and Unit",
+    };
+  }
+  const { fields, missingFields, rowIndex } = header;
+  if (missingFields.length > 0) {
+    const titles = missingFields.map((field) => CSV_COLUMN_TITLES[field]).join(" or ");
+    return { rowNumber: rowIndex + 1, message: `The header has no ${titles} column` };
+  }
+  const repeatedField = FIELDS.find((field) => fields.indexOf(field) !== fields.lastIndexOf(field));
+  if (repeatedField) {
+    const title = CSV_COLUMN_TITLES[repeatedField] ?? "Qualifier";
+    return { rowNumber: rowIndex + 1, message: `The header has two ${title} columns. Remove one` };
+  }
+  return null;
+}
+
+function buildRecord(cells, rowNumber, { fields, delimiter }) {
+  const record = { rowNumber };
+  for (const field of FIELDS) {
+    record[field] = cells[fields.indexOf(field)]?.trim() ?? "";
+  }
+  // An unquoted "2,400" becomes two cells and shifts the rest of its row to the right.
+  const extraCells = cells.slice(fields.length);
+  const isResultSplit = delimiter === "," && /^\d/.test(cells[fields.indexOf("text") + 1]);
+  record.isMisaligned = extraCells.some((cell) => cell.trim() !== "" || isResultSplit);
+  return record;
+}
+
+function isRepeatedHeader({ sampleCode, text }) {
+  const [firstField, secondField] = getHeaderFields([sampleCode, text]);
+  return firstField === "sampleCode" && secondField === "text";
+}
+
+/**
+ * Splits CSV text into records of trimmed text keyed by field, skipping title rows, empty rows and
+ * repeated headers. Returns `{ delimiter, records }`, or `{ error }` when no row can be trusted.
+ */
+export function readCsvTable(csvText) {
+  const text = csvText.replace(/\r\n?/g, "\n");
+  const header = findHeader(text);
+  const headerError = getHeaderError(header);
+  if (headerError) {
+    return { error: headerError };
+  }
+  const { data, errors } = Papa.parse(text, { delimiter: header.delimiter, newline: "\n" });
+  if (errors.length > 0) {
+    const message = "A quotation mark is misplaced or never closed";
+    return { error: { rowNumber: errors[0].row + 1, message } };
+  }
+  const records = data.flatMap((cells, rowIndex) => {
+    const isDataRow = rowIndex > header.rowIndex && cells.some((cell) => cell.trim() !== "");
+    return isDataRow ? [buildRecord(cells, rowIndex + 1, header)] : [];
+  });
+  return {
+    delimiter: header.delimiter,
+    records: records.filter((record) => !isRepeatedHeader(record)),
+  };
+}
