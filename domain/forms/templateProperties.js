@@ -88,7 +88,7 @@ export const FIELD_RULES = new Map([
 function getPropertyMessage(definition, name, rule) {
   const value = definition[name] ?? null;
   if (rule.types && !rule.types.includes(definition.type)) {
-    const isUnused = value === null || value.length === 0;
+    const isUnused = value === null || (name === "options" && isEqual(value, []));
     // An invalid type has its own message, and says nothing about the other properties.
     return isUnused || !FIELD_TYPES.includes(definition.type)
       ? null
