@@ -21,6 +21,9 @@ export function createFakeNotifications({ deviceId }) {
     async cancelReminder(id) {
       remindersById.delete(id);
     },
+    async clearNotifications() {
+      remindersById.clear();
+    },
 
     tapNotification: taps.emit,
     setLaunchTap(data) {

@@ -1,0 +1,119 @@
+import { once } from "node:events";
+import http2 from "node:http2";
+import net from "node:net";
+import { EMULATOR_PORTS, LOOPBACK_HOST } from "../../dev/emulatorSettings";
+
+const GRPC_HEADERS = { ":status": 200, "content-type": "application/grpc" };
+const UNAVAILABLE_TRAILERS = { "grpc-status": 14, "grpc-message": "The test device is offline" };
+
+/** Forwards one TCP connection to `port`, and returns a function that interrupts it. */
+function forwardConnection(socket, port) {
+  const upstream = net.connect(port, LOOPBACK_HOST);
+  socket.pipe(upstream).pipe(socket);
+  socket.on("error", () => upstream.destroy());
+  socket.on("close", () => upstream.destroy());
+  upstream.on("error", () => socket.destroy());
+  return () => socket.destroy();
+}
+
+/** Forwards one gRPC call over `session`, and returns a function that interrupts it. */
+function forwardGrpcCall(stream, headers, session) {
+  const upstream = session.request(headers);
+  let trailers = UNAVAILABLE_TRAILERS;
+
+  function storeStatus({ "grpc-status": status, "grpc-message": message = "" }) {
+    if (status !== undefined) {
+      trailers = { "grpc-status": status, "grpc-message": message };
+    }
+  }
+
+  function interruptCall() {
+    upstream.unpipe(stream);
+    stream.unpipe(upstream).resume();
+    upstream.close(http2.constants.NGHTTP2_CANCEL);
+    stream.end();
+  }
+
+  // A call that fails immediately carries its status in the response headers.
+  upstream.on("response", storeStatus);
+  upstream.on("trailers", storeStatus);
+  upstream.on("error", interruptCall);
+  stream.on("error", interruptCall);
+  stream.on("close", interruptCall);
+  stream.on("wantTrailers", () => stream.sendTrailers(trailers));
+  stream.respond(GRPC_HEADERS, { waitForTrailers: true });
+  stream.pipe(upstream).pipe(stream);
+  return interruptCall;
+}
+
+function rejectGrpcCall(stream) {
+  stream.on("error", () => stream.destroy());
+  stream.respond({ ...GRPC_HEADERS, ...UNAVAILABLE_TRAILERS }, { endStream: true });
+}
+
+/**
+ * Starts a loopback proxy between one test device and the emulators, so that the device can lose
+ * its connection while the real SDKs keep running.
+ *
+ * Firestore is proxied per gRPC call. Closing its TCP connection instead would start gRPC's own
+ * reconnection backoff, which a phone does not have.
+ */
+export async function startEmulatorProxy() {
+  const firestoreSession = http2.connect(`http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`);
+  await once(firestoreSession, "connect");
+  const interruptFunctions = new Set();
+  const servers = [];
+  const sockets = new Set();
+  let isOnline = true;
+
+  function trackTransfer(stream, interruptTransfer) {
+    interruptFunctions.add(interruptTransfer);
+    stream.on("close", () => interruptFunctions.delete(interruptTransfer));
+  }
+
+  async function startServer(server) {
+    servers.push(server);
+    server.on("connection", (socket) => sockets.add(socket));
+    await once(server.listen(0, LOOPBACK_HOST), "listening");
+    return server.address().port;
+  }
+
+  function createTcpProxy(port) {
+    return net.createServer((socket) => {
+      if (isOnline) {
+        trackTransfer(socket, forwardConnection(socket, port));
+      } else {
+        socket.resetAndDestroy();
+      }
+    });
+  }
+
+  const grpcProxy = http2.createServer().on("stream", (stream, headers) => {
+    if (isOnline) {
+      trackTransfer(stream, forwardGrpcCall(stream, headers, firestoreSession));
+    } else {
+      rejectGrpcCall(stream);
+    }
+  });
+
+  return {
+    ports: {
+      auth: await startServer(createTcpProxy(EMULATOR_PORTS.auth)),
+      functions: await startServer(createTcpProxy(EMULATOR_PORTS.functions)),
+      firestore: await startServer(grpcProxy),
+    },
+
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      if (!isOnline) {
+        interruptFunctions.forEach((interruptTransfer) => interruptTransfer());
+      }
+    },
+
+    close() {
+      servers.forEach((server) => server.close());
+      sockets.forEach((socket) => socket.destroy());
+      firestoreSession.destroy();
+    },
+  };
+}
