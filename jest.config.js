@@ -7,6 +7,17 @@ const APP_TEST_DIRECTORIES = [
   "services",
 ];
 
+const ES_MODULE_PACKAGE_PREFIXES = [
+  "@expo",
+  "@react-native",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "expo",
+  "jsonc-parser",
+  "react-native",
+  "standard-navigation",
+];
+
 // jest-expo replaces `fetch` with a mock unless this is set, and the tests call real emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 // A zone with daylight saving time and a negative offset exposes calendar-date mistakes.
@@ -15,6 +26,10 @@ process.env.TZ = "America/New_York";
 const sharedOptions = {
   roots: ["<rootDir>/tests"],
   resolver: "<rootDir>/tests/support/jest/resolver.js",
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join("|")})`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
 };
 
 module.exports = {
@@ -32,10 +47,6 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo",
       testMatch: [`<rootDir>/tests/{${APP_TEST_DIRECTORIES.join(",")}}/**/*.test.js`],
-      transformIgnorePatterns: [
-        "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list))",
-        "/node_modules/@react-native/babel-preset/",
-      ],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",
         "<rootDir>/tests/support/jest/mockNativeModules.js",

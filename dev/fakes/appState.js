@@ -2,8 +2,11 @@ import { createEmitter } from "./emitter";
 
 export function createFakeAppState() {
   const foregroundEvents = createEmitter();
+  const backgroundEvents = createEmitter();
   return {
     subscribeToForeground: foregroundEvents.subscribe,
+    subscribeToBackground: backgroundEvents.subscribe,
     enterForeground: () => foregroundEvents.emit(),
+    enterBackground: () => backgroundEvents.emit(),
   };
 }
