@@ -1,0 +1,90 @@
+import { formatAddressInline } from "../../domain/orders/shippingLabel";
+import { formatResultLines } from "../../domain/results/formatFinding";
+import { getSampleTitle } from "../../domain/samples/types";
+import { SPECIALTY_LABELS } from "../../domain/specialties";
+import { formatCount, formatDate } from "../../utils/format";
+import { buildSafeName } from "../fileNames";
+import { LETTER_PAGE, renderDocument } from "../html";
+import { describeLetterhead, formatLicense } from "../letterhead";
+import { buildSampleEntries } from "../sampleEntries";
+import { describeOverview } from "./overview";
+import {
+  describeAreas,
+  describeObservations,
+  describeOrders,
+  describePhotoRows,
+  describeSamples,
+  describeSporeChart,
+} from "./sections";
+import { REPORT_PARTIALS } from "./template";
+
+export function getReportName(specialty) {
+  const subject = specialty === "other" ? "Environmental" : SPECIALTY_LABELS[specialty];
+  return `${subject} inspection report`;
+}
+
+function describeScope({ organization, inspection, siteName }, sampleCount) {
+  const inspector = `${inspection.inspectorName} of ${organization.name}`;
+  const sampleText = sampleCount === 0 ? "no samples" : formatCount(sampleCount, "sample");
+  return `${inspector} inspected ${siteName} on ${formatDate(inspection.date)} and collected ${sampleText}.`;
+}
+
+/** Lists each asbestos-containing area, and each sample outside an area that exceeds its limit. */
+function listHighlights(areas, entries) {
+  const areaTexts = areas
+    .filter(({ status }) => status === "containing" || status === "assumed")
+    .map(({ area, label }) => `${area.description} (${area.code}): ${label.toLowerCase()}`);
+  const sampleTexts = entries
+    .filter((entry) => entry.interpretation?.outcome === "exceeds" && !entry.homogeneousArea)
+    .map(({ sample, interpretation: { result, limit } }) => {
+      const resultText = formatResultLines(result).join("; ");
+      return `${getSampleTitle(sample)} (${sample.sampleCode}): ${resultText}. ${limit.text}.`;
+    });
+  return [...areaTexts, ...sampleTexts];
+}
+
+/**
+ * Returns the HTML of an inspection report. `record` is an InspectionRecord. `imagesByPhotoId`
+ * maps a photo's ID to a base64 JPEG; a photo without an entry is reported as missing.
+ */
+export function buildReportHtml({ record, imagesByPhotoId, now }) {
+  const { organization, inspection, template, photos } = record;
+  const entries = buildSampleEntries(record);
+  const areas = describeAreas(record.homogeneousAreas, entries);
+  const missingPhotoCount = photos.filter((photo) => !imagesByPhotoId.has(photo.id)).length;
+  const overview = describeOverview({ inspection, template, entries, missingPhotoCount });
+  const reportName = getReportName(inspection.specialty);
+
+  return renderDocument({
+    title: `${reportName} ${inspection.number}`,
+    page: LETTER_PAGE,
+    partials: REPORT_PARTIALS,
+    view: {
+      ...describeLetterhead(organization),
+      ...overview,
+      ...describeSamples(entries),
+      documentName: "Inspection report",
+      documentReference: inspection.number,
+      // The footer is a CSS string, where HTML escaping does not apply.
+      footerText: buildSafeName([
+        overview.stageLabel?.toUpperCase(),
+        reportName,
+        inspection.number,
+      ]),
+      reportName,
+      siteName: record.siteName,
+      siteAddress: formatAddressInline(record.siteAddress),
+      inspectionDate: formatDate(inspection.date),
+      reportDate: formatDate(now),
+      inspectorName: inspection.inspectorName,
+      licenses: inspection.licenses.map(formatLicense),
+      scopeText: describeScope(record, entries.length),
+      highlights: listHighlights(areas, entries),
+      observations: template ? describeObservations(template, inspection.answers) : [],
+      areas,
+      sporeChart: describeSporeChart(entries),
+      orders: describeOrders(record.orders),
+      photoRows: describePhotoRows(photos, imagesByPhotoId, entries),
+    },
+  });
+}
