@@ -1,4 +1,5 @@
 import { formatCount } from "../../utils/format";
+import { isFieldBlank } from "../samples/types";
 import { isMoldMethod } from "./analytes";
 import { BULK_ASBESTOS_LIMIT } from "./referenceLimits";
 
@@ -17,6 +18,7 @@ const GENERAL_PREDICATES = {
 };
 const INDETERMINATE_PREDICATE = ["can't be judged", "can't be judged"];
 const UNANALYZED_PREDICATE = ["was not analyzed", "were not analyzed"];
+const NO_LIMIT_PREDICATE = ["has no reference limit", "have no reference limit"];
 const OUTSTANDING_PREDICATE = ["has no result yet", "have no result yet"];
 
 function getPredicates(samples) {
@@ -50,6 +52,21 @@ function summarizeUncomparedSamples(samples) {
   ]);
 }
 
+function summarizeSamplesWithinLimits(samples, comparedSamples) {
+  const predicates = getPredicates(comparedSamples);
+  const reportableCount = samples.filter(({ isReportable }) => isReportable).length;
+  const noLimitCount = samples.filter(({ limit, line }) => !limit && !isFieldBlank(line)).length;
+  const sentences = [
+    `No sample ${predicates.exceeds[0]}.`,
+    buildSentence(reportableCount, predicates.reportable),
+    buildSentence(noLimitCount, NO_LIMIT_PREDICATE),
+  ];
+  if (reportableCount > 0) {
+    return buildSummary("warning", sentences);
+  }
+  return buildSummary(noLimitCount > 0 ? "info" : "success", sentences);
+}
+
 /** Returns the one-line `{ tone, text }` for InterpretedSamples of one order or of several. */
 export function summarizeSamples(samples) {
   const comparedSamples = samples.filter(({ outcome }) => outcome !== "not_applicable");
@@ -77,10 +94,5 @@ export function summarizeSamples(samples) {
   if (comparedSamples.length === 0) {
     return summarizeUncomparedSamples(samples);
   }
-  const predicates = getPredicates(comparedSamples);
-  const reportableCount = samples.filter(({ isReportable }) => isReportable).length;
-  return buildSummary(reportableCount > 0 ? "warning" : "success", [
-    `No sample ${predicates.exceeds[0]}.`,
-    buildSentence(reportableCount, predicates.reportable),
-  ]);
+  return summarizeSamplesWithinLimits(samples, comparedSamples);
 }

@@ -1,0 +1,87 @@
+import {
+  buildPostPayload,
+  createFindingInput,
+  createResultDraft,
+  evaluateDraft,
+} from "../../../domain/results/resultDraft";
+import { buildOrderOfLines, BULK_ASBESTOS, parseTypedResult } from "../../support/resultFixtures";
+
+const OTHER_AREA = { ...BULK_ASBESTOS, homogeneousAreaId: "area-2" };
+
+function createDraft(order, currentResults = []) {
+  return createResultDraft({ order, currentResults, decimalSeparator: "." });
+}
+
+function getDispositions(order, texts) {
+  const draft = createDraft(order);
+  order.sampleLines.forEach(({ sampleId }, index) => {
+    draft.entries[sampleId].inputs = [createFindingInput({ text: texts[index], unit: "%" })];
+  });
+  return evaluateDraft(draft, order).map(({ result }) => result?.disposition ?? null);
+}
+
+test("a blank entry has no result, rather than none detected", () => {
+  const order = buildOrderOfLines([BULK_ASBESTOS]);
+
+  expect(evaluateDraft(createDraft(order), order)).toMatchObject([
+    { result: null, error: "Enter a result" },
+  ]);
+});
+
+test("a sample damaged on receipt starts with that disposition", () => {
+  const order = buildOrderOfLines([BULK_ASBESTOS], { sampleConditions: { "sample-1": "damaged" } });
+
+  expect(getDispositions(order, [""])).toEqual(["damaged"]);
+});
+
+test("a positive stops the blank samples that follow it in its area", () => {
+  const order = buildOrderOfLines([...Array(4).fill(BULK_ASBESTOS), OTHER_AREA], {
+    isPositiveStop: true,
+  });
+
+  expect(getDispositions(order, ["", "5", "ND", "", ""])).toEqual([
+    null,
+    "analyzed",
+    "analyzed",
+    "positive_stop",
+    null,
+  ]);
+});
+
+test.each([
+  ["trace", { isPositiveStop: true }, "<1"],
+  ["an order without positive stop", { isPositiveStop: false }, "5"],
+])("%s stops no sample", (description, orderOverrides, text) => {
+  const order = buildOrderOfLines([BULK_ASBESTOS, BULK_ASBESTOS], orderOverrides);
+
+  expect(getDispositions(order, [text, ""])).toEqual(["analyzed", null]);
+});
+
+test("samples without an area do not stop each other", () => {
+  const line = { ...BULK_ASBESTOS, homogeneousAreaId: null };
+  const order = buildOrderOfLines([line, line], { isPositiveStop: true });
+
+  expect(getDispositions(order, ["5", ""])).toEqual(["analyzed", null]);
+});
+
+test("an untouched amendment reproduces the current results", () => {
+  const order = buildOrderOfLines(Array(3).fill(BULK_ASBESTOS), { revision: 1 });
+  const layers = [
+    { layer: "Tile", text: "1.125 chrysotile" },
+    { layer: "Mastic", text: "insufficient" },
+  ];
+  const results = [layers, "<1", "damaged"].map((typedResult, index) =>
+    parseTypedResult(order.sampleLines[index], typedResult),
+  );
+
+  expect(buildPostPayload(createDraft(order, results), order)).toMatchObject({
+    expectedRevision: 1,
+    results,
+  });
+});
+
+test("a draft keeps the revision that it was started from", () => {
+  const order = buildOrderOfLines([BULK_ASBESTOS]);
+
+  expect(buildPostPayload(createDraft(order), { ...order, revision: 1 }).expectedRevision).toBe(0);
+});
