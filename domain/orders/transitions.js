@@ -156,9 +156,9 @@ function planReport(order, { payload, actor, at }) {
   assertAcceptsReport(order, payload.expectedRevision);
   const report = {
     revision: order.revision + 1,
-    resultFileKey: payload.resultFileKey,
-    fileName: payload.fileName,
-    byteCount: payload.byteCount,
+    resultFileKey: payload.resultFileKey ?? null,
+    fileName: payload.fileName ?? null,
+    byteCount: payload.byteCount ?? null,
     postedAt: at,
     postedByName: actor.displayName,
     amendmentReason: order.revision === 0 ? null : trimToNull(payload.amendmentReason),

@@ -1,0 +1,6 @@
+import { createPushEndpoints } from "../../functions/pushEndpoints";
+import { createFakePushClient } from "./fakePushClient";
+
+export * from "../../functions/endpoints";
+
+export const { sendOrderPush } = createPushEndpoints(createFakePushClient());

@@ -1,0 +1,355 @@
+rules_version = '2';
+
+// A client writes only documents that it owns. Cloud Functions write everything else, including
+// roles and the organization document. A collection with no match block here is server-only.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Membership
+
+    function getMember() {
+      return get(/databases/$(database)/documents/members/$(request.auth.uid)).data;
+    }
+
+    function hasRole(orgId, roles) {
+      let member = getMember();
+      return member.isActive && member.orgId == orgId && member.role in roles;
+    }
+
+    function isMember(orgId) {
+      return request.auth != null && hasRole(orgId, ['admin', 'inspector', 'lab']);
+    }
+
+    function isFieldMember(orgId) {
+      return request.auth != null && hasRole(orgId, ['admin', 'inspector']);
+    }
+
+    function isAdmin(orgId) {
+      return request.auth != null && hasRole(orgId, ['admin']);
+    }
+
+    function isLabStaff(orgId, labId) {
+      return request.auth != null && hasRole(orgId, ['lab']) && getMember().labId == labId;
+    }
+
+    // Field types. The lengths equal those in domain/limits.js. A missing field counts as null.
+
+    function isText(value) {
+      return value is string && value.size() <= 200;
+    }
+
+    function isCalendarDate(value) {
+      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    }
+
+    function isList(value, maxSize) {
+      return value is list && value.size() <= maxSize;
+    }
+
+    function hasOptionalText(row, field) {
+      let value = row.get(field, null);
+      return value == null || (value is string && value.size() <= 200);
+    }
+
+    function hasOptionalNotes(row, field) {
+      let value = row.get(field, null);
+      return value == null || (value is string && value.size() <= 5000);
+    }
+
+    function hasOptionalNumber(row, field) {
+      let value = row.get(field, null);
+      return value == null || value is number;
+    }
+
+    // Owned rows
+
+    function getMetadataFields() {
+      return ['id', 'orgId', 'ownerId', 'createdAt', 'updatedAt', 'deleted', 'syncedAt'];
+    }
+
+    function hasOnlyFields(row, fields) {
+      return row.keys().hasOnly(getMetadataFields().concat(fields));
+    }
+
+    function isEmptyTombstone(row) {
+      return row.deleted && hasOnlyFields(row, []);
+    }
+
+    function isEmptyChildTombstone(row) {
+      return row.deleted && hasOnlyFields(row, ['inspectionId']);
+    }
+
+    function getStoredValue(field, defaultValue) {
+      return resource == null ? defaultValue : resource.data.get(field, defaultValue);
+    }
+
+    function isUnchanged(row, field) {
+      return resource == null || resource.data[field] == row[field];
+    }
+
+    // The push transaction reads a row before creating it.
+    function canGetAbsentRow() {
+      return resource == null && request.auth != null && isFieldMember(getMember().orgId);
+    }
+
+    function canReplaceStoredRow(row, storedRow) {
+      return !storedRow.deleted
+        && storedRow.ownerId == row.ownerId
+        && storedRow.orgId == row.orgId
+        && storedRow.createdAt == row.createdAt;
+    }
+
+    function canWriteOwnedRow(row, rowId) {
+      return isFieldMember(row.orgId)
+        && row.ownerId == request.auth.uid
+        && row.id == rowId
+        && row.createdAt is int
+        && row.updatedAt is int
+        && row.deleted is bool
+        && row.syncedAt == request.time
+        && (resource == null || canReplaceStoredRow(row, resource.data));
+    }
+
+    // getAfter lets one transaction create an inspection together with its children.
+    function ownsLiveInspection(row) {
+      let parent = getAfter(/databases/$(database)/documents/inspections/$(row.inspectionId)).data;
+      return parent.ownerId == row.ownerId && parent.orgId == row.orgId && !parent.deleted;
+    }
+
+    function canWriteChildRow(row, rowId) {
+      return canWriteOwnedRow(row, rowId)
+        && isUnchanged(row, 'inspectionId')
+        && ownsLiveInspection(row);
+    }
+
+    match /licenses/{licenseId} {
+      function isValidLicense(row) {
+        return hasOnlyFields(row, ['memberId', 'kind', 'number', 'issuer', 'expiresOn'])
+          && row.memberId == row.ownerId
+          && isText(row.kind)
+          && isText(row.number)
+          && isText(row.issuer)
+          && isCalendarDate(row.expiresOn);
+      }
+
+      allow get: if canGetAbsentRow();
+      allow read: if isFieldMember(resource.data.orgId);
+      allow create, update: if canWriteOwnedRow(request.resource.data, licenseId)
+        && (isEmptyTombstone(request.resource.data) || isValidLicense(request.resource.data));
+    }
+
+    match /sites/{siteId} {
+      function isValidSite(row) {
+        return hasOnlyFields(row, ['name', 'address', 'lat', 'lng', 'notes', 'ownerName'])
+          && isText(row.name)
+          && hasOptionalText(row, 'address')
+          && hasOptionalNumber(row, 'lat')
+          && hasOptionalNumber(row, 'lng')
+          && hasOptionalNotes(row, 'notes')
+          && hasOptionalText(row, 'ownerName');
+      }
+
+      allow get: if canGetAbsentRow();
+      allow read: if isFieldMember(resource.data.orgId);
+      allow create, update: if canWriteOwnedRow(request.resource.data, siteId)
+        && (isEmptyTombstone(request.resource.data) || isValidSite(request.resource.data));
+    }
+
+    match /inspections/{inspectionId} {
+      function isValidInspection(row) {
+        return hasOnlyFields(row, [
+            'siteId', 'siteName', 'siteAddress', 'inspectorId', 'inspectorName', 'specialty',
+            'templateVersion', 'number', 'date', 'status', 'completedAt', 'answers', 'licenseIds',
+            'licenses', 'activeOrderCount'
+          ])
+          && row.inspectorId == row.ownerId
+          && isText(row.siteId)
+          && hasOptionalText(row, 'siteName')
+          && hasOptionalText(row, 'siteAddress')
+          && hasOptionalText(row, 'inspectorName')
+          && row.specialty in ['indoor_air', 'mold', 'lead', 'asbestos', 'other']
+          && row.templateVersion is int
+          && isText(row.number)
+          && isCalendarDate(row.date)
+          && row.status in ['draft', 'completed']
+          && hasOptionalText(row, 'completedAt')
+          && row.answers is map
+          && row.answers.size() <= 500
+          && isList(row.licenseIds, 100)
+          && isList(row.licenses, 100);
+      }
+
+      function respectsActiveOrders(row) {
+        let activeOrderCount = getStoredValue('activeOrderCount', 0);
+        return row.get('activeOrderCount', 0) == activeOrderCount
+          && (!row.deleted || activeOrderCount == 0);
+      }
+
+      allow get: if canGetAbsentRow();
+      allow read: if isFieldMember(resource.data.orgId);
+      allow create, update: if canWriteOwnedRow(request.resource.data, inspectionId)
+        && respectsActiveOrders(request.resource.data)
+        && (isEmptyTombstone(request.resource.data) || isValidInspection(request.resource.data));
+    }
+
+    match /samples/{sampleId} {
+      function isValidSample(row) {
+        return hasOnlyFields(row, [
+            'inspectionId', 'sampleCode', 'type', 'purpose', 'locationDesc', 'material',
+            'collectedAt', 'flowLpm', 'postCalibrationFlowLpm', 'startAt', 'stopAt', 'volumeL',
+            'targetVolumeL', 'cassetteSerialNumber', 'length', 'width', 'dimensionUnit', 'areaCm2',
+            'surfaceType', 'homogeneousAreaId', 'notes', 'orderId', 'analysisCode'
+          ])
+          && isText(row.sampleCode)
+          && row.type in ['air', 'bulk', 'swab', 'tape', 'dust-wipe', 'paint-chip', 'water', 'soil']
+          && row.purpose in [
+            'routine', 'outdoor_reference', 'clearance', 'personal', 'duplicate', 'field_blank'
+          ]
+          && hasOptionalText(row, 'locationDesc')
+          && hasOptionalText(row, 'material')
+          && hasOptionalText(row, 'collectedAt')
+          && hasOptionalFlow(row, 'flowLpm')
+          && hasOptionalFlow(row, 'postCalibrationFlowLpm')
+          && hasOptionalText(row, 'startAt')
+          && hasOptionalText(row, 'stopAt')
+          && hasOptionalNumber(row, 'volumeL')
+          && hasOptionalNumber(row, 'targetVolumeL')
+          && hasOptionalText(row, 'cassetteSerialNumber')
+          && hasOptionalNumber(row, 'length')
+          && hasOptionalNumber(row, 'width')
+          && row.get('dimensionUnit', null) in [null, 'in', 'cm']
+          && hasOptionalNumber(row, 'areaCm2')
+          && row.get('surfaceType', null) in [
+            null, 'floor', 'sill', 'trough', 'play_area', 'yard', 'other'
+          ]
+          && hasOptionalText(row, 'homogeneousAreaId')
+          && hasOptionalNotes(row, 'notes');
+      }
+
+      function hasOptionalFlow(row, field) {
+        let value = row.get(field, null);
+        return value == null || (value >= 0.1 && value <= 30);
+      }
+
+      // Only the server sets orderId and analysisCode, and an ordered sample is locked.
+      function isUnordered(row) {
+        return getStoredValue('orderId', null) == null
+          && row.get('orderId', null) == null
+          && row.get('analysisCode', null) == null;
+      }
+
+      allow get: if canGetAbsentRow();
+      allow read: if isFieldMember(resource.data.orgId);
+      allow create, update: if canWriteChildRow(request.resource.data, sampleId)
+        && isUnordered(request.resource.data)
+        && (isEmptyChildTombstone(request.resource.data) || isValidSample(request.resource.data));
+    }
+
+    match /homogeneousAreas/{areaId} {
+      function isValidArea(row) {
+        return hasOnlyFields(row, [
+            'inspectionId', 'code', 'description', 'materialClass', 'locations', 'quantity',
+            'quantityUnit', 'isFriable', 'condition', 'isAssumed'
+          ])
+          && isText(row.code)
+          && isText(row.description)
+          && row.materialClass in ['surfacing', 'thermal', 'thermal_patch', 'miscellaneous']
+          && hasOptionalNotes(row, 'locations')
+          && hasOptionalNumber(row, 'quantity')
+          && row.get('quantityUnit', null) in [null, 'square_feet', 'linear_feet', 'each']
+          && row.get('isFriable', null) in [null, true, false]
+          && row.get('condition', null) in [null, 'good', 'damaged', 'significantly_damaged']
+          && row.isAssumed is bool;
+      }
+
+      allow get: if canGetAbsentRow();
+      allow read: if isFieldMember(resource.data.orgId);
+      allow create, update: if canWriteChildRow(request.resource.data, areaId)
+        && (isEmptyChildTombstone(request.resource.data) || isValidArea(request.resource.data));
+    }
+
+    match /photos/{photoId} {
+      // Deleting a photo removes the bytes at remoteKey, so it must be the owner's own upload.
+      function hasOwnMediaKey(row) {
+        let segments = row.remoteKey.split('/');
+        return segments.size() == 4
+          && segments[0:3] == [row.orgId, 'photo', row.ownerId]
+          && segments[3].matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+      }
+
+      function isValidPhoto(row) {
+        return hasOnlyFields(row, [
+            'inspectionId', 'sampleId', 'remoteKey', 'takenAt', 'lat', 'lng', 'caption', 'width',
+            'height'
+          ])
+          && hasOwnMediaKey(row)
+          && isUnchanged(row, 'remoteKey')
+          && hasOptionalText(row, 'sampleId')
+          && isText(row.takenAt)
+          && hasOptionalNumber(row, 'lat')
+          && hasOptionalNumber(row, 'lng')
+          && hasOptionalText(row, 'caption')
+          && hasOptionalNumber(row, 'width')
+          && hasOptionalNumber(row, 'height');
+      }
+
+      allow get: if canGetAbsentRow();
+      allow read: if isFieldMember(resource.data.orgId);
+      allow create, update: if canWriteChildRow(request.resource.data, photoId)
+        && (isEmptyChildTombstone(request.resource.data) || isValidPhoto(request.resource.data));
+    }
+
+    // Server-written rows
+
+    function canReadOrderRow(row) {
+      return isFieldMember(row.orgId) || isLabStaff(row.orgId, row.labId);
+    }
+
+    match /organizations/{orgId} {
+      allow read: if isMember(resource.data.orgId);
+    }
+
+    match /members/{uid} {
+      // A device reads its own member even when inactive, which is how it learns of deactivation.
+      allow get: if request.auth != null && request.auth.uid == uid;
+      allow list: if request.auth != null && request.auth.uid == resource.data.id;
+      allow read: if isAdmin(resource.data.orgId);
+    }
+
+    match /labs/{labId} {
+      allow read: if isFieldMember(resource.data.orgId)
+        || isLabStaff(resource.data.orgId, resource.data.id);
+    }
+
+    match /templates/{templateId} {
+      allow read: if isFieldMember(resource.data.orgId);
+    }
+
+    match /orders/{orderId} {
+      allow read: if canReadOrderRow(resource.data);
+    }
+
+    match /results/{resultId} {
+      allow read: if canReadOrderRow(resource.data);
+    }
+
+    match /statusEvents/{eventId} {
+      allow read: if canReadOrderRow(resource.data);
+    }
+
+    match /notifications/{notificationId} {
+      function isRecipient() {
+        return isMember(resource.data.orgId) && resource.data.ownerId == request.auth.uid;
+      }
+
+      function changesOnlyReadAt(row) {
+        return row.diff(resource.data).affectedKeys().hasOnly(['readAt', 'syncedAt'])
+          && hasOptionalText(row, 'readAt')
+          && row.syncedAt == request.time;
+      }
+
+      allow read: if isRecipient();
+      allow update: if isRecipient() && changesOnlyReadAt(request.resource.data);
+    }
+  }
+}

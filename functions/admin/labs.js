@@ -1,0 +1,20 @@
+import { normalizeLab, validateLab } from "../../domain/labs";
+import { assertNoErrors } from "../../domain/validation";
+import { ADMIN_ROLES, findOrganizationRow, requireMember } from "../core/access";
+import { firestore } from "../core/firebase";
+import { getEditTimestamps, hasFieldValues, setSyncedRow } from "../core/rows";
+
+export async function saveLab({ lab }, caller) {
+  const { orgId } = await requireMember(caller, ADMIN_ROLES);
+  assertNoErrors(validateLab(lab));
+  const fields = normalizeLab(lab);
+
+  await firestore.runTransaction(async (transaction) => {
+    const storedLab = await findOrganizationRow(orgId, "labs", lab.id, transaction);
+    if (hasFieldValues(storedLab, fields)) {
+      return;
+    }
+    const timestamps = getEditTimestamps(storedLab, lab.createdAt);
+    setSyncedRow(transaction, "labs", { id: lab.id, orgId, ...fields, ...timestamps });
+  });
+}
