@@ -1,6 +1,7 @@
 import { getIn, useFormik } from "formik";
+import memoize from "lodash/memoize";
 import pickBy from "lodash/pickBy";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
 
 import { useServices } from "../context/ServicesContext";
 import { hasErrors } from "../domain/validation";
@@ -14,7 +15,6 @@ import { hasErrors } from "../domain/validation";
 export function useForm({ initialValues, validate, onSubmit, onChange }) {
   const { haptics } = useServices();
   const submitOptionsRef = useRef(undefined);
-  const hasUnreportedEditRef = useRef(false);
 
   async function handleSubmit(submittedValues, { setStatus }) {
     try {
@@ -39,12 +39,20 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
     validateOnChange: false,
     validateOnBlur: false,
   });
-  const { values, touched, status: submitErrors } = formik;
+  const {
+    values,
+    touched,
+    status: submitErrors,
+    setStatus,
+    setFieldValue,
+    setFieldTouched,
+  } = formik;
 
+  const reportedValuesRef = useRef(values);
   const reportEdit = useEffectEvent((editedValues) => onChange?.(editedValues));
   useEffect(() => {
-    if (hasUnreportedEditRef.current) {
-      hasUnreportedEditRef.current = false;
+    if (values !== reportedValuesRef.current) {
+      reportedValuesRef.current = values;
       reportEdit(values);
     }
   }, [values]);
@@ -59,11 +67,28 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
     ...pickBy(validationErrors, (message, name) => isErrorVisible(name)),
   };
 
-  function setValue(name, value) {
-    hasUnreportedEditRef.current = true;
-    formik.setStatus(undefined);
-    formik.setFieldValue(name, value);
-  }
+  const setValue = useCallback(
+    (name, value) => {
+      setStatus(undefined);
+      setFieldValue(name, value);
+    },
+    [setStatus, setFieldValue],
+  );
+
+  const setValues = useCallback(
+    (changes) => Object.entries(changes).forEach(([name, value]) => setValue(name, value)),
+    [setValue],
+  );
+
+  // Stable handlers let a memoized field skip the renders that other fields cause.
+  const getFieldHandlers = useMemo(
+    () =>
+      memoize((name) => ({
+        onChange: (value) => setValue(name, value),
+        onBlur: () => setFieldTouched(name),
+      })),
+    [setValue, setFieldTouched],
+  );
 
   return {
     values,
@@ -74,11 +99,9 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
     submitCount: formik.submitCount - Number(formik.isSubmitting),
     setValue,
     /** Merges `changes` into the values. */
-    setValues(changes) {
-      Object.entries(changes).forEach(([name, value]) => setValue(name, value));
-    },
+    setValues,
     resetValues(nextValues) {
-      hasUnreportedEditRef.current = false;
+      reportedValuesRef.current = nextValues;
       formik.resetForm({ values: nextValues });
     },
     /** Returns the `value`, `error`, `onChange` and `onBlur` props of the field called `name`. */
@@ -86,8 +109,7 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
       return {
         value: getIn(values, name),
         error: errors[name],
-        onChange: (value) => setValue(name, value),
-        onBlur: () => formik.setFieldTouched(name),
+        ...getFieldHandlers(name),
       };
     },
     /** Validates, then calls `onSubmit(values, submitOptions)`. */

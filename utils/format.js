@@ -86,3 +86,8 @@ export function joinParts(parts) {
 export function buildOptions(labelsByValue) {
   return Object.entries(labelsByValue).map(([value, label]) => ({ value, label }));
 }
+
+/** "40.71280, -74.00600": five decimals are about one meter. */
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -1,10 +1,11 @@
 import { parseISO } from "date-fns/parseISO";
+import { memo } from "react";
 
 import { formatDate, getCalendarDate } from "../../utils/format";
 import DateTimePickerField from "./DateTimePickerField";
 
 /** `value` is a calendar date, "2027-01-08", or null. */
-export default function DateField({ value, onChange, ...fieldProps }) {
+function DateField({ value, onChange, ...fieldProps }) {
   return (
     <DateTimePickerField
       placeholder="Choose a date"
@@ -18,3 +19,5 @@ export default function DateField({ value, onChange, ...fieldProps }) {
     />
   );
 }
+
+export default memo(DateField);

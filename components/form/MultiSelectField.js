@@ -1,11 +1,12 @@
 import xor from "lodash/xor";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import OptionButton from "../ui/OptionButton";
 import FieldFrame from "./FieldFrame";
 
 /** `value` is an array of option values or null. `onChange` receives them in the options' order. */
-export default function MultiSelectField({ options, value, onChange, isReadOnly, ...frameProps }) {
+function MultiSelectField({ options, value, onChange, isReadOnly, ...frameProps }) {
   const selectedValues = value ?? [];
 
   function toggleOption(optionValue) {
@@ -32,6 +33,8 @@ export default function MultiSelectField({ options, value, onChange, isReadOnly,
     </FieldFrame>
   );
 }
+
+export default memo(MultiSelectField);
 
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { createThemedStyles, FONTS } from "../../styles/theme";
@@ -32,7 +32,7 @@ function OptionPicker({ label, options, value, onChange, placeholder, style }) {
  * A native picker for a short list of `options`, each `{ value, label }`. Choosing the placeholder
  * reports null; with `isClearable={false}` it is offered only until a value is chosen.
  */
-export default function SelectField({
+function SelectField({
   label,
   options,
   value,
@@ -78,6 +78,8 @@ export default function SelectField({
     </FieldFrame>
   );
 }
+
+export default memo(SelectField);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   wheelItem: { color: colors.text, fontFamily: FONTS.regular, fontSize: 18 },

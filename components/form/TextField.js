@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
@@ -16,7 +17,7 @@ const NEXT_KEY_PROPS = {
  * `unit` and the `right` element sit inside the outline; other props go to the TextInput.
  * The return key moves to the next input, unless the field is `multiline` or has `onSubmitEditing`.
  */
-export default function TextField({
+function TextField({
   label,
   value,
   onChange,
@@ -53,6 +54,8 @@ export default function TextField({
     </FieldFrame>
   );
 }
+
+export default memo(TextField);
 
 const styles = StyleSheet.create({
   unit: { paddingRight: SPACING.md },

@@ -1,4 +1,5 @@
 import { isSameDay } from "date-fns/isSameDay";
+import { memo } from "react";
 
 import { useNow } from "../../hooks/useNow";
 import { formatShortDate, formatTime } from "../../utils/format";
@@ -17,7 +18,7 @@ function formatInstant(instant, now) {
 }
 
 /** `value` is an ISO instant or null. A picked time has no seconds. */
-export default function TimeField({ value, onChange, ...fieldProps }) {
+function TimeField({ value, onChange, ...fieldProps }) {
   const now = useNow();
   return (
     <DateTimePickerField
@@ -32,3 +33,5 @@ export default function TimeField({ value, onChange, ...fieldProps }) {
     />
   );
 }
+
+export default memo(TimeField);

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import SegmentedControl from "../ui/SegmentedControl";
 import FieldFrame from "./FieldFrame";
 
@@ -7,7 +9,7 @@ const OPTIONS = [
 ];
 
 /** `value` is true, false or null. Pressing the chosen answer of an optional field clears it. */
-export default function YesNoField({ value, onChange, isReadOnly, ...frameProps }) {
+function YesNoField({ value, onChange, isReadOnly, ...frameProps }) {
   function handleChange(answer) {
     const shouldClear = answer === value && !frameProps.isRequired;
     return onChange(shouldClear ? null : answer);
@@ -26,3 +28,5 @@ export default function YesNoField({ value, onChange, isReadOnly, ...frameProps 
     </FieldFrame>
   );
 }
+
+export default memo(YesNoField);

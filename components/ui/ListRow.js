@@ -41,8 +41,8 @@ export default function ListRow({
             {subtitle}
           </AppText>
         )}
-        {isNarrowLayout && Boolean(chip) && <View style={styles.chipBelow}>{chip}</View>}
         {children}
+        {isNarrowLayout && Boolean(chip) && <View style={styles.chipBelow}>{chip}</View>}
       </View>
       {!isNarrowLayout && chip}
       {right}

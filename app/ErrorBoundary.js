@@ -1,0 +1,27 @@
+import { Component } from "react";
+
+import { ServicesContext } from "../context/ServicesContext";
+import RecoveryScreen from "./screens/RecoveryScreen";
+
+/** Catches render errors. It sits inside the session, so the store stays open and sync goes on. */
+export default class ErrorBoundary extends Component {
+  static contextType = ServicesContext;
+
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    this.context.reportError(error);
+    this.context.system.hideSplashScreen();
+  }
+
+  render() {
+    if (this.state.hasError) {
+      return <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />;
+    }
+    return this.props.children;
+  }
+}

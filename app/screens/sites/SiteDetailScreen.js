@@ -1,0 +1,95 @@
+import InspectionRow from "../../../components/inspections/InspectionRow";
+import SiteCard from "../../../components/sites/SiteCard";
+import Banner from "../../../components/ui/Banner";
+import Button from "../../../components/ui/Button";
+import CardList from "../../../components/ui/CardList";
+import IconButton from "../../../components/ui/IconButton";
+import NoRecordsState from "../../../components/ui/NoRecordsState";
+import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import Screen from "../../../components/ui/Screen";
+import { useFeedback } from "../../../context/FeedbackContext";
+import { useSiteInspections } from "../../../hooks/useInspections";
+import { useSite, useSiteActions } from "../../../hooks/useSites";
+import { useSyncNow } from "../../../hooks/useSyncStatus";
+
+export default function SiteDetailScreen({ navigation, route }) {
+  const { siteId } = route.params;
+  const { site, isOwner, isLoading } = useSite(siteId);
+  const history = useSiteInspections(siteId);
+  const { deleteSite } = useSiteActions();
+  const { confirmAction, showSuccess } = useFeedback();
+  const syncNow = useSyncNow();
+
+  if (!site) {
+    return <RecordFallbackScreen noun="site" isLoading={isLoading} />;
+  }
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: "Delete this site?",
+      message: `${site.name} and its notes will be removed for everyone in your organization.`,
+      confirmTitle: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteSite(siteId);
+      showSuccess("Site deleted");
+      navigation.goBack();
+    }
+  }
+
+  const header = (
+    <>
+      {!isOwner && (
+        <Banner
+          icon="lock-closed-outline"
+          message={`Only ${site.ownerName}, who added this site, can edit it. You can inspect it.`}
+        />
+      )}
+      <SiteCard site={site} />
+    </>
+  );
+
+  const emptyState = (
+    <NoRecordsState
+      icon="clipboard-outline"
+      title="No inspections yet"
+      message="Every inspection of this site will be listed here."
+      actionTitle={isOwner && "Delete site"}
+      actionVariant="secondary"
+      onAction={handleDelete}
+    />
+  );
+
+  return (
+    <Screen
+      title={site.name}
+      headerAction={
+        isOwner && (
+          <IconButton
+            icon="create-outline"
+            label="Edit site"
+            onPress={() => navigation.navigate("SiteEditor", { siteId })}
+          />
+        )
+      }
+      isScrollable={false}
+      footer={
+        <Button
+          title="New inspection"
+          icon="add"
+          onPress={() => navigation.navigate("InspectionSetup", { siteId })}
+        />
+      }
+    >
+      <CardList
+        header={header}
+        sections={[{ title: "Inspection history", rows: history.inspections }]}
+        renderRow={(inspection) => <InspectionRow inspection={inspection} isSiteHistory />}
+        empty={emptyState}
+        isLoading={history.isLoading}
+        onRefresh={syncNow}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { useFeedback } from "../../context/FeedbackContext";
+import {
+  useInspection,
+  useInspectionActions,
+  useInspectionCounts,
+} from "../../hooks/useInspections";
+import { formatCount, formatDate, joinParts } from "../../utils/format";
+import ActionSheet from "../ui/ActionSheet";
+import IconButton from "../ui/IconButton";
+
+export default function InspectionMenu({ inspection }) {
+  const inspectionId = inspection.id;
+  const navigation = useNavigation();
+  const { site, siteName, isOwner } = useInspection(inspectionId);
+  const { sampleCount, photoCount } = useInspectionCounts(inspectionId);
+  const { reopenInspection, assertInspectionDeletable, deleteInspection } = useInspectionActions();
+  const { confirmAction, showSuccess } = useFeedback();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDraft = inspection.status === "draft";
+
+  async function handleReopen() {
+    await reopenInspection(inspectionId);
+    showSuccess("Inspection reopened");
+  }
+
+  async function handleDelete() {
+    assertInspectionDeletable(inspection);
+    const contents = `${formatCount(sampleCount, "sample")} and ${formatCount(photoCount, "photo")}`;
+    const isConfirmed = await confirmAction({
+      title: "Delete this inspection?",
+      message: `${inspection.number} at ${siteName} will be removed for everyone, with its answers, ${contents}. This can't be undone.`,
+      confirmTitle: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteInspection(inspectionId);
+      showSuccess("Inspection deleted");
+      navigation.goBack();
+    }
+  }
+
+  const readerActions = [
+    {
+      title: "Report and export",
+      subtitle: "PDF for the client, CSV or ZIP",
+      icon: "document-text-outline",
+      onPress: () => navigation.navigate("Report", { inspectionId }),
+    },
+    site && {
+      title: "Site details",
+      subtitle: "Notes, directions and history",
+      icon: "business-outline",
+      onPress: () => navigation.navigate("SiteDetail", { siteId: site.id }),
+    },
+  ];
+  const draftActions = [
+    {
+      title: "Date and licenses",
+      subtitle: joinParts([
+        formatDate(inspection.date),
+        formatCount(inspection.licenses.length, "license"),
+      ]),
+      icon: "ribbon-outline",
+      onPress: () => navigation.navigate("InspectionSetup", { inspectionId }),
+    },
+    {
+      title: "Delete inspection",
+      icon: "trash-outline",
+      isDestructive: true,
+      onPress: handleDelete,
+    },
+  ];
+  const completedActions = [
+    {
+      title: "Reopen inspection",
+      subtitle: "To change or delete it",
+      icon: "lock-open-outline",
+      onPress: handleReopen,
+    },
+  ];
+  const ownerActions = isDraft ? draftActions : completedActions;
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-vertical"
+        label="More actions"
+        size={20}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isOpen}
+        title={siteName}
+        actions={isOwner ? [...readerActions, ...ownerActions] : readerActions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import xor from "lodash/xor";
+
+import { isLicenseValidOn } from "../../domain/licenses";
+import { isLicenseRequired, SPECIALTY_LABELS } from "../../domain/specialties";
+import { formatDate, joinParts } from "../../utils/format";
+import Banner from "../ui/Banner";
+import CheckboxRow from "../ui/CheckboxRow";
+import Chip from "../ui/Chip";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+import SectionHeader from "../ui/SectionHeader";
+
+/** A license that has expired by the calendar `date` is listed, but cannot be selected. */
+export default function LicensePicker({ licenses, selectedIds, date, specialty, onChange }) {
+  const navigation = useNavigation();
+
+  function renderLicense(license) {
+    const isValid = isLicenseValidOn(license, date);
+    const expiry = `${isValid ? "expires" : "expired"} ${formatDate(license.expiresOn)}`;
+    return (
+      <CheckboxRow
+        key={license.id}
+        title={license.kind}
+        subtitle={joinParts([license.number, expiry])}
+        chip={!isValid && <Chip label="Expired" tone="danger" />}
+        isChecked={selectedIds.includes(license.id)}
+        isDisabled={!isValid}
+        onChange={() => onChange(xor(selectedIds, [license.id]))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title="Licenses that apply" />
+      <ListCard>
+        {licenses.map(renderLicense)}
+        <ListRow
+          icon="ribbon-outline"
+          title="Add a license"
+          subtitle="Shown on reports and lab orders"
+          onPress={() => navigation.navigate("LicenseEditor", {})}
+        />
+      </ListCard>
+      {isLicenseRequired(specialty) && selectedIds.length === 0 && (
+        <Banner
+          tone="info"
+          message={`${SPECIALTY_LABELS[specialty]} inspections need a license before you can complete them.`}
+        />
+      )}
+    </>
+  );
+}

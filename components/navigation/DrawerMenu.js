@@ -1,0 +1,66 @@
+import { useDrawerStatus } from "@react-navigation/drawer";
+import { StatusBar } from "expo-status-bar";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useSession } from "../../context/SessionContext";
+import { ROLE_LABELS } from "../../domain/accounts";
+import { useUnreadCount } from "../../hooks/useNotifications";
+import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { createThemedStyles, SPACING } from "../../styles/theme";
+import { joinParts } from "../../utils/format";
+import AppText from "../ui/AppText";
+import BrandMark from "../ui/BrandMark";
+import DrawerMenuItem from "./DrawerMenuItem";
+
+export default function DrawerMenu({ routes, activeRouteName, onSelect }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOpen = useDrawerStatus() === "open";
+  const { member, organization } = useSession();
+  const unreadCount = useUnreadCount();
+  const { pendingCount, failedCount } = useSyncStatus();
+
+  const counters = {
+    Notifications: { count: unreadCount, tone: "info", description: "unread" },
+    Sync: {
+      count: pendingCount + failedCount,
+      tone: failedCount > 0 ? "danger" : "warning",
+      description: "not sent",
+    },
+  };
+
+  return (
+    <View aria-hidden={!isOpen} style={styles.menu}>
+      {isOpen && <StatusBar style="light" />}
+      <View style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}>
+        <BrandMark />
+        <AppText variant="heading" color="onBrand" numberOfLines={2} style={styles.organization}>
+          {organization.name}
+        </AppText>
+        <AppText variant="detail" color="onBrandMuted" numberOfLines={2}>
+          {joinParts([member.displayName, ROLE_LABELS[member.role]])}
+        </AppText>
+      </View>
+      <ScrollView contentContainerStyle={[styles.items, { paddingBottom: insets.bottom }]}>
+        {routes.map(({ name, title = name, icon }) => (
+          <DrawerMenuItem
+            key={name}
+            title={title}
+            icon={icon}
+            counter={counters[name]}
+            isActive={name === activeRouteName}
+            onPress={() => onSelect(name)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  menu: { flex: 1 },
+  header: { paddingHorizontal: 20, paddingBottom: 20, backgroundColor: colors.brand },
+  organization: { marginTop: SPACING.md },
+  items: { padding: SPACING.md },
+}));

@@ -1,0 +1,34 @@
+import { useServices } from "../../context/ServicesContext";
+import { formatCoordinates } from "../../utils/format";
+import AppText from "../ui/AppText";
+import Button from "../ui/Button";
+import ListCard from "../ui/ListCard";
+import ListRow from "../ui/ListRow";
+
+export default function SiteCard({ site }) {
+  const { system } = useServices();
+  const { address, lat, lng, notes } = site;
+  return (
+    <ListCard>
+      <ListRow
+        icon="location-outline"
+        title={address}
+        subtitle={lat === null ? "No GPS pin" : formatCoordinates(site)}
+        chip={
+          <Button
+            title="Directions"
+            variant="link"
+            onPress={() => system.openDirections({ lat, lng, address })}
+          />
+        }
+      />
+      {Boolean(notes) && (
+        <ListRow icon="reader-outline" tone="neutral" title="Notes">
+          <AppText variant="detail" color="mutedText" selectable>
+            {notes}
+          </AppText>
+        </ListRow>
+      )}
+    </ListCard>
+  );
+}

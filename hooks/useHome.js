@@ -1,0 +1,46 @@
+import maxBy from "lodash/maxBy";
+import { useMemo } from "react";
+
+import { getFormProgress } from "../domain/forms/progress";
+import { findTemplate } from "../domain/forms/templates";
+import { sortInspectionsByDate } from "../domain/inspections";
+import { isAwaitingResults } from "../domain/orders/status";
+import { useDatabase } from "./useDatabase";
+import { useRecentRows, useRows } from "./useRows";
+
+const MAX_HOME_ROWS = 5;
+
+/** Returns the user's own rows first, so that a colleague's do not push them off Home. */
+function takeOwnFirst(rows, isOwn) {
+  const colleagueRows = rows.filter((row) => !isOwn(row));
+  return [...rows.filter(isOwn), ...colleagueRows].slice(0, MAX_HOME_ROWS);
+}
+
+export function useHome() {
+  const { uid } = useDatabase();
+  const inspections = useRecentRows("inspections");
+  const orders = useRecentRows("orders");
+
+  function isOwn(row) {
+    return row.inspectorId === uid;
+  }
+
+  const ownDrafts = inspections.rows.filter((row) => isOwn(row) && row.status === "draft");
+  const currentDraft = maxBy(ownDrafts, "updatedAt") ?? null;
+  const otherInspections = inspections.rows.filter((row) => row !== currentDraft);
+
+  return {
+    currentDraft,
+    awaitingOrders: takeOwnFirst(orders.rows.filter(isAwaitingResults), isOwn),
+    recentInspections: sortInspectionsByDate(takeOwnFirst(otherInspections, isOwn)),
+    isEmpty: inspections.rows.length === 0,
+    isLoading: inspections.isLoading || orders.isLoading,
+  };
+}
+
+/** Returns `{ answeredCount, requiredCount }`, or null while the template is not on the device. */
+export function useFormProgress({ specialty, templateVersion, answers }) {
+  const { rows: publishedTemplates } = useRows("templates");
+  const template = findTemplate(publishedTemplates, specialty, templateVersion);
+  return useMemo(() => template && getFormProgress(template, answers), [template, answers]);
+}
