@@ -20,6 +20,8 @@ const ES_MODULE_PACKAGE_PREFIXES = [
 
 // jest-expo replaces `fetch` with a mock unless this is set, and the tests call real emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// Google's libraries otherwise look for a cloud metadata server.
+process.env.METADATA_SERVER_DETECTION = "none";
 // A zone with daylight saving time and a negative offset exposes calendar-date mistakes.
 process.env.TZ = "America/New_York";
 

@@ -1,0 +1,45 @@
+import { CameraView as ExpoCameraView } from "expo-camera";
+import { useImperativeHandle, useRef } from "react";
+
+const PICTURE_QUALITY = 0.9;
+const BARCODE_SETTINGS = {
+  barcodeTypes: ["qr", "code128", "code39", "code93", "datamatrix", "codabar", "itf14", "ean13"],
+};
+
+/** The back camera. Call `ref.takePicture()` only after `onReady`. `zoom` is from 0 to 1. */
+export default function CameraView({
+  ref,
+  isTorchOn = false,
+  zoom = 0,
+  onReady,
+  onError,
+  onBarcode,
+  style,
+}) {
+  const cameraRef = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    async takePicture() {
+      const { uri, width, height } = await cameraRef.current.takePictureAsync({
+        quality: PICTURE_QUALITY,
+      });
+      return { uri, width, height };
+    },
+  }));
+
+  return (
+    <ExpoCameraView
+      ref={cameraRef}
+      facing="back"
+      enableTorch={isTorchOn}
+      zoom={zoom}
+      // The app is locked to portrait, and a picture taken sideways must still be upright.
+      responsiveOrientationWhenOrientationLocked
+      barcodeScannerSettings={onBarcode && BARCODE_SETTINGS}
+      onBarcodeScanned={onBarcode && ((barcode) => onBarcode(barcode.data))}
+      onCameraReady={onReady}
+      onMountError={onError}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { startOfMinute } from "date-fns/startOfMinute";
+import { useEffect, useEffectEvent } from "react";
+import { Platform, StyleSheet } from "react-native";
+
+/** Resolves to the chosen Date, or to null when the dialog is dismissed. */
+function openAndroidDialog(mode, value) {
+  return new Promise((resolve, reject) => {
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      onValueChange: (event, date) => resolve(date),
+      onDismiss: () => resolve(null),
+      onError: reject,
+    });
+  });
+}
+
+// Android has no combined dialog, so it asks for the date and then for the time.
+async function pickWithDialogs(mode, value) {
+  const date = await openAndroidDialog("date", value);
+  return date && mode === "datetime" ? openAndroidDialog("time", date) : date;
+}
+
+function DialogPicker({ mode, value, onChange, onDismiss }) {
+  const showDialogs = useEffectEvent(async () => {
+    try {
+      const date = await pickWithDialogs(mode, value);
+      if (date) {
+        onChange(date);
+      }
+    } finally {
+      onDismiss();
+    }
+  });
+
+  useEffect(() => {
+    showDialogs();
+  }, []);
+
+  return null;
+}
+
+/** Open while mounted. `mode` is "date" or "datetime". */
+export default function DateTimePicker({ mode, value, onChange, onDismiss, renderSheet }) {
+  // The pickers keep the seconds of `value`, which would distort a duration between picked times.
+  function handleChange(date) {
+    onChange(startOfMinute(date));
+  }
+
+  if (Platform.OS === "android") {
+    return <DialogPicker mode={mode} value={value} onChange={handleChange} onDismiss={onDismiss} />;
+  }
+  return renderSheet(
+    <NativePicker
+      mode={mode}
+      display={mode === "date" ? "inline" : "spinner"}
+      value={value}
+      onValueChange={(event, date) => handleChange(date)}
+      style={styles.inlinePicker}
+    />,
+  );
+}
+
+const styles = StyleSheet.create({
+  inlinePicker: { alignSelf: "center" },
+});
