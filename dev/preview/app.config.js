@@ -1,0 +1,3 @@
+const { name, slug, version, userInterfaceStyle } = require("../../app.config");
+
+module.exports = { name, slug, version, userInterfaceStyle, platforms: ["web"] };

@@ -1,0 +1,57 @@
+import { PREVIEW_URL } from "../scripts/metro";
+import { applyVariant, PIXEL_RATIO } from "./variants";
+
+const ACTION_TIMEOUT_MS = 20_000;
+const BUNDLE_TIMEOUT_MS = 300_000;
+
+// Libraries that target phones use props that react-native-web reports as deprecated.
+const LIBRARY_WARNING_PATTERN =
+  /props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver/;
+
+function collectProblems(page) {
+  const problems = new Set();
+  page.on("pageerror", (error) => problems.add(error.message));
+  page.on("console", (message) => {
+    const isProblem = ["error", "warning"].includes(message.type());
+    // The browser's own messages, such as a request that failed offline, have no arguments.
+    const isFromScript = message.args().length > 0;
+    if (isProblem && isFromScript && !LIBRARY_WARNING_PATTERN.test(message.text())) {
+      problems.add(message.text());
+    }
+  });
+  return problems;
+}
+
+/** Opens a page with empty storage. `problems` collects the app's console errors and warnings. */
+export async function openPhone(browser, variant) {
+  const context = await browser.newContext({
+    deviceScaleFactor: PIXEL_RATIO,
+    reducedMotion: "reduce",
+    locale: "en-US",
+    timezoneId: "America/New_York",
+  });
+  const page = await context.newPage();
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // Without its WebSocket, Metro cannot reload the page when a source file changes during a scene.
+  await page.routeWebSocket(/./, () => {});
+
+  const phone = {
+    page,
+    devTools: await context.newCDPSession(page),
+    problems: collectProblems(page),
+  };
+  await applyVariant(phone, variant);
+  return phone;
+}
+
+export async function loadPreview(page) {
+  const [bundle] = await Promise.all([
+    page.waitForResponse(/\.bundle\?/, { timeout: BUNDLE_TIMEOUT_MS }),
+    page.goto(PREVIEW_URL, { timeout: BUNDLE_TIMEOUT_MS }),
+  ]);
+  if (!bundle.ok()) {
+    const response = await fetch(bundle.url());
+    throw new Error(`Metro could not build the preview: ${(await response.text()).slice(0, 600)}`);
+  }
+  await page.waitForFunction(() => Boolean(window.preview));
+}

@@ -1,0 +1,55 @@
+export const PIXEL_RATIO = 2;
+
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 693 }, insets: { top: 39, bottom: 28 } };
+
+export const VARIANTS = {
+  light: { ...LARGE_PHONE, colorScheme: "light" },
+  dark: { ...LARGE_PHONE, colorScheme: "dark" },
+  narrow: { ...SMALL_PHONE, colorScheme: "light" },
+};
+
+const IDLE_DURATION_MS = 250;
+const MAX_IDLE_WAIT_MS = 3000;
+
+/** Runs in the page. Resolves when the DOM has not changed for `idleDurationMs`. */
+function waitUntilDomIdle({ idleDurationMs, timeoutMs }) {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, idleDurationMs);
+    const observer = new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, idleDurationMs);
+    });
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    setTimeout(() => {
+      observer.disconnect();
+      resolve();
+    }, timeoutMs);
+  });
+}
+
+export async function waitUntilRendered(page) {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.locator('[data-testid="pdf-view"][aria-busy="true"]').waitFor({ state: "detached" });
+  await page.evaluate(waitUntilDomIdle, {
+    idleDurationMs: IDLE_DURATION_MS,
+    timeoutMs: MAX_IDLE_WAIT_MS,
+  });
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+}
+
+export async function applyVariant({ page, devTools }, { viewport, insets, colorScheme }) {
+  await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+}
+
+/** Writes `<basePath>-<variant>.png` for each of `variantNames`, then restores the first variant. */
+export async function captureVariants(phone, { basePath, variantNames }) {
+  for (const variantName of variantNames) {
+    await applyVariant(phone, VARIANTS[variantName]);
+    await waitUntilRendered(phone.page);
+    await phone.page.screenshot({ path: `${basePath}-${variantName}.png` });
+  }
+  await applyVariant(phone, VARIANTS[variantNames[0]]);
+}
