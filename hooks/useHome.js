@@ -2,11 +2,11 @@ import maxBy from "lodash/maxBy";
 import { useMemo } from "react";
 
 import { getFormProgress } from "../domain/forms/progress";
-import { findTemplate } from "../domain/forms/templates";
 import { sortInspectionsByDate } from "../domain/inspections";
 import { isAwaitingResults } from "../domain/orders/status";
 import { useDatabase } from "./useDatabase";
-import { useRecentRows, useRows } from "./useRows";
+import { useRecentRows } from "./useRows";
+import { useTemplate } from "./useTemplates";
 
 const MAX_HOME_ROWS = 5;
 
@@ -40,7 +40,6 @@ export function useHome() {
 
 /** Returns `{ answeredCount, requiredCount }`, or null while the template is not on the device. */
 export function useFormProgress({ specialty, templateVersion, answers }) {
-  const { rows: publishedTemplates } = useRows("templates");
-  const template = findTemplate(publishedTemplates, specialty, templateVersion);
+  const { template } = useTemplate(specialty, templateVersion);
   return useMemo(() => template && getFormProgress(template, answers), [template, answers]);
 }
