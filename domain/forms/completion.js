@@ -12,7 +12,7 @@ export function isLicenseMissing({ specialty, licenses, date }) {
 
 function getFinalAnswer({ rows, value }) {
   if (rows) {
-    return rows.map((row) => ({ rowId: row.answers.rowId, ...getFinalAnswers(row.states) }));
+    return rows.map((row) => ({ rowId: row.id, ...getFinalAnswers(row.states) }));
   }
   return typeof value === "string" ? value.trim() : value;
 }

@@ -15,7 +15,7 @@ import { getRangeError, getRequiredMessage, parseAnswer } from "./parseAnswer";
  * @property {?string} error
  * @property {boolean} [isMissing] True when `error` reports a blank required field.
  * @property {FieldState[]} [inputs] For a formula, the states that it reads.
- * @property {object[]} [rows] For a repeating section, `{ answers, number, states, hasError }`.
+ * @property {object[]} [rows] For a repeating section, `{ id, number, answers, states, hasError }`.
  */
 
 export const ROW_LIMIT_MESSAGE = `A section holds at most ${formatNumber(MAX_REPEATING_ROWS)} entries`;
@@ -48,7 +48,8 @@ function getRowsError(field, rows) {
 function evaluateRows(field, answer, scope) {
   const rows = (Array.isArray(answer) ? answer : []).map((answers, index) => {
     const states = evaluateFields(field.fields, answers, { outerStates: scope.states });
-    return { answers, number: index + 1, states, hasError: getInvalidStates(states).length > 0 };
+    const hasError = getInvalidStates(states).length > 0;
+    return { id: getAnswer(answers, "rowId"), number: index + 1, answers, states, hasError };
   });
   return { value: rows.length > 0 ? answer : null, error: getRowsError(field, rows), rows };
 }

@@ -1,0 +1,30 @@
+import ReadOnlyFormBanner from "../../../components/template/ReadOnlyFormBanner";
+import RowDetails from "../../../components/template/RowDetails";
+import RowEditor from "../../../components/template/RowEditor";
+import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import Screen from "../../../components/ui/Screen";
+import { useAnswerRows } from "../../../hooks/useAnswers";
+import { useDraft } from "../../../hooks/useDraft";
+
+export default function FormRowEditorScreen({ route }) {
+  const { inspectionId, sectionKey, rowId } = route.params;
+  const answerRows = useAnswerRows({ inspectionId, sectionKey });
+  // One draft per section, so an interrupted entry returns whichever row is opened next.
+  const rowDraft = useDraft(`formRow:${inspectionId}:${sectionKey}`);
+  const { inspection, section, rows, siteName, isOwner, isEditable } = answerRows;
+  const row = rows.find(({ id }) => id === rowId);
+  const isLoading = answerRows.isLoading || rowDraft.isLoading;
+
+  if (isLoading || !section || (!isEditable && !row)) {
+    return <RecordFallbackScreen noun="entry" isLoading={isLoading} />;
+  }
+  if (isEditable) {
+    return <RowEditor answerRows={answerRows} initialRow={row} rowDraft={rowDraft} />;
+  }
+  return (
+    <Screen title={`${section.rowLabel} ${row.number}`} subtitle={siteName}>
+      <ReadOnlyFormBanner inspection={inspection} isOwner={isOwner} />
+      <RowDetails row={row} />
+    </Screen>
+  );
+}

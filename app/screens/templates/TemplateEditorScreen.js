@@ -1,0 +1,15 @@
+import TemplateEditor from "../../../components/template/TemplateEditor";
+import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import { useLatestTemplates, useTemplateDraft } from "../../../hooks/useTemplates";
+
+export default function TemplateEditorScreen({ route }) {
+  const { specialty } = route.params;
+  const { templates, isLoading } = useLatestTemplates();
+  const templateDraft = useTemplateDraft(specialty);
+
+  if (isLoading || templateDraft.isLoading) {
+    return <RecordFallbackScreen noun="template" isLoading />;
+  }
+  const latestTemplate = templates.find((template) => template.specialty === specialty);
+  return <TemplateEditor latestTemplate={latestTemplate} templateDraft={templateDraft} />;
+}

@@ -1,0 +1,71 @@
+import { memo } from "react";
+
+import { useFieldState } from "../../hooks/useFieldState";
+import DateField from "../form/DateField";
+import MultiSelectField from "../form/MultiSelectField";
+import SelectField from "../form/SelectField";
+import TextField from "../form/TextField";
+import YesNoField from "../form/YesNoField";
+import CalculatedField from "./CalculatedField";
+import NumberAnswerField from "./NumberAnswerField";
+
+const CHOICE_FIELDS = {
+  bool: YesNoField,
+  date: DateField,
+  select: SelectField,
+  multiselect: MultiSelectField,
+};
+
+const KEYBOARD_PROPS = {
+  phone: { keyboardType: "phone-pad" },
+  email: { keyboardType: "email-address", autoCapitalize: "none", autoCorrect: false },
+  code: { autoCapitalize: "characters", autoCorrect: false },
+};
+
+/** One template field bound to a form store. A missing answer is marked only once `isSubmitted`. */
+function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus }) {
+  const state = useFieldState(store, fieldKey);
+  const { field, answer, value } = state;
+  const error = state.isMissing && !isSubmitted ? null : state.error;
+  const fieldProps = {
+    label: field.label,
+    hint: isReadOnly ? null : field.hint,
+    isRequired: field.required && !isReadOnly,
+    isReadOnly,
+    error,
+    onChange: (nextAnswer) => store.setAnswer(fieldKey, nextAnswer),
+  };
+
+  if (field.formula) {
+    return <CalculatedField state={state} error={error} />;
+  }
+  if (field.type === "number") {
+    const acceptsNegative = (field.min ?? -Infinity) < 0;
+    return (
+      <NumberAnswerField
+        {...fieldProps}
+        value={answer}
+        unit={field.unit}
+        keypad={acceptsNegative ? "signed" : "decimal"}
+        isSubmitted={isSubmitted}
+        autoFocus={autoFocus}
+      />
+    );
+  }
+  if (field.type === "text") {
+    return (
+      <TextField
+        {...fieldProps}
+        {...KEYBOARD_PROPS[field.keyboard]}
+        value={String(answer ?? "")}
+        multiline={field.multiline === true}
+        autoFocus={autoFocus}
+      />
+    );
+  }
+  const ChoiceField = CHOICE_FIELDS[field.type];
+  const options = field.options?.map((option) => ({ value: option, label: option }));
+  return <ChoiceField {...fieldProps} value={value} options={options} />;
+}
+
+export default memo(AnswerField);

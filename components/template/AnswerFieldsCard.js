@@ -1,0 +1,68 @@
+import isEqual from "lodash/isEqual";
+import { useMemo, useSyncExternalStore } from "react";
+
+import FieldRow from "../form/FieldRow";
+import Card from "../ui/Card";
+import AnswerField from "./AnswerField";
+
+// The longest label that fits on one line of half a card.
+const MAX_PAIRED_LABEL_LENGTH = 16;
+
+function isShortNumber({ type, formula, hint, label }) {
+  return type === "number" && !formula && !hint && label.length <= MAX_PAIRED_LABEL_LENGTH;
+}
+
+// Equal conditions make a pair appear and disappear together, so a focused input never remounts.
+function canPairFields(first, second) {
+  return (
+    isShortNumber(first) && isShortNumber(second) && isEqual(first.conditions, second.conditions)
+  );
+}
+
+/** Groups `fields` into lines of one field, or of two adjacent short numbers. */
+function groupIntoLines(fields) {
+  const lines = [];
+  for (const field of fields) {
+    const lastLine = lines.at(-1);
+    if (lastLine?.length === 1 && canPairFields(lastLine[0], field)) {
+      lastLine.push(field);
+    } else {
+      lines.push([field]);
+    }
+  }
+  return lines;
+}
+
+/** The visible ones of `fields` in a card. With `mountedKeys`, only those fields are rendered. */
+export default function AnswerFieldsCard({
+  store,
+  fields,
+  mountedKeys,
+  autoFocusKey,
+  ...fieldProps
+}) {
+  const visibleKeys = useSyncExternalStore(store.subscribe, store.getVisibleKeys);
+  const lines = useMemo(() => groupIntoLines(fields), [fields]);
+  const renderedKeys = mountedKeys ?? visibleKeys;
+
+  function renderField({ key }) {
+    return (
+      <AnswerField
+        key={key}
+        {...fieldProps}
+        store={store}
+        fieldKey={key}
+        autoFocus={key === autoFocusKey}
+      />
+    );
+  }
+
+  function renderLine(line) {
+    if (line.length === 1) {
+      return renderField(line[0]);
+    }
+    return <FieldRow key={line[0].key}>{line.map(renderField)}</FieldRow>;
+  }
+
+  return <Card>{lines.filter((line) => renderedKeys.has(line[0].key)).map(renderLine)}</Card>;
+}

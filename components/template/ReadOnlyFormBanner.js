@@ -1,0 +1,25 @@
+import { useInspectionActions } from "../../hooks/useInspections";
+import { formatDate } from "../../utils/format";
+import Banner from "../ui/Banner";
+
+export default function ReadOnlyFormBanner({ inspection, isOwner }) {
+  const { reopenInspection } = useInspectionActions();
+
+  if (!isOwner) {
+    return (
+      <Banner
+        icon="lock-closed-outline"
+        message={`Only ${inspection.inspectorName} can change this inspection.`}
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="success"
+      title={`Completed ${formatDate(inspection.completedAt)}`}
+      message="The form is locked. You can still add samples, photos and orders."
+      actionTitle="Reopen"
+      onAction={() => reopenInspection(inspection.id)}
+    />
+  );
+}

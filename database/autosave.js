@@ -1,0 +1,73 @@
+import debounce from "lodash/debounce";
+import omitBy from "lodash/omitBy";
+
+const TYPING_PAUSE_MS = 400;
+const MAX_UNSAVED_MS = 2000;
+
+const SAVED_STATUS = { hasUnsavedChanges: false, error: null };
+const SAVING_STATUS = { hasUnsavedChanges: true, error: null };
+
+/**
+ * Batches keyed changes into calls of `writeChanges(changes)`. A change stays queued until a write
+ * that includes it resolves, so a failed write loses nothing and the next one includes it again.
+ */
+export function createAutosave(writeChanges) {
+  const listeners = new Set();
+  let unsavedChanges = {};
+  let status = SAVED_STATUS;
+  let lastWrite = Promise.resolve(true);
+
+  function setStatus(nextStatus) {
+    status = nextStatus;
+    listeners.forEach((listener) => listener());
+  }
+
+  function hasUnsavedChanges() {
+    return Object.keys(unsavedChanges).length > 0;
+  }
+
+  async function writeUnsavedChanges() {
+    if (!hasUnsavedChanges()) {
+      return true;
+    }
+    const changes = unsavedChanges;
+    try {
+      await writeChanges(changes);
+    } catch (error) {
+      setStatus({ hasUnsavedChanges: true, error });
+      return false;
+    }
+    // A value that changed again during the write stays queued.
+    unsavedChanges = omitBy(unsavedChanges, (value, key) => value === changes[key]);
+    setStatus(hasUnsavedChanges() ? SAVING_STATUS : SAVED_STATUS);
+    return true;
+  }
+
+  const scheduleFlush = debounce(flushChanges, TYPING_PAUSE_MS, { maxWait: MAX_UNSAVED_MS });
+
+  /** Writes the queued changes now. Resolves to false, with the error in the status, on failure. */
+  function flushChanges() {
+    scheduleFlush.cancel();
+    lastWrite = lastWrite.then(writeUnsavedChanges);
+    return lastWrite;
+  }
+
+  return {
+    flushChanges,
+    getStatus: () => status,
+    getUnsavedChanges: () => unsavedChanges,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    queueChange(key, value) {
+      unsavedChanges = { ...unsavedChanges, [key]: value };
+      if (!status.error) {
+        setStatus(SAVING_STATUS);
+      }
+      scheduleFlush();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import pick from "lodash/pick";
+
+import { joinParts } from "../../utils/format";
+import { createRowSearch } from "../../utils/search";
+import { AppError } from "../errors";
+import { MAX_REPEATING_ROWS } from "../limits";
+import { ROW_LIMIT_MESSAGE } from "./fieldStates";
+import { formatAnswer } from "./formatAnswer";
+
+/** Returns the answers of a new row of `section`: the `carryOver` fields of `previousAnswers`. */
+export function buildNextRow(section, previousAnswers, rowId) {
+  const carriedKeys = section.fields.filter((field) => field.carryOver).map(({ key }) => key);
+  return { rowId, ...pick(previousAnswers, carriedKeys) };
+}
+
+function assertBelowRowLimit(rows) {
+  if (rows.length >= MAX_REPEATING_ROWS) {
+    throw new AppError(`Row count ${rows.length} is at the limit`, {
+      code: "resource-exhausted",
+      reason: "too_many_rows",
+      userMessage: `${ROW_LIMIT_MESSAGE}. Start another inspection for the rest.`,
+    });
+  }
+}
+
+/** Returns the stored `rows` with `row` appended, or in place of the one that has its `rowId`. */
+export function upsertRow(rows, row) {
+  if (rows.some(({ rowId }) => rowId === row.rowId)) {
+    return rows.map((storedRow) => (storedRow.rowId === row.rowId ? row : storedRow));
+  }
+  assertBelowRowLimit(rows);
+  return [...rows, row];
+}
+
+/** Searches evaluated rows by their number and entered values. */
+export const searchAnswerRows = createRowSearch((row) => {
+  const enteredStates = [...row.states.values()].filter(({ field }) => !field.formula);
+  return [row.number, ...enteredStates.map(({ value }) => value)];
+});
+
+function isEnteredNumber(field) {
+  return field.type === "number" && !field.formula;
+}
+
+// Text and options describe themselves, and so does a number whose unit no other field shares.
+function formatDetail(section, state) {
+  const { field } = state;
+  const isUnitAmbiguous =
+    !field.unit ||
+    section.fields.some(
+      (other) => other !== field && isEnteredNumber(other) && other.unit === field.unit,
+    );
+  const needsLabel = field.type === "bool" || (field.type === "number" && isUnitAmbiguous);
+  return needsLabel ? `${field.label} ${formatAnswer(state)}` : formatAnswer(state);
+}
+
+/**
+ * Returns `{ title, reading, details }` for a row in a list. The title is its required text and
+ * options, or else the first of them. The reading is its last required number, or else the first.
+ */
+export function summarizeRow(section, row) {
+  const answeredStates = [...row.states.values()].filter(
+    ({ field, value }) => value !== null && !field.formula,
+  );
+  const nameStates = answeredStates.filter(({ field }) => ["text", "select"].includes(field.type));
+  const requiredNameStates = nameStates.filter(({ field }) => field.required);
+  const titleStates = requiredNameStates.length > 0 ? requiredNameStates : nameStates.slice(0, 1);
+
+  const numberFields = section.fields.filter(isEnteredNumber);
+  const readingField = numberFields.findLast((field) => field.required) ?? numberFields[0];
+  const detailStates = answeredStates.filter(
+    (state) => state.field !== readingField && !titleStates.includes(state),
+  );
+
+  return {
+    title: joinParts(titleStates.map(formatAnswer)) || `${section.rowLabel} ${row.number}`,
+    reading: readingField ? formatAnswer(row.states.get(readingField.key)) : null,
+    details: joinParts(detailStates.map((state) => formatDetail(section, state))),
+  };
+}

@@ -1,0 +1,107 @@
+import { useEffect, useMemo, useState } from "react";
+
+import { useFeedback } from "../context/FeedbackContext";
+import { useServices } from "../context/ServicesContext";
+import {
+  completeInspection,
+  deleteAnswerRow,
+  saveAnswerRow,
+  saveAnswers,
+} from "../database/answers";
+import { createAutosave } from "../database/autosave";
+import { compileTemplate } from "../domain/forms/compileTemplate";
+import { isLicenseMissing } from "../domain/forms/completion";
+import { getFieldStates, getInvalidStates } from "../domain/forms/fieldStates";
+import { createFormStore } from "../domain/forms/formStore";
+import { useDatabase } from "./useDatabase";
+import { useInspection } from "./useInspections";
+import { useTemplate } from "./useTemplates";
+
+/** Returns the result of `useInspection` with the inspection's `template` and `isEditable`. */
+export function useInspectionForm(inspectionId) {
+  const { inspection, siteName, isOwner, isLoading } = useInspection(inspectionId);
+  const { template, isLoading: isLoadingTemplate } = useTemplate(
+    inspection?.specialty,
+    inspection?.templateVersion,
+  );
+  return {
+    inspection,
+    siteName,
+    template,
+    isOwner,
+    isEditable: isOwner && inspection.status === "draft",
+    isLoading: isLoading || isLoadingTemplate,
+  };
+}
+
+/**
+ * Returns a form store that autosaves to `inspection`. Both arguments must keep their ID and
+ * version for the life of the component. `submitCount` is reset when `completeForm` succeeds.
+ */
+export function useAnswers(inspection, template) {
+  const database = useDatabase();
+  const { appState, haptics } = useServices();
+  const { showSuccess } = useFeedback();
+  const [submitCount, setSubmitCount] = useState(0);
+  const [autosave] = useState(() =>
+    createAutosave((changes) => saveAnswers(database, inspection.id, changes)),
+  );
+  const [store] = useState(() =>
+    createFormStore({
+      fields: compileTemplate(template).fields,
+      initialAnswers: inspection.answers,
+      onChange: autosave.queueChange,
+    }),
+  );
+
+  useEffect(() => {
+    store.replaceAnswers({ ...inspection.answers, ...autosave.getUnsavedChanges() });
+  }, [inspection.answers, store, autosave]);
+
+  // Timers stop in the background, where the system can end the app without notice.
+  useEffect(() => {
+    const unsubscribe = appState.subscribeToBackground(autosave.flushChanges);
+    return () => {
+      unsubscribe();
+      autosave.flushChanges();
+    };
+  }, [appState, autosave]);
+
+  async function completeForm() {
+    if (!(await autosave.flushChanges())) {
+      throw autosave.getStatus().error;
+    }
+    setSubmitCount((count) => count + 1);
+    if (isLicenseMissing(inspection) || getInvalidStates(store.getStates()).length > 0) {
+      haptics.notifyError();
+      return;
+    }
+    await completeInspection(database, inspection.id, template);
+    setSubmitCount(0);
+    showSuccess("Inspection completed");
+  }
+
+  return { store, autosave, submitCount, completeForm };
+}
+
+/** Returns one repeating section of an inspection: its compiled `section`, `rows` and actions. */
+export function useAnswerRows({ inspectionId, sectionKey }) {
+  const database = useDatabase();
+  const inspectionForm = useInspectionForm(inspectionId);
+  const { inspection, template } = inspectionForm;
+  const answers = inspection?.answers;
+  const outerStates = useMemo(
+    () => template && getFieldStates(template, answers),
+    [template, answers],
+  );
+  const sectionState = outerStates?.get(sectionKey);
+
+  return {
+    ...inspectionForm,
+    section: sectionState?.field ?? null,
+    rows: sectionState?.rows ?? [],
+    outerStates,
+    saveRow: (row) => saveAnswerRow(database, { inspectionId, sectionKey }, row),
+    deleteRow: (rowId) => deleteAnswerRow(database, { inspectionId, sectionKey }, rowId),
+  };
+}

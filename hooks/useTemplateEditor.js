@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+
+import { useFeedback } from "../context/FeedbackContext";
+import { useServices } from "../context/ServicesContext";
+import { AppError } from "../domain/errors";
+import { formatTemplateSource } from "../domain/forms/templateSource";
+
+function assertPublishable({ template, errors }, publishedSource) {
+  if (!template) {
+    const [{ line, message }] = errors;
+    throw new AppError(`The template source is invalid at line ${line}`, {
+      code: "invalid-argument",
+      userMessage: `Fix line ${line} first. ${message}`,
+    });
+  }
+  if (formatTemplateSource(template) === publishedSource) {
+    throw new AppError("The template equals the latest version", {
+      userMessage: "There are no changes to publish.",
+    });
+  }
+}
+
+/** The JSON text being edited and its actions. `templateDraft` is the loaded `useTemplateDraft`. */
+export function useTemplateEditor(latestTemplate, templateDraft) {
+  const navigation = useNavigation();
+  const { callFunction } = useServices();
+  const { confirmAction, showSuccess } = useFeedback();
+  const [draft, setDraft] = useState(templateDraft.draft);
+  const publishedSource = useMemo(() => formatTemplateSource(latestTemplate), [latestTemplate]);
+  const baseVersion = draft?.baseVersion ?? latestTemplate.version;
+
+  function setSource(source) {
+    const nextDraft = { source, baseVersion };
+    setDraft(nextDraft);
+    templateDraft.saveDraft(nextDraft);
+  }
+
+  async function discardDraft() {
+    const isConfirmed = await confirmAction({
+      title: "Discard this draft?",
+      message: `Your changes are removed and the editor returns to version ${latestTemplate.version}.`,
+      confirmTitle: "Discard",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await templateDraft.clearDraft();
+      setDraft(null);
+    }
+  }
+
+  /** Bypasses the outbox, because only the server knows whether the version number is free. */
+  async function publishDraft(parsedSource) {
+    assertPublishable(parsedSource, publishedSource);
+    const { specialty } = latestTemplate;
+    const version = latestTemplate.version + 1;
+    const isConfirmed = await confirmAction({
+      title: `Publish version ${version}?`,
+      message: "New inspections will use it. Inspections already started keep their version.",
+      confirmTitle: "Publish",
+    });
+    if (isConfirmed) {
+      await callFunction("publishTemplate", { specialty, version, ...parsedSource.template });
+      await templateDraft.clearDraft();
+      showSuccess(`Version ${version} published`);
+      navigation.goBack();
+    }
+  }
+
+  return {
+    source: draft?.source ?? publishedSource,
+    hasDraft: Boolean(draft),
+    baseVersion,
+    setSource,
+    discardDraft,
+    publishDraft,
+  };
+}
