@@ -104,7 +104,12 @@ export default function RowEditor({ answerRows, initialRow, rowDraft }) {
         </ButtonRow>
       }
     >
-      {isRestored && <Banner tone="info" message="Your unsaved entries were restored." />}
+      {isRestored && (
+        <Banner
+          tone="info"
+          message={`${title} was not saved last time. Your entries are restored.`}
+        />
+      )}
       <AnswerFieldsCard
         key={form.rowId}
         store={form.store}

@@ -1,0 +1,232 @@
+import { randomUUID } from "node:crypto";
+
+import { findRows, writeRows } from "../../emulatorAdmin";
+
+const XRF_ROOMS = ["Living room", "Kitchen", "Front bedroom", "Upstairs hall and stairwell"];
+const XRF_COMPONENTS = ["Wall", "Window sill", "Door casing", "Baseboard", "Window sash"];
+
+function buildXrfReadings(readingCount) {
+  return Array.from({ length: readingCount }, (_, index) => ({
+    rowId: randomUUID(),
+    room: XRF_ROOMS[Math.floor(index / 10) % XRF_ROOMS.length],
+    side: `Side ${"ABCD"[index % 4]}`,
+    component: XRF_COMPONENTS[index % XRF_COMPONENTS.length],
+    substrate: index % 5 === 0 ? "Plaster" : "Wood",
+    paintCondition: index % 7 === 1 ? "Deteriorated" : "Intact",
+    leadLoading: index % 7 === 1 ? 4.2 : (index % 4) / 10,
+  }));
+}
+
+/** Stores a draft modelled on one of the demo inspector's inspections, and opens it. */
+async function openDraft({ demo, navigateTo }, overrides) {
+  const [inspection] = await findRows("inspections", { ownerId: demo.users.inspector.uid });
+  const id = randomUUID();
+  const draft = {
+    id,
+    status: "draft",
+    completedAt: null,
+    templateVersion: 1,
+    answers: {},
+    activeOrderCount: 0,
+  };
+  await writeRows("inspections", [
+    { ...inspection, ...draft, licenseIds: [], licenses: [], ...overrides },
+  ]);
+  await navigateTo("Inspection", { inspectionId: id });
+}
+
+async function captureMoldForm(scene) {
+  const { capture, pressButton, pressOption, scrollToText, selectOption, typeText, waitForText } =
+    scene;
+  await openDraft(scene, { specialty: "mold" });
+  await waitForText("Scope");
+  await capture("mold-empty");
+  await typeText("Client", "Springfield Public Schools");
+  await selectOption("Assessment type", "Initial");
+  await selectOption("Weather", "Cloudy");
+  await typeText("Temperature", "75");
+  await typeText("Humidity", "60");
+  await pressOption("Water intrusion?", "No");
+  await pressOption("Visible growth?", "Yes");
+  await waitForText("7 of 9 required · Saved");
+  await scrollToText("Conditions");
+  await capture("mold-conditions");
+  await pressButton("Complete");
+  await waitForText("Enter the area affected");
+  await capture("mold-errors");
+  await pressOption("Visible growth?", "No");
+  await pressButton("Complete");
+  await waitForText("Reopen");
+  await capture("mold-completed");
+}
+
+async function captureLeadForm(scene) {
+  const { capture, pressButton, pressText, scrollToText, typeText, waitForText } = scene;
+  const answers = {
+    activity: "Risk assessment",
+    xrfUsed: true,
+    xrfSerialNumber: "PB-20417",
+    calibrationBefore: 1,
+    calibrationAfter: 1.1,
+    xrfReadings: buildXrfReadings(200),
+  };
+  await openDraft(scene, { specialty: "lead", answers });
+  await pressButton("Complete");
+  await waitForText("License required");
+  await capture("lead-license-required");
+  await scrollToText("XRF readings");
+  await capture("lead-readings");
+  await pressButton("See all 200");
+  await waitForText(/^200 entries/);
+  await capture("row-list");
+  await typeText("Search", "garage");
+  await capture("row-list-no-match");
+  await typeText("Search", "kitchen sill");
+  await pressText(/^Kitchen/);
+  await waitForText("Save & next");
+  await capture("row-editor");
+  await pressButton("Close");
+  await pressButton("Add reading");
+  await pressButton("Save & next");
+  await capture("row-editor-errors");
+}
+
+async function captureOtherForms(scene) {
+  const { capture, pressButton, pressText, scrollToText, waitForText } = scene;
+  const readings = ["Reception", "Exam room 2", "Open office by the copier"].map(
+    (location, index) => ({
+      rowId: randomUUID(),
+      location,
+      temperature: 71 + index,
+      humidity: 38 + index,
+      co2: 760 + 240 * index,
+      co: 0,
+    }),
+  );
+  const ventilation = {
+    ventilationMeasured: true,
+    outdoorCo2: 420,
+    returnCo2: 420,
+    supplyCo2: 780,
+  };
+  const complaint = { reason: "Complaint", symptoms: ["Headache", "Fatigue"] };
+  await openDraft(scene, {
+    specialty: "indoor_air",
+    answers: { ...complaint, ...ventilation, readings },
+  });
+  await waitForText("Reported symptoms");
+  await capture("indoor-air");
+  await scrollToText("Room readings");
+  await capture("indoor-air-division-by-zero");
+  await pressText("Exam room 2");
+  await waitForText("Save & next");
+  await capture("indoor-air-reading");
+  await pressButton("Close");
+
+  await openDraft(scene, {
+    specialty: "asbestos",
+    answers: { surveyType: "Clearance", yearBuilt: 1962 },
+  });
+  await scrollToText("Building");
+  await capture("asbestos");
+
+  const exposure = { concentration1: 150, duration1: 2, concentration2: 75, duration2: 2 };
+  await openDraft(scene, {
+    specialty: "other",
+    answers: { assessmentType: "Worker exposure", ...exposure },
+  });
+  await scrollToText("Last calibrated");
+  await capture("other-exposure");
+
+  await openDraft(scene, { specialty: "mold", templateVersion: 9 });
+  await waitForText("Sync now");
+  await capture("template-not-downloaded");
+}
+
+async function captureFailedSave(scene) {
+  const { page, capture, typeText, waitForText } = scene;
+  await openDraft(scene, { specialty: "mold" });
+  await waitForText("Scope");
+  await page.evaluate(() => {
+    window.preview.services.storage.setItem = () => Promise.reject(new Error("The disk is full"));
+  });
+  await typeText("Client", "Springfield Public Schools");
+  await waitForText("Retry");
+  await capture("save-failed");
+}
+
+async function captureColleagueForm(scene) {
+  const { capture, pressText, waitForText } = scene;
+  const moistureReadings = [
+    {
+      rowId: randomUUID(),
+      location: "Room 104",
+      material: "Drywall",
+      moisture: 28,
+      surfaceTemperature: 62,
+    },
+  ];
+  const answers = {
+    client: "Springfield Public Schools",
+    assessmentType: "Initial",
+    occupied: true,
+    temperature: 75,
+    humidity: 60,
+    moistureReadings,
+  };
+  await openDraft(scene, { specialty: "mold", answers });
+  await waitForText("Scope");
+  await capture("colleague");
+  await pressText("Room 104");
+  await waitForText("Reading 1");
+  await capture("colleague-row");
+}
+
+async function captureTemplateEditor(scene) {
+  const {
+    page,
+    capture,
+    navigateTo,
+    pressButton,
+    pressOption,
+    pressText,
+    setOnline,
+    typeText,
+    waitForText,
+  } = scene;
+  await navigateTo("Templates");
+  await pressText("Mold");
+  const source = await page.getByLabel("Template JSON").inputValue();
+  await capture("template-editor");
+  await typeText("Template JSON", source.replace('"key": "humidity"', '"key": "temperature"'));
+  await pressOption("View", "Preview");
+  await capture("template-problems");
+  await pressText(/Duplicate key/);
+  await capture("template-editor-error");
+  await typeText("Template JSON", source.replace("Musty odor?", "Musty or earthy odor?"));
+  await pressOption("View", "Preview");
+  await capture("template-preview");
+  await pressButton("Add reading");
+  await capture("template-preview-row");
+  await pressButton("Close sheet");
+  await pressButton(/^Publish version/);
+  await capture("template-publish");
+  await pressButton("Publish");
+  await waitForText(/^Version 2 ·/);
+  await pressText("Lead");
+  await typeText("Template JSON", '{\n  "fields": [\n    { “key”: "room" }\n  ]\n}');
+  await setOnline(false);
+  await waitForText("1 problem");
+  await capture("template-editor-offline");
+  await pressButton("Back");
+  await capture("templates");
+}
+
+export const scenes = [
+  { name: "mold-form", role: "inspector", run: captureMoldForm },
+  { name: "lead-form", role: "inspector", run: captureLeadForm },
+  { name: "other-forms", role: "inspector", run: captureOtherForms },
+  { name: "failed-form-save", role: "inspector", run: captureFailedSave },
+  { name: "colleague-form", role: "admin", run: captureColleagueForm },
+  { name: "template-editor", role: "admin", run: captureTemplateEditor },
+];
