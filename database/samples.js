@@ -1,3 +1,5 @@
+import without from "lodash/without";
+
 import { AppError } from "../domain/errors";
 import { MAX_SAMPLES_PER_INSPECTION } from "../domain/limits";
 import { calculateVolume, isPumpRunning } from "../domain/samples/measurements";
@@ -43,10 +45,7 @@ async function loadSample(database, { inspectionId, id }) {
 
 // Entries whose pumps have all stopped are removed here, which keeps the index short.
 async function addToPumpIndex(database, inspectionId) {
-  const indexedIds = (await database.readDraft(PUMP_INDEX_KEY)) ?? [];
-  if (indexedIds.includes(inspectionId)) {
-    return;
-  }
+  const indexedIds = without(await database.readDraft(PUMP_INDEX_KEY), inspectionId);
   const sampleLists = await Promise.all(
     indexedIds.map((indexedId) => database.loadChildRows("samples", indexedId)),
   );

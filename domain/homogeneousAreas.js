@@ -2,7 +2,7 @@ import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import { boolean, number, object, string } from "yup";
 
-import { formatNumber } from "../utils/format";
+import { formatNumber, joinParts } from "../utils/format";
 import { findNextCode, getCodeSortKey, normalizeSampleCode } from "./samples/codes";
 import { getSchemaErrors, notesSchema, shortTextSchema } from "./validation";
 
@@ -53,6 +53,10 @@ export function isSampledBySize({ materialClass, isFriable, isAssumed }) {
 /** Returns "6,200 ft²", or null for an area without a quantity. */
 export function formatAreaQuantity({ quantity, quantityUnit }) {
   return quantity ? `${formatNumber(quantity)} ${QUANTITY_UNIT_LABELS[quantityUnit]}` : null;
+}
+
+export function formatAreaName({ code, description }) {
+  return joinParts([code, description]);
 }
 
 export function sortByAreaCode(areas) {

@@ -4,6 +4,7 @@ import { removeFloatingPointError } from "../numbers";
 export const MIN_FLOW_LPM = 0.1;
 export const MAX_FLOW_LPM = 30;
 export const MAX_FLOW_DRIFT_PERCENT = 5;
+export const MAX_TARGET_VOLUME_LITERS = 100_000;
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const SQUARE_CENTIMETERS_PER_SQUARE_INCH = 6.4516;
@@ -53,10 +54,12 @@ export function calculateVolume(sample) {
 
 /** Returns the epoch milliseconds at which a running pump reaches `targetVolumeL`, or null. */
 export function calculateTargetTime(sample) {
-  if (!isPumpRunning(sample) || !sample.targetVolumeL) {
+  const flowLpm = calculateMeanFlow(sample);
+  const hasTarget = sample.targetVolumeL > 0 && sample.targetVolumeL <= MAX_TARGET_VOLUME_LITERS;
+  if (!isPumpRunning(sample) || !hasTarget || !isFlowInRange(flowLpm)) {
     return null;
   }
-  const minutes = sample.targetVolumeL / calculateMeanFlow(sample);
+  const minutes = sample.targetVolumeL / flowLpm;
   return Date.parse(sample.startAt) + Math.round(minutes * MILLISECONDS_PER_MINUTE);
 }
 
@@ -76,6 +79,15 @@ export function convertToSquareFeet(areaCm2) {
 /** Returns the lowest concentration, in f/cc, that PCM can report for `volumeL` of air. */
 export function calculatePcmDetectionLimit(volumeL) {
   return removeFloatingPointError(PCM_DETECTION_FACTOR / volumeL);
+}
+
+export function formatFlow(flowLpm) {
+  return `${formatNumber(flowLpm, 3)} L/min`;
+}
+
+/** "24.125 × 3.25 in" */
+export function formatDimensions({ length, width, dimensionUnit }) {
+  return `${formatNumber(length, 4)} × ${formatNumber(width, 4)} ${dimensionUnit}`;
 }
 
 export function formatVolume(volumeL) {

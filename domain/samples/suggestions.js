@@ -13,6 +13,14 @@ const DEFAULT_TYPE_BY_SPECIALTY = {
   other: "air",
 };
 
+// Answers of the built-in templates that imply a kind of sample.
+const DEFAULTS_BY_ANSWER = [
+  { key: "surveyType", value: "Clearance", fields: { type: "air", purpose: "clearance" } },
+  { key: "surveyType", value: "Exposure monitoring", fields: { type: "air", purpose: "personal" } },
+  { key: "activity", value: "Clearance", fields: { purpose: "clearance" } },
+  { key: "assessmentType", value: "Post-remediation", fields: { purpose: "clearance" } },
+];
+
 // A job has one outdoor reference and few duplicates, so the next sample never inherits these.
 const SINGLE_USE_PURPOSES = ["outdoor_reference", "duplicate"];
 const METHOD_FIELDS = ["type", "flowLpm", "targetVolumeL", "dimensionUnit"];
@@ -20,6 +28,11 @@ const MATERIAL_FIELDS = ["material", "homogeneousAreaId", "length", "width"];
 
 function sortNewestFirst(samples) {
   return sortBy(samples, "createdAt").reverse();
+}
+
+function getFirstSampleDefaults({ specialty, answers }) {
+  const match = DEFAULTS_BY_ANSWER.find(({ key, value }) => answers[key] === value);
+  return { type: DEFAULT_TYPE_BY_SPECIALTY[specialty], purpose: "routine", ...match?.fields };
 }
 
 function getSeriesPurpose(samples) {
@@ -56,15 +69,13 @@ export function suggestNewSample({ inspection, samples, area = null }) {
     return { sampleCode, type: "bulk", purpose: "routine", homogeneousAreaId, material };
   }
   const previousSample = sortNewestFirst(samples).find((sample) => !isFieldBlank(sample));
-  return {
-    sampleCode,
-    type: DEFAULT_TYPE_BY_SPECIALTY[inspection.specialty],
-    purpose: getSeriesPurpose(samples),
-    ...pick(previousSample, METHOD_FIELDS),
-  };
+  if (!previousSample) {
+    return { sampleCode, ...getFirstSampleDefaults(inspection) };
+  }
+  return { sampleCode, purpose: getSeriesPurpose(samples), ...pick(previousSample, METHOD_FIELDS) };
 }
 
-/** Returns the fields that "Save & next" starts with after `savedSample`, one of `samples`. */
+/** Returns the fields that "Save & next" starts with after `savedSample`. */
 export function suggestNextSample({ savedSample, samples }) {
   const usedCodes = samples.map((sample) => sample.sampleCode);
   const isSingleUse = SINGLE_USE_PURPOSES.includes(savedSample.purpose);
@@ -72,6 +83,19 @@ export function suggestNextSample({ savedSample, samples }) {
     ...pick(savedSample, METHOD_FIELDS, MATERIAL_FIELDS),
     sampleCode: findNextCode(savedSample.sampleCode, usedCodes),
     purpose: isSingleUse ? getSeriesPurpose(samples) : savedSample.purpose,
+  };
+}
+
+/** Returns the form changes that move a sample to `area`. Only a suggested code changes with it. */
+export function getAreaChanges({ values, area, samples, inspectionNumber }) {
+  function suggestCode(homogeneousAreaId) {
+    return suggestSampleCode({ samples, inspectionNumber, homogeneousAreaId });
+  }
+  const isCodeSuggested = values.sampleCode === suggestCode(values.homogeneousAreaId);
+  return {
+    homogeneousAreaId: area.id,
+    material: area.description,
+    sampleCode: isCodeSuggested ? suggestCode(area.id) : values.sampleCode,
   };
 }
 

@@ -4,7 +4,12 @@ import { formatNumber } from "../../utils/format";
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from "../limits";
 import { getLengthMessage } from "../validation";
 import { normalizeSampleCode } from "./codes";
-import { isFlowInRange, MAX_FLOW_LPM, MIN_FLOW_LPM } from "./measurements";
+import {
+  isFlowInRange,
+  MAX_FLOW_LPM,
+  MAX_TARGET_VOLUME_LITERS,
+  MIN_FLOW_LPM,
+} from "./measurements";
 import {
   DIMENSION_UNIT_LABELS,
   getSurfaceTypes,
@@ -15,7 +20,6 @@ import {
   SAMPLE_TYPE_LABELS,
 } from "./types";
 
-const MAX_TARGET_VOLUME_LITERS = 100_000;
 const MAX_DIMENSION = 1000;
 const FLOW_RANGE_MESSAGE = `Flow rate must be between ${MIN_FLOW_LPM} and ${MAX_FLOW_LPM} L/min`;
 

@@ -7,7 +7,9 @@ import {
   calculatePcmDetectionLimit,
   MAX_FLOW_DRIFT_PERCENT,
 } from "./measurements";
-import { isFieldBlank } from "./types";
+import { hasPump, isFieldBlank } from "./types";
+
+export const LOW_VOLUME_MESSAGE = "PCM clearance needs at least 270 L of air.";
 
 const MIN_ASBESTOS_BLANK_COUNT = 2;
 const AIR_SAMPLES_PER_BLANK = 10;
@@ -58,11 +60,16 @@ function checkWipeBlank({ specialty, samples }) {
   return "No field blank yet. Lead wipes usually ship with one.";
 }
 
-function checkOutdoorReference({ hasSporeTraps, samples }) {
-  const [, airSamples] = partitionBlanks(samples, "air");
-  const hasReference = airSamples.some((sample) => sample.purpose === "outdoor_reference");
-  if (!hasSporeTraps || airSamples.length === 0 || hasReference) {
+function isOutdoorReference(sample) {
+  return sample.type === "air" && sample.purpose === "outdoor_reference";
+}
+
+function checkOutdoorReference({ hasSporeTraps, samples, inspectionSamples }) {
+  if (!hasSporeTraps || !samples.some(hasPump) || samples.some(isOutdoorReference)) {
     return null;
+  }
+  if (inspectionSamples.some(isOutdoorReference)) {
+    return "The outdoor reference sample isn't shipping with these samples.";
   }
   return "No outdoor reference sample yet.";
 }
@@ -94,7 +101,7 @@ function checkClearanceVolume({ specialty, samples }) {
   if (specialty !== "asbestos" || codes.length === 0) {
     return null;
   }
-  return `PCM clearance needs at least 270 L of air. Too low: ${formatCodeList(codes)}.`;
+  return `${LOW_VOLUME_MESSAGE} Too low: ${formatCodeList(codes)}.`;
 }
 
 function checkFlowDrift({ samples }) {

@@ -1,4 +1,6 @@
+import { findTemplate } from "../../../domain/forms/templates";
 import {
+  getAreaChanges,
   getRecentValues,
   suggestNewSample,
   suggestNextSample,
@@ -13,7 +15,7 @@ import {
 } from "../../support/factories/samples";
 
 const inspectionNumber = "270108-A301";
-const inspection = { number: inspectionNumber, specialty: "asbestos" };
+const inspection = { number: inspectionNumber, specialty: "asbestos", answers: {} };
 
 describe("suggestSampleCode", () => {
   const letteredSamples = [
@@ -60,6 +62,21 @@ describe("suggestNewSample", () => {
     const sample = suggestNewSample({ inspection: { ...inspection, specialty }, samples: [] });
 
     expect(sample).toEqual({ sampleCode: "270108-A301-01", type, purpose: "routine" });
+  });
+
+  test.each([
+    ["asbestos", "surveyType", "Clearance", { type: "air", purpose: "clearance" }],
+    ["asbestos", "surveyType", "Exposure monitoring", { type: "air", purpose: "personal" }],
+    ["lead", "activity", "Clearance", { type: "dust-wipe", purpose: "clearance" }],
+    ["mold", "assessmentType", "Post-remediation", { type: "air", purpose: "clearance" }],
+  ])("the %s answer %s = %s gives %j", (specialty, key, value, expectedFields) => {
+    const field = findTemplate([], specialty, 1).fields.find((candidate) => candidate.key === key);
+    const answeredInspection = { ...inspection, specialty, answers: { [key]: value } };
+
+    const sample = suggestNewSample({ inspection: answeredInspection, samples: [] });
+
+    expect(field.options).toContain(value);
+    expect(sample).toMatchObject(expectedFields);
   });
 
   test("takes type, purpose and flow from the newest sample that is not a blank", () => {
@@ -133,4 +150,21 @@ test("getRecentValues returns each location once, newest first", () => {
   );
 
   expect(getRecentValues(samples, "locationDesc")).toEqual(["Room 104", "Library"]);
+});
+
+test.each([
+  ["suggested", "01B", "02A"],
+  ["typed", "X7", "X7"],
+])("getAreaChanges turns the %s code %s into %s", (_, sampleCode, expectedCode) => {
+  const samples = [buildBulkSample({ sampleCode: "01A", homogeneousAreaId: "tile" })];
+  const area = buildHomogeneousArea({ id: "mastic", description: "Black mastic" });
+  const values = { sampleCode, homogeneousAreaId: "tile" };
+
+  const changes = getAreaChanges({ values, area, samples, inspectionNumber });
+
+  expect(changes).toEqual({
+    homogeneousAreaId: "mastic",
+    material: "Black mastic",
+    sampleCode: expectedCode,
+  });
 });

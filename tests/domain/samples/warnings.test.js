@@ -77,6 +77,14 @@ describe("spore traps", () => {
     expect(getMessages("mold", samples)).toEqual([]);
   });
 
+  test("warns when the outdoor reference is not in this shipment", () => {
+    const inspectionSamples = [buildAirSample({ purpose: "outdoor_reference" })];
+
+    const messages = getMessages("mold", [buildAirSample()], { inspectionSamples });
+
+    expect(messages).toEqual(["The outdoor reference sample isn't shipping with these samples."]);
+  });
+
   test("warns in another specialty when hasSporeTraps is set", () => {
     const messages = getMessages("indoor_air", [buildAirSample()], { hasSporeTraps: true });
 

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useFeedback } from "../../context/FeedbackContext";
+import { useServices } from "../../context/ServicesContext";
+import {
+  buildAreaValues,
+  parseAreaValues,
+  validateAreaValues,
+} from "../../domain/homogeneousAreaForm";
+import { suggestAreaCode } from "../../domain/homogeneousAreas";
+import { useChildForm } from "../../hooks/useChildForm";
+import { useHomogeneousAreaActions } from "../../hooks/useHomogeneousAreas";
+import RestoredDraftBanner from "../samples/RestoredDraftBanner";
+import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
+import Screen from "../ui/Screen";
+import AreaFields from "./AreaFields";
+
+/** Edits `storedArea`, or a new area without one. */
+export default function AreaForm({ inspectionId, siteName, storedArea, areas, childDrafts }) {
+  const navigation = useNavigation();
+  const { createId, decimalSeparator } = useServices();
+  const { confirmAction, showSuccess } = useFeedback();
+  const { saveArea, deleteArea } = useHomogeneousAreaActions();
+
+  function handleSaved(savedArea, { shouldSample } = {}) {
+    showSuccess(`${savedArea.code} saved`);
+    if (!shouldSample) {
+      navigation.goBack();
+      return;
+    }
+    // Returns to the sample editor that opened this screen, or else replaces this screen with one.
+    const params = { inspectionId, homogeneousAreaId: savedArea.id };
+    navigation.popTo("SampleEditor", params, { merge: true });
+  }
+
+  const form = useChildForm({
+    childDrafts,
+    storedValues: storedArea ? buildAreaValues(storedArea, decimalSeparator) : null,
+    buildNewValues: () =>
+      buildAreaValues({ id: createId(), code: suggestAreaCode(areas) }, decimalSeparator),
+    validate: (values) => validateAreaValues(values, { decimalSeparator, areas }),
+    saveValues: (values) =>
+      saveArea({ ...parseAreaValues(values, decimalSeparator), inspectionId }),
+    onSaved: handleSaved,
+  });
+  const area = parseAreaValues(form.values, decimalSeparator);
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: `Delete area ${storedArea.code}?`,
+      message: `${storedArea.description} is removed from the areas. Its samples stay in the inspection.`,
+      confirmTitle: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      await deleteArea(storedArea);
+      showSuccess("Area deleted");
+    }
+  }
+
+  return (
+    <Screen
+      isEditor
+      title={storedArea ? "Edit area" : "New area"}
+      subtitle={siteName}
+      headerBadge={null}
+      submitCount={form.submitCount}
+      footer={
+        <ButtonRow>
+          <Button
+            title="Save"
+            variant={area.isAssumed ? "primary" : "secondary"}
+            onPress={form.submit}
+          />
+          {!area.isAssumed && (
+            <Button title="Save & sample" onPress={() => form.submit({ shouldSample: true })} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <RestoredDraftBanner form={form} code={area.code} />
+      <AreaFields form={form} area={area} />
+      {storedArea && (
+        <Button title="Delete area" variant="danger" icon="trash-outline" onPress={handleDelete} />
+      )}
+    </Screen>
+  );
+}

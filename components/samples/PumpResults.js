@@ -1,0 +1,51 @@
+import {
+  calculateDurationMinutes,
+  calculateMeanFlow,
+  calculatePcmDetectionLimit,
+  formatFlow,
+  formatVolume,
+  isPumpRunning,
+} from "../../domain/samples/measurements";
+import { formatElapsedTime } from "../../domain/samples/pumps";
+import { isClearanceVolumeLow, LOW_VOLUME_MESSAGE } from "../../domain/samples/warnings";
+import { useNow } from "../../hooks/useNow";
+import { formatNumber } from "../../utils/format";
+import CalculatedRow from "../ui/CalculatedRow";
+
+function ElapsedTimeRow({ startAt }) {
+  const now = useNow(1000);
+  return <CalculatedRow label="Pump running" value={formatElapsedTime(startAt, now)} />;
+}
+
+function DetectionLimitRow({ sample }) {
+  const isTooLow = isClearanceVolumeLow(sample);
+  return (
+    <CalculatedRow
+      tone={isTooLow ? "warning" : "info"}
+      label="PCM detection limit"
+      inputs={isTooLow && LOW_VOLUME_MESSAGE}
+      value={`${formatNumber(calculatePcmDetectionLimit(sample.volumeL), 4)} f/cc`}
+    />
+  );
+}
+
+/** The values calculated from a pump's flow and times, for a `sample` that may be incomplete. */
+export default function PumpResults({ sample, specialty }) {
+  if (isPumpRunning(sample)) {
+    return <ElapsedTimeRow startAt={sample.startAt} />;
+  }
+  if (sample.volumeL === null) {
+    return null;
+  }
+  const minutes = calculateDurationMinutes(sample.startAt, sample.stopAt);
+  return (
+    <>
+      <CalculatedRow
+        label="Volume"
+        inputs={`${formatFlow(calculateMeanFlow(sample))} × ${formatNumber(minutes)} min`}
+        value={formatVolume(sample.volumeL)}
+      />
+      {specialty === "asbestos" && <DetectionLimitRow sample={sample} />}
+    </>
+  );
+}

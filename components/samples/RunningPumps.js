@@ -1,0 +1,23 @@
+import { sortBySampleCode } from "../../domain/samples/codes";
+import { isPumpRunning } from "../../domain/samples/measurements";
+import { useInspection } from "../../hooks/useInspections";
+import { usePumpInspectionIds } from "../../hooks/usePumpInspectionIds";
+import { useSamples } from "../../hooks/useSamples";
+import PumpCard from "./PumpCard";
+
+function InspectionPumpCard({ sample }) {
+  const { inspection, siteName } = useInspection(sample.inspectionId);
+  return inspection && <PumpCard sample={sample} siteName={siteName} canStop />;
+}
+
+function InspectionPumps({ inspectionId }) {
+  const { samples } = useSamples(inspectionId);
+  const runningSamples = sortBySampleCode(samples.filter(isPumpRunning));
+  return runningSamples.map((sample) => <InspectionPumpCard key={sample.id} sample={sample} />);
+}
+
+/** A card for each pump that the user has running, in any inspection. The parent spaces them. */
+export default function RunningPumps() {
+  const inspectionIds = usePumpInspectionIds();
+  return inspectionIds.map((id) => <InspectionPumps key={id} inspectionId={id} />);
+}

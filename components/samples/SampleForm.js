@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useFeedback } from "../../context/FeedbackContext";
+import { useServices } from "../../context/ServicesContext";
+import { parseSampleValues } from "../../domain/samples/sampleForm";
+import { getSampleTitle, hasPump } from "../../domain/samples/types";
+import { useSampleForm } from "../../hooks/useSampleForm";
+import { useSampleActions } from "../../hooks/useSamples";
+import SamplePhotos from "../photos/SamplePhotos";
+import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
+import IconButton from "../ui/IconButton";
+import Screen from "../ui/Screen";
+import PumpFields from "./PumpFields";
+import RestoredDraftBanner from "./RestoredDraftBanner";
+import SampleIdentityFields from "./SampleIdentityFields";
+import SampleNotesFields from "./SampleNotesFields";
+import SurfaceFields from "./SurfaceFields";
+
+/** Edits `storedSample`, or a new sample without one. The other props go to `useSampleForm`. */
+export default function SampleForm({ siteName, ...formOptions }) {
+  const { inspection, storedSample, samples, areas } = formOptions;
+  const navigation = useNavigation();
+  const { decimalSeparator } = useServices();
+  const { confirmAction, showSuccess } = useFeedback();
+  const { deleteSample } = useSampleActions();
+  const form = useSampleForm({ ...formOptions, onDone: navigation.goBack });
+  const sample = parseSampleValues(form.values, decimalSeparator);
+
+  async function openCamera() {
+    // Photos refer to the sample's ID, which only the draft keeps until the first save.
+    await form.saveDraft();
+    const { id: sampleId, sampleCode } = sample;
+    navigation.navigate("Camera", { inspectionId: inspection.id, sampleId, sampleCode });
+  }
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: `Delete sample ${storedSample.sampleCode}?`,
+      message: `${getSampleTitle(storedSample)} is removed from the samples. Its photos stay in the inspection.`,
+      confirmTitle: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      navigation.goBack();
+      await deleteSample(storedSample);
+      showSuccess("Sample deleted");
+    }
+  }
+
+  return (
+    <Screen
+      isEditor
+      title={storedSample ? "Edit sample" : "New sample"}
+      subtitle={siteName}
+      headerBadge={null}
+      headerAction={<IconButton icon="camera-outline" label="Take a photo" onPress={openCamera} />}
+      submitCount={form.submitCount}
+      footer={
+        <ButtonRow>
+          <Button
+            title="Save"
+            variant={storedSample ? "primary" : "secondary"}
+            onPress={form.submit}
+          />
+          {!storedSample && (
+            <Button title="Save & next" onPress={() => form.submit({ shouldContinue: true })} />
+          )}
+        </ButtonRow>
+      }
+    >
+      <RestoredDraftBanner form={form} code={sample.sampleCode} />
+      <SampleIdentityFields form={form} inspection={inspection} samples={samples} areas={areas} />
+      {hasPump(sample) && (
+        <PumpFields form={form} sample={sample} specialty={inspection.specialty} />
+      )}
+      <SurfaceFields form={form} sample={sample} />
+      <SampleNotesFields form={form} samples={samples} />
+      <SamplePhotos inspectionId={inspection.id} sampleId={sample.id} />
+      {storedSample && (
+        <Button
+          title="Delete sample"
+          variant="danger"
+          icon="trash-outline"
+          onPress={handleDelete}
+        />
+      )}
+    </Screen>
+  );
+}

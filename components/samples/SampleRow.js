@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+
+import { formatSampleQuantity } from "../../domain/samples/measurements";
+import {
+  getSampleTitle,
+  isFieldBlank,
+  SAMPLE_PURPOSE_LABELS,
+  SAMPLE_TYPE_LABELS,
+  SURFACE_TYPE_LABELS,
+} from "../../domain/samples/types";
+import { joinParts } from "../../utils/format";
+import AppText from "../ui/AppText";
+import Chip from "../ui/Chip";
+import ListRow from "../ui/ListRow";
+
+const TILES_BY_TYPE = {
+  air: { icon: "cloud-outline", tone: "indoor_air" },
+  bulk: { icon: "layers-outline", tone: "asbestos" },
+  swab: { icon: "eyedrop-outline", tone: "mold" },
+  tape: { icon: "bandage-outline", tone: "mold" },
+  "dust-wipe": { icon: "hand-left-outline", tone: "lead" },
+  "paint-chip": { icon: "color-fill-outline", tone: "lead" },
+  water: { icon: "water-outline", tone: "info" },
+  soil: { icon: "leaf-outline", tone: "mold" },
+};
+const FIELD_BLANK_TILE = { icon: "ellipse-outline", tone: "neutral" };
+
+function describeSample(sample) {
+  const isPurposeShown = sample.purpose !== "routine" && sample.locationDesc;
+  return joinParts([
+    sample.sampleCode,
+    sample.material ?? SAMPLE_TYPE_LABELS[sample.type],
+    SURFACE_TYPE_LABELS[sample.surfaceType],
+    isPurposeShown && SAMPLE_PURPOSE_LABELS[sample.purpose],
+  ]);
+}
+
+function SampleRow({ sample, isDuplicate }) {
+  const navigation = useNavigation();
+  const quantity = isDuplicate ? null : formatSampleQuantity(sample);
+
+  function openSample() {
+    navigation.navigate("SampleEditor", { inspectionId: sample.inspectionId, sampleId: sample.id });
+  }
+
+  return (
+    <ListRow
+      {...(isFieldBlank(sample) ? FIELD_BLANK_TILE : TILES_BY_TYPE[sample.type])}
+      title={getSampleTitle(sample)}
+      subtitle={describeSample(sample)}
+      chip={isDuplicate && <Chip tone="danger" icon="copy-outline" label="Same ID" />}
+      right={
+        quantity && (
+          <AppText variant="strong" isTabular>
+            {quantity}
+          </AppText>
+        )
+      }
+      onPress={openSample}
+    />
+  );
+}
+
+export default memo(SampleRow);

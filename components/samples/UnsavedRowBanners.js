@@ -1,0 +1,29 @@
+import { isSampleOrdered } from "../../domain/samples/types";
+import { useChildDrafts } from "../../hooks/useChildDrafts";
+import Banner from "../ui/Banner";
+
+/**
+ * A banner for each row of `table` with unsaved entries, named by its `codeField`.
+ * `onOpen` receives the row's ID, or undefined for a new row.
+ */
+export default function UnsavedRowBanners({ table, inspectionId, rows, codeField, onOpen }) {
+  const { drafts } = useChildDrafts(table, inspectionId);
+
+  return Object.entries(drafts).map(([rowKey, values]) => {
+    const row = rows.find((candidate) => candidate.id === rowKey);
+    if (row && isSampleOrdered(row)) {
+      return null;
+    }
+    return (
+      <Banner
+        key={rowKey}
+        tone="info"
+        icon="create-outline"
+        title={row ? "Unsaved changes" : "Not saved yet"}
+        message={(row ?? values)[codeField]}
+        actionTitle="Continue"
+        onAction={() => onOpen(row?.id)}
+      />
+    );
+  });
+}
