@@ -33,6 +33,13 @@ export async function createLabelPdf(context, order) {
   return createPdf(context, { html, page: LABEL_PAGE, nameParts: ["Label", order.number] });
 }
 
+/** `labelRef` is the view that shows the label on screen. */
+export async function createLabelImage({ images }, order, labelRef) {
+  const uri = await images.captureView(labelRef, { format: "png" });
+  const fileName = `${buildSafeName(["Label", order.number])}.png`;
+  return { uri, mimeType: "image/png", fileName, missingFileCount: 0 };
+}
+
 export async function createCustodyPdf(context, order) {
   const signatureUri = await context.findMediaUri(order.signatureImageKey);
   const signatureBase64 = signatureUri && (await context.files.readBase64(signatureUri));

@@ -19,7 +19,7 @@ function listPhotoEntries({ photos, samples }) {
   });
 }
 
-export function listLabReportEntries(orders) {
+function listLabReportEntries(orders) {
   return orders.flatMap((order) =>
     order.reports
       .filter((report) => report.resultFileKey)

@@ -1,12 +1,15 @@
 import isEqual from "lodash/isEqual";
 import partition from "lodash/partition";
 
+import { formatCount } from "../../utils/format";
 import { MAX_SAMPLES_PER_ORDER } from "../limits";
 import { findDuplicateSampleIds, sortBySampleCode } from "../samples/codes";
 import { isPumpRunning } from "../samples/measurements";
 import { isSampleOrdered } from "../samples/types";
+import { getSamplingWarnings } from "../samples/warnings";
 import { getOfferedAnalyses } from "./analyses";
 import { buildSampleLine } from "./buildOrder";
+import { SAMPLE_LIMIT_MESSAGE } from "./validateOrder";
 
 /**
  * A draft holds only what the inspector changed. Everything else is derived from the current
@@ -30,6 +33,17 @@ export function groupUnorderedSamples(samples) {
     duplicateIds.has(sample.id),
   );
   return { readySamples, runningSamples, duplicateSamples };
+}
+
+/** Returns a sentence for each reason why some of the samples cannot be ordered yet. */
+export function describeBlockedSamples({ runningSamples, duplicateSamples }) {
+  const runningText = formatCount(runningSamples.length, "sample");
+  const duplicateText = formatCount(duplicateSamples.length, "sample");
+  return [
+    runningSamples.length > 0 && `${runningText} can't be ordered until you stop the pump.`,
+    duplicateSamples.length > 0 &&
+      `${duplicateText} can't be ordered until you change a duplicate ID.`,
+  ].filter(Boolean);
 }
 
 /** Returns the labs that are not archived and offer an analysis for `specialty`. */
@@ -87,6 +101,27 @@ export function buildDraftLines(items, homogeneousAreas) {
     );
 }
 
+/** Returns the messages to read before signing. `samples` are all of the inspection's. */
+export function getDraftWarnings({ specialty, items, sampleGroups, samples, areas }) {
+  const selectedItems = items.filter((item) => item.isSelected);
+  const unsupportedCount = items.filter((item) => !item.isSupported).length;
+  const samplingWarnings = getSamplingWarnings({
+    specialty,
+    samples: selectedItems.map((item) => item.sample),
+    inspectionSamples: samples,
+    homogeneousAreas: areas,
+    hasSporeTraps:
+      specialty === "mold" || selectedItems.some((item) => item.analysis?.method === "spore_trap"),
+  });
+  return [
+    ...describeBlockedSamples(sampleGroups),
+    unsupportedCount > 0 &&
+      `This lab has no analysis for ${formatCount(unsupportedCount, "sample")}.`,
+    items.length > MAX_SAMPLES_PER_ORDER && SAMPLE_LIMIT_MESSAGE,
+    ...samplingWarnings.map((warning) => warning.message),
+  ].filter(Boolean);
+}
+
 /** Analysis codes belong to one lab, so choosing another lab clears them. */
 export function setLab(draft, currentLab, labId) {
   return labId === currentLab?.id
@@ -97,6 +132,11 @@ export function setLab(draft, currentLab, labId) {
 export function setSelection(draft, items, isSelected) {
   const changes = Object.fromEntries(items.map((item) => [item.sample.id, isSelected]));
   return { ...draft, isSelectedBySampleId: { ...draft.isSelectedBySampleId, ...changes } };
+}
+
+/** Selects every sample again, up to the limit of one order. */
+export function resetSelection(draft) {
+  return { ...draft, isSelectedBySampleId: {} };
 }
 
 /** Sets `analysisCode` on those of `items` that it fits; the others keep their analysis. */

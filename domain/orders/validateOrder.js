@@ -1,8 +1,10 @@
-import { formatCount, formatNumber } from "../../utils/format";
+import { formatCount } from "../../utils/format";
 import { MAX_NOTES_LENGTH, MAX_SAMPLES_PER_ORDER } from "../limits";
 import { getLengthMessage } from "../validation";
 import { getOfferedAnalyses } from "./analyses";
 import { TURNAROUND_LABELS } from "./labels";
+
+export const SAMPLE_LIMIT_MESSAGE = `An order holds at most ${MAX_SAMPLES_PER_ORDER} samples. Send the rest in another order.`;
 
 function getLabError(lab) {
   if (!lab) {
@@ -22,8 +24,7 @@ function getSampleLinesError({ sampleLines, specialty }, lab) {
     return "Select at least 1 sample";
   }
   if (sampleLines.length > MAX_SAMPLES_PER_ORDER) {
-    const limit = formatNumber(MAX_SAMPLES_PER_ORDER);
-    return `An order holds at most ${limit} samples. Send the rest in another order.`;
+    return SAMPLE_LIMIT_MESSAGE;
   }
   if (new Set(sampleLines.map((line) => line.sampleId)).size < sampleLines.length) {
     return "A sample can be in an order only once";

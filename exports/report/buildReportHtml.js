@@ -1,3 +1,5 @@
+import lowerFirst from "lodash/lowerFirst";
+
 import { formatAddressInline } from "../../domain/orders/shippingLabel";
 import { formatResultLines } from "../../domain/results/formatFinding";
 import { getSampleTitle } from "../../domain/samples/types";
@@ -10,7 +12,7 @@ import { buildSampleEntries } from "../sampleEntries";
 import { describeOverview } from "./overview";
 import {
   describeAreas,
-  describeObservations,
+  describeForm,
   describeOrders,
   describePhotoRows,
   describeSamples,
@@ -29,16 +31,21 @@ function describeScope({ organization, inspection, siteName }, sampleCount) {
   return `${inspector} inspected ${siteName} on ${formatDate(inspection.date)} and collected ${sampleText}.`;
 }
 
-/** Lists each asbestos-containing area, and each sample outside an area that exceeds its limit. */
+function isNotable(interpretation) {
+  return interpretation?.outcome === "exceeds" || interpretation?.isReportable;
+}
+
+/** Lists each area that is not negative, and each notable result of a sample outside any area. */
 function listHighlights(areas, entries) {
+  const hasResults = entries.some((entry) => entry.interpretation);
   const areaTexts = areas
-    .filter(({ status }) => status === "containing" || status === "assumed")
-    .map(({ area, label }) => `${area.description} (${area.code}): ${label.toLowerCase()}`);
+    .filter(({ status }) => (hasResults ? status !== "negative" : status === "assumed"))
+    .map(({ area, label }) => `${area.description} (${area.code}): ${lowerFirst(label)}`);
   const sampleTexts = entries
-    .filter((entry) => entry.interpretation?.outcome === "exceeds" && !entry.homogeneousArea)
-    .map(({ sample, interpretation: { result, limit } }) => {
-      const resultText = formatResultLines(result).join("; ");
-      return `${getSampleTitle(sample)} (${sample.sampleCode}): ${resultText}. ${limit.text}.`;
+    .filter((entry) => isNotable(entry.interpretation) && !entry.homogeneousArea)
+    .map(({ sample, interpretation: { result, limit, note } }) => {
+      const subject = `${getSampleTitle(sample)} (${sample.sampleCode})`;
+      return `${subject}: ${formatResultLines(result).join("; ")}. ${note ?? `${limit.text}.`}`;
     });
   return [...areaTexts, ...sampleTexts];
 }
@@ -62,6 +69,7 @@ export function buildReportHtml({ record, imagesByPhotoId, now }) {
     view: {
       ...describeLetterhead(organization),
       ...overview,
+      ...describeForm(template, inspection.answers),
       ...describeSamples(entries),
       documentName: "Inspection report",
       documentReference: inspection.number,
@@ -80,7 +88,6 @@ export function buildReportHtml({ record, imagesByPhotoId, now }) {
       licenses: inspection.licenses.map(formatLicense),
       scopeText: describeScope(record, entries.length),
       highlights: listHighlights(areas, entries),
-      observations: template ? describeObservations(template, inspection.answers) : [],
       areas,
       sporeChart: describeSporeChart(entries),
       orders: describeOrders(record.orders),

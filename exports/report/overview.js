@@ -11,13 +11,13 @@ function summarizeResults(entries) {
   if (interpretations.length === 0) {
     return null;
   }
-  const summary = summarizeSamples(interpretations);
-  if (interpretations.length === entries.length) {
-    return summary;
-  }
-  // An outstanding result can still exceed a limit, so partial results never read as a pass.
-  const tone = summary.tone === "success" ? "neutral" : summary.tone;
-  return { tone, text: `Results so far: ${summary.text}` };
+  const { tone, text } = summarizeSamples(interpretations);
+  const isPartial = interpretations.length < entries.length;
+  return {
+    // Lab results omit assumed materials and field readings, so they never show as an overall pass.
+    tone: tone === "success" ? "info" : tone,
+    text: isPartial ? `Results so far: ${text}` : text,
+  };
 }
 
 function getStageLabel(isDraft, hasOutstandingResults) {

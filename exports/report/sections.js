@@ -27,16 +27,21 @@ import { describeMissingResult, getInterpretations } from "../sampleEntries";
 
 const ITEMS_PER_ROW = 2;
 
-export function describeObservations(template, answers) {
-  return describeAnswers(template, answers).map(({ title, items, table }) => {
-    const [paragraphs, facts] = partition(items, "isMultiline");
-    return {
-      title,
-      factRows: chunk(facts, ITEMS_PER_ROW).map((rowFacts) => ({ facts: rowFacts })),
-      paragraphs,
-      table: table && { columns: table.columns, rows: table.rows.map((cells) => ({ cells })) },
-    };
-  });
+function describeFormSection({ title, items, table }) {
+  const [paragraphs, facts] = partition(items, "isMultiline");
+  return {
+    title,
+    factRows: chunk(facts, ITEMS_PER_ROW).map((rowFacts) => ({ facts: rowFacts })),
+    paragraphs,
+    table: table && { columns: table.columns, rows: table.rows.map((cells) => ({ cells })) },
+  };
+}
+
+/** The form's own Summary section holds the inspector's conclusions, which lead the report. */
+export function describeForm(template, answers) {
+  const sections = template ? describeAnswers(template, answers).map(describeFormSection) : [];
+  const [conclusions, observations] = partition(sections, { title: "Summary" });
+  return { conclusions, observations };
 }
 
 export function describeAreas(homogeneousAreas, entries) {
@@ -84,7 +89,8 @@ function describeSample(entry, footnotes) {
 export function describeSamples(entries) {
   const notes = getInterpretations(entries).map((interpretation) => interpretation.note);
   const footnotes = uniq(notes.filter(Boolean));
-  return { sampleRows: entries.map((entry) => describeSample(entry, footnotes)), footnotes };
+  const sampleRows = entries.map((entry) => describeSample(entry, footnotes));
+  return { sampleRows, footnotes, hasLimits: sampleRows.some((row) => row.limit !== null) };
 }
 
 function describeOutdoorReference(outdoorSampleCount) {

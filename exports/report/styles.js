@@ -34,6 +34,8 @@ export const REPORT_STYLES = `
   .success { background: #E8F5E9; color: #166534; }
   .info { background: #EFF6FF; color: #1D4ED8; }
   .neutral { background: #E9EDF2; color: #475569; }
+  .scope { margin-bottom: 8px; }
+  sup { line-height: 0; }
   ul, ol { margin-top: 6px; padding-left: 16px; }
   .fact { display: flex; gap: 10px; padding: 4px 0; border-top: 1px solid #E2E6EC; }
   .fact > * { flex: 1; min-width: 0; }

@@ -16,23 +16,14 @@ const TITLE = `
   <div>
     <p class="caption">Inspector</p>
     <p><b>{{inspectorName}}</b></p>
-    {{#licenses}}<p>{{.}}</p>{{/licenses}}
+    {{#licenses}}<p class="small">{{.}}</p>{{/licenses}}
   </div>
 </section>
 {{#notices.length}}
 <section class="callout warning">{{#notices}}<p>{{.}}</p>{{/notices}}</section>
 {{/notices.length}}`;
 
-const SUMMARY = `
-<h2>Summary</h2>
-{{#summary}}<p class="callout summary {{tone}}">{{text}}</p>{{/summary}}
-<p>{{scopeText}}</p>
-{{#highlights.length}}<ul>{{#highlights}}<li>{{.}}</li>{{/highlights}}</ul>{{/highlights.length}}`;
-
-const OBSERVATIONS = `
-<h2>Field observations</h2>
-{{#observations}}
-<h3>{{title}}</h3>
+const ANSWERS = `
 {{#factRows}}
 <div class="columns">
   {{#facts}}
@@ -51,8 +42,20 @@ const OBSERVATIONS = `
   <thead><tr>{{#columns}}<th>{{.}}</th>{{/columns}}</tr></thead>
   <tbody>{{#rows}}<tr>{{#cells}}<td>{{.}}</td>{{/cells}}</tr>{{/rows}}</tbody>
 </table>
-{{/table}}
-{{/observations}}`;
+{{/table}}`;
+
+const SUMMARY = `
+<h2>Summary</h2>
+{{#summary}}<p class="callout summary {{tone}}">{{text}}</p>{{/summary}}
+<div class="scope">
+  <p>{{scopeText}}</p>
+  {{#highlights.length}}<ul>{{#highlights}}<li>{{.}}</li>{{/highlights}}</ul>{{/highlights.length}}
+</div>
+{{#conclusions}}${ANSWERS}{{/conclusions}}`;
+
+const OBSERVATIONS = `
+<h2>Field observations</h2>
+{{#observations}}<h3>{{title}}</h3>${ANSWERS}{{/observations}}`;
 
 const AREAS = `
 <h2>Homogeneous areas</h2>
@@ -87,7 +90,7 @@ const SAMPLES = `
       <th style="width: 110px">Sample</th>
       <th style="width: 165px">Location</th>
       <th>Result</th>
-      <th style="width: 128px">Reference limit</th>
+      {{#hasLimits}}<th style="width: 128px">Reference limit</th>{{/hasLimits}}
       <th style="width: 138px">Outcome</th>
     </tr>
   </thead>
@@ -101,7 +104,9 @@ const SAMPLES = `
         <p class="muted">{{analysisName}}</p>
         {{#comment}}<p class="muted multiline">Lab comment: {{comment}}</p>{{/comment}}
       </td>
+      {{#hasLimits}}
       <td>{{#limit}}<p>{{text}}</p><p class="muted">{{citation}}</p>{{/limit}}{{^limit}}—{{/limit}}</td>
+      {{/hasLimits}}
       <td><span class="tag {{tone}}">{{outcomeLabel}}</span> <sup>{{footnoteNumber}}</sup></td>
     </tr>
     {{/sampleRows}}
@@ -133,7 +138,7 @@ const SPORE_CHART = `
 {{/traps}}`;
 
 const ORDERS = `
-<section class="unbroken">
+<section>
   <h2>Laboratory orders</h2>
   <table>
     <thead>
@@ -160,7 +165,7 @@ const ORDERS = `
 </section>`;
 
 const CLOSING = `
-<section class="unbroken">
+<section>
   <h2>Limitations and signature</h2>
   <p>
     This report describes the accessible areas of the site on the inspection date. Results apply
@@ -196,8 +201,7 @@ ${SUMMARY}
 {{#areas.length}}${AREAS}{{/areas.length}}
 {{#sampleRows.length}}${SAMPLES}{{/sampleRows.length}}
 {{#sporeChart}}${SPORE_CHART}{{/sporeChart}}
-{{#orders.length}}${ORDERS}{{/orders.length}}
-${CLOSING}
+<div class="unbroken">{{#orders.length}}${ORDERS}{{/orders.length}}${CLOSING}</div>
 {{#photoRows.length}}${PHOTOS}{{/photoRows.length}}`;
 
 export const REPORT_PARTIALS = { styles: REPORT_STYLES, body: BODY };

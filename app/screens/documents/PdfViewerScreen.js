@@ -1,0 +1,39 @@
+import PdfScreen from "../../../components/documents/PdfScreen";
+import EmptyState from "../../../components/ui/EmptyState";
+import Screen from "../../../components/ui/Screen";
+import { getUserMessage } from "../../../domain/errors";
+import { buildSafeName } from "../../../exports/fileNames";
+import { useMediaUri } from "../../../hooks/useMediaUri";
+
+const OFFLINE_MESSAGE = "Connect once to download it. After that it opens without signal.";
+
+export default function PdfViewerScreen({ route }) {
+  const { mediaKey, title } = route.params;
+  const { uri, error, retryDownload } = useMediaUri(mediaKey);
+
+  if (uri) {
+    return (
+      <PdfScreen key={uri} title={title} uri={uri} fileName={`${buildSafeName([title])}.pdf`} />
+    );
+  }
+  return (
+    <Screen title={title}>
+      {error ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title="This PDF isn't on your phone yet"
+          message={error.code === "unavailable" ? OFFLINE_MESSAGE : getUserMessage(error)}
+          actionTitle="Try again"
+          onAction={retryDownload}
+        />
+      ) : (
+        <EmptyState
+          icon="cloud-download-outline"
+          title="Opening the PDF"
+          message="It stays on this phone, so next time it opens without signal."
+        />
+      )}
+    </Screen>
+  );
+}

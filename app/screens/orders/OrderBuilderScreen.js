@@ -1,0 +1,88 @@
+import OrderForm from "../../../components/orders/OrderForm";
+import EmptyState from "../../../components/ui/EmptyState";
+import LoadingState from "../../../components/ui/LoadingState";
+import MissingRecordState from "../../../components/ui/MissingRecordState";
+import Screen from "../../../components/ui/Screen";
+import { useServices } from "../../../context/ServicesContext";
+import { useSession } from "../../../context/SessionContext";
+import { describeBlockedSamples } from "../../../domain/orders/orderDraft";
+import { SPECIALTY_LABELS } from "../../../domain/specialties";
+import { useGuardedAction } from "../../../hooks/useGuardedAction";
+import { useOrderDraft } from "../../../hooks/useOrderDraft";
+
+/** Says why no order can be made for the inspection. */
+function UnavailableState({ orderDraft, navigation }) {
+  const { member } = useSession();
+  const { inspection, isOwner, items, sampleGroups } = orderDraft;
+  const backAction = {
+    actionTitle: "Go back",
+    actionVariant: "secondary",
+    onAction: navigation.goBack,
+  };
+
+  if (!inspection) {
+    return <MissingRecordState noun="inspection" />;
+  }
+  if (!isOwner) {
+    const message = `Only ${inspection.inspectorName} can order this inspection's samples.`;
+    return (
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="warning"
+        title="Read-only"
+        message={message}
+        {...backAction}
+      />
+    );
+  }
+  if (items.length === 0) {
+    const message =
+      describeBlockedSamples(sampleGroups).join(" ") || "Log a sample that isn't in an order yet.";
+    return (
+      <EmptyState
+        icon="flask-outline"
+        title="No samples to order"
+        message={message}
+        {...backAction}
+      />
+    );
+  }
+  const isAdmin = member.role === "admin";
+  const addLabAction = {
+    actionTitle: "Add a lab",
+    onAction: () => navigation.navigate("LabEditor", {}),
+  };
+  const labText = `a lab that offers ${SPECIALTY_LABELS[inspection.specialty]} analyses`;
+  return (
+    <EmptyState
+      icon="business-outline"
+      title="No lab to send to yet"
+      message={`${isAdmin ? "Add" : "Ask your admin to add"} ${labText}. Your samples are saved.`}
+      {...(isAdmin ? addLabAction : backAction)}
+    />
+  );
+}
+
+export default function OrderBuilderScreen({ navigation, route }) {
+  const { haptics } = useServices();
+  const orderDraft = useOrderDraft(route.params.inspectionId);
+  const { isLoading, isOwner, items, availableLabs } = orderDraft;
+  const submission = useGuardedAction(async () => {
+    const orderId = await orderDraft.submitDraft();
+    haptics.notifySuccess();
+    navigation.replace("Label", { orderId });
+  });
+
+  if (!isLoading && isOwner && items.length > 0 && availableLabs.length > 0) {
+    return <OrderForm orderDraft={orderDraft} onSubmit={submission.runAction} />;
+  }
+  return (
+    <Screen isEditor title="New order" subtitle={orderDraft.siteName}>
+      {isLoading || submission.isRunning ? (
+        <LoadingState />
+      ) : (
+        <UnavailableState orderDraft={orderDraft} navigation={navigation} />
+      )}
+    </Screen>
+  );
+}

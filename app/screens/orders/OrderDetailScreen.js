@@ -1,0 +1,100 @@
+import { useNavigation } from "@react-navigation/native";
+
+import CustodyRow from "../../../components/orders/CustodyRow";
+import OrderActions from "../../../components/orders/OrderActions";
+import OrderFacts from "../../../components/orders/OrderFacts";
+import OrderNotice from "../../../components/orders/OrderNotice";
+import OrderSampleList from "../../../components/orders/OrderSampleList";
+import OrderStatusChip from "../../../components/orders/OrderStatusChip";
+import OrderTimeline from "../../../components/orders/OrderTimeline";
+import ReceiptProblems from "../../../components/orders/ReceiptProblems";
+import OrderResults from "../../../components/results/OrderResults";
+import ListCard from "../../../components/ui/ListCard";
+import ListRow from "../../../components/ui/ListRow";
+import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import Screen from "../../../components/ui/Screen";
+import SectionHeader from "../../../components/ui/SectionHeader";
+import { isOrderActive } from "../../../domain/orders/status";
+import { createSamplesCsv } from "../../../exports/documentFiles";
+import { useExport } from "../../../hooks/useExport";
+import { useInspectionRecordLoader } from "../../../hooks/useInspectionRecord";
+import { useOrder, useOrderFailure } from "../../../hooks/useOrders";
+import { useSyncNow } from "../../../hooks/useSyncStatus";
+
+function ExportableResults({ order }) {
+  const loadRecord = useInspectionRecordLoader(order.inspectionId);
+  const { shareExport } = useExport();
+
+  function handleExport() {
+    return shareExport(async (context) => createSamplesCsv(context, await loadRecord(), order));
+  }
+
+  return <OrderResults order={order} onExport={handleExport} />;
+}
+
+function OrderLinks({ order, isVoid }) {
+  const navigation = useNavigation();
+  const { id: orderId, inspectionId } = order;
+
+  return (
+    <ListCard>
+      {!isVoid && !order.receivedAt && (
+        <ListRow
+          icon="qr-code-outline"
+          title="Shipping label"
+          subtitle="Print it and put it on the box"
+          onPress={() => navigation.navigate("Label", { orderId })}
+        />
+      )}
+      {order.revision > 0 && (
+        <ListRow
+          icon="reader-outline"
+          title="Inspection report"
+          subtitle="For your client, with these results"
+          onPress={() => navigation.navigate("Report", { inspectionId })}
+        />
+      )}
+      {!isVoid && <CustodyRow order={order} />}
+      <ListRow
+        icon="clipboard-outline"
+        title="Inspection"
+        subtitle={order.inspectionNumber}
+        onPress={() => navigation.navigate("Inspection", { inspectionId }, { pop: true })}
+      />
+    </ListCard>
+  );
+}
+
+function OrderDetail({ order, isOwner }) {
+  const syncNow = useSyncNow();
+  const { isRejected } = useOrderFailure(order);
+
+  return (
+    <Screen
+      title={order.projectName}
+      subtitle={order.number}
+      headerBadge={<OrderStatusChip order={order} />}
+      footer={isRejected && <OrderActions order={order} />}
+      onRefresh={syncNow}
+    >
+      <OrderNotice order={order} />
+      <ReceiptProblems order={order} />
+      {order.revision > 0 ? <ExportableResults order={order} /> : <OrderSampleList order={order} />}
+      <SectionHeader title="Timeline" />
+      <OrderTimeline order={order} />
+      <SectionHeader title="Details" />
+      <OrderFacts order={order} />
+      <OrderLinks order={order} isVoid={isRejected || !isOrderActive(order)} />
+      {isOwner && !isRejected && <OrderActions order={order} />}
+    </Screen>
+  );
+}
+
+export default function OrderDetailScreen({ route }) {
+  const { order, isOwner, isLoading } = useOrder(route.params.orderId);
+
+  if (!order) {
+    return <RecordFallbackScreen noun="order" isLoading={isLoading} />;
+  }
+  return <OrderDetail key={order.id} order={order} isOwner={isOwner} />;
+}

@@ -1,0 +1,82 @@
+import { Fragment, useState } from "react";
+
+import { setAnalysis, setSelection } from "../../domain/orders/orderDraft";
+import { formatNumber } from "../../utils/format";
+import FieldError from "../form/FieldError";
+import Button from "../ui/Button";
+import CardList from "../ui/CardList";
+import ListCard from "../ui/ListCard";
+import SectionHeader from "../ui/SectionHeader";
+import AnalysisSheet from "./AnalysisSheet";
+import DraftSampleRow from "./DraftSampleRow";
+
+const MAX_INLINE_ROW_COUNT = 8;
+const COLLAPSED_ROW_COUNT = 3;
+
+/**
+ * The samples of an order draft. With `onShowAll` it is a card that collapses a long list, so that
+ * the signature stays in reach. Without it, it is the full, virtualized list.
+ */
+export default function DraftSampleList({ orderDraft, error, onShowAll }) {
+  const { draft, saveDraft, items, inspection } = orderDraft;
+  const [sheetItems, setSheetItems] = useState(null);
+  const selectedItems = items.filter((item) => item.isSelected);
+  const isCollapsed = items.length > MAX_INLINE_ROW_COUNT;
+  const hasChoice = selectedItems.some((item) => item.offeredAnalyses.length > 1);
+
+  function renderItem(item) {
+    return (
+      <DraftSampleRow
+        item={item}
+        inspectionNumber={inspection.number}
+        hasError={Boolean(error)}
+        onToggle={(isSelected) => saveDraft(setSelection(draft, [item], isSelected))}
+        onChooseAnalysis={() => setSheetItems([item])}
+      />
+    );
+  }
+
+  const header = (
+    <SectionHeader
+      title={`Samples · ${formatNumber(selectedItems.length)} of ${formatNumber(items.length)}`}
+      actionTitle={hasChoice && "Set analysis for all"}
+      onAction={() => setSheetItems(selectedItems)}
+    />
+  );
+
+  return (
+    <>
+      {onShowAll ? (
+        <>
+          {header}
+          <FieldError message={error} />
+          <ListCard>
+            {(isCollapsed ? items.slice(0, COLLAPSED_ROW_COUNT) : items).map((item) => (
+              <Fragment key={getItemKey(item)}>{renderItem(item)}</Fragment>
+            ))}
+            {isCollapsed && (
+              <Button
+                variant="link"
+                title={`Show all ${formatNumber(items.length)} samples`}
+                onPress={onShowAll}
+              />
+            )}
+          </ListCard>
+        </>
+      ) : (
+        <CardList rows={items} getRowKey={getItemKey} renderRow={renderItem} header={header} />
+      )}
+      {sheetItems && (
+        <AnalysisSheet
+          items={sheetItems}
+          onSelect={(analysisCode) => saveDraft(setAnalysis(draft, sheetItems, analysisCode))}
+          onClose={() => setSheetItems(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function getItemKey(item) {
+  return item.sample.id;
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useFeedback } from "../../context/FeedbackContext";
+import { useCancelOrder, useOrderFailure } from "../../hooks/useOrders";
+import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { formatCount } from "../../utils/format";
+import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
+
+function CancelButton({ order }) {
+  const { confirmAction, showSuccess } = useFeedback();
+  const { isOnline } = useSyncStatus();
+  const cancelOrder = useCancelOrder();
+
+  async function handleCancel() {
+    const sampleText = formatCount(order.sampleLines.length, "sample");
+    const isConfirmed = await confirmAction({
+      title: `Cancel order ${order.number}?`,
+      message: `Its label becomes void, and its ${sampleText} can be ordered again.`,
+      confirmTitle: "Cancel order",
+      cancelTitle: "Keep order",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await cancelOrder(order.id);
+      showSuccess(isOnline ? "Order cancelled" : "The lab will be told when you are back online");
+    }
+  }
+
+  return <Button title="Cancel order" variant="danger" onPress={handleCancel} />;
+}
+
+function UnsentOrderButtons({ order }) {
+  const navigation = useNavigation();
+  const { confirmAction, showSuccess } = useFeedback();
+  const { isRejected, retryCommand, discardCommand } = useOrderFailure(order);
+
+  async function handleDiscard() {
+    const isConfirmed = await confirmAction({
+      title: `Discard order ${order.number}?`,
+      message: "The lab never got it. Your samples are kept; throw away any label you printed.",
+      confirmTitle: "Discard order",
+      cancelTitle: "Keep order",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await discardCommand();
+      showSuccess("Order discarded");
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ButtonRow>
+      {isRejected && <Button title="Try again" variant="secondary" onPress={retryCommand} />}
+      <Button title="Discard order" variant="danger" onPress={handleDiscard} />
+    </ButtonRow>
+  );
+}
+
+/** What the owner can still do: discard an unsent order, or cancel one that is not yet received. */
+export default function OrderActions({ order }) {
+  if (order.status === "queued") {
+    return <UnsentOrderButtons order={order} />;
+  }
+  return order.status === "submitted" ? <CancelButton order={order} /> : null;
+}

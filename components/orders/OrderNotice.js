@@ -1,0 +1,50 @@
+import { useOrderFailure } from "../../hooks/useOrders";
+import { useSyncStatus } from "../../hooks/useSyncStatus";
+import Banner from "../ui/Banner";
+
+/** Says where an order stands until the lab receives it, and why the server refused a command. */
+export default function OrderNotice({ order }) {
+  const { isOnline } = useSyncStatus();
+  const { failure, isRejected, discardCommand } = useOrderFailure(order);
+
+  if (isRejected) {
+    return (
+      <Banner
+        tone="danger"
+        title="This order was rejected. Its label is void."
+        message={failure.userMessage}
+      />
+    );
+  }
+  if (failure) {
+    return (
+      <Banner
+        tone="danger"
+        title="This order wasn't cancelled"
+        message={failure.userMessage}
+        actionTitle="Dismiss"
+        onAction={discardCommand}
+      />
+    );
+  }
+  if (order.status === "queued") {
+    const timing = isOnline
+      ? "is on its way to the lab"
+      : "will reach the lab when you are back online";
+    return (
+      <Banner icon="time-outline" message={`Queued. It ${timing}. The number stays the same.`} />
+    );
+  }
+  if (order.status === "submitted") {
+    return <Banner tone="info" message="The lab has this order and is waiting for the samples." />;
+  }
+  if (order.status === "cancelled") {
+    return (
+      <Banner
+        tone="neutral"
+        message="This order was cancelled. Its label is void, and its samples can be ordered again."
+      />
+    );
+  }
+  return null;
+}

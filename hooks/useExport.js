@@ -1,0 +1,86 @@
+import { useEffect, useRef, useState } from "react";
+
+import { useFeedback } from "../context/FeedbackContext";
+import { useServices } from "../context/ServicesContext";
+import { useSession } from "../context/SessionContext";
+import { AppError } from "../domain/errors";
+import { createMediaLocator } from "../exports/mediaLocator";
+import { formatCount } from "../utils/format";
+
+/**
+ * Runs one export at a time. `createFile(context)` takes an ExportContext and resolves to an
+ * ExportedFile. `progress` is `{ label, fraction }` while it runs, and leaving the screen cancels it.
+ */
+export function useExport() {
+  const { files, images, printer, sharing, getTime } = useServices();
+  const { account, member } = useSession();
+  const { confirmAction } = useFeedback();
+  const [progress, setProgress] = useState(null);
+  const controllerRef = useRef(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function createContext(signal) {
+    function reportProgress(label, fraction) {
+      if (signal.aborted) {
+        throw new AppError("The export was cancelled", { code: "cancelled" });
+      }
+      setProgress({ label, fraction });
+    }
+    const findMediaUri = createMediaLocator({
+      files,
+      mediaStore: account.mediaStore,
+      uid: member.id,
+    });
+    return { files, images, printer, getTime, findMediaUri, reportProgress };
+  }
+
+  /** Resolves to null when the export is cancelled. */
+  async function createCancellableFile(createFile) {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    setProgress({ label: "Getting ready", fraction: 0 });
+    try {
+      const file = await createFile(createContext(signal));
+      return signal.aborted ? null : file;
+    } catch (error) {
+      if (error.code === "cancelled") {
+        return null;
+      }
+      throw error;
+    } finally {
+      controllerRef.current = null;
+      setProgress(null);
+    }
+  }
+
+  function confirmIncompleteFile({ missingFileCount }) {
+    return confirmAction({
+      title: `${formatCount(missingFileCount, "file isn't", "files aren't")} on this phone`,
+      message:
+        "Photos, signatures and lab reports from other phones need a connection. If you continue, each missing one is marked as missing.",
+      confirmTitle: "Continue",
+    });
+  }
+
+  async function runExport(createFile, deliverFile) {
+    if (controllerRef.current) {
+      return;
+    }
+    const file = await createCancellableFile(createFile);
+    if (file && (file.missingFileCount === 0 || (await confirmIncompleteFile(file)))) {
+      await deliverFile(file);
+    }
+  }
+
+  return {
+    progress,
+    runExport,
+    printExport: (createFile) => runExport(createFile, ({ uri }) => printer.printPdf(uri)),
+    shareExport: (createFile) =>
+      runExport(createFile, ({ uri, mimeType, fileName }) =>
+        sharing.shareFile(uri, { mimeType, fileName }),
+      ),
+    cancelExport: () => controllerRef.current?.abort(),
+  };
+}

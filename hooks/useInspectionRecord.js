@@ -1,0 +1,36 @@
+import { useCallback, useEffect, useState } from "react";
+
+import { useSession } from "../context/SessionContext";
+import { loadInspectionRecord } from "../database/inspectionRecord";
+import { useDatabase } from "./useDatabase";
+import { useSyncStatus } from "./useSyncStatus";
+
+/** Returns a function that resolves to the current InspectionRecord. */
+export function useInspectionRecordLoader(inspectionId) {
+  const database = useDatabase();
+  const { organization } = useSession();
+  return useCallback(
+    () => loadInspectionRecord(database, inspectionId, organization),
+    [database, inspectionId, organization],
+  );
+}
+
+/** Returns `{ record, error }`, both null while loading. It reloads after each sync. */
+export function useInspectionRecord(inspectionId) {
+  const loadRecord = useInspectionRecordLoader(inspectionId);
+  const { lastSyncAt } = useSyncStatus();
+  const [state, setState] = useState({ record: null, error: null });
+
+  useEffect(() => {
+    let isCurrent = true;
+    loadRecord().then(
+      (record) => isCurrent && setState({ record, error: null }),
+      (error) => isCurrent && setState({ record: null, error }),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [loadRecord, lastSyncAt]);
+
+  return state;
+}
