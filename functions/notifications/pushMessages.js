@@ -28,6 +28,7 @@ async function buildMessages(order) {
     to: token,
     ...describeNotification(notification),
     data: { orderId: order.id, notificationId: notification.id },
+    channelId: "orders",
     sound: "default",
     priority: "high",
   }));
