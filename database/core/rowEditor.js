@@ -1,0 +1,109 @@
+import mapValues from "lodash/mapValues";
+
+import { AppError } from "../../domain/errors";
+import { INITIAL_RETRY_STATE } from "./outbox";
+import { findLockError } from "./rowLocks";
+import { getClientFields, TABLES } from "./tables";
+
+/** Turns edits of owned rows into outbox items. The caller serializes the calls. */
+export function createRowEditor({ member, services, cache, loader, outbox, uploads, mediaFiles }) {
+  async function requireOwnRow(table, id) {
+    const row = await loader.loadRow(table, id);
+    if (!row) {
+      throw new AppError(`Row ${id} of ${table} does not exist`, { code: "not-found" });
+    }
+    if (row.ownerId !== member.id) {
+      throw new AppError(`Row ${id} of ${table} has ownerId ${row.ownerId}`, {
+        code: "permission-denied",
+        userMessage: "Only the person who created this record can change it.",
+      });
+    }
+    return row;
+  }
+
+  async function requireWritableRow(table, id, op) {
+    const { inspectionId } = await requireOwnRow(table, id);
+    if (TABLES[table].parentField) {
+      await requireOwnRow("inspections", inspectionId);
+      // An unsent row is cached at start-up without its server version, which holds the lock.
+      await loader.loadChildRows(table, inspectionId);
+    }
+    const row = await requireOwnRow(table, id);
+    const lockError = findLockError(table, row, op);
+    if (lockError) {
+      throw lockError;
+    }
+    return row;
+  }
+
+  async function saveRow(table, row) {
+    const serverRow = cache.getServerRow(table, row.id);
+    const previousVersions = [serverRow, outbox.getRowItem(table, row.id)?.payload];
+    const previousTime = Math.max(...previousVersions.map((version) => version?.updatedAt ?? 0));
+    const payload = mapValues(getClientFields(table, row), (value) => value ?? null);
+    payload.updatedAt = Math.max(services.getTime(), previousTime + 1);
+    await outbox.putRowItem(table, payload, serverRow);
+    return cache.getRow(table, row.id);
+  }
+
+  // The upload is queued first, so that termination cannot leave a photo whose file is never sent.
+  async function saveNewPhoto(photo) {
+    await uploads.putRecord({
+      ...INITIAL_RETRY_STATE,
+      id: photo.remoteKey,
+      table: "photos",
+      rowId: photo.id,
+      inspectionId: photo.inspectionId,
+      payload: photo,
+      savedAt: services.getTime(),
+    });
+    try {
+      return await saveRow("photos", photo);
+    } catch (error) {
+      await uploads.removeRecords([photo.remoteKey]);
+      throw error;
+    }
+  }
+
+  async function createRow(table, fields) {
+    if (TABLES[table].parentField) {
+      await requireOwnRow("inspections", fields.inspectionId);
+      await loader.loadChildRows(table, fields.inspectionId);
+    }
+    // A draft that outlives its save repeats the ID.
+    if (await loader.loadRow(table, fields.id)) {
+      return updateRow(table, fields.id, fields);
+    }
+    if (cache.getServerRow(table, fields.id)?.deleted) {
+      throw new AppError(`Row ${fields.id} of ${table} is deleted`, { code: "not-found" });
+    }
+    const row = {
+      ...fields,
+      id: fields.id ?? services.createId(),
+      orgId: member.orgId,
+      ownerId: member.id,
+      createdAt: services.getTime(),
+      deleted: false,
+    };
+    return table === "photos" ? saveNewPhoto(row) : saveRow(table, row);
+  }
+
+  /** `changes` is an object of fields, or a function from the current row to one. */
+  async function updateRow(table, id, changes) {
+    const row = await requireWritableRow(table, id, "upsert");
+    const fields = typeof changes === "function" ? changes(row) : changes;
+    const { orgId, ownerId, createdAt } = row;
+    return saveRow(table, { ...row, ...fields, id, orgId, ownerId, createdAt });
+  }
+
+  async function deleteRow(table, id) {
+    const row = await requireWritableRow(table, id, "delete");
+    await saveRow(table, { ...row, deleted: true });
+    if (table === "photos") {
+      await uploads.removeRecords([row.remoteKey]);
+      await mediaFiles.removeFiles([row.remoteKey]);
+    }
+  }
+
+  return { createRow, updateRow, deleteRow };
+}

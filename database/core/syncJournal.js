@@ -1,0 +1,89 @@
+import groupBy from "lodash/groupBy";
+import partition from "lodash/partition";
+
+import { createTombstoneWriter } from "./tombstones";
+import { buildFailureState } from "./unsentWork";
+
+/** Records what sync has sent and received. */
+export function createSyncJournal(parts) {
+  const { enqueueEdit, rowStore, loader, outbox, uploads, conflicts, unsentWork } = parts;
+  const { storeTombstones } = createTombstoneWriter(parts);
+
+  // Only tombstones join the queue of edits, so a save never waits for a page of the download.
+  async function storeServerRows(table, rows) {
+    const [deletedRows, liveRows] = partition(rows, (row) => row.deleted);
+    if (liveRows.length > 0) {
+      loader.cacheStoredRows(table, await rowStore.writeRows(table, liveRows));
+    }
+    if (deletedRows.length > 0) {
+      await enqueueEdit(() => storeTombstones(table, deletedRows));
+    }
+  }
+
+  /** Returns the current revision of each of `items` that is still queued. */
+  function beginRowPush(items) {
+    const currentItems = items.map((item) => outbox.getRecord(item.id)).filter(Boolean);
+    currentItems.forEach(outbox.markPayloadSent);
+    return currentItems;
+  }
+
+  /** Returns whether `item` is still queued. From now on it cannot be discarded while pending. */
+  async function beginCommand(item) {
+    await outbox.updateRecord(item.id, { wasSent: true });
+    return outbox.getRecord(item.id) !== null;
+  }
+
+  function isCurrentRevision(sentItem) {
+    return outbox.getRecord(sentItem.id)?.revision === sentItem.revision;
+  }
+
+  /** Removes each of `sentItems` unless it was edited again while it was in flight. */
+  async function acknowledgeItems(sentItems) {
+    const [currentItems, editedItems] = partition(sentItems, isCurrentRevision);
+    await outbox.removeRecords(currentItems.map((item) => item.id));
+    for (const item of editedItems) {
+      await outbox.updateRecord(item.id, { isNewRow: false });
+    }
+  }
+
+  /** Each of `outcomes` is `{ item, serverRow }`, with a null `serverRow` when none exists. */
+  async function completeRowPush(outcomes) {
+    const storedOutcomes = outcomes.filter((outcome) => outcome.serverRow);
+    for (const [table, group] of Object.entries(groupBy(storedOutcomes, "item.table"))) {
+      const rows = group.map((outcome) => outcome.serverRow);
+      await storeServerRows(table, rows);
+    }
+    await enqueueEdit(async () => {
+      // A row deleted before it reached the server takes its unsent children with it.
+      for (const { item } of outcomes.filter((outcome) => !outcome.serverRow)) {
+        await unsentWork.discardRow(item.rowId);
+      }
+      await acknowledgeItems(outcomes.map((outcome) => outcome.item));
+    });
+  }
+
+  async function recordItemFailure(item, error, isFailed) {
+    if (isCurrentRevision(item)) {
+      await outbox.updateRecord(item.id, buildFailureState(item, error, isFailed));
+    }
+  }
+
+  function recordUploadFailure(upload, error, isFailed) {
+    return uploads.updateRecord(upload.id, buildFailureState(upload, error, isFailed));
+  }
+
+  return {
+    storeServerRows,
+    completeRowPush,
+    ...parts.serializeEdits({
+      beginRowPush,
+      beginCommand,
+      recordItemFailure,
+      recordUploadFailure,
+      completeCommand: (item) => acknowledgeItems([item]),
+      completeUpload: (upload) => uploads.removeRecords([upload.id]),
+      saveConflict: conflicts.putRecord,
+      removeConflict: (conflict) => conflicts.removeRecords([conflict.id]),
+    }),
+  };
+}

@@ -1,0 +1,131 @@
+import groupBy from "lodash/groupBy";
+import sortBy from "lodash/sortBy";
+
+import { AppError, getUserMessage } from "../../domain/errors";
+import { INITIAL_RETRY_STATE } from "./outbox";
+
+/** Returns the changes that record a failed attempt on an outbox item or upload. */
+export function buildFailureState(record, error, isFailed) {
+  const lastError = {
+    code: error.code ?? "unknown",
+    reason: error.reason ?? null,
+    userMessage: getUserMessage(error),
+    details: error.details ?? null,
+  };
+  return { attempts: record.attempts + 1, lastError, isFailed };
+}
+
+/** Lists, retries and discards outbox items, uploads and conflicts. The caller serializes writes. */
+export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
+  const recordSets = { outbox, uploads, conflicts };
+
+  /** Returns the records, commands excepted, of row `rowId` and of its children. */
+  function findRowRecords(recordSet, rowId) {
+    return recordSet
+      .getRecords()
+      .filter((record) => record.op !== "command")
+      .filter((record) => record.rowId === rowId || record.inspectionId === rowId);
+  }
+
+  /**
+   * Returns `{ items, uploads, conflicts, unreadableRecords }`. A record under a deleted row is left
+   * out, and so never sent: the conflict, or the pending deletion, stands for it.
+   */
+  function getUnsentWork() {
+    const deletions = conflicts.getRecords().filter((conflict) => conflict.kind === "deleted");
+    const remotelyDeletedIds = new Set(deletions.map((conflict) => conflict.rowId));
+
+    function hasDeletedParent({ table, inspectionId }) {
+      const isDeletedLocally = outbox.hasPendingDeletion("inspections", inspectionId);
+      return table !== "inspections" && (isDeletedLocally || remotelyDeletedIds.has(inspectionId));
+    }
+
+    function isActive(record) {
+      const isDeleted = remotelyDeletedIds.has(record.rowId) || hasDeletedParent(record);
+      return record.op === "command" || !isDeleted;
+    }
+
+    const openConflicts = [
+      ...deletions.filter((conflict) => !hasDeletedParent(conflict)),
+      ...conflicts.getRecords().filter(isActive),
+    ];
+    return {
+      items: outbox.getItems().filter(isActive),
+      uploads: sortBy(uploads.getRecords().filter(isActive), "savedAt"),
+      conflicts: sortBy(openConflicts, "savedAt"),
+      unreadableRecords: Object.entries(recordSets).flatMap(([source, recordSet]) =>
+        recordSet.getUnreadableIds().map((id) => ({ source, id })),
+      ),
+    };
+  }
+
+  /** Returns `{ [table]: records }` for the children of `inspectionId` that have unsent work. */
+  function getUnsentChildren(inspectionId) {
+    const deletions = findRowRecords(conflicts, inspectionId).filter(
+      (conflict) => conflict.kind === "deleted",
+    );
+    // In ascending precedence: an outbox item holds a row's latest version.
+    const records = [
+      ...findRowRecords(uploads, inspectionId),
+      ...deletions,
+      ...findRowRecords(outbox, inspectionId),
+    ];
+    const latestRecords = [...new Map(records.map((record) => [record.rowId, record])).values()];
+    const childRecords = latestRecords.filter(
+      (record) => record.table !== "inspections" && !record.payload.deleted,
+    );
+    return groupBy(childRecords, "table");
+  }
+
+  /** Removes the records and files of row `rowId` and its children, but not its `deleted` conflict. */
+  async function discardRow(rowId) {
+    const isOwnRecord = (record) => record.rowId === rowId;
+    const mediaKeys = [];
+    for (const recordSet of [uploads, conflicts, outbox]) {
+      const records = findRowRecords(recordSet, rowId).filter(
+        (record) => !(isOwnRecord(record) && record.kind === "deleted"),
+      );
+      // The row's own record goes last, so that an interrupted removal can be repeated.
+      await recordSet.removeRecords(sortBy(records, isOwnRecord).map((record) => record.id));
+      mediaKeys.push(...records.map((record) => record.payload.remoteKey));
+    }
+    await mediaFiles.removeFiles(mediaKeys);
+  }
+
+  async function discardItem(id) {
+    const item = outbox.getRecord(id);
+    if (!item || (item.wasSent && !item.isFailed)) {
+      throw new AppError(`Outbox item ${id} has been sent`, {
+        reason: "already_sent",
+        userMessage: "This may already have been sent, so it can't be discarded. Sync to find out.",
+      });
+    }
+    if (item.isNewRow) {
+      await discardRow(item.rowId);
+      return;
+    }
+    await outbox.removeRecords([id]);
+    // A report file stays, because the draft of the results still references it.
+    if (item.name === "submitOrder") {
+      await mediaFiles.removeFiles([item.mediaKey]);
+    }
+  }
+
+  function subscribeToUnsentWork(listener) {
+    const unsubscribers = Object.values(recordSets).map(({ subscribe }) => subscribe(listener));
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  return {
+    getUnsentWork,
+    getUnsentChildren,
+    subscribeToUnsentWork,
+    findRowRecords,
+    discardRow,
+    discardItem,
+    retryItem: (id) => outbox.updateRecord(id, INITIAL_RETRY_STATE),
+    retryUpload: (mediaKey) => uploads.updateRecord(mediaKey, INITIAL_RETRY_STATE),
+    reloadRecord: ({ source, id }) => recordSets[source].loadRecord(id),
+    discardUnreadableRecord: ({ source, id }) => recordSets[source].removeRecords([id]),
+  };
+}

@@ -1,0 +1,5 @@
+import { useSession } from "../context/SessionContext";
+
+export function useDatabase() {
+  return useSession().account.database;
+}

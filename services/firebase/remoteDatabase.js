@@ -1,0 +1,141 @@
+import {
+  collection,
+  disableNetwork,
+  doc,
+  documentId,
+  enableNetwork,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  runTransaction,
+  serverTimestamp,
+  startAfter,
+  Timestamp,
+  where,
+} from "firebase/firestore";
+
+import { AppError } from "../../domain/errors";
+
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function translateFirestoreError(error) {
+  if (error.name !== "FirebaseError") {
+    return error;
+  }
+  return new AppError(error.message, { code: error.code, cause: error });
+}
+
+function throwFirestoreError(error) {
+  throw translateFirestoreError(error);
+}
+
+function readRow(snapshot) {
+  const row = snapshot.data();
+  return row ? { ...row, id: snapshot.id, syncedAt: row.syncedAt?.toMillis?.() ?? null } : null;
+}
+
+// A position keeps the full precision of the timestamp, which milliseconds would lose.
+function readPosition(snapshot) {
+  const { seconds, nanoseconds } = snapshot.get("syncedAt");
+  return { seconds, nanoseconds, id: snapshot.id };
+}
+
+/** Runs the queries of sync/pullQueries.js, and the push transaction, against `firestore`. */
+export function createRemoteDatabase(firestore) {
+  function buildQuery({ table, filters, syncedAfter = 0, position, rowLimit }) {
+    const constraints = [
+      ...Object.entries(filters).map(([field, value]) => where(field, "==", value)),
+      where("syncedAt", ">", Timestamp.fromMillis(syncedAfter)),
+      orderBy("syncedAt", "desc"),
+      orderBy(documentId(), "desc"),
+    ];
+    if (position) {
+      constraints.push(
+        startAfter(new Timestamp(position.seconds, position.nanoseconds), position.id),
+      );
+    }
+    if (rowLimit) {
+      constraints.push(limit(rowLimit));
+    }
+    return query(collection(firestore, table), ...constraints);
+  }
+
+  /**
+   * Resolves to `{ rows, nextPosition }`, newest first. `request` is a pull query with optional
+   * `syncedAfter`, `rowLimit` and `position`. `nextPosition` is null after the last page.
+   */
+  async function fetchRows(request) {
+    if (request.documentId) {
+      const reference = doc(firestore, request.table, request.documentId);
+      const row = readRow(await getDocFromServer(reference).catch(throwFirestoreError));
+      return { rows: row ? [row] : [], nextPosition: null };
+    }
+    const { docs } = await getDocsFromServer(buildQuery(request)).catch(throwFirestoreError);
+    const isFullPage = docs.length === request.rowLimit;
+    return {
+      rows: docs.map(readRow),
+      nextPosition: isFullPage ? readPosition(docs[docs.length - 1]) : null,
+    };
+  }
+
+  /** Passes the changed rows of each server snapshot to `onRows`. It ends after `onError`. */
+  function subscribeToRows(request, { onRows, onDisconnect, onError }) {
+    const source = request.documentId
+      ? doc(firestore, request.table, request.documentId)
+      : buildQuery(request);
+    // A cached snapshot can be partial, so its changes wait for the next one from the server.
+    const changedSnapshotsById = new Map();
+
+    function handleSnapshot(snapshot) {
+      const changedSnapshots = request.documentId
+        ? [snapshot]
+        : snapshot.docChanges().flatMap((change) => (change.type === "removed" ? [] : change.doc));
+      changedSnapshots.forEach((changed) => changedSnapshotsById.set(changed.id, changed));
+      if (snapshot.metadata.fromCache) {
+        onDisconnect();
+        return;
+      }
+      const rows = [...changedSnapshotsById.values()].map(readRow).filter(Boolean);
+      changedSnapshotsById.clear();
+      onRows(rows);
+    }
+
+    return onSnapshot(source, LISTEN_OPTIONS, handleSnapshot, (error) =>
+      onError(translateFirestoreError(error)),
+    );
+  }
+
+  /**
+   * Reads `targets` (`{ table, id }`) in one transaction and passes their rows, or null, to
+   * `planWrites`, which resolves to the fields to merge into each target, or null to skip it.
+   */
+  function updateRows(targets, planWrites) {
+    async function mergeRows(transaction) {
+      const references = targets.map(({ table, id }) => doc(firestore, table, id));
+      const snapshots = await Promise.all(
+        references.map((reference) => transaction.get(reference)),
+      );
+      const writes = await planWrites(snapshots.map(readRow));
+      writes.forEach((fields, index) => {
+        if (fields) {
+          const data = { ...fields, syncedAt: serverTimestamp() };
+          // Unlike `merge`, `mergeFields` replaces a nested map, so a cleared answer stays cleared.
+          transaction.set(references[index], data, { mergeFields: Object.keys(data) });
+        }
+      });
+    }
+    // With one attempt the transaction rejects when offline, and the outbox owns every retry.
+    return runTransaction(firestore, mergeRows, { maxAttempts: 1 }).catch(throwFirestoreError);
+  }
+
+  // React Native gives the SDK no online event, so it would otherwise wait out its own backoff.
+  async function resetConnection() {
+    await disableNetwork(firestore);
+    await enableNetwork(firestore);
+  }
+
+  return { fetchRows, subscribeToRows, updateRows, resetConnection };
+}

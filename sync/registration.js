@@ -1,0 +1,45 @@
+import { AppError } from "../domain/errors";
+
+/** Obtains the installation code that makes this device's numbers unique without the network. */
+export function createRegistration({ services, connection, installation, pullState }) {
+  let registration = null;
+
+  async function requestCode(installationId) {
+    const response = await connection.runRequest(() =>
+      services.callFunction("registerInstallation", { installationId }),
+    );
+    return response.installationCode;
+  }
+
+  function registerOnce() {
+    registration ??= installation.registerInstallation(requestCode).catch((error) => {
+      registration = null;
+      throw error;
+    });
+    return registration;
+  }
+
+  /** The server recycles the longest unused code, so each start renews it. Labs issue no numbers. */
+  async function renewRegistration() {
+    const { role, isActive } = pullState.getAccess();
+    if (isActive && role !== "lab") {
+      await registerOnce();
+    }
+  }
+
+  async function issueNumberSuffix() {
+    if (installation.isRegistered()) {
+      return installation.issueNumberSuffix();
+    }
+    if (!connection.isOnline()) {
+      throw new AppError("The installation has no code", {
+        code: "unavailable",
+        userMessage: "Go online once to finish setting up this phone. After that it works offline.",
+      });
+    }
+    await registerOnce();
+    return installation.issueNumberSuffix();
+  }
+
+  return { renewRegistration, issueNumberSuffix };
+}

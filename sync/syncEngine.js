@@ -1,0 +1,114 @@
+import { AppError } from "../domain/errors";
+import { createEmitter } from "../utils/emitter";
+import { createPuller } from "./pull";
+import { createPusher } from "./push";
+import { summarizeUnsentWork } from "./syncStatus";
+
+const SYNC_INTERVAL_MS = 60_000;
+// Autosave stores every pause in typing; this delay merges those edits into one Firestore write.
+const PUSH_DELAY_MS = 500;
+
+/** Schedules push and pull: on an edit, reconnection, foreground or sign-in, and every minute. */
+export function startSyncEngine(accountParts) {
+  const { services, database, connection, pullState, registration, timers } = accountParts;
+  const { emit, subscribe } = createEmitter();
+  const parts = { ...accountParts, onError: reportUnexpectedError };
+  const puller = createPuller(parts);
+  const pusher = createPusher({ ...parts, puller });
+  let intervalTimer = null;
+  let pushTimer = null;
+
+  // An AppError is an expected failure, which the Sync screen shows on the record it concerns.
+  function reportUnexpectedError(error) {
+    if (!(error instanceof AppError) && !connection.isClosed()) {
+      services.reportError(error);
+    }
+  }
+
+  function getStatus() {
+    return {
+      ...summarizeUnsentWork(database.getUnsentWork(), connection.isOnline()),
+      ...puller.getPullStatus(),
+      lastSyncAt: pullState.getLastSyncAt(),
+    };
+  }
+
+  function recordSyncTime() {
+    pullState.saveLastSyncAt(services.getTime()).catch(reportUnexpectedError);
+    emit();
+  }
+
+  async function runSync() {
+    if (!connection.canSend()) {
+      puller.stopStreams();
+      return;
+    }
+    registration.renewRegistration().catch(reportUnexpectedError);
+    puller.startStreams();
+    await pusher.pushOutbox();
+    if (connection.isListening()) {
+      recordSyncTime();
+    }
+  }
+
+  async function handleNetworkState(hasNetwork) {
+    const wasOffline = !connection.isOnline();
+    connection.setHasNetwork(hasNetwork);
+    if (wasOffline && connection.canSend()) {
+      await services.remoteDatabase.resetConnection().catch(reportUnexpectedError);
+    }
+    await runSync();
+  }
+
+  function checkNetworkAndSync() {
+    return services.network.getIsOnline().then(handleNetworkState).catch(reportUnexpectedError);
+  }
+
+  function handleConnectionChange() {
+    emit();
+    if (connection.isListening()) {
+      runSync();
+    }
+  }
+
+  function schedulePush() {
+    timers.clearTimeout(pushTimer);
+    pushTimer = timers.setTimeout(runSync, PUSH_DELAY_MS);
+  }
+
+  function runPeriodicSync() {
+    intervalTimer = timers.setTimeout(runPeriodicSync, SYNC_INTERVAL_MS);
+    checkNetworkAndSync();
+  }
+
+  /** Pushes and pulls without waiting for any backoff. The outcome is in `getStatus()`. */
+  async function syncNow() {
+    pusher.cancelRetries();
+    await checkNetworkAndSync();
+    if (connection.canSend()) {
+      await puller.fetchChanges().then(recordSyncTime, reportUnexpectedError);
+    }
+  }
+
+  const unsubscribers = [
+    services.network.subscribe(handleNetworkState),
+    services.appState.subscribeToForeground(checkNetworkAndSync),
+    services.auth.subscribe(runSync),
+    connection.subscribe(handleConnectionChange),
+    database.subscribeToUnsentWork(emit),
+    database.subscribeToEdits(schedulePush),
+    puller.subscribe(emit),
+  ];
+  runPeriodicSync();
+
+  function stopEngine() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    connection.close();
+    puller.stopStreams();
+    pusher.cancelRetries();
+    timers.clearTimeout(intervalTimer);
+    timers.clearTimeout(pushTimer);
+  }
+
+  return { getStatus, subscribe, syncNow, stopEngine };
+}

@@ -1,0 +1,83 @@
+import { openAccount } from "../../../sync/account";
+import { createTestDevice } from "../device";
+import { waitUntil } from "../waitUntil";
+import { createManualTimers } from "./manualTimers";
+import { interceptRequests } from "./requestFaults";
+
+const openClients = new Set();
+
+afterEach(() => Promise.all([...openClients].map((client) => client.close())));
+
+export async function createSignedInDevice(user) {
+  const device = await createTestDevice();
+  await device.services.auth.signIn(user.email, user.password);
+  return device;
+}
+
+/**
+ * Runs the real store and sync of `user` against the emulators, without screens. Its timers are
+ * manual, so a push happens only on `syncNow`, on reconnection or after `timers.advanceTime`.
+ */
+export async function startSyncClient(user, options = {}) {
+  const device = options.device ?? (await createSignedInDevice(user));
+  const interceptors = [];
+  const client = { device, user, requestNames: [], readRows: [], committedRows: [], errors: [] };
+
+  function routeRequest(name, sendRequest) {
+    client.requestNames.push(name);
+    const index = interceptors.findIndex(({ names }) => names.includes(name));
+    return index === -1 ? sendRequest() : interceptors.splice(index, 1)[0].intercept(sendRequest);
+  }
+
+  async function openClientAccount() {
+    const reportError = (error) => client.errors.push(error);
+    const services = interceptRequests({ ...device.services, reportError }, routeRequest, {
+      onRead: (table, rows) => client.readRows.push(...rows.map(({ id }) => ({ table, id }))),
+      onCommit: (rows) => client.committedRows.push(...rows),
+    });
+    client.timers = createManualTimers();
+    client.account = await openAccount({ services, member: user.member, timers: client.timers });
+    client.database = client.account.database;
+    openClients.add(client);
+    options.onOpen?.(client);
+  }
+
+  Object.assign(client, {
+    getStatus: () => client.account.syncEngine.getStatus(),
+    getUnsentWork: () => client.database.getUnsentWork(),
+    syncNow: () => client.account.syncEngine.syncNow(),
+    setOnline: (isOnline) => device.network.setOnline(isOnline),
+    /** Applies `intercept` to the next request named by `names`, a name or an array of them. */
+    interceptNext: (names, intercept) => interceptors.push({ names: [names].flat(), intercept }),
+    clearInterceptors: () => interceptors.splice(0),
+    waitForStatus: (status) => waitUntil(() => expect(client.getStatus()).toMatchObject(status)),
+
+    /** Goes online, and resolves after one attempt to send everything. */
+    async reconnect() {
+      client.setOnline(true);
+      await client.syncNow();
+    },
+
+    async close() {
+      openClients.delete(client);
+      await client.account.close();
+    },
+
+    /** Opens the account again from storage, with no storage fault. */
+    async restart() {
+      await client.close();
+      device.storage.clearFaults();
+      await openClientAccount();
+    },
+  });
+
+  await openClientAccount();
+  if (options.shouldDownload ?? true) {
+    await client.waitForStatus({ isFirstDownload: false });
+    await waitUntil(() => {
+      expect(client.database.getRow("members", user.uid)).not.toBeNull();
+      expect(client.database.getRow("organizations", user.member.orgId)).not.toBeNull();
+    });
+  }
+  return client;
+}
