@@ -43,7 +43,7 @@ export function getSuggestedAnalytes(method) {
 
 /** Returns the key under which spellings of one analyte or layer name are equal. */
 export function getNameKey(name) {
-  return (name ?? "").toLowerCase().replace(/\s+/g, "");
+  return (name ?? "").toLowerCase().replace(/[\s.]/g, "");
 }
 
 export function isTotalAnalyte(analyte) {

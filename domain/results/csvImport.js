@@ -66,7 +66,7 @@ function combineRows(line, rows) {
  */
 export function matchCsvRows(parsedCsv, order) {
   const findLine = createLineFinder(order.sampleLines);
-  const errors = parsedCsv.errors.filter((error) => !error.isBlank);
+  const errors = parsedCsv.errors.filter((error) => !(error.isBlank && findLine(error.sampleCode)));
   const invalidLines = new Set(errors.map((error) => findLine(error.sampleCode ?? "")));
   const rowsByLine = new Map(order.sampleLines.map((line) => [line, []]));
   const unmatchedRows = [];

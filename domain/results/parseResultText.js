@@ -2,7 +2,7 @@ import { MAX_SHORT_TEXT_LENGTH } from "../limits";
 import { formatDecimalInput, parseDecimal } from "../numbers";
 import { getLengthMessage, trimToNull } from "../validation";
 import { ASBESTOS_MINERALS, getNameKey } from "./analytes";
-import { createFinding } from "./findings";
+import { createFinding, isBulkAsbestosMethod } from "./findings";
 import { findKnownUnit, normalizeUnit, RATING_UNIT } from "./units";
 import { getFindingError } from "./validateResults";
 
@@ -19,8 +19,8 @@ const DISPOSITION_PATTERNS = {
 
 const QUALIFIER_PATTERNS = {
   none_detected:
-    /^(n[./]?d\.?|nad|nsd|bdl|no(ne|t|\s+asbestos)\s+detected|non[- ]?detect(ed)?|<\s*(lod|loq|m?dl|rl))(?![a-z])/i,
-  trace: /^(trace|tr)(?![a-z])/i,
+    /^(n[./]?d|nad|nsd|bdl|no(ne|t|\s+asbestos)\s+detected|non[- ]?detect(ed)?|<\s*(lod|loq|m?dl|rl))(?![a-z])\.?/i,
+  trace: /^(trace|tr)(?![a-z])\.?/i,
   below_detection_limit: /^</,
   greater_than: /^>/,
 };
@@ -125,4 +125,27 @@ export function formatResultText({ qualifier, value, rating }, decimalSeparator)
     return qualifier === "trace" ? "Trace" : "ND";
   }
   return INPUT_PREFIXES[qualifier] + formatDecimalInput(value, decimalSeparator);
+}
+
+/** Returns the state of the "below detection" flag, which is stored in the text itself. */
+export function isTextBelowDetection(text, method) {
+  const qualifier = findMatchingKey(QUALIFIER_PATTERNS, text.trim());
+  if (qualifier === "below_detection_limit") {
+    return !isBulkAsbestosMethod(method);
+  }
+  return qualifier === "none_detected";
+}
+
+/** Returns `text` with the flag set ("5" → "<5", "" → "ND") or cleared ("<5" → "5"). */
+export function setTextBelowDetection(text, method, isBelowDetection) {
+  const numberText = /[.,]?\d[^)]*/.exec(text)?.[0] ?? "";
+  if (!isBelowDetection) {
+    return numberText;
+  }
+  if (numberText === "") {
+    return "ND";
+  }
+  // For bulk asbestos, "<1" would mean trace.
+  const qualifier = isBulkAsbestosMethod(method) ? "none_detected" : "below_detection_limit";
+  return INPUT_PREFIXES[qualifier] + numberText;
 }

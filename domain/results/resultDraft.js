@@ -1,6 +1,6 @@
-import { isReportPosted } from "../orders/transitions";
 import { trimToNull } from "../validation";
 import { combineFindings } from "./combineFindings";
+import { createFindingInput } from "./findingInputs";
 import { isAsbestosPositive } from "./intervals";
 import { formatResultText, parseResultText } from "./parseResultText";
 import { RATING_UNIT } from "./units";
@@ -15,19 +15,15 @@ import { getPositiveStopError } from "./validateResults";
 
 /**
  * @typedef {object} ResultDraft
- * @property {number} baseRevision The order's revision that the draft was prepared against.
+ * @property {string} commandId Identifies the report that the draft becomes.
+ * @property {string|null} baseCommandId Identifies the report that was current when it began.
  * @property {string} decimalSeparator Stored, so that a change of locale cannot alter a value.
  * @property {Object<string, ResultEntry>} entries By sample ID.
  * @property {{ resultFileKey: string, fileName: string, byteCount: number }|null} reportFile
  * @property {string} amendmentReason
- * @property {string|null} commandId Set on posting. The draft is stored until the server accepts it.
  */
 
 const NO_REPORT_FILE = { resultFileKey: null, fileName: null, byteCount: null };
-
-export function createFindingInput(fields) {
-  return { text: "", unit: "", analyte: "", layer: "", ...fields };
-}
 
 /** Returns the ResultEntry that reads back as `result`. */
 export function createEntry(line, { disposition, comment, findings }, decimalSeparator) {
@@ -46,7 +42,7 @@ export function createEntry(line, { disposition, comment, findings }, decimalSep
 }
 
 /** Starts from the order's current results or, before the first report, from its receipt. */
-export function createResultDraft({ order, currentResults, decimalSeparator }) {
+export function createResultDraft({ order, currentResults, decimalSeparator, commandId }) {
   const resultsBySampleId = new Map(currentResults.map((result) => [result.sampleId, result]));
   const entries = {};
   for (const line of order.sampleLines) {
@@ -55,22 +51,23 @@ export function createResultDraft({ order, currentResults, decimalSeparator }) {
     entries[line.sampleId] = createEntry(line, result, decimalSeparator);
   }
   return {
-    baseRevision: order.revision,
+    commandId,
+    baseCommandId: order.reports.at(-1)?.commandId ?? null,
     decimalSeparator,
     entries,
     reportFile: null,
     amendmentReason: "",
-    commandId: null,
   };
-}
-
-export function isDraftPosted(draft, order) {
-  return draft.commandId !== null && isReportPosted(order, draft.commandId);
 }
 
 /** Returns whether another report was posted after `draft` was started. */
 export function isDraftStale(draft, order) {
-  return draft.baseRevision < order.revision;
+  const knownCommandIds = [draft.baseCommandId, draft.commandId];
+  return order.revision > 0 && !knownCommandIds.includes(order.reports.at(-1).commandId);
+}
+
+export function isSingleValueEntry({ disposition, inputs }) {
+  return disposition === "analyzed" && inputs.length === 1;
 }
 
 function isInputBlank({ text, analyte, layer }) {
@@ -129,9 +126,9 @@ function fillPositiveStop(evaluation) {
  * @returns {{ line: object, entry: ResultEntry, result: object|null, error: string|null,
  *   inputErrors: (string|null)[], isBlank: boolean }[]} One evaluation per sample line.
  */
-export function evaluateDraft(draft, order) {
+export function evaluateDraft({ entries, decimalSeparator }, order) {
   const evaluations = order.sampleLines.map((line) =>
-    evaluateEntry(line, draft.entries[line.sampleId], draft.decimalSeparator),
+    evaluateEntry(line, entries[line.sampleId], decimalSeparator),
   );
   const positiveAreaIds = new Set(
     evaluations.filter(({ isPositive }) => isPositive).map(({ line }) => line.homogeneousAreaId),
@@ -153,13 +150,11 @@ export function evaluateDraft(draft, order) {
 
 /** Returns the `postOrderResults` payload. Invalid entries are omitted, so validation names them. */
 export function buildPostPayload(draft, order) {
-  // A queued report that was later rejected can leave `baseRevision` ahead of the order.
-  const expectedRevision = Math.min(draft.baseRevision, order.revision);
   return {
     orderId: order.id,
     commandId: draft.commandId,
-    expectedRevision,
-    amendmentReason: expectedRevision > 0 ? trimToNull(draft.amendmentReason) : null,
+    expectedRevision: order.revision,
+    amendmentReason: order.revision > 0 ? trimToNull(draft.amendmentReason) : null,
     ...(draft.reportFile ?? NO_REPORT_FILE),
     results: evaluateDraft(draft, order).flatMap(({ result }) => result ?? []),
   };

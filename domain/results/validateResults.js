@@ -14,6 +14,8 @@ import { getJsonByteCount, getLengthMessage, hasErrors } from "../validation";
 import { DISPOSITION_LABELS, isBelowDetection } from "./findings";
 import { isAsbestosPositive } from "./intervals";
 
+export const FINDING_COUNT_MESSAGE = `A sample can have at most ${MAX_FINDINGS_PER_SAMPLE} findings`;
+
 const DISPOSITIONS = Object.keys(DISPOSITION_LABELS);
 const NUMERIC_QUALIFIERS = ["measured", "below_detection_limit", "greater_than"];
 const QUALIFIERS = [...NUMERIC_QUALIFIERS, "none_detected", "trace", "rating"];
@@ -77,7 +79,7 @@ export function getResultError({ disposition, comment, findings }) {
     return "Enter a result";
   }
   if (findings.length > MAX_FINDINGS_PER_SAMPLE) {
-    return `A sample can have at most ${MAX_FINDINGS_PER_SAMPLE} findings`;
+    return FINDING_COUNT_MESSAGE;
   }
   return findings.map(getFindingError).find(Boolean) ?? null;
 }
@@ -145,7 +147,7 @@ function validateSampleResults(results, order) {
   });
 }
 
-function validateAmendmentReason({ amendmentReason, expectedRevision }) {
+export function validateAmendmentReason({ amendmentReason, expectedRevision }) {
   if (!isOptionalText(amendmentReason, MAX_NOTES_LENGTH)) {
     return { amendmentReason: getLengthMessage(MAX_NOTES_LENGTH) };
   }

@@ -1,7 +1,12 @@
 import fc from "fast-check";
 
 import { formatFindingValue, formatResultLines } from "../../../domain/results/formatFinding";
-import { formatResultText, parseResultText } from "../../../domain/results/parseResultText";
+import {
+  formatResultText,
+  isTextBelowDetection,
+  parseResultText,
+  setTextBelowDetection,
+} from "../../../domain/results/parseResultText";
 import { buildFinding } from "../../support/factories/results";
 
 function parseText(text, unit = "µg/ft²") {
@@ -22,6 +27,7 @@ test.each([
   ["None Detected", "none_detected", null, true],
   ["ND (<5)", "none_detected", 5, true],
   ["trace", "trace", null, false],
+  ["Trace.", "trace", null, false],
 ])("parses %j as %s with value %s", (text, qualifier, value, belowDetection) => {
   expect(parseText(text).finding).toMatchObject({ qualifier, value, belowDetection });
 });
@@ -141,3 +147,17 @@ test("reads a formatted finding back unchanged under either decimal separator", 
     { seed: 20270108 },
   );
 });
+
+test.each([
+  ["5", "lead_wipe", true, "<5"],
+  ["", "lead_wipe", true, "ND"],
+  ["1", "plm", true, "ND <1"],
+  ["< .5", "lead_wipe", false, ".5"],
+  ["ND", "plm", false, ""],
+])(
+  "%j under %s with the detection flag set to %s becomes %j",
+  (text, method, isSet, expectedText) => {
+    expect(setTextBelowDetection(text, method, isSet)).toBe(expectedText);
+    expect(isTextBelowDetection(expectedText, method)).toBe(isSet);
+  },
+);

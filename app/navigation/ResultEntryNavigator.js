@@ -1,0 +1,51 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import RecordFallbackScreen from "../../components/ui/RecordFallbackScreen";
+import { ResultDraftContext } from "../../context/ResultDraftContext";
+import { useResultDraftState, useUnpostedDraft } from "../../hooks/useResultDraftState";
+import { useResults } from "../../hooks/useResults";
+import { useOrder } from "../../hooks/useOrders";
+import ResultImportScreen from "../screens/lab/ResultImportScreen";
+import ResultListScreen from "../screens/lab/ResultListScreen";
+import ResultReviewScreen from "../screens/lab/ResultReviewScreen";
+import SampleResultScreen from "../screens/lab/SampleResultScreen";
+
+const Stack = createNativeStackNavigator();
+
+function DraftStack({ order, currentResults, unpostedDraft }) {
+  return (
+    <ResultDraftContext value={useResultDraftState({ order, currentResults, unpostedDraft })}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ResultList" component={ResultListScreen} />
+        <Stack.Screen name="SampleResult" component={SampleResultScreen} />
+        <Stack.Screen name="ResultImport" component={ResultImportScreen} />
+        <Stack.Screen name="ResultReview" component={ResultReviewScreen} />
+      </Stack.Navigator>
+    </ResultDraftContext>
+  );
+}
+
+function DraftLoader({ order }) {
+  const { draft, isLoading: isDraftLoading } = useUnpostedDraft(order);
+  const { results, isLoading, isComplete } = useResults(order);
+  // Latched, so that a report arriving during entry does not unmount the screens.
+  const [isReady, setIsReady] = useState(false);
+  // A new amendment starts from the current results, so it needs all of them.
+  if (!isReady && !isDraftLoading && (draft !== null || isComplete)) {
+    setIsReady(true);
+  }
+  if (!isReady) {
+    return <RecordFallbackScreen noun="report" isLoading={isDraftLoading || isLoading} />;
+  }
+  return <DraftStack order={order} currentResults={results} unpostedDraft={draft} />;
+}
+
+/** The screens that edit, import, review and post one order's draft of results. */
+export default function ResultEntryNavigator({ route }) {
+  const { order, isLoading } = useOrder(route.params.orderId);
+  return order ? (
+    <DraftLoader key={order.id} order={order} />
+  ) : (
+    <RecordFallbackScreen noun="order" isLoading={isLoading} />
+  );
+}

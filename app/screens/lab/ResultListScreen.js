@@ -1,0 +1,151 @@
+import { useCallback, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import ResultEntryRow from "../../../components/lab/ResultEntryRow";
+import StaleDraftBanner from "../../../components/lab/StaleDraftBanner";
+import AppText from "../../../components/ui/AppText";
+import Button from "../../../components/ui/Button";
+import ButtonRow from "../../../components/ui/ButtonRow";
+import CardList from "../../../components/ui/CardList";
+import IconButton from "../../../components/ui/IconButton";
+import ProgressBar from "../../../components/ui/ProgressBar";
+import Screen from "../../../components/ui/Screen";
+import { useFeedback } from "../../../context/FeedbackContext";
+import { useResultDraft } from "../../../context/ResultDraftContext";
+import { useServices } from "../../../context/ServicesContext";
+import { formatCount } from "../../../utils/format";
+
+// Keeps the focused input above the footer, with the start of the next sample in view.
+const KEYBOARD_OFFSET = 160;
+
+function KeyboardScrollView(props) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
+
+function DiscardDraftButton({ onDiscarded }) {
+  const { order, discardDraft } = useResultDraft();
+  const { confirmAction } = useFeedback();
+
+  async function handlePress() {
+    const isConfirmed = await confirmAction({
+      title: "Discard this draft?",
+      message: `Everything entered for ${order.number} and not yet posted will be removed.`,
+      confirmTitle: "Discard",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await discardDraft();
+      onDiscarded();
+    }
+  }
+
+  return <IconButton icon="trash-outline" label="Discard draft" size={22} onPress={handlePress} />;
+}
+
+/** Recycled cells are not in visual sequence, so the Next key finds its target by sample ID. */
+function useInputSequence(sampleLines) {
+  const [textInputs] = useState(() => new Map());
+  const registerInput = useCallback(
+    (sampleId, textInput) => {
+      textInputs.set(sampleId, textInput);
+    },
+    [textInputs],
+  );
+  const focusNextInput = useCallback(
+    (sampleId) => {
+      const lineIndex = sampleLines.findIndex((line) => line.sampleId === sampleId);
+      const nextLine = sampleLines
+        .slice(lineIndex + 1)
+        .find((line) => textInputs.get(line.sampleId));
+      if (nextLine) {
+        textInputs.get(nextLine.sampleId).focus();
+      } else {
+        Keyboard.dismiss();
+      }
+    },
+    [sampleLines, textInputs],
+  );
+  return { registerInput, focusNextInput };
+}
+
+export default function ResultListScreen({ navigation }) {
+  const { order, draft, evaluations, updateInput } = useResultDraft();
+  const { haptics } = useServices();
+  const { registerInput, focusNextInput } = useInputSequence(order.sampleLines);
+  const listRef = useRef(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const enteredCount = evaluations.filter(({ result }) => result !== null).length;
+  const openSample = useCallback(
+    (sampleId) => navigation.navigate("SampleResult", { sampleId }),
+    [navigation],
+  );
+
+  function handleReview() {
+    Keyboard.dismiss();
+    const errorIndex = evaluations.findIndex(({ error }) => error !== null);
+    if (errorIndex === -1) {
+      navigation.navigate("ResultReview");
+      return;
+    }
+    haptics.notifyError();
+    setIsSubmitted(true);
+    listRef.current.scrollToIndex({ index: errorIndex, animated: true });
+  }
+
+  return (
+    <Screen
+      title={order.revision > 0 ? "Amend results" : "Enter results"}
+      subtitle={order.number}
+      headerBadge={null}
+      headerAction={<DiscardDraftButton onDiscarded={navigation.goBack} />}
+      isScrollable={false}
+      toolbar={
+        <>
+          <AppText variant="detail" color="mutedText" isTabular>
+            {`${enteredCount} of ${formatCount(evaluations.length, "sample")} entered`}
+          </AppText>
+          <ProgressBar label="Samples entered" progress={enteredCount / evaluations.length} />
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            title="Import CSV"
+            variant="secondary"
+            onPress={() => navigation.navigate("ResultImport")}
+          />
+          <Button title="Review" onPress={handleReview} />
+        </ButtonRow>
+      }
+    >
+      <CardList
+        ref={listRef}
+        renderScrollComponent={KeyboardScrollView}
+        rows={evaluations}
+        getRowKey={({ line }) => line.sampleId}
+        header={
+          <>
+            <StaleDraftBanner draft={draft} order={order} />
+            <AppText variant="detail" color="mutedText">
+              {"Type a number, <5, ND or trace. Tap a sample to add layers, taxa or a comment."}
+            </AppText>
+          </>
+        }
+        renderRow={(evaluation) => (
+          // The key stops a recycled cell from carrying its focus over to another sample.
+          <ResultEntryRow
+            key={evaluation.line.sampleId}
+            evaluation={evaluation}
+            inspectionNumber={order.inspectionNumber}
+            isSubmitted={isSubmitted}
+            onInputMount={registerInput}
+            onChangeInput={updateInput}
+            onNext={focusNextInput}
+            onOpen={openSample}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

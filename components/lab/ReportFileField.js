@@ -1,0 +1,44 @@
+import { useState } from "react";
+
+import { useReportFile } from "../../hooks/useResultFiles";
+import { formatByteCount } from "../../utils/format";
+import FieldFrame from "../form/FieldFrame";
+import PickerButton from "../form/PickerButton";
+
+export default function ReportFileField({ value, onChange }) {
+  const { pickReportFile, removeReportFile } = useReportFile();
+  const [error, setError] = useState(null);
+
+  async function replaceFile(reportFile) {
+    setError(null);
+    onChange(reportFile);
+    await removeReportFile(value);
+  }
+
+  async function handlePick() {
+    const selection = await pickReportFile();
+    if (selection?.error) {
+      setError(selection.error);
+    } else if (selection) {
+      await replaceFile(selection.reportFile);
+    }
+  }
+
+  return (
+    <FieldFrame
+      label="Lab report"
+      hint={value ? `PDF, ${formatByteCount(value.byteCount)}` : "PDF, up to 20 MB"}
+      error={error}
+    >
+      <PickerButton
+        label="Lab report"
+        text={value?.fileName}
+        placeholder="Attach a PDF"
+        icon="attach"
+        hasError={Boolean(error)}
+        onPress={handlePick}
+        onClear={() => replaceFile(null)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatAreaQuantity } from "../../domain/homogeneousAreas";
+import { useAreaRollups } from "../../hooks/useResults";
+import { SPACING } from "../../styles/theme";
+import { formatCount, joinParts } from "../../utils/format";
+import AppText from "../ui/AppText";
+import Chip from "../ui/Chip";
+import ListRow from "../ui/ListRow";
+import SectionHeader from "../ui/SectionHeader";
+import PagedListCard from "./PagedListCard";
+
+function AreaRollupRow({ rollup: { area, sampleCount, label, tone, note } }) {
+  const samplingText = sampleCount > 0 ? formatCount(sampleCount, "sample") : "Not sampled";
+  return (
+    <ListRow
+      title={joinParts([area.code, area.description])}
+      subtitle={joinParts([formatAreaQuantity(area), samplingText])}
+    >
+      <View style={styles.status}>
+        <Chip label={label} tone={tone} />
+        {Boolean(note) && (
+          <AppText variant="caption" color="mutedText">
+            {note}
+          </AppText>
+        )}
+      </View>
+    </ListRow>
+  );
+}
+
+export default function AreaRollupSection({ order }) {
+  const rollups = useAreaRollups(order);
+  if (rollups.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title="Homogeneous areas" />
+      <PagedListCard
+        rows={rollups}
+        renderRow={(rollup) => <AreaRollupRow key={rollup.area.id} rollup={rollup} />}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: "flex-start", gap: SPACING.xs, marginTop: SPACING.xs },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useMemo, useState } from "react";
+
+import { useServices } from "../context/ServicesContext";
+import { loadOrderResults } from "../database/results";
+import { rollUpAreas } from "../domain/results/areaRollup";
+import { interpretOrder, interpretPostedOrders } from "../domain/results/interpretOrder";
+import { useDatabase } from "./useDatabase";
+import { useChildRows } from "./useRows";
+
+/** Returns the results of one revision. `isComplete` is false until all of them have downloaded. */
+export function useResults(order, revision = order.revision) {
+  const { rows, isLoading } = useChildRows("results", order.id);
+  const results = useMemo(() => rows.filter((row) => row.revision === revision), [rows, revision]);
+  const isComplete = revision === 0 || results.length === order.sampleLines.length;
+  return { results, isLoading, isComplete };
+}
+
+export function useInterpretedOrder(order, revision) {
+  const { results, isLoading, isComplete } = useResults(order, revision);
+  const interpretation = useMemo(
+    () => interpretOrder({ order, results, revision }),
+    [order, results, revision],
+  );
+  return { ...interpretation, isLoading, isComplete };
+}
+
+/** Returns the rollup of each homogeneous area over all of the orders of `order`'s inspection. */
+export function useAreaRollups(order) {
+  const database = useDatabase();
+  const { reportError } = useServices();
+  const { rows: homogeneousAreas } = useChildRows("homogeneousAreas", order.inspectionId);
+  const { rows: samples } = useChildRows("samples", order.inspectionId);
+  const { rows: orders } = useChildRows("orders", order.inspectionId);
+  const { rows: ownResults } = useChildRows("results", order.id);
+  const [results, setResults] = useState(null);
+
+  // `ownResults` is a dependency because an order's results can download after the order.
+  useEffect(() => {
+    let isCurrent = true;
+    loadOrderResults(database, orders).then((rows) => isCurrent && setResults(rows), reportError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [database, orders, ownResults, reportError]);
+
+  return useMemo(() => {
+    if (results === null) {
+      return [];
+    }
+    return rollUpAreas({
+      homogeneousAreas,
+      samples,
+      interpretedSamples: interpretPostedOrders(orders, results),
+    });
+  }, [homogeneousAreas, samples, orders, results]);
+}
