@@ -8,6 +8,7 @@ import {
 import { AppError } from "../domain/errors";
 import { evaluateForm } from "../domain/forms/evaluateForm";
 import { getFieldStates } from "../domain/forms/fieldStates";
+import { upsertRow } from "../domain/forms/rows";
 import { MAX_ANSWERS_BYTES } from "../domain/limits";
 import { assertNoErrors, getJsonByteCount } from "../domain/validation";
 import { formatByteCount } from "../utils/format";

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { useFeedback } from "../context/FeedbackContext";
 import { useServices } from "../context/ServicesContext";
 import { AppError } from "../domain/errors";
 import { formatTemplateSource } from "../domain/forms/templateSource";
+import { useTemplateDraft } from "./useTemplates";
 
 function assertPublishable({ template, errors }, publishedSource) {
   if (!template) {
@@ -21,20 +22,15 @@ function assertPublishable({ template, errors }, publishedSource) {
   }
 }
 
-/** The JSON text being edited and its actions. `templateDraft` is the loaded `useTemplateDraft`. */
-export function useTemplateEditor(latestTemplate, templateDraft) {
+/** The JSON text being edited and its actions. */
+export function useTemplateEditor(latestTemplate) {
   const navigation = useNavigation();
   const { callFunction } = useServices();
   const { confirmAction, showSuccess } = useFeedback();
-  const [draft, setDraft] = useState(templateDraft.draft);
+  const { specialty } = latestTemplate;
+  const { draft, saveDraft, clearDraft } = useTemplateDraft(specialty);
   const publishedSource = useMemo(() => formatTemplateSource(latestTemplate), [latestTemplate]);
   const baseVersion = draft?.baseVersion ?? latestTemplate.version;
-
-  function setSource(source) {
-    const nextDraft = { source, baseVersion };
-    setDraft(nextDraft);
-    templateDraft.saveDraft(nextDraft);
-  }
 
   async function discardDraft() {
     const isConfirmed = await confirmAction({
@@ -44,15 +40,13 @@ export function useTemplateEditor(latestTemplate, templateDraft) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await templateDraft.clearDraft();
-      setDraft(null);
+      await clearDraft();
     }
   }
 
   /** Bypasses the outbox, because only the server knows whether the version number is free. */
   async function publishDraft(parsedSource) {
     assertPublishable(parsedSource, publishedSource);
-    const { specialty } = latestTemplate;
     const version = latestTemplate.version + 1;
     const isConfirmed = await confirmAction({
       title: `Publish version ${version}?`,
@@ -61,7 +55,7 @@ export function useTemplateEditor(latestTemplate, templateDraft) {
     });
     if (isConfirmed) {
       await callFunction("publishTemplate", { specialty, version, ...parsedSource.template });
-      await templateDraft.clearDraft();
+      await clearDraft();
       showSuccess(`Version ${version} published`);
       navigation.goBack();
     }
@@ -71,7 +65,7 @@ export function useTemplateEditor(latestTemplate, templateDraft) {
     source: draft?.source ?? publishedSource,
     hasDraft: Boolean(draft),
     baseVersion,
-    setSource,
+    setSource: (source) => saveDraft({ source, baseVersion }),
     discardDraft,
     publishDraft,
   };

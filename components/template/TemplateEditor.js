@@ -15,8 +15,8 @@ import TemplateSourceEditor from "./TemplateSourceEditor";
 
 const VIEW_OPTIONS = buildOptions({ source: "JSON", preview: "Preview" });
 
-export default function TemplateEditor({ latestTemplate, templateDraft }) {
-  const editor = useTemplateEditor(latestTemplate, templateDraft);
+export default function TemplateEditor({ latestTemplate }) {
+  const editor = useTemplateEditor(latestTemplate);
   const { template, errors, parseCurrentSource } = useTemplateSource(editor.source);
   const [view, setView] = useState("source");
   const [selection, setSelection] = useState(undefined);

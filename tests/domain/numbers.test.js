@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatDecimalInput, parseDecimal, removeFloatingPointError } from "../../domain/numbers";
 

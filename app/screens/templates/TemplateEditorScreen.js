@@ -11,5 +11,5 @@ export default function TemplateEditorScreen({ route }) {
     return <RecordFallbackScreen noun="template" isLoading />;
   }
   const latestTemplate = templates.find((template) => template.specialty === specialty);
-  return <TemplateEditor latestTemplate={latestTemplate} templateDraft={templateDraft} />;
+  return <TemplateEditor latestTemplate={latestTemplate} />;
 }

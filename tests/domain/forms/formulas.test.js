@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { evaluateFormula } from "../../../domain/forms/evaluateFormula";
 import { parseFormula } from "../../../domain/forms/parseFormula";

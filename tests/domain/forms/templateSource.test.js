@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { findTemplate } from "../../../domain/forms/templates";
 import { formatTemplateSource, parseTemplateSource } from "../../../domain/forms/templateSource";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { describeAnswers } from "../../../domain/forms/describeAnswers";
 import { findTemplate } from "../../../domain/forms/templates";
