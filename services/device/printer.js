@@ -5,7 +5,8 @@ const DISMISSED_ERROR_CODE = "ERR_PRINT_INCOMPLETE";
 
 /** Sizes are in points. Only iOS applies `margins`; Android applies the HTML's `@page` rule. */
 async function createPdf({ html, width, height, margins }) {
-  const { uri } = await printToFileAsync({ html, width, height, margins });
+  // Without `textZoom`, Android applies the system font size and a label overflows its page.
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   return uri;
 }
 

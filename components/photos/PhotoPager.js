@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles/theme";
+import { formatNumber } from "../../utils/format";
+import AppText from "../ui/AppText";
+import IconButton from "../ui/IconButton";
+
+function StepButton({ isDisabled, ...buttonProps }) {
+  return (
+    <IconButton
+      {...buttonProps}
+      color="onMedia"
+      isDisabled={isDisabled}
+      style={isDisabled && styles.dimmed}
+    />
+  );
+}
+
+/** `onStep` receives -1 or 1. */
+export default function PhotoPager({ index, photoCount, onStep }) {
+  return (
+    <View style={styles.pager}>
+      <StepButton
+        icon="chevron-back"
+        label="Previous photo"
+        isDisabled={index === 0}
+        onPress={() => onStep(-1)}
+      />
+      <AppText aria-live="polite" variant="label" color="onMedia" isTabular>
+        {formatNumber(index + 1)} of {formatNumber(photoCount)}
+      </AppText>
+      <StepButton
+        icon="chevron-forward"
+        label="Next photo"
+        isDisabled={index === photoCount - 1}
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACING.xs,
+  },
+  dimmed: { opacity: 0.3 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+
+import { useCaptureQueue } from "../../context/CaptureQueueContext";
+import { useUpload } from "../../hooks/useUpload";
+import { SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
+
+function StatusLine({ icon, color, text }) {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} color={color} />
+      <AppText variant="caption" weight="semibold" color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+function RetryButton({ text, onPress }) {
+  const { tones } = useTheme();
+  return (
+    <Touchable onPress={onPress} style={[styles.retry, { backgroundColor: tones.danger.fill }]}>
+      <StatusLine icon="refresh" color="danger" text={text} />
+    </Touchable>
+  );
+}
+
+function UploadStatus({ photo }) {
+  const { uploadState, retryUpload } = useUpload(photo.remoteKey);
+  if (uploadState === "failed") {
+    return <RetryButton text="Upload failed – tap to retry" onPress={retryUpload} />;
+  }
+  if (uploadState === "pending") {
+    return <StatusLine icon="cloud-upload-outline" color="warning" text="Upload pending" />;
+  }
+  return <StatusLine icon="cloud-done-outline" color="success" text="Uploaded" />;
+}
+
+function CaptureStatus({ capture }) {
+  const { retryCapture } = useCaptureQueue();
+  if (capture.isFailed) {
+    return <RetryButton text="Stamp failed – tap to retry" onPress={() => retryCapture(capture)} />;
+  }
+  return <StatusLine icon="hourglass-outline" color="mutedText" text="Stamping" />;
+}
+
+/** How far one of the user's own photos or captures is on its way to the server. */
+export default function PhotoStatus({ item }) {
+  return item.remoteKey ? <UploadStatus photo={item} /> : <CaptureStatus capture={item} />;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, padding: SPACING.sm },
+  text: { flex: 1 },
+  retry: { minHeight: TOUCH_TARGET, justifyContent: "center" },
+});
