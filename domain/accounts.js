@@ -13,6 +13,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 
 const ACCESS_CODE_GROUP_LENGTH = 4;
 const ACCESS_CODE_PATTERN = new RegExp(`^[${CROCKFORD_ALPHABET}]{${ACCESS_CODE_LENGTH}}$`);
+const FORMATTED_ACCESS_CODE_PATTERN = /\s([0-9A-Z]{4}-[0-9A-Z]{4}-[0-9A-Z]{4})\b/;
 const ORDER_NUMBER_PREFIX_PATTERN = /^[A-Za-z0-9]{2,5}$/;
 const SUGGESTED_PREFIX_LENGTH = 3;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
@@ -30,6 +31,11 @@ export function normalizeAccessCode(text) {
 export function formatAccessCode(code) {
   const groups = chunk(normalizeAccessCode(code), ACCESS_CODE_GROUP_LENGTH);
   return groups.map((characters) => characters.join("")).join("-");
+}
+
+/** Returns the code inside a pasted invitation, or `text` itself when it holds no formatted code. */
+export function extractAccessCode(text) {
+  return text.match(FORMATTED_ACCESS_CODE_PATTERN)?.[1] ?? text;
 }
 
 /** Returns the initials of a name of three or more words, otherwise its first three characters. */

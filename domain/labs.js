@@ -1,12 +1,15 @@
+import mapKeys from "lodash/mapKeys";
+import trim from "lodash/trim";
 import uniq from "lodash/uniq";
 import { array, boolean, object, string } from "yup";
 
+import { joinParts } from "../utils/format";
 import { SAMPLE_TYPE_LABELS } from "./samples/types";
 import { SPECIALTIES } from "./specialties";
 import { getSchemaErrors, shortTextSchema, trimToNull } from "./validation";
 
-export const MAX_ANALYSES_PER_LAB = 200;
-export const MAX_ACCREDITATIONS_PER_LAB = 20;
+const MAX_ANALYSES_PER_LAB = 200;
+const MAX_ACCREDITATIONS_PER_LAB = 20;
 
 /** The `method` of an analysis selects how its results are read and which limit applies. */
 export const ANALYSIS_METHOD_LABELS = {
@@ -35,18 +38,18 @@ const analysisSchema = object({
   method: string().nullable().oneOf(Object.keys(ANALYSIS_METHOD_LABELS), "Choose a listed method"),
 });
 
-const labSchema = object({
+const labDetailsSchema = object({
   name: shortTextSchema.required("Enter the lab's name"),
   shipAddress: shortTextSchema.required("Enter the address that samples ship to"),
   accreditations: array(shortTextSchema)
     .ensure()
     .max(MAX_ACCREDITATIONS_PER_LAB, `List at most ${MAX_ACCREDITATIONS_PER_LAB} accreditations`),
-  analyses: array(analysisSchema).ensure().min(1, "Add at least one analysis"),
   isArchived: boolean(),
 });
 
-export function getAnalysisCodeKey(code) {
-  return code.trim().toUpperCase();
+/** Two analyses of one lab conflict when their keys are equal. */
+export function getAnalysisCodeKey({ code }) {
+  return trim(code).toUpperCase();
 }
 
 /** Returns the stored form of valid `values`: trimmed text, no unknown field, null for absent. */
@@ -64,12 +67,12 @@ export function normalizeAnalysis(values) {
 
 /** Returns the editable fields of a valid lab in their stored form. */
 export function normalizeLab(values) {
-  const lab = labSchema.cast(values);
+  const lab = labDetailsSchema.cast(values);
   return {
     name: lab.name,
     shipAddress: lab.shipAddress,
     accreditations: uniq(lab.accreditations.filter(Boolean)),
-    analyses: lab.analyses.map(normalizeAnalysis),
+    analyses: values.analyses.map(normalizeAnalysis),
     isArchived: lab.isArchived ?? false,
   };
 }
@@ -79,27 +82,41 @@ export function validateAnalysis(analysis, otherAnalyses) {
   if (errors.code) {
     return errors;
   }
-  const codeKey = getAnalysisCodeKey(analysis.code);
-  const duplicate = otherAnalyses.find(({ code }) => getAnalysisCodeKey(code) === codeKey);
+  const codeKey = getAnalysisCodeKey(analysis);
+  const duplicate = otherAnalyses.find((other) => getAnalysisCodeKey(other) === codeKey);
   return duplicate ? { ...errors, code: `${duplicate.name} already has this code` } : errors;
 }
 
-function findDuplicateCode(analyses) {
-  const codeKeys = analyses.map(({ code }) => getAnalysisCodeKey(code));
-  return codeKeys.find((codeKey, index) => codeKeys.indexOf(codeKey) !== index);
-}
-
-/** An error inside a list, such as at `analyses[2].name`, is reported on the list's field. */
-export function validateLab(lab) {
-  if (lab?.analyses?.length > MAX_ANALYSES_PER_LAB) {
+/** Reports the first problem in the list as the error of the `analyses` field. */
+export function validateLabAnalyses(analyses) {
+  if (!Array.isArray(analyses) || analyses.length === 0) {
+    return { analyses: "Add at least one analysis" };
+  }
+  if (analyses.length > MAX_ANALYSES_PER_LAB) {
     return { analyses: `A lab can offer at most ${MAX_ANALYSES_PER_LAB} analyses` };
   }
-  const schemaErrors = Object.entries(getSchemaErrors(labSchema, lab));
-  if (schemaErrors.length > 0) {
-    return Object.fromEntries(schemaErrors.map(([path, message]) => [path.split("[")[0], message]));
+  const codeKeys = new Set();
+  for (const analysis of analyses) {
+    const [message] = Object.values(getSchemaErrors(analysisSchema, analysis));
+    if (message) {
+      return { analyses: message };
+    }
+    const codeKey = getAnalysisCodeKey(analysis);
+    if (codeKeys.has(codeKey)) {
+      return { analyses: `Two analyses have the code ${codeKey}` };
+    }
+    codeKeys.add(codeKey);
   }
-  const duplicateCode = findDuplicateCode(labSchema.cast(lab).analyses);
-  return duplicateCode ? { analyses: `Two analyses have the code ${duplicateCode}` } : {};
+  return {};
+}
+
+/** An error at a path such as `accreditations[2]` is reported on `accreditations`. */
+export function validateLabDetails(lab) {
+  return mapKeys(getSchemaErrors(labDetailsSchema, lab), (message, path) => path.split("[")[0]);
+}
+
+export function validateLab(lab) {
+  return { ...validateLabDetails(lab), ...validateLabAnalyses(lab?.analyses) };
 }
 
 /** Splits "AIHA EMLAP, NVLAP" at commas, semicolons and line breaks. */
@@ -108,4 +125,10 @@ export function parseAccreditations(text) {
     .split(/[,;\n]/)
     .map(trimToNull)
     .filter(Boolean);
+}
+
+/** "PLM · Bulk · %" */
+export function describeAnalysis({ code, sampleTypes, defaultUnit }) {
+  const typeLabels = sampleTypes.map((type) => SAMPLE_TYPE_LABELS[type]);
+  return joinParts([code, typeLabels.join(", ") || "Any sample", defaultUnit]);
 }

@@ -17,6 +17,7 @@ function isCalendarDate(text) {
 }
 
 const licenseSchema = object({
+  memberId: shortTextSchema.required("Choose whose license this is"),
   kind: shortTextSchema.required("Enter the license type"),
   number: shortTextSchema.required("Enter the license number"),
   issuer: shortTextSchema.required("Enter who issued it"),

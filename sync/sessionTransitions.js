@@ -2,6 +2,16 @@ import { normalizeAccessCode } from "../domain/accounts";
 import { AppError } from "../domain/errors";
 import { readSessionValue, SESSION_KEY, writeSessionValue } from "./sessionStorage";
 
+function assertNoUnsentWork({ syncEngine }) {
+  const { pendingCount, failedCount } = syncEngine.getStatus();
+  if (pendingCount + failedCount > 0) {
+    throw new AppError(`The outbox has ${pendingCount} pending and ${failedCount} failed items`, {
+      reason: "unsent_work",
+      userMessage: "You have unsent work. Sync or discard it before you delete your account.",
+    });
+  }
+}
+
 /** Returns every operation that changes the session. They must run one at a time. */
 export function createSessionTransitions(services, sessionState) {
   const { auth, callFunction, notifications, reportError, storage } = services;
@@ -30,6 +40,7 @@ export function createSessionTransitions(services, sessionState) {
       if (sessionUser) {
         await closeSession({ status: "loading" });
       }
+      // If the call below fails, the next launch must not reopen the previous user's session.
       await storage.removeItem(SESSION_KEY);
       await applyMembership(authUser, await callFunction("getMembership"));
     } catch (error) {
@@ -102,7 +113,11 @@ export function createSessionTransitions(services, sessionState) {
   }
 
   async function deleteAccount({ password }) {
-    const { user, account } = getState();
+    const { status, user, account } = getState();
+    // A deactivated member cannot send their work, so it must not block the deletion.
+    if (status === "ready") {
+      assertNoUnsentWork(account);
+    }
     const { uid } = await auth.signIn(user.email, password);
     if (uid !== user.uid) {
       throw new AppError(`The credentials belong to uid ${uid}, expected ${user.uid}`, {
@@ -122,7 +137,6 @@ export function createSessionTransitions(services, sessionState) {
     createAccount,
     createOrganization: (values) => joinOrganization("createOrganization", values),
     redeemInvite: (values) => joinOrganization("redeemInvite", values),
-    refreshMembership,
     signOut,
     deleteAccount,
   };

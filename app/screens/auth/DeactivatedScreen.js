@@ -1,0 +1,50 @@
+import SignInBanner from "../../../components/account/SignInBanner";
+import SignOutButton from "../../../components/account/SignOutButton";
+import Banner from "../../../components/ui/Banner";
+import Button from "../../../components/ui/Button";
+import EmptyState from "../../../components/ui/EmptyState";
+import Screen from "../../../components/ui/Screen";
+import { useSession } from "../../../context/SessionContext";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { formatCount } from "../../../utils/format";
+
+/** Sync keeps following the member's row, so a reactivation leaves this screen by itself. */
+export default function DeactivatedScreen({ navigation }) {
+  const { user, organization } = useSession();
+  const { pendingCount, failedCount } = useSyncStatus();
+  const unsentCount = pendingCount + failedCount;
+  const organizationName = organization?.name ?? "your organization";
+
+  return (
+    <Screen
+      title="Labbound"
+      subtitle={user.email}
+      footer={
+        <>
+          <SignOutButton />
+          <Button
+            title="Delete account"
+            variant="link"
+            onPress={() => navigation.navigate("DeleteAccount")}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="warning"
+        title="Your account is deactivated"
+        message={`Ask an admin at ${organizationName} to reactivate it. The app opens again as soon as they do.`}
+      />
+      <SignInBanner message="Sign in to check whether you've been reactivated." />
+      {unsentCount > 0 && (
+        <Banner
+          tone="info"
+          icon="cloud-upload-outline"
+          title={formatCount(unsentCount, "unsent change")}
+          message="Your work stays on this phone and is sent once you're reactivated."
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import OnlineOnlyBanner from "../../../components/account/OnlineOnlyBanner";
+import PasswordField from "../../../components/account/PasswordField";
+import Banner from "../../../components/ui/Banner";
+import Button from "../../../components/ui/Button";
+import Card from "../../../components/ui/Card";
+import ListCard from "../../../components/ui/ListCard";
+import ListRow from "../../../components/ui/ListRow";
+import Screen from "../../../components/ui/Screen";
+import { useFeedback } from "../../../context/FeedbackContext";
+import { useSession } from "../../../context/SessionContext";
+import { validateSignIn } from "../../../domain/accounts";
+import { useForm } from "../../../hooks/useForm";
+import { useSubmitKey } from "../../../hooks/useSubmitKey";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { formatCount } from "../../../utils/format";
+
+function UnsentWorkBanner({ canSync, onOpenSync }) {
+  const { pendingCount, failedCount } = useSyncStatus();
+  const unsentCount = pendingCount + failedCount;
+
+  if (unsentCount === 0) {
+    return <OnlineOnlyBanner action="delete your account" />;
+  }
+  return (
+    <Banner
+      tone="danger"
+      title={`${formatCount(unsentCount, "unsent change")} on this phone`}
+      message={
+        canSync
+          ? "Sync or discard your unsent work first."
+          : "Deleting your account erases unsent work for good."
+      }
+      actionTitle={canSync && "Open Sync"}
+      onAction={onOpenSync}
+    />
+  );
+}
+
+/** Also reached without a membership and while deactivated. */
+export default function DeleteAccountScreen({ navigation }) {
+  const { confirmAction, showSuccess } = useFeedback();
+  const { status, user, account, deleteAccount } = useSession();
+  const form = useForm({
+    initialValues: { email: user.email, password: "" },
+    validate: validateSignIn,
+    onSubmit: handleSubmit,
+  });
+  const submitKeyProps = useSubmitKey(form);
+
+  async function handleSubmit(credentials) {
+    const isConfirmed = await confirmAction({
+      title: "Delete your account?",
+      message: `${user.email} is deleted for good. This can't be undone.`,
+      confirmTitle: "Delete for good",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteAccount(credentials);
+      showSuccess("Account deleted");
+    }
+  }
+
+  return (
+    <Screen
+      title="Delete account"
+      submitCount={form.submitCount}
+      footer={
+        <Button
+          title="Delete my account"
+          variant="danger"
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      {account && (
+        <UnsentWorkBanner
+          canSync={status === "ready"}
+          onOpenSync={() => navigation.navigate("SyncDetail")}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title="What's deleted"
+          subtitle={
+            account
+              ? "Your sign-in, your licenses and everything stored for you on this phone."
+              : "Your email and password."
+          }
+        />
+        {account && (
+          <ListRow
+            icon="business-outline"
+            title="What your organization keeps"
+            subtitle="Your sites, inspections, photos and orders, with your name on them."
+          />
+        )}
+      </ListCard>
+      <Card>
+        <PasswordField
+          hint={`Confirms that you are ${user.email}.`}
+          {...form.getField("password")}
+          {...submitKeyProps}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from "@react-navigation/native";
+
+import AdminOnlyScreen from "../../../components/admin/AdminOnlyScreen";
+import DateField from "../../../components/form/DateField";
+import TextField from "../../../components/form/TextField";
+import LicenseHolderField from "../../../components/licenses/LicenseHolderField";
+import LicenseKindField from "../../../components/licenses/LicenseKindField";
+import Banner from "../../../components/ui/Banner";
+import Button from "../../../components/ui/Button";
+import Card from "../../../components/ui/Card";
+import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import Screen from "../../../components/ui/Screen";
+import { useFeedback } from "../../../context/FeedbackContext";
+import { useSession } from "../../../context/SessionContext";
+import { isLicenseValidOn, validateLicense } from "../../../domain/licenses";
+import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useForm } from "../../../hooks/useForm";
+import { useLicense, useLicenseActions } from "../../../hooks/useLicenses";
+import { useMember } from "../../../hooks/useMembers";
+import { useNow } from "../../../hooks/useNow";
+import { getCalendarDate } from "../../../utils/format";
+
+const EMPTY_LICENSE = { kind: "", number: "", issuer: "", expiresOn: null };
+
+function LicenseForm({ license, memberId }) {
+  const navigation = useNavigation();
+  const today = getCalendarDate(useNow());
+  const isOwn = useSession().user.uid === memberId;
+  const { member: holder } = useMember(isOwn ? null : memberId);
+  const { confirmAction, showSuccess } = useFeedback();
+  const { saveLicense, deleteLicense } = useLicenseActions();
+  const form = useForm({
+    initialValues: license ?? { ...EMPTY_LICENSE, memberId },
+    validate: validateLicense,
+    onSubmit: handleSubmit,
+  });
+  const { releaseGuard } = useDiscardGuard(form.isDirty);
+  const isExpired = form.values.expiresOn !== null && !isLicenseValidOn(form.values, today);
+  const ScreenFrame = isOwn ? Screen : AdminOnlyScreen;
+
+  function closeEditor(successMessage) {
+    showSuccess(successMessage);
+    releaseGuard();
+    navigation.goBack();
+  }
+
+  async function handleSubmit(values) {
+    await saveLicense(values);
+    closeEditor("License saved");
+  }
+
+  async function handleDelete() {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${license.kind} ${license.number}?`,
+      message: "Inspections that already list this license keep it.",
+      confirmTitle: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteLicense(license);
+      closeEditor("License deleted");
+    }
+  }
+
+  return (
+    <ScreenFrame
+      title={license ? "Edit license" : "New license"}
+      subtitle={holder?.displayName}
+      isEditor
+      submitCount={form.submitCount}
+      footer={<Button title="Save license" onPress={form.submit} />}
+    >
+      <Card>
+        {memberId === null && <LicenseHolderField {...form.getField("memberId")} />}
+        <LicenseKindField {...form.getField("kind")} />
+        <TextField
+          label="License number"
+          isRequired
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.getField("number")}
+        />
+        <TextField
+          label="Issued by"
+          isRequired
+          placeholder="State agency or EPA"
+          autoCapitalize="words"
+          {...form.getField("issuer")}
+        />
+        <DateField label="Expiry date" isRequired {...form.getField("expiresOn")} />
+        {isExpired && (
+          <Banner message="This license has expired, so it can't be attached to a new inspection." />
+        )}
+      </Card>
+      {license && <Button title="Delete license" variant="danger" onPress={handleDelete} />}
+    </ScreenFrame>
+  );
+}
+
+/** A new license belongs to `memberId`, by default the signed-in member. Null lets an admin choose. */
+export default function LicenseEditorScreen({ route }) {
+  const { user } = useSession();
+  const { licenseId = null, memberId = user.uid } = route.params ?? {};
+  const { license, isLoading } = useLicense(licenseId);
+
+  if (licenseId && !license) {
+    return <RecordFallbackScreen noun="license" isLoading={isLoading} />;
+  }
+  return <LicenseForm license={license} memberId={license?.memberId ?? memberId} />;
+}

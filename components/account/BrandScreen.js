@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { CONTENT_COLUMN, createThemedStyles, SPACING } from "../../styles/theme";
+import AppText from "../ui/AppText";
+import BrandMark from "../ui/BrandMark";
+
+// Keeps the error, link and button below the focused field above the keyboard.
+const KEYBOARD_OFFSET = 170;
+
+/** A screen that opens with the navy brand panel in place of a header. */
+export default function BrandScreen({ title, message, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={[styles.panel, { height: insets.top }]} />
+      <KeyboardAwareScrollView
+        bounces={false}
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <View style={styles.panel}>
+          <View style={[styles.content, styles.panelContent]}>
+            <BrandMark />
+            <AppText role="heading" variant="display" color="onBrand">
+              {title}
+            </AppText>
+            <AppText color="onBrandMuted">{message}</AppText>
+          </View>
+        </View>
+        <View style={styles.content}>{children}</View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  panel: { backgroundColor: colors.brand },
+  content: { ...CONTENT_COLUMN, maxWidth: 480, gap: SPACING.md, padding: SPACING.xl },
+  panelContent: { paddingTop: 56, paddingBottom: 36 },
+}));

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles/theme";
+import AppText from "../ui/AppText";
+import IconTile from "../ui/IconTile";
+
+/** Says what a short form is for. It is the first child of the form's Card. */
+export default function FormIntro({ icon, tone, message }) {
+  return (
+    <View style={styles.intro}>
+      <IconTile icon={icon} tone={tone} />
+      <AppText variant="detail" color="mutedText" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import { useSession } from "../../context/SessionContext";
+import { useSyncStatus } from "../../hooks/useSyncStatus";
+import Banner from "../ui/Banner";
+import SignInBanner from "./SignInBanner";
+
+/** Explains why the server cannot answer now. `action` completes a sentence: "invite a member". */
+export default function OnlineOnlyBanner({ action }) {
+  const { needsSignIn } = useSession();
+  const { isOnline } = useSyncStatus();
+
+  if (needsSignIn) {
+    return <SignInBanner message={`Sign in to ${action}.`} />;
+  }
+  if (isOnline) {
+    return null;
+  }
+  return <Banner icon="cloud-offline-outline" message={`You're offline. Connect to ${action}.`} />;
+}

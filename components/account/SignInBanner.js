@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useSession } from "../../context/SessionContext";
+import Banner from "../ui/Banner";
+
+/** Renders only while Auth has dropped the session's user. */
+export default function SignInBanner({
+  message = "You can keep working. Everything is saved on this phone and syncs once you sign in.",
+}) {
+  const navigation = useNavigation();
+  const { needsSignIn } = useSession();
+
+  if (!needsSignIn) {
+    return null;
+  }
+  return (
+    <Banner
+      icon="key-outline"
+      title="Your sign-in expired"
+      message={message}
+      actionTitle="Sign in again"
+      onAction={() => navigation.navigate("SignInAgain")}
+    />
+  );
+}

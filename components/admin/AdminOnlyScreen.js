@@ -1,0 +1,23 @@
+import { useSession } from "../../context/SessionContext";
+import { ADMIN_ROLES } from "../../domain/roles";
+import EmptyState from "../ui/EmptyState";
+import Screen from "../ui/Screen";
+
+/** A Screen that shows its content and actions to admins only, however it was reached. */
+export default function AdminOnlyScreen(screenProps) {
+  const { member } = useSession();
+
+  if (ADMIN_ROLES.includes(member.role)) {
+    return <Screen {...screenProps} />;
+  }
+  return (
+    <Screen title="Admin">
+      <EmptyState
+        icon="lock-closed-outline"
+        tone="neutral"
+        title="For admins only"
+        message="Ask an admin of your organization to make this change."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import difference from "lodash/difference";
+import differenceBy from "lodash/differenceBy";
+import groupBy from "lodash/groupBy";
+import { memo, useState } from "react";
+
+import { describeAnalysis, getAnalysisCodeKey } from "../../domain/labs";
+import { SPECIALTIES } from "../../domain/specialties";
+import { STARTER_ANALYSES } from "../../domain/starterAnalyses";
+import { SPECIALTY_ICONS } from "../../styles/specialtyIcons";
+import FieldError from "../form/FieldError";
+import AppText from "../ui/AppText";
+import SearchSheet from "../ui/SearchSheet";
+import SectionHeader from "../ui/SectionHeader";
+import AnalysisGroup from "./AnalysisGroup";
+import AnalysisSheet from "./AnalysisSheet";
+
+const EMPTY_ANALYSIS = {
+  name: "",
+  code: "",
+  specialty: null,
+  sampleTypes: [],
+  defaultUnit: "",
+  method: null,
+};
+
+function buildStarterOption(analysis) {
+  return {
+    value: analysis.code,
+    label: analysis.name,
+    description: describeAnalysis(analysis),
+    icon: SPECIALTY_ICONS[analysis.specialty],
+    tone: analysis.specialty,
+  };
+}
+
+function AnalysesField({ analyses, hint, error, onChange }) {
+  const [expandedSpecialty, setExpandedSpecialty] = useState(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [editedAnalysis, setEditedAnalysis] = useState(null);
+  const analysesBySpecialty = groupBy(analyses, "specialty");
+  const unusedStarters = differenceBy(STARTER_ANALYSES, analyses, getAnalysisCodeKey);
+  const isEditingExisting = analyses.includes(editedAnalysis);
+
+  function saveAnalysis(savedAnalysis) {
+    const nextAnalyses = isEditingExisting
+      ? analyses.map((analysis) => (analysis === editedAnalysis ? savedAnalysis : analysis))
+      : [...analyses, savedAnalysis];
+    onChange(nextAnalyses);
+    setExpandedSpecialty(savedAnalysis.specialty);
+    setEditedAnalysis(null);
+  }
+
+  function removeAnalyses(removedAnalyses) {
+    onChange(difference(analyses, removedAnalyses));
+    setEditedAnalysis(null);
+  }
+
+  // The picker's modal must leave the screen before the editor's is presented.
+  function handleCreate(name) {
+    requestAnimationFrame(() => setEditedAnalysis({ ...EMPTY_ANALYSIS, name }));
+  }
+
+  function handleAdd() {
+    if (unusedStarters.length > 0) {
+      setIsPickerOpen(true);
+    } else {
+      setEditedAnalysis(EMPTY_ANALYSIS);
+    }
+  }
+
+  return (
+    <>
+      <SectionHeader title="Analyses" actionTitle="Add analysis" onAction={handleAdd} />
+      <FieldError message={error} />
+      {!error && (
+        <AppText variant="detail" color="mutedText">
+          {hint}
+        </AppText>
+      )}
+      {SPECIALTIES.filter((specialty) => analysesBySpecialty[specialty]).map((specialty) => (
+        <AnalysisGroup
+          key={specialty}
+          specialty={specialty}
+          analyses={analysesBySpecialty[specialty]}
+          isExpanded={specialty === expandedSpecialty}
+          onToggle={() => setExpandedSpecialty(specialty === expandedSpecialty ? null : specialty)}
+          onEdit={setEditedAnalysis}
+          onRemove={removeAnalyses}
+        />
+      ))}
+      <SearchSheet
+        isVisible={isPickerOpen}
+        title="Add analysis"
+        noun="analyses"
+        options={unusedStarters.map(buildStarterOption)}
+        createTitle="Create your own"
+        onSelect={(code) => saveAnalysis(unusedStarters.find((starter) => starter.code === code))}
+        onCreate={handleCreate}
+        onClose={() => setIsPickerOpen(false)}
+      />
+      {editedAnalysis && (
+        <AnalysisSheet
+          analysis={editedAnalysis}
+          otherAnalyses={difference(analyses, [editedAnalysis])}
+          onSave={saveAnalysis}
+          onRemove={isEditingExisting ? () => removeAnalyses([editedAnalysis]) : null}
+          onClose={() => setEditedAnalysis(null)}
+        />
+      )}
+    </>
+  );
+}
+
+// Memoized, so that typing in the lab's other fields does not render the list again.
+export default memo(AnalysesField);

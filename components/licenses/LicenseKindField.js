@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../styles/theme";
+import TextField from "../form/TextField";
+import Chip from "../ui/Chip";
+
+const COMMON_KINDS = [
+  "Asbestos Inspector",
+  "Lead Inspector",
+  "Lead Risk Assessor",
+  "Mold Assessor",
+];
+
+/** A text field that suggests the common kinds of license while it is empty. */
+export default function LicenseKindField(fieldProps) {
+  return (
+    <View>
+      <TextField label="License type" isRequired autoCapitalize="words" {...fieldProps} />
+      {fieldProps.value === "" && (
+        <View style={styles.suggestions}>
+          {COMMON_KINDS.map((kind) => (
+            <Chip key={kind} label={kind} icon="add" onPress={() => fieldProps.onChange(kind)} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    marginBottom: -SPACING.sm,
+  },
+});
