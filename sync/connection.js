@@ -45,6 +45,9 @@ export function createConnection({ services, uid, timers }) {
 
   /** Runs `sendRequest` with a timeout. A request that timed out may still take effect. */
   async function runRequest(sendRequest, timeoutMs = REQUEST_TIMEOUT_MS) {
+    if (state.hasNetwork === false) {
+      throw new AppError("The device has no network", { code: "unavailable" });
+    }
     assertAuthorized();
     try {
       const response = await raceWithTimeout(sendRequest, timeoutMs);

@@ -81,12 +81,17 @@ export function startSyncEngine(accountParts) {
     checkNetworkAndSync();
   }
 
-  /** Pushes and pulls without waiting for any backoff. The outcome is in `getStatus()`. */
+  /** Pushes and pulls without waiting for any backoff. Resolves to `{ state, error }`. */
   async function syncNow() {
     pusher.cancelRetries();
     await checkNetworkAndSync();
-    if (connection.canSend()) {
-      await puller.fetchChanges().then(recordSyncTime, reportUnexpectedError);
+    try {
+      await puller.fetchChanges();
+      recordSyncTime();
+      return { state: getStatus().state, error: null };
+    } catch (error) {
+      reportUnexpectedError(error);
+      return { state: getStatus().state, error };
     }
   }
 

@@ -105,5 +105,15 @@ export function createRowEditor({ member, services, cache, loader, outbox, uploa
     }
   }
 
-  return { createRow, updateRow, deleteRow };
+  /** Deletes the photo of an upload, because its row would otherwise never get an image. */
+  async function discardUpload(mediaKey) {
+    const upload = uploads.getRecord(mediaKey);
+    const photos = upload ? await loader.loadChildRows("photos", upload.inspectionId) : [];
+    if (photos.some((photo) => photo.id === upload.rowId)) {
+      await deleteRow("photos", upload.rowId);
+    }
+    await uploads.removeRecords([mediaKey]);
+  }
+
+  return { createRow, updateRow, deleteRow, discardUpload };
 }

@@ -1,0 +1,60 @@
+import { View } from "react-native";
+
+import { TABLES } from "../../database/core/tables";
+import { useChildRows, useRow } from "../../hooks/useRows";
+import { useTemplate } from "../../hooks/useTemplates";
+import { createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
+import { formatCount } from "../../utils/format";
+import AppText from "../ui/AppText";
+import DetailRow from "../ui/DetailRow";
+import { findRowDifferences } from "./rowDifferences";
+
+const MAX_DIFFERENCE_COUNT = 6;
+
+function useCurrentRow({ table, rowId, inspectionId }) {
+  const isChild = Boolean(TABLES[table].parentField);
+  const { row } = useRow(table, isChild ? null : rowId);
+  const { rows: siblings } = useChildRows(table, isChild ? inspectionId : null);
+  return row ?? siblings.find((sibling) => sibling.id === rowId);
+}
+
+/** Lists the fields in which the losing version of `conflict` differs from the current row. */
+export default function VersionComparison({ conflict }) {
+  const styles = useStyles();
+  const { table, payload: replacedRow } = conflict;
+  const currentRow = useCurrentRow(conflict);
+  const { template } = useTemplate(replacedRow.specialty, replacedRow.templateVersion);
+  const differences = currentRow
+    ? findRowDifferences({ table, currentRow, replacedRow, template })
+    : [];
+  const hiddenCount = differences.length - MAX_DIFFERENCE_COUNT;
+
+  if (differences.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.comparison}>
+      {differences.slice(0, MAX_DIFFERENCE_COUNT).map(({ label, currentText, replacedText }) => (
+        <View key={label}>
+          <AppText variant="label">{label}</AppText>
+          <DetailRow label="Current" value={currentText ?? "Empty"} />
+          <DetailRow label="Replaced" value={replacedText ?? "Empty"} />
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <AppText variant="detail" color="mutedText">
+          {`And ${formatCount(hiddenCount, "more difference")}`}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  comparison: {
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+  },
+}));
