@@ -97,5 +97,6 @@ module.exports = defineConfig([
     files: ["*.config.js", "{dev,functions,plugins,tests}/**"],
     languageOptions: { globals: globals.node },
   },
+  { files: ["**/service-worker.js"], languageOptions: { globals: globals.serviceworker } },
   { files: ["tests/**"], languageOptions: { globals: globals.jest } },
 ]);

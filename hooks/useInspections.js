@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { useServices } from "../context/ServicesContext";
 import { useSession } from "../context/SessionContext";
 import {
   assertInspectionDeletable,
@@ -9,6 +10,8 @@ import {
   updateInspectionSetup,
 } from "../database/inspections";
 import { filterInspections, sortInspectionsByDate } from "../domain/inspections";
+import { isPumpRunning } from "../domain/samples/measurements";
+import { getPumpReminderId } from "../domain/samples/pumps";
 import { searchSites } from "../domain/sites";
 import { useDatabase } from "./useDatabase";
 import { useChildRows, useRow, useRows } from "./useRows";
@@ -58,12 +61,22 @@ export function useSiteInspections(siteId) {
 export function useInspectionActions() {
   const database = useDatabase();
   const { member } = useSession();
+  const { notifications } = useServices();
+
+  async function deleteInspectionAndReminders(inspectionId) {
+    const samples = await database.loadChildRows("samples", inspectionId);
+    await deleteInspection(database, inspectionId);
+    for (const sample of samples.filter(isPumpRunning)) {
+      await notifications.cancelReminder(getPumpReminderId(sample));
+    }
+  }
+
   return {
     createInspection: (setup) => createInspection(database, setup, member),
     updateInspectionSetup: (inspectionId, setup) =>
       updateInspectionSetup(database, inspectionId, setup),
     reopenInspection: (inspectionId) => reopenInspection(database, inspectionId),
     assertInspectionDeletable,
-    deleteInspection: (inspectionId) => deleteInspection(database, inspectionId),
+    deleteInspection: deleteInspectionAndReminders,
   };
 }

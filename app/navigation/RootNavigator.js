@@ -1,3 +1,4 @@
+import PhotoProcessor from "../../components/photos/PhotoProcessor";
 import SyncBadge from "../../components/sync/SyncBadge";
 import { HeaderAccessoryContext } from "../../context/HeaderAccessoryContext";
 import { useSession } from "../../context/SessionContext";
@@ -34,9 +35,11 @@ export default function RootNavigator({ navigationRef }) {
   }
   return (
     <HeaderAccessoryContext key={`${member.id}/${member.role}`} value={SYNC_BADGE}>
-      <StackNavigator routes={getSignedInRoutes(member.role)} navigationRef={navigationRef}>
-        <PushListener />
-      </StackNavigator>
+      <PhotoProcessor>
+        <StackNavigator routes={getSignedInRoutes(member.role)} navigationRef={navigationRef}>
+          <PushListener />
+        </StackNavigator>
+      </PhotoProcessor>
     </HeaderAccessoryContext>
   );
 }

@@ -1,0 +1,109 @@
+import { randomUUID } from "node:crypto";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { buildSite } from "../support/factories/sites";
+import { pressButton, typeText } from "../support/interactions";
+import { createTestOrganization, findRows, readRow, writeRows } from "../support/organization";
+import { navigateBack, renderApp } from "../support/renderApp";
+
+async function openSiteEditor() {
+  const { orgId, inspector } = await createTestOrganization({ hasLab: false });
+  const { device } = await renderApp({ user: inspector, route: "SiteEditor" });
+  return { orgId, device };
+}
+
+async function openSiteDetail({ ownerRole }) {
+  const organization = await createTestOrganization({ hasLab: false });
+  const { uid, member } = organization[ownerRole];
+  const site = buildSite({
+    id: randomUUID(),
+    orgId: organization.orgId,
+    ownerId: uid,
+    ownerName: member.displayName,
+  });
+  await writeRows("sites", [site]);
+  const { device } = await renderApp({
+    user: organization.inspector,
+    route: "SiteDetail",
+    params: { siteId: site.id },
+  });
+  return { site, device };
+}
+
+describe("site editor", () => {
+  test("sends a new site with its GPS pin to the server", async () => {
+    const { orgId } = await openSiteEditor();
+
+    await typeText("Name", " Canal Warehouse ");
+    await typeText("Address", "12 Canal Road");
+    await pressButton("Use my location");
+    await pressButton("Save site");
+
+    await waitFor(async () =>
+      expect(await findRows("sites", { orgId })).toMatchObject([
+        { name: "Canal Warehouse", lat: 40.7128, lng: -74.006 },
+      ]),
+    );
+  });
+
+  test("shows a missing address at its field", async () => {
+    await openSiteEditor();
+
+    await typeText("Name", "Canal Warehouse");
+    await pressButton("Save site");
+
+    expect(await screen.findByRole("alert", { name: "Enter the address" })).toBeVisible();
+  });
+
+  test("links to the settings when location is denied", async () => {
+    const { device } = await openSiteEditor();
+    device.location.setPermission("denied");
+
+    await pressButton("Use my location");
+    await pressButton("Open settings");
+
+    expect(device.system.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps typed text when the user declines to discard it", async () => {
+    await openSiteEditor();
+    await typeText("Name", "Canal Warehouse");
+
+    await navigateBack();
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Canal Warehouse");
+  });
+});
+
+describe("site detail", () => {
+  test("opens directions once for a double tap", async () => {
+    const { site, device } = await openSiteDetail({ ownerRole: "inspector" });
+    const button = await screen.findByRole("button", { name: "Directions" });
+
+    await act(async () => fireEvent.press(button, { nativeEvent: { timestamp: 1000 } }));
+    await act(async () => fireEvent.press(button, { nativeEvent: { timestamp: 1200 } }));
+
+    expect(device.system.openDirections.mock.calls).toEqual([
+      [{ lat: null, lng: null, address: site.address }],
+    ]);
+  });
+
+  test("is read-only for a colleague's site", async () => {
+    await openSiteDetail({ ownerRole: "admin" });
+
+    expect(await screen.findByText(/Only Morgan Ellis, who added this site/)).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Edit site" })).toBeNull();
+  });
+
+  test("deletes a site that has no inspections", async () => {
+    const { site } = await openSiteDetail({ ownerRole: "inspector" });
+
+    await pressButton("Delete site");
+    await pressButton("Delete");
+
+    await waitFor(async () =>
+      expect(await readRow("sites", site.id)).toMatchObject({ deleted: true }),
+    );
+  });
+});
