@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 
 import RecordFallbackScreen from "../../components/ui/RecordFallbackScreen";
 import { ResultDraftContext } from "../../context/ResultDraftContext";

@@ -5,10 +5,12 @@ import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 
-export default function LabReportCard({ report, isSuperseded }) {
+export default function LabReportCard({ report, orderNumber, isSuperseded }) {
   const navigation = useNavigation();
   const mediaKey = report.resultFileKey;
   const title = isSuperseded ? "Superseded lab report" : "Lab report";
+  const openReport = () =>
+    navigation.navigate("PdfViewer", { mediaKey, title, subtitle: orderNumber });
   return (
     <ListCard>
       <ListRow
@@ -18,7 +20,7 @@ export default function LabReportCard({ report, isSuperseded }) {
         subtitle={
           mediaKey ? joinParts(["PDF", formatByteCount(report.byteCount)]) : "No PDF attached"
         }
-        onPress={mediaKey && (() => navigation.navigate("PdfViewer", { mediaKey, title }))}
+        onPress={mediaKey && openReport}
       >
         <AppText variant="caption" color="mutedText">
           {joinParts([report.postedByName, formatDateTime(report.postedAt)])}

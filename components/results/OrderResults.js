@@ -53,7 +53,7 @@ function RevisionResults({ order, onExport }) {
           />
         )}
       />
-      <LabReportCard report={report} isSuperseded={isSuperseded} />
+      <LabReportCard report={report} orderNumber={order.number} isSuperseded={isSuperseded} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from "react";
 
+import SignInBanner from "../../../components/account/SignInBanner";
 import LabOrderRow from "../../../components/lab/LabOrderRow";
 import ScannerModal from "../../../components/scanner/ScannerModal";
 import Banner from "../../../components/ui/Banner";
@@ -100,6 +101,7 @@ export default function LabInboxScreen({ navigation }) {
         onRefresh={syncNow}
         header={
           <>
+            <SignInBanner />
             <SearchBar value={query} onChange={setQuery} placeholder="Order number or sample ID" />
             {!searchText && (
               <SegmentedControl

@@ -48,7 +48,7 @@ function LabReceipt({ order }) {
     validate: validateReceipt,
     onSubmit: handleSubmit,
   });
-  const releaseGuard = useDiscardGuard(form.isDirty);
+  const { releaseGuard } = useDiscardGuard(form.isDirty);
   const { sampleConditions } = form.values;
 
   async function handleSubmit(receipt) {
