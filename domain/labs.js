@@ -1,4 +1,5 @@
 import mapKeys from "lodash/mapKeys";
+import pick from "lodash/pick";
 import trim from "lodash/trim";
 import uniq from "lodash/uniq";
 import { array, boolean, object, string } from "yup";
@@ -52,13 +53,15 @@ export function getAnalysisCodeKey({ code }) {
   return trim(code).toUpperCase();
 }
 
+function castValues(schema, values) {
+  return schema.cast(pick(values, Object.keys(schema.fields)));
+}
+
 /** Returns the stored form of valid `values`: trimmed text, no unknown field, null for absent. */
 export function normalizeAnalysis(values) {
-  const analysis = analysisSchema.cast(values);
+  const analysis = castValues(analysisSchema, values);
   return {
-    code: analysis.code,
-    name: analysis.name,
-    specialty: analysis.specialty,
+    ...analysis,
     sampleTypes: uniq(analysis.sampleTypes),
     defaultUnit: trimToNull(analysis.defaultUnit),
     method: analysis.method ?? null,
@@ -67,10 +70,9 @@ export function normalizeAnalysis(values) {
 
 /** Returns the editable fields of a valid lab in their stored form. */
 export function normalizeLab(values) {
-  const lab = labDetailsSchema.cast(values);
+  const lab = castValues(labDetailsSchema, values);
   return {
-    name: lab.name,
-    shipAddress: lab.shipAddress,
+    ...lab,
     accreditations: uniq(lab.accreditations.filter(Boolean)),
     analyses: values.analyses.map(normalizeAnalysis),
     isArchived: lab.isArchived ?? false,

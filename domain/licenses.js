@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import sortBy from "lodash/sortBy";
+import trim from "lodash/trim";
 import { object, string } from "yup";
 
 import { formatCount } from "../utils/format";
@@ -31,9 +32,8 @@ export function validateLicense(values) {
 }
 
 /** Returns the editable fields of a valid license in their stored form. */
-export function normalizeLicense(values) {
-  const { kind, number, issuer, expiresOn } = licenseSchema.cast(values);
-  return { kind, number, issuer, expiresOn };
+export function normalizeLicense({ kind, number, issuer, expiresOn }) {
+  return { kind: trim(kind), number: trim(number), issuer: trim(issuer), expiresOn };
 }
 
 /** A license is valid through its expiry date. `date` is a YYYY-MM-DD calendar date. */

@@ -14,12 +14,12 @@ function assertNoUnsentWork({ syncEngine }) {
 
 /** Returns every operation that changes the session. They must run one at a time. */
 export function createSessionTransitions(services, sessionState) {
-  const { auth, callFunction, notifications, reportError, storage } = services;
+  const { auth, callFunction, notifications, storage } = services;
   const { getState, openSession, storeSession, closeSession } = sessionState;
 
   async function showFailure(error) {
     if (!(error instanceof AppError)) {
-      reportError(error);
+      services.reportError(error);
     }
     await closeSession({ status: "failed", error });
   }
@@ -56,7 +56,7 @@ export function createSessionTransitions(services, sessionState) {
       // terminated meanwhile, this value stops the next launch from adopting Auth's user.
       writeSessionValue(services, SESSION_KEY, { isSigningOut: true }),
     ]);
-    await notifications.clearNotifications().catch(reportError);
+    await notifications.clearNotifications().catch(services.reportError);
     await auth.signOut();
     await storage.removeItem(SESSION_KEY);
   }

@@ -1,0 +1,258 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
+
+import { extractAccessCode } from "../../domain/accounts";
+import { STARTER_ANALYSES } from "../../domain/starterAnalyses";
+import { buildLicense } from "../support/factories/licenses";
+import {
+  pickDate,
+  pressButton,
+  pressOption,
+  pressText,
+  selectOption,
+  typeText,
+} from "../support/interactions";
+import {
+  callAs,
+  createTestOrganization,
+  createTestUser,
+  findRows,
+  readRow,
+  writeRows,
+} from "../support/organization";
+import { navigateBack, navigateTo, renderApp } from "../support/renderApp";
+
+let organization;
+
+beforeEach(async () => {
+  organization = await createTestOrganization();
+});
+
+function renderAsAdmin(route, params) {
+  return renderApp({ user: organization.admin, route, params });
+}
+
+function waitForRow(table, id, expectedFields) {
+  return waitFor(async () => expect(await readRow(table, id)).toMatchObject(expectedFields));
+}
+
+function waitForNewRow(table, valuesByField) {
+  return waitFor(async () => {
+    const rows = await findRows(table, { orgId: organization.orgId, ...valuesByField });
+    expect(rows).toHaveLength(1);
+    return rows[0];
+  });
+}
+
+describe("labs", () => {
+  test("lists a lab added offline at once, and sends it with the starter analyses", async () => {
+    const { device } = await renderAsAdmin("Labs");
+    await act(async () => device.setOnline(false));
+
+    await pressButton("Add a lab");
+    await typeText("Lab name", "Tidewater Labs");
+    await typeText("Shipping address", "5 Example Wharf");
+    await typeText("Accreditations", "NVLAP, NY ELAP");
+    await pressButton("Save lab");
+    expect(await screen.findByText("19 analyses · NVLAP · NY ELAP")).toBeOnTheScreen();
+    await act(async () => device.setOnline(true));
+
+    const lab = await waitForNewRow("labs", { name: "Tidewater Labs" });
+    expect(lab.analyses).toEqual(STARTER_ANALYSES);
+  });
+
+  test("marks a missing address and asks before discarding the name", async () => {
+    await renderAsAdmin("LabEditor", {});
+    await typeText("Lab name", "Tidewater Labs");
+
+    await pressButton("Save lab");
+    expect(await screen.findByText("Enter the address that samples ship to")).toBeOnTheScreen();
+    await navigateBack();
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  test("adds a custom analysis once its code is unique", async () => {
+    const { lab } = organization;
+    await renderAsAdmin("LabEditor", { labId: lab.id });
+    await pressButton("Add analysis");
+    await typeText("Analysis name", "Radon");
+    await typeText("Code", "pcb");
+    await selectOption("Specialty", "Other");
+    await pressButton("Add to lab");
+    expect(await screen.findByText(/PCBs.* already has this code/)).toBeOnTheScreen();
+
+    await typeText("Code", "RN");
+    await pressButton("Add to lab");
+    await pressButton("Save lab");
+
+    await waitForRow("labs", lab.id, {
+      analyses: [...lab.analyses, { code: "RN", name: "Radon" }],
+    });
+  });
+
+  test("removes all analyses of a specialty", async () => {
+    const { lab } = organization;
+    await renderAsAdmin("LabEditor", { labId: lab.id });
+
+    await pressText("Mold");
+    await pressButton("Remove all Mold analyses");
+    await pressButton("Save lab");
+
+    const analyses = lab.analyses.filter((analysis) => analysis.specialty !== "mold");
+    await waitForRow("labs", lab.id, { analyses });
+  });
+
+  test("archives a lab", async () => {
+    await renderAsAdmin("Labs");
+
+    await pressText("Brookfield Analytical");
+    await pressButton("Archive lab");
+    await pressButton("Archive");
+
+    expect(await screen.findByRole("heading", { name: "Archived" })).toBeOnTheScreen();
+    await waitForRow("labs", organization.lab.id, { isArchived: true });
+  });
+});
+
+describe("invites", () => {
+  test("shares a code that admits lab staff to their lab", async () => {
+    const { device } = await renderAsAdmin("InviteEditor");
+
+    await typeText("Their name", "Sam Lee");
+    await pressOption("Role", "Lab staff");
+    await pressButton("Create invite code");
+    await pressButton("Share code");
+
+    const code = extractAccessCode(device.sharing.shareText.mock.calls[0][0]);
+    const { member } = await callAs(await createTestUser(), "redeemInvite", {
+      code,
+      displayName: "Sam Lee",
+    });
+    expect(member).toMatchObject({ role: "lab", labId: organization.lab.id });
+  });
+
+  test("revokes an open invite", async () => {
+    const invite = { inviteId: randomUUID(), inviteeName: "Sam Lee", role: "admin", labId: null };
+    await callAs(organization.admin, "createInvite", invite);
+    await renderAsAdmin("Members");
+
+    await pressButton("Revoke the invite for Sam Lee");
+    await pressButton("Revoke invite");
+
+    await screen.findByText("Invite revoked");
+    expect(screen.queryByText("Sam Lee")).toBeNull();
+  });
+
+  test("says that an invite needs a connection", async () => {
+    const { device } = await renderAsAdmin("InviteEditor");
+
+    await act(async () => device.setOnline(false));
+
+    expect(screen.getByText("You're offline. Connect to create an invite.")).toBeOnTheScreen();
+  });
+});
+
+describe("members", () => {
+  test("changes lab staff to an inspector", async () => {
+    await renderAsAdmin("Members");
+
+    await pressText("Priya Nair");
+    await pressOption("Role", "Inspector");
+    await pressButton("Save role");
+
+    await waitForRow("members", organization.labStaff.uid, { role: "inspector", labId: null });
+  });
+
+  test("deactivates and reactivates a member", async () => {
+    await renderAsAdmin("Members");
+    await pressText("Dana Reyes");
+    await pressButton("Deactivate member");
+    await pressButton("Deactivate");
+    await screen.findByRole("heading", { name: "Deactivated" });
+
+    await pressText("Dana Reyes");
+    await pressButton("Reactivate member");
+
+    await waitForRow("members", organization.inspector.uid, { isActive: true });
+  });
+
+  test("explains that the last admin cannot change role", async () => {
+    await renderAsAdmin("MemberEditor", { memberId: organization.admin.uid });
+
+    await pressOption("Role", "Inspector");
+    await pressButton("Save role");
+    await pressButton("Change my role");
+
+    expect(await screen.findByText(/Your organization needs an admin/)).toBeOnTheScreen();
+  });
+});
+
+describe("licenses", () => {
+  function buildInspectorLicense(overrides) {
+    const { orgId, inspector } = organization;
+    const ids = { id: randomUUID(), orgId, ownerId: inspector.uid, memberId: inspector.uid };
+    return buildLicense({ ...ids, ...overrides });
+  }
+
+  test("lists expiring licenses first", async () => {
+    await writeRows("licenses", [
+      buildInspectorLicense({ kind: "Kind valid", expiresOn: "2031-01-01" }),
+      buildInspectorLicense({ kind: "Kind expired", expiresOn: "2029-12-01" }),
+      buildInspectorLicense({ kind: "Kind expiring", expiresOn: "2030-01-20" }),
+    ]);
+    const { device } = await renderAsAdmin();
+    device.setTime("2030-01-08T15:00:00Z");
+
+    await navigateTo("Licenses");
+
+    const kinds = (await screen.findAllByText(/^Kind /)).map((text) => text.props.children);
+    expect(kinds).toEqual(["Kind expiring", "Kind expired", "Kind valid"]);
+  });
+
+  test("adds a license that another member owns", async () => {
+    await renderAsAdmin("Licenses");
+
+    await pressButton("Add license");
+    await pressButton("Member");
+    await pressText("Dana Reyes");
+    await pressButton("Lead Inspector");
+    await typeText("License number", "LI-77");
+    await typeText("Issued by", "EPA");
+    await pickDate("Expiry date", "2099-01-31");
+    await pressButton("Save license");
+
+    const license = await waitForNewRow("licenses", { number: "LI-77" });
+    expect(license).toMatchObject({ kind: "Lead Inspector", ownerId: organization.inspector.uid });
+  });
+
+  test("deletes another member's license", async () => {
+    const license = buildInspectorLicense();
+    await writeRows("licenses", [license]);
+    await renderAsAdmin("LicenseEditor", { licenseId: license.id });
+
+    await pressButton("Delete license");
+    await pressButton("Delete");
+
+    await waitForRow("licenses", license.id, { deleted: true });
+  });
+
+  test("shows the guard to an inspector who opens another member's license", async () => {
+    const params = { memberId: organization.admin.uid };
+
+    await renderApp({ user: organization.inspector, route: "LicenseEditor", params });
+
+    expect(await screen.findByText("For admins only")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Save license" })).toBeNull();
+  });
+});
+
+test("shows the organization's saved contact details on Admin", async () => {
+  await renderAsAdmin("Admin");
+
+  await pressText("Organization details");
+  await typeText("Phone", "(973) 555-0142");
+  await pressButton("Save details");
+
+  expect(await screen.findByText("(973) 555-0142")).toBeOnTheScreen();
+});
