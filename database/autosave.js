@@ -1,6 +1,9 @@
 import debounce from "lodash/debounce";
 import omitBy from "lodash/omitBy";
 
+import { createEmitter } from "../utils/emitter";
+import { createTaskQueue } from "../utils/taskQueue";
+
 const TYPING_PAUSE_MS = 400;
 const MAX_UNSAVED_MS = 2000;
 
@@ -12,14 +15,14 @@ const SAVING_STATUS = { hasUnsavedChanges: true, error: null };
  * that includes it resolves, so a failed write loses nothing and the next one includes it again.
  */
 export function createAutosave(writeChanges) {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
+  const enqueueWrite = createTaskQueue();
   let unsavedChanges = {};
   let status = SAVED_STATUS;
-  let lastWrite = Promise.resolve(true);
 
   function setStatus(nextStatus) {
     status = nextStatus;
-    listeners.forEach((listener) => listener());
+    emit();
   }
 
   function hasUnsavedChanges() {
@@ -48,19 +51,14 @@ export function createAutosave(writeChanges) {
   /** Writes the queued changes now. Resolves to false, with the error in the status, on failure. */
   function flushChanges() {
     scheduleFlush.cancel();
-    lastWrite = lastWrite.then(writeUnsavedChanges);
-    return lastWrite;
+    return enqueueWrite(writeUnsavedChanges);
   }
 
   return {
     flushChanges,
     getStatus: () => status,
     getUnsavedChanges: () => unsavedChanges,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     queueChange(key, value) {
       unsavedChanges = { ...unsavedChanges, [key]: value };

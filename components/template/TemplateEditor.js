@@ -4,9 +4,9 @@ import { SPECIALTY_LABELS } from "../../domain/specialties";
 import { useTemplateEditor } from "../../hooks/useTemplateEditor";
 import { useTemplateSource } from "../../hooks/useTemplateSource";
 import { buildOptions } from "../../utils/format";
+import AdminOnlyScreen from "../admin/AdminOnlyScreen";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
-import Screen from "../ui/Screen";
 import SegmentedControl from "../ui/SegmentedControl";
 import PublishNotice from "./PublishNotice";
 import TemplateErrorList from "./TemplateErrorList";
@@ -34,7 +34,7 @@ export default function TemplateEditor({ latestTemplate }) {
   }
 
   return (
-    <Screen
+    <AdminOnlyScreen
       title={`${SPECIALTY_LABELS[latestTemplate.specialty]} template`}
       subtitle={
         editor.hasDraft
@@ -88,6 +88,6 @@ export default function TemplateEditor({ latestTemplate }) {
       {view === "preview" && !template && (
         <TemplateErrorList errors={errors} onSelect={moveCaretToError} />
       )}
-    </Screen>
+    </AdminOnlyScreen>
   );
 }

@@ -1,6 +1,7 @@
 import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
 
+import { createEmitter } from "../../utils/emitter";
 import { evaluateFields } from "./fieldStates";
 
 /**
@@ -9,7 +10,7 @@ import { evaluateFields } from "./fieldStates";
  * `onChange(key, answer)` reports `setAnswer` calls, but not `replaceAnswers`.
  */
 export function createFormStore({ fields, initialAnswers, outerStates, onChange }) {
-  const listeners = new Set();
+  const { emit, subscribe } = createEmitter();
   let answers = initialAnswers;
   let states = evaluateFields(fields, answers, { outerStates });
   let visibleKeys = collectVisibleKeys();
@@ -24,18 +25,14 @@ export function createFormStore({ fields, initialAnswers, outerStates, onChange 
     if (fields.some(({ key }) => states.get(key).isVisible !== visibleKeys.has(key))) {
       visibleKeys = collectVisibleKeys();
     }
-    listeners.forEach((listener) => listener());
+    emit();
   }
 
   return {
     getAnswers: () => answers,
     getStates: () => states,
     getVisibleKeys: () => visibleKeys,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     setAnswer(key, answer) {
       applyAnswers({ ...answers, [key]: answer });

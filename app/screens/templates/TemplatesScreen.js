@@ -1,8 +1,8 @@
+import AdminOnlyScreen from "../../../components/admin/AdminOnlyScreen";
 import TemplateRow from "../../../components/template/TemplateRow";
 import AppText from "../../../components/ui/AppText";
 import ListCard from "../../../components/ui/ListCard";
 import LoadingState from "../../../components/ui/LoadingState";
-import Screen from "../../../components/ui/Screen";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
 import { useLatestTemplates } from "../../../hooks/useTemplates";
 
@@ -11,7 +11,7 @@ export default function TemplatesScreen() {
   const syncNow = useSyncNow();
 
   return (
-    <Screen title="Templates" onRefresh={syncNow}>
+    <AdminOnlyScreen title="Templates" onRefresh={syncNow}>
       {isLoading ? (
         <LoadingState />
       ) : (
@@ -25,6 +25,6 @@ export default function TemplatesScreen() {
         A template sets the questions on a form. New inspections use the latest version; those
         already started keep theirs.
       </AppText>
-    </Screen>
+    </AdminOnlyScreen>
   );
 }
