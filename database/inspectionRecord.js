@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 
 import { AppError } from "../domain/errors";
 import { findTemplate } from "../domain/forms/templates";
+import { loadOrderResults } from "./results";
 
 /**
  * @typedef {object} InspectionRecord Everything that the report, CSV and ZIP are made from.
@@ -40,7 +41,6 @@ export async function loadInspectionRecord(database, inspectionId, organization)
     database.loadChildRows("photos", inspectionId),
     database.loadChildRows("orders", inspectionId),
   ]);
-  const results = await Promise.all(orders.map(({ id }) => database.loadChildRows("results", id)));
   return {
     organization,
     inspection,
@@ -51,6 +51,6 @@ export async function loadInspectionRecord(database, inspectionId, organization)
     homogeneousAreas,
     photos: sortBy(photos, "takenAt"),
     orders: omitRejectedOrders(orders, samples),
-    results: results.flat(),
+    results: await loadOrderResults(database, orders),
   };
 }

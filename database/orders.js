@@ -2,10 +2,23 @@ import { AppError } from "../domain/errors";
 import { MAX_SIGNATURE_BYTES } from "../domain/limits";
 import { buildMediaKey, getMediaFileKey } from "../domain/media";
 import { buildOrder, findChangedSampleCodes } from "../domain/orders/buildOrder";
+import { buildDraftFromOrder } from "../domain/orders/orderDraft";
 import { validateOrder } from "../domain/orders/validateOrder";
 import { formatOrderNumber } from "../domain/recordNumbers";
 import { assertNoErrors } from "../domain/validation";
 import { formatByteCount, getCalendarDate } from "../utils/format";
+
+export function getOrderDraftKey(inspectionId) {
+  return `order/${inspectionId}`;
+}
+
+/** Copies the choices of `order` into its inspection's draft, unless another order is in progress. */
+export async function restoreOrderDraft(database, order) {
+  const draftKey = getOrderDraftKey(order.inspectionId);
+  if (!(await database.readDraft(draftKey))) {
+    await database.writeDraft(draftKey, buildDraftFromOrder(order));
+  }
+}
 
 /**
  * Returns the record of a signing, which freezes the lab and the lines. It also fixes the order's

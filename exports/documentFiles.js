@@ -7,7 +7,7 @@ import { buildSampleEntries } from "./sampleEntries";
 import { buildSamplesCsv } from "./samplesCsv";
 
 /**
- * @typedef {object} ExportContext The `files`, `images`, `printer` and `getTime` services, and:
+ * @typedef {object} ExportContext The app's services, and:
  * @property {(mediaKey: string) => Promise<string|null>} findMediaUri From `createMediaLocator`.
  * @property {(label: string, fraction: number) => void} reportProgress Throws to cancel the export.
  *
@@ -57,12 +57,16 @@ function getPhotoMaxEdge(photoCount) {
   return Math.round(PHOTO_MAX_EDGE_PIXELS * scale);
 }
 
-async function readReducedPhoto({ images, files }, uri, maxEdge) {
-  const image = await images.resizeImage(uri, { maxEdge, quality: PHOTO_QUALITY });
+/** Resolves to null for a file that cannot be decoded, so that one photo cannot block a report. */
+async function readReducedPhoto({ images, files, reportError }, uri, maxEdge) {
   try {
-    return await files.readBase64(image.uri);
-  } finally {
+    const image = await images.resizeImage(uri, { maxEdge, quality: PHOTO_QUALITY });
+    const imageBase64 = await files.readBase64(image.uri);
     await files.removeTemporaryFile(image.uri);
+    return imageBase64;
+  } catch (error) {
+    reportError(error);
+    return null;
   }
 }
 
@@ -76,8 +80,9 @@ async function readReportImages(context, photos) {
       index / photos.length,
     );
     const uri = await context.findMediaUri(photo.remoteKey);
-    if (uri) {
-      imagesByPhotoId.set(photo.id, await readReducedPhoto(context, uri, maxEdge));
+    const imageBase64 = uri && (await readReducedPhoto(context, uri, maxEdge));
+    if (imageBase64) {
+      imagesByPhotoId.set(photo.id, imageBase64);
     }
   }
   return imagesByPhotoId;

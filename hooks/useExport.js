@@ -12,7 +12,8 @@ import { formatCount } from "../utils/format";
  * ExportedFile. `progress` is `{ label, fraction }` while it runs, and leaving the screen cancels it.
  */
 export function useExport() {
-  const { files, images, printer, sharing, getTime } = useServices();
+  const services = useServices();
+  const { files, printer, sharing } = services;
   const { account, member } = useSession();
   const { confirmAction } = useFeedback();
   const [progress, setProgress] = useState(null);
@@ -32,7 +33,7 @@ export function useExport() {
       mediaStore: account.mediaStore,
       uid: member.id,
     });
-    return { files, images, printer, getTime, findMediaUri, reportProgress };
+    return { ...services, findMediaUri, reportProgress };
   }
 
   /** Resolves to null when the export is cancelled. */

@@ -15,11 +15,12 @@ export function useInspectionRecordLoader(inspectionId) {
   );
 }
 
-/** Returns `{ record, error }`, both null while loading. It reloads after each sync. */
+/** `record` and `error` are both null while loading. The record reloads after each sync. */
 export function useInspectionRecord(inspectionId) {
   const loadRecord = useInspectionRecordLoader(inspectionId);
   const { lastSyncAt } = useSyncStatus();
   const [state, setState] = useState({ record: null, error: null });
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     let isCurrent = true;
@@ -30,7 +31,7 @@ export function useInspectionRecord(inspectionId) {
     return () => {
       isCurrent = false;
     };
-  }, [loadRecord, lastSyncAt]);
+  }, [loadRecord, lastSyncAt, attemptCount]);
 
-  return state;
+  return { ...state, retryLoad: () => setAttemptCount(attemptCount + 1) };
 }

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useServices } from "../context/ServicesContext";
 import { useSession } from "../context/SessionContext";
-import { createSignature, submitOrder } from "../database/orders";
+import { createSignature, getOrderDraftKey, submitOrder } from "../database/orders";
 import {
   buildDraftItems,
   buildDraftLines,
@@ -88,7 +88,7 @@ export function useOrderDraft(inspectionId) {
   const inspectionState = useInspection(inspectionId);
   const { inspection, site } = inspectionState;
   const specialty = inspection?.specialty;
-  const storedDraft = useDraft(`order/${inspectionId}`);
+  const storedDraft = useDraft(getOrderDraftKey(inspectionId));
   const draft = storedDraft.draft ?? EMPTY_ORDER_DRAFT;
   const labState = useOrderLab(specialty, draft.labId);
   const { lab } = labState;
@@ -96,6 +96,11 @@ export function useOrderDraft(inspectionId) {
   const { sampleLines } = sampleState;
   const signatureState = useOrderSignature({ inspectionId, lab, sampleLines });
   const states = [inspectionState, storedDraft, labState, sampleState, signatureState];
+
+  // The first edit stores the preselected lab, since the chosen analysis codes belong to it.
+  function saveDraft(nextDraft) {
+    return storedDraft.saveDraft({ ...nextDraft, labId: nextDraft.labId ?? lab?.id ?? null });
+  }
 
   /** Resolves to the ID of the queued order. */
   async function submitDraft() {
@@ -121,7 +126,7 @@ export function useOrderDraft(inspectionId) {
     ...sampleState,
     ...signatureState,
     draft,
-    saveDraft: storedDraft.saveDraft,
+    saveDraft,
     submitDraft,
     isLoading: states.some((state) => state.isLoading),
   };

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { cancelOrder } from "../database/orders";
+import { cancelOrder, restoreOrderDraft } from "../database/orders";
 import { filterOrders } from "../domain/orders/filterOrders";
 import { buildTimeline } from "../domain/orders/timeline";
 import { useDatabase } from "./useDatabase";
@@ -38,17 +38,19 @@ export function useOrderTimeline(order) {
  * means that the refused command was the submission itself.
  */
 export function useOrderFailure(order) {
-  const { item, retryItem, discardItem } = useOutboxItem("orders", order.id);
+  const { item, discardItem } = useOutboxItem("orders", order.id);
   const failure = item?.isFailed ? item.lastError : null;
   return {
     failure,
     isRejected: failure !== null && order.status === "queued",
-    retryCommand: retryItem,
     discardCommand: discardItem,
   };
 }
 
-export function useCancelOrder() {
+export function useOrderActions() {
   const database = useDatabase();
-  return (orderId) => cancelOrder(database, orderId);
+  return {
+    cancelOrder: (orderId) => cancelOrder(database, orderId),
+    restoreOrderDraft: (order) => restoreOrderDraft(database, order),
+  };
 }

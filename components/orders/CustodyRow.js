@@ -24,7 +24,7 @@ export default function CustodyRow({ order }) {
         isVisible={isSheetVisible}
         title="Chain of custody"
         actions={[
-          { title: "Print", icon: "print-outline", onPress: () => printExport(createFile) },
+          { title: "Print a copy", icon: "print-outline", onPress: () => printExport(createFile) },
           { title: "Share as PDF", icon: "share-outline", onPress: () => shareExport(createFile) },
         ]}
         onClose={() => setIsSheetVisible(false)}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { getShortSampleCode } from "../../domain/samples/codes";
-import { getSampleTitle, SAMPLE_TYPE_LABELS } from "../../domain/samples/types";
+import { formatLineTitle } from "../../domain/results/formatSampleLine";
+import { SAMPLE_TYPE_LABELS } from "../../domain/samples/types";
 import { SPACING } from "../../styles/theme";
 import { joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
@@ -18,9 +18,12 @@ function describeAnalysis(
     return { text: `${typeLabel} · no analysis at this lab`, color: "mutedText" };
   }
   if (analysis === null && isSelected && offeredAnalyses.length > 0) {
-    return { text: `${typeLabel} · choose an analysis`, color: hasError ? "danger" : "primary" };
+    return {
+      text: `${sample.material ?? typeLabel} · choose an analysis`,
+      color: hasError ? "danger" : "primary",
+    };
   }
-  return { text: analysis?.name ?? typeLabel, color: "mutedText" };
+  return { text: joinParts([sample.material, analysis?.name ?? typeLabel]), color: "mutedText" };
 }
 
 /** The text opens the choice of analysis when there is one, and otherwise toggles the checkbox. */
@@ -32,10 +35,7 @@ export default function DraftSampleRow({
   onChooseAnalysis,
 }) {
   const { sample, isSelected, isSupported } = item;
-  const title = joinParts([
-    getShortSampleCode(sample.sampleCode, inspectionNumber),
-    getSampleTitle(sample),
-  ]);
+  const title = formatLineTitle(sample, inspectionNumber);
   const { text, color } = describeAnalysis(item, hasError);
   const hasChoice = isSelected && item.offeredAnalyses.length > 1;
 

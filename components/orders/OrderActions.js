@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useFeedback } from "../../context/FeedbackContext";
-import { useCancelOrder, useOrderFailure } from "../../hooks/useOrders";
+import { useOrderActions, useOrderFailure } from "../../hooks/useOrders";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import { formatCount } from "../../utils/format";
 import Button from "../ui/Button";
@@ -10,7 +10,7 @@ import ButtonRow from "../ui/ButtonRow";
 function CancelButton({ order }) {
   const { confirmAction, showSuccess } = useFeedback();
   const { isOnline } = useSyncStatus();
-  const cancelOrder = useCancelOrder();
+  const { cancelOrder } = useOrderActions();
 
   async function handleCancel() {
     const sampleText = formatCount(order.sampleLines.length, "sample");
@@ -33,7 +33,8 @@ function CancelButton({ order }) {
 function UnsentOrderButtons({ order }) {
   const navigation = useNavigation();
   const { confirmAction, showSuccess } = useFeedback();
-  const { isRejected, retryCommand, discardCommand } = useOrderFailure(order);
+  const { isRejected, discardCommand } = useOrderFailure(order);
+  const { restoreOrderDraft } = useOrderActions();
 
   async function handleDiscard() {
     const isConfirmed = await confirmAction({
@@ -50,10 +51,16 @@ function UnsentOrderButtons({ order }) {
     }
   }
 
+  async function handleOrderAgain() {
+    await restoreOrderDraft(order);
+    await discardCommand();
+    navigation.replace("OrderBuilder", { inspectionId: order.inspectionId });
+  }
+
   return (
     <ButtonRow>
-      {isRejected && <Button title="Try again" variant="secondary" onPress={retryCommand} />}
       <Button title="Discard order" variant="danger" onPress={handleDiscard} />
+      {isRejected && <Button title="Order again" onPress={handleOrderAgain} />}
     </ButtonRow>
   );
 }

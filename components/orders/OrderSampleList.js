@@ -1,10 +1,7 @@
 import { useState } from "react";
 
 import { SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
-import { getShortSampleCode } from "../../domain/samples/codes";
-import { formatSampleQuantity } from "../../domain/samples/measurements";
-import { getSampleTitle } from "../../domain/samples/types";
-import { joinParts } from "../../utils/format";
+import { formatLineDetails, formatLineTitle } from "../../domain/results/formatSampleLine";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";
 import Chip from "../ui/Chip";
@@ -16,12 +13,11 @@ import Sheet from "../ui/Sheet";
 const MAX_INLINE_ROW_COUNT = 5;
 
 function SampleLineRow({ order, line }) {
-  const shortCode = getShortSampleCode(line.sampleCode, order.inspectionNumber);
   const condition = order.sampleConditions[line.sampleId];
   return (
     <ListRow
-      title={joinParts([shortCode, getSampleTitle(line)])}
-      subtitle={joinParts([line.analysisName, formatSampleQuantity(line)])}
+      title={formatLineTitle(line, order.inspectionNumber)}
+      subtitle={formatLineDetails(line)}
       chip={condition && <Chip label={SAMPLE_CONDITION_LABELS[condition]} tone="danger" />}
     />
   );

@@ -24,6 +24,21 @@ export const EMPTY_ORDER_DRAFT = {
   notes: "",
 };
 
+/** Returns a draft with the choices of an earlier `order`. */
+export function buildDraftFromOrder({ labId, sampleLines, turnaround, isPositiveStop, notes }) {
+  const analysisCodeBySampleId = Object.fromEntries(
+    sampleLines.map((line) => [line.sampleId, line.analysisCode]),
+  );
+  return {
+    ...EMPTY_ORDER_DRAFT,
+    labId,
+    analysisCodeBySampleId,
+    turnaround,
+    isPositiveStop,
+    notes: notes ?? "",
+  };
+}
+
 /** Splits the unordered `samples` into those that can be ordered and those that cannot yet. */
 export function groupUnorderedSamples(samples) {
   const duplicateIds = findDuplicateSampleIds(samples);

@@ -8,16 +8,15 @@ import { useMediaUri } from "../../../hooks/useMediaUri";
 const OFFLINE_MESSAGE = "Connect once to download it. After that it opens without signal.";
 
 export default function PdfViewerScreen({ route }) {
-  const { mediaKey, title } = route.params;
+  const { mediaKey, title, subtitle } = route.params;
   const { uri, error, retryDownload } = useMediaUri(mediaKey);
 
   if (uri) {
-    return (
-      <PdfScreen key={uri} title={title} uri={uri} fileName={`${buildSafeName([title])}.pdf`} />
-    );
+    const fileName = `${buildSafeName([title, subtitle])}.pdf`;
+    return <PdfScreen key={uri} title={title} subtitle={subtitle} uri={uri} fileName={fileName} />;
   }
   return (
-    <Screen title={title}>
+    <Screen title={title} subtitle={subtitle}>
       {error ? (
         <EmptyState
           icon="cloud-offline-outline"

@@ -4,7 +4,7 @@ import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import ListCard from "../../../components/ui/ListCard";
 import ListRow from "../../../components/ui/ListRow";
-import LoadingState from "../../../components/ui/LoadingState";
+import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
 import { getUserMessage } from "../../../domain/errors";
@@ -15,17 +15,25 @@ import { useInspectionRecord, useInspectionRecordLoader } from "../../../hooks/u
 
 export default function ReportScreen({ navigation, route }) {
   const { inspectionId } = route.params;
-  const { record, error } = useInspectionRecord(inspectionId);
+  const { record, error, retryLoad } = useInspectionRecord(inspectionId);
   // Each export loads the record again, so that it includes a result that arrived a moment ago.
   const loadRecord = useInspectionRecordLoader(inspectionId);
   const { progress, runExport, shareExport, cancelExport } = useExport();
 
-  if (!record) {
+  if (error && error.code !== "not-found") {
     return (
       <Screen title="Report">
-        {error ? <Banner tone="danger" message={getUserMessage(error)} /> : <LoadingState />}
+        <Banner
+          tone="danger"
+          message={getUserMessage(error)}
+          actionTitle="Retry"
+          onAction={retryLoad}
+        />
       </Screen>
     );
+  }
+  if (!record) {
+    return <RecordFallbackScreen noun="inspection" isLoading={!error} />;
   }
 
   function handleCreateReport() {

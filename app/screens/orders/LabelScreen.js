@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 
 import CustodyRow from "../../../components/orders/CustodyRow";
 import LabelPreview from "../../../components/orders/LabelPreview";
+import OrderActions from "../../../components/orders/OrderActions";
 import OrderNotice from "../../../components/orders/OrderNotice";
 import ActionSheet from "../../../components/ui/ActionSheet";
 import Button from "../../../components/ui/Button";
@@ -58,12 +59,13 @@ function OrderLabel({ order }) {
   const labelRef = useRef(null);
   const { isRejected } = useOrderFailure(order);
   const isVoid = isRejected || !isOrderActive(order);
+  const voidFooter = isRejected && <OrderActions order={order} />;
 
   return (
     <Screen
       title="Label"
       subtitle={order.number}
-      footer={!isVoid && <LabelButtons order={order} labelRef={labelRef} />}
+      footer={isVoid ? voidFooter : <LabelButtons order={order} labelRef={labelRef} />}
     >
       <OrderNotice order={order} />
       <LabelPreview ref={labelRef} order={order} isVoid={isVoid} />

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
 
 import CustodyRow from "../../../components/orders/CustodyRow";
 import OrderActions from "../../../components/orders/OrderActions";
@@ -14,10 +15,12 @@ import ListRow from "../../../components/ui/ListRow";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
+import { useServices } from "../../../context/ServicesContext";
 import { isOrderActive } from "../../../domain/orders/status";
 import { createSamplesCsv } from "../../../exports/documentFiles";
 import { useExport } from "../../../hooks/useExport";
 import { useInspectionRecordLoader } from "../../../hooks/useInspectionRecord";
+import { useNotificationActions } from "../../../hooks/useNotifications";
 import { useOrder, useOrderFailure } from "../../../hooks/useOrders";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
 
@@ -68,6 +71,13 @@ function OrderLinks({ order, isVoid }) {
 function OrderDetail({ order, isOwner }) {
   const syncNow = useSyncNow();
   const { isRejected } = useOrderFailure(order);
+  const { reportError } = useServices();
+  const { markOrderNotificationsRead } = useNotificationActions();
+  const handleOpen = useEffectEvent(() => markOrderNotificationsRead(order.id).catch(reportError));
+
+  useEffect(() => {
+    handleOpen();
+  }, []);
 
   return (
     <Screen

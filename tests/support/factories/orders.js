@@ -73,3 +73,8 @@ export function buildTestOrder(overrides = {}) {
     ...overrides,
   };
 }
+
+/** Repeats `phrase` up to `length` characters, by default the limit of a short text field. */
+export function buildLongText(phrase, length = 200) {
+  return "".padEnd(length, phrase);
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+
+import { requestMediaAs } from "../../dev/emulatorAdmin";
+import { buildMediaKey } from "../../domain/media";
+import { getOfferedAnalyses } from "../../domain/orders/analyses";
+import { buildOrder, buildSampleLine } from "../../domain/orders/buildOrder";
+import { buildWipeSample } from "./factories/samples";
+import { PNG_BASE64 } from "./fileContents";
+import { seedInspection } from "./formScreens";
+import { drawSignature, pressButton, pressText } from "./interactions";
+import { callAs, createTestOrganization, writeRows } from "./organization";
+
+/**
+ * Stores an inspection and its samples in a new organization. The default is three lead wipes, for
+ * which the lab has exactly one analysis.
+ */
+export async function seedJob({
+  specialty = "lead",
+  sampleCount = 3,
+  buildSample = buildWipeSample,
+  hasLab,
+} = {}) {
+  const team = await createTestOrganization({ hasLab });
+  const inspection = await seedInspection(team.inspector, { specialty });
+  const ownership = { orgId: team.orgId, ownerId: team.inspector.uid, inspectionId: inspection.id };
+  const samples = Array.from({ length: sampleCount }, (_, index) =>
+    buildSample({
+      ...ownership,
+      id: randomUUID(),
+      sampleCode: `${inspection.number}-${String(index + 1).padStart(2, "0")}`,
+      locationDesc: `Room ${101 + index}`,
+    }),
+  );
+  await writeRows("samples", samples);
+  return { ...team, inspection, samples, ownership, params: { inspectionId: inspection.id } };
+}
+
+export async function uploadMedia(user, kind, bytes) {
+  const mediaKey = buildMediaKey({
+    orgId: user.member.orgId,
+    kind,
+    uid: user.uid,
+    id: randomUUID(),
+  });
+  const response = await requestMediaAs(user, "PUT", mediaKey, bytes);
+  expect(response.ok).toBe(true);
+  return mediaKey;
+}
+
+/** Submits an order of `job` from another of the inspector's devices. */
+export async function submitOrderElsewhere(job, { samples = job.samples, lab = job.lab } = {}) {
+  const { inspector, inspection, organization } = job;
+  const [analysis] = getOfferedAnalyses(lab, inspection.specialty, samples[0].type);
+  const order = buildOrder({
+    id: randomUUID(),
+    number: "NGE-270108-Z901",
+    organization,
+    inspection,
+    lab,
+    member: inspector.member,
+    sampleLines: samples.map((sample) => buildSampleLine({ sample, analysis })),
+    turnaround: "standard",
+    signatureImageKey: await uploadMedia(inspector, "signature", Buffer.from(PNG_BASE64, "base64")),
+    relinquishedAt: new Date().toISOString(),
+    createdAt: Date.now(),
+  });
+  await callAs(inspector, "submitOrder", { order });
+  return order;
+}
+
+/** Signs the order that is open in the order builder. */
+export async function signOrder() {
+  await pressText(/^Sign( again)?$/);
+  await drawSignature();
+  await pressButton("Done");
+}
