@@ -3,7 +3,6 @@ import without from "lodash/without";
 import { AppError } from "../domain/errors";
 import { MAX_SAMPLES_PER_INSPECTION } from "../domain/limits";
 import { calculateVolume, isPumpRunning } from "../domain/samples/measurements";
-import { isSampleOrdered } from "../domain/samples/types";
 import { getUsedSampleCodes, validateSample } from "../domain/samples/validateSample";
 import { assertNoErrors } from "../domain/validation";
 import { formatNumber } from "../utils/format";
@@ -15,15 +14,6 @@ function getCurrentInstant(database) {
   return new Date(database.getTime()).toISOString();
 }
 
-function assertNotOrdered(sample) {
-  if (isSampleOrdered(sample)) {
-    throw new AppError(`Sample ${sample.id} is locked by order ${sample.orderId}`, {
-      reason: "sample_ordered",
-      userMessage: `${sample.sampleCode} is in a lab order, so it can't be changed.`,
-    });
-  }
-}
-
 function assertBelowSampleLimit(samples) {
   if (samples.length >= MAX_SAMPLES_PER_INSPECTION) {
     throw new AppError(`Sample count ${samples.length} is at the limit`, {
@@ -32,15 +22,6 @@ function assertBelowSampleLimit(samples) {
       userMessage: `An inspection holds at most ${formatNumber(MAX_SAMPLES_PER_INSPECTION)} samples. Start another inspection for the rest.`,
     });
   }
-}
-
-async function loadSample(database, { inspectionId, id }) {
-  const samples = await database.loadChildRows("samples", inspectionId);
-  const sample = samples.find((row) => row.id === id);
-  if (!sample) {
-    throw new AppError(`Inspection ${inspectionId} has no sample ${id}`, { code: "not-found" });
-  }
-  return sample;
 }
 
 // Entries whose pumps have all stopped are removed here, which keeps the index short.
@@ -63,9 +44,7 @@ export async function saveSample(database, fields) {
   }
 
   const sample = { ...fields, collectedAt: fields.collectedAt ?? getCurrentInstant(database) };
-  const storedSample = samples.find((row) => row.id === fields.id);
-  if (storedSample) {
-    assertNotOrdered(storedSample);
+  if (samples.some((row) => row.id === sample.id)) {
     return database.updateRow("samples", sample.id, sample);
   }
   assertBelowSampleLimit(samples);
@@ -73,19 +52,15 @@ export async function saveSample(database, fields) {
 }
 
 /** Records the current time as `stopAt` and returns the row. A stopped pump keeps its `stopAt`. */
-export async function stopPump(database, sample) {
-  const stopAt = getCurrentInstant(database);
-  const storedSample = await loadSample(database, sample);
-  if (!isPumpRunning(storedSample)) {
-    return storedSample;
-  }
-  const stoppedSample = { ...storedSample, stopAt };
-  assertNoErrors(validateSample(stoppedSample));
-  const volumeL = calculateVolume(stoppedSample);
-  return database.updateRow("samples", sample.id, { stopAt, volumeL });
+export function stopPump(database, sampleId) {
+  const currentInstant = getCurrentInstant(database);
+  return database.updateRow("samples", sampleId, (sample) => {
+    const stoppedSample = { ...sample, stopAt: sample.stopAt ?? currentInstant };
+    assertNoErrors(validateSample(stoppedSample));
+    return { stopAt: stoppedSample.stopAt, volumeL: calculateVolume(stoppedSample) };
+  });
 }
 
-export async function deleteSample(database, sample) {
-  assertNotOrdered(await loadSample(database, sample));
-  await database.deleteRow("samples", sample.id);
+export function deleteSample(database, sampleId) {
+  return database.deleteRow("samples", sampleId);
 }

@@ -46,13 +46,13 @@ export function useSampleActions() {
     },
 
     async stopPump(sample) {
-      const stoppedSample = await stopPump(database, sample);
+      const stoppedSample = await stopPump(database, sample.id);
       cancelReminder(sample);
       return stoppedSample;
     },
 
     async deleteSample(sample) {
-      await deleteSample(database, sample);
+      await deleteSample(database, sample.id);
       cancelReminder(sample);
     },
   };

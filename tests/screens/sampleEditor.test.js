@@ -1,0 +1,217 @@
+import { screen } from "@testing-library/react-native";
+
+import * as FieldFrameModule from "../../components/form/FieldFrame";
+import { buildAirSample, buildBulkSample, buildRunningSample } from "../support/factories/samples";
+import {
+  pickDate,
+  pressButton,
+  pressOption,
+  pressText,
+  scanBarcode,
+  selectOption,
+  typeText,
+} from "../support/interactions";
+import { writeRows } from "../support/organization";
+import { getCurrentRoute, navigateBack, restartApp } from "../support/renderApp";
+import { expectServerSamples, openSamplesTab } from "../support/sampleScreens";
+
+const renderFieldFrame = jest.spyOn(FieldFrameModule, "default");
+
+async function openNewSample(options) {
+  const context = await openSamplesTab(options);
+  await pressButton("Add sample");
+  await screen.findByLabelText("Sample ID");
+  return context;
+}
+
+describe("a new sample", () => {
+  test("shows each invalid entry's message and keeps the text", async () => {
+    await openNewSample({ samples: [buildAirSample({ sampleCode: "01A" })] });
+    await typeText("Sample ID", "01a");
+    await typeText("Flow rate", "31");
+    await pickDate("Start", "2027-01-08T10:10");
+    await pickDate("Stop", "2027-01-08T10:00");
+
+    await pressButton("Save");
+
+    expect(screen.getByText("Another sample in this inspection has this ID")).toBeOnTheScreen();
+    expect(screen.getByText("Enter the location")).toBeOnTheScreen();
+    expect(screen.getByText("Flow rate must be between 0.1 and 30 L/min")).toBeOnTheScreen();
+    expect(screen.getByText("Stop time must be after the start time")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Flow rate")).toHaveDisplayValue("31");
+  });
+
+  test("the next bulk sample of the same material takes two taps", async () => {
+    const { inspectionId } = await openNewSample({ specialty: "asbestos" });
+    await typeText("Sample ID", "01A");
+    await typeText("Location", "Boiler room");
+    await typeText("Material", "Pipe wrap");
+    await pressButton("Save & next");
+    await screen.findByDisplayValue("01B");
+
+    await pressButton("Boiler room");
+    await pressButton("Save & next");
+
+    await expectServerSamples(inspectionId, [
+      { sampleCode: "01A" },
+      { sampleCode: "01B", type: "bulk", locationDesc: "Boiler room", material: "Pipe wrap" },
+    ]);
+  });
+
+  test("a 24 1/8 × 3 1/4 in sill wipe shows and stores its area", async () => {
+    const { inspectionId } = await openNewSample({ specialty: "lead" });
+    await typeText("Location", "Bedroom");
+    await pressOption("Surface", "Sill");
+    await typeText("Length", "24 1/8");
+    await typeText("Width", "3 1/4");
+    expect(screen.getByText("0.544 ft²")).toBeOnTheScreen();
+
+    await pressButton("Save");
+
+    await expectServerSamples(inspectionId, [
+      { surfaceType: "sill", length: 24.125, width: 3.25, areaCm2: 505.8457625 },
+    ]);
+  });
+
+  test("a field blank saves with only a scanned cassette number", async () => {
+    const { inspectionId, device } = await openNewSample();
+    await selectOption("Purpose", "Field blank");
+    await pressButton("Scan barcode");
+    await scanBarcode(device, "34871162");
+
+    await pressButton("Save");
+
+    await expectServerSamples(inspectionId, [
+      { purpose: "field_blank", cassetteSerialNumber: "34871162", flowLpm: null },
+    ]);
+  });
+
+  test("the scanner links to Settings when the camera is denied", async () => {
+    const { device } = await openNewSample();
+    device.camera.setPermission("denied");
+    await pressButton("Scan barcode");
+
+    await pressButton("Open settings");
+
+    expect(device.system.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("a keystroke re-renders only its field", async () => {
+    await openNewSample();
+    renderFieldFrame.mockClear();
+
+    await typeText("Location", "L");
+
+    expect(renderFieldFrame.mock.calls.map(([{ label }]) => label)).toEqual(["Location"]);
+  });
+});
+
+describe("unsaved entries", () => {
+  test("a half-filled sample returns after termination", async () => {
+    const { tabRoute } = await openNewSample();
+    await typeText("Location", "Main entr");
+    await typeText("Flow rate", "15.");
+
+    await restartApp(tabRoute);
+    await pressButton("Continue");
+
+    expect(await screen.findByLabelText("Location")).toHaveDisplayValue("Main entr");
+    expect(screen.getByLabelText("Flow rate")).toHaveDisplayValue("15.");
+  });
+
+  test("a sample keeps the ID of its photos after termination in the camera", async () => {
+    const { inspectionId } = await openNewSample({ specialty: "asbestos" });
+    await pressButton("Take a photo");
+    const { sampleId } = getCurrentRoute().params;
+
+    await restartApp({ route: "SampleEditor", params: { inspectionId } });
+    await typeText("Location", "Attic");
+    await pressButton("Save");
+
+    await expectServerSamples(inspectionId, [{ id: sampleId }]);
+  });
+
+  test("discarding a change that Back preserved restores the stored value", async () => {
+    await openSamplesTab({ samples: [buildAirSample({ locationDesc: "Library" })] });
+    await pressText("Library");
+    await typeText("Location", "Gym");
+    await navigateBack();
+    await pressButton("Continue");
+    await screen.findByDisplayValue("Gym");
+
+    await pressButton("Discard");
+    await pressButton("Discard entries");
+
+    expect(await screen.findByDisplayValue("Library")).toBeOnTheScreen();
+  });
+
+  test("a save that failed on a full disk succeeds when repeated", async () => {
+    const { inspectionId, device } = await openNewSample({ specialty: "asbestos" });
+    await typeText("Location", "Attic");
+    device.storage.setDiskFull(true);
+    await pressButton("Save & next");
+    await screen.findByText(/storage|space/i);
+    device.storage.setDiskFull(false);
+
+    await pressButton("Save");
+
+    await expectServerSamples(inspectionId, [{ locationDesc: "Attic" }]);
+  });
+});
+
+describe("a stored sample", () => {
+  test.each([
+    ["the start of daylight saving", "2026-03-08T06:55:07.250Z", "2026-03-08T07:05:07.250Z"],
+    ["the repeated hour of November", "2026-11-01T05:55:00.000Z", "2026-11-01T06:05:00.000Z"],
+  ])("saving again keeps the instants and 150 L across %s", async (_, startAt, stopAt) => {
+    const { inspectionId } = await openSamplesTab({
+      samples: [buildAirSample({ flowLpm: 15, startAt, stopAt })],
+    });
+    await pressText("Room 104");
+    await typeText("Notes", "Door open");
+
+    await pressButton("Save");
+
+    await expectServerSamples(inspectionId, [
+      { notes: "Door open", startAt, stopAt, volumeL: 150 },
+    ]);
+  });
+
+  test("saving keeps a stop time that another device recorded in the meantime", async () => {
+    const { inspectionId, sampleRows } = await openSamplesTab({ samples: [buildRunningSample()] });
+    await pressText("Room 104");
+    await typeText("Notes", "Door open");
+    const stopFields = { stopAt: "2027-01-08T10:10:00.000Z", volumeL: 150 };
+    await writeRows("samples", [
+      { ...sampleRows[0], ...stopFields, updatedAt: sampleRows[0].updatedAt + 1 },
+    ]);
+    await screen.findByText("Ready to order", { includeHiddenElements: true });
+
+    await pressButton("Save");
+
+    await expectServerSamples(inspectionId, [{ notes: "Door open", ...stopFields }]);
+  });
+
+  test("is deleted after a confirmation", async () => {
+    const { inspectionId } = await openSamplesTab({ samples: [buildBulkSample()] });
+    await pressText("Room 104");
+
+    await pressButton("Delete sample");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("No samples yet")).toBeOnTheScreen();
+    await expectServerSamples(inspectionId, []);
+  });
+
+  test.each([
+    ["This sample is in a lab order, so it can't be changed.", { orderId: "order-1" }, false],
+    ["Only Dana Reyes can change this sample.", {}, true],
+  ])("is read-only with the banner %j", async (message, sampleFields, isColleague) => {
+    await openSamplesTab({ samples: [buildAirSample(sampleFields)], isColleague });
+
+    await pressText("Room 104");
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+  });
+});
