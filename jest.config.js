@@ -36,6 +36,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // The Auth SDK leaves a 30 s timer running after each request that fails offline.
+  forceExit: true,
   projects: [
     {
       ...sharedOptions,

@@ -1,4 +1,4 @@
-import { createEmitter } from "./emitter";
+import { createEmitter } from "../../utils/emitter";
 
 export function createFakeAppState() {
   const foregroundEvents = createEmitter();

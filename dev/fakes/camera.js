@@ -1,4 +1,4 @@
-import { createEmitter } from "./emitter";
+import { createEmitter } from "../../utils/emitter";
 import { createFakePermission } from "./permission";
 
 /** The camera without its view. `showBarcode` holds a barcode in front of the mounted view. */

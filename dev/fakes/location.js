@@ -1,4 +1,4 @@
-import { createEmitter } from "./emitter";
+import { createEmitter } from "../../utils/emitter";
 import { createFakePermission } from "./permission";
 
 const DEFAULT_FIX = { lat: 40.7128, lng: -74.006, accuracyMeters: 4 };

@@ -1,4 +1,4 @@
-import { createEmitter } from "./emitter";
+import { createEmitter } from "../../utils/emitter";
 
 /** The connectivity that the operating system reports. It does not block any request. */
 export function createFakeNetwork() {

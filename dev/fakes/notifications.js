@@ -1,4 +1,4 @@
-import { createEmitter } from "./emitter";
+import { createEmitter } from "../../utils/emitter";
 import { createFakePermission } from "./permission";
 
 export function createFakeNotifications({ deviceId }) {

@@ -22,7 +22,7 @@ export function createActions(page) {
   }
 
   async function waitUntilSynced() {
-    const badge = page.getByText("Synced", { exact: true }).or(page.getByLabel(/\bSynced\b/));
+    const badge = page.getByText("Synced", { exact: true });
     await badge.first().waitFor({ state: "attached", timeout: SIGN_IN_TIMEOUT_MS });
   }
 

@@ -4,9 +4,9 @@ import { applyVariant, PIXEL_RATIO } from "./variants";
 const ACTION_TIMEOUT_MS = 20_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
 
-// Libraries that target phones use props that react-native-web reports as deprecated.
+// Libraries log these because they run in a browser with reduced motion.
 const LIBRARY_WARNING_PATTERN =
-  /props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver/;
+  /props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Reduced motion setting/;
 
 function collectProblems(page) {
   const problems = new Set();

@@ -28,6 +28,14 @@ function waitUntilDomIdle({ idleDurationMs, timeoutMs }) {
   });
 }
 
+/** Runs in the page. A lazy image outside the viewport never loads. */
+function areVisibleImagesLoaded() {
+  return [...document.images].every(
+    (image) =>
+      image.complete || !image.checkVisibility() || image.getBoundingClientRect().top > innerHeight,
+  );
+}
+
 export async function waitUntilRendered(page) {
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.locator('[data-testid="pdf-view"][aria-busy="true"]').waitFor({ state: "detached" });
@@ -35,7 +43,7 @@ export async function waitUntilRendered(page) {
     idleDurationMs: IDLE_DURATION_MS,
     timeoutMs: MAX_IDLE_WAIT_MS,
   });
-  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.waitForFunction(areVisibleImagesLoaded);
 }
 
 export async function applyVariant({ page, devTools }, { viewport, insets, colorScheme }) {

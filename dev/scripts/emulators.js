@@ -11,11 +11,16 @@ const FIREBASE_ARGUMENTS = [
   "emulators:start",
   `--only=${Object.keys(EMULATOR_PORTS).join(",")}`,
   `--project=${PROJECT_ID}`,
-  // Runs every function in one process, which avoids a cold start for each.
-  "--inspect-functions",
 ];
-// Google's libraries otherwise look for a cloud metadata server, and the CLI checks for updates.
-const FIREBASE_ENVIRONMENT = { METADATA_SERVER_DETECTION: "none", NO_UPDATE_NOTIFIER: "1" };
+const FIREBASE_ENVIRONMENT = {
+  // Google's libraries otherwise look for a cloud metadata server.
+  METADATA_SERVER_DETECTION: "none",
+  NO_UPDATE_NOTIFIER: "1",
+  // The default of 50 starts a process for each queued trigger.
+  FUNCTIONS_EMULATOR_PARALLEL: "2",
+  // In seconds. The default of 10 is too short on a busy machine.
+  FUNCTIONS_DISCOVERY_TIMEOUT: "60",
+};
 
 function waitUntilReady(emulators) {
   return new Promise((resolve, reject) => {

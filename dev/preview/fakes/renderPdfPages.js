@@ -1,4 +1,4 @@
-import { getDocument } from "pdfjs-dist/build/pdf.min.mjs";
+import { getDocument } from "pdfjs-dist/build/pdf.mjs";
 // Importing the worker makes PDF.js run on the main thread, so it needs no URL of its own.
 import "pdfjs-dist/build/pdf.worker.min.mjs";
 import { createCanvas } from "./images";

@@ -8,6 +8,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// The drawer library reads InteractionManager on import, which logs a deprecation in every file.
+jest.mock("react-native/Libraries/Utilities/warnOnce");
+
 // Jest has no layout engine. These sizes make a FlashList render its first 60 rows or so.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
