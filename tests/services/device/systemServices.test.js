@@ -1,0 +1,208 @@
+import * as Location from "expo-location";
+import { addNetworkStateListener } from "expo-network";
+import * as Notifications from "expo-notifications";
+import { printAsync, printToFileAsync } from "expo-print";
+import { Linking, Platform } from "react-native";
+
+import { createLocationService } from "../../../services/device/location";
+import { network } from "../../../services/device/network";
+import { createNotificationService } from "../../../services/device/notifications";
+import { printer } from "../../../services/device/printer";
+import { system } from "../../../services/device/system";
+
+// Automatic mocks have only the libraries' real exports, so a misspelled function fails.
+jest.mock("expo-location");
+jest.mock("expo-network");
+jest.mock("expo-notifications");
+jest.mock("expo-print");
+// jest-expo identifies as Expo Go, where importing expo-notifications logs a warning.
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
+
+const reportError = (error) => console.error(error);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+describe("location", () => {
+  const location = createLocationService({ reportError });
+  const subscription = { remove: jest.fn() };
+
+  async function emitPosition({ latitude, ageMs }) {
+    await jest.advanceTimersByTimeAsync(0);
+    const handlePosition = Location.watchPositionAsync.mock.lastCall[1];
+    handlePosition({
+      coords: { latitude, longitude: -74, accuracy: 4 },
+      timestamp: Date.now() - ageMs,
+    });
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    Location.watchPositionAsync.mockResolvedValue(subscription);
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  test("skips a cached position and resolves to the first new one", async () => {
+    const request = location.getCurrentFix();
+
+    await emitPosition({ latitude: 39, ageMs: 3_600_000 });
+    await emitPosition({ latitude: 40, ageMs: 0 });
+
+    expect(await request).toEqual({ lat: 40, lng: -74, accuracyMeters: 4, time: Date.now() });
+  });
+
+  test("resolves to null and stops the GPS after 15 s without a position", async () => {
+    const request = location.getCurrentFix();
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await request).toBeNull();
+    expect(subscription.remove).toHaveBeenCalled();
+  });
+
+  test("resolves to null without prompting when the permission is undetermined", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "undetermined" });
+
+    expect(await location.getCurrentFix()).toBeNull();
+    expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test("removes a watch that was stopped before it started", async () => {
+    const stopWatching = location.watchFix(jest.fn());
+
+    stopWatching();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(subscription.remove).toHaveBeenCalled();
+  });
+});
+
+describe("network", () => {
+  test("reports only changes of isConnected", () => {
+    const listener = jest.fn();
+    network.subscribe(listener);
+    const [emitState] = addNetworkStateListener.mock.lastCall;
+
+    emitState({ isConnected: true, isInternetReachable: true });
+    emitState({ isConnected: true, isInternetReachable: false });
+    emitState({ isConnected: false, isInternetReachable: false });
+
+    expect(listener.mock.calls).toEqual([[true], [false]]);
+  });
+});
+
+describe("notifications", () => {
+  function createService(pushProjectId = "project-id") {
+    return createNotificationService({ pushProjectId, reportError });
+  }
+
+  test("creates the Android channels before it prompts", async () => {
+    let channelIdsAtPrompt;
+    Notifications.requestPermissionsAsync.mockImplementation(async () => {
+      channelIdsAtPrompt = Notifications.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+      return { granted: true };
+    });
+
+    await createService().requestPermission();
+
+    expect(channelIdsAtPrompt).toEqual(["orders", "reminders"]);
+  });
+
+  test("reads Android's status before the first prompt as undetermined", async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      status: "denied",
+      granted: false,
+      canAskAgain: true,
+    });
+
+    expect(await createService().getPermission()).toBe("undetermined");
+  });
+
+  test("has no push token without a push project", async () => {
+    expect(await createService(null).getPushToken()).toBeNull();
+  });
+
+  test("rejects a token request as unavailable when offline", async () => {
+    Notifications.getExpoPushTokenAsync.mockRejectedValue({
+      code: "ERR_NOTIFICATIONS_NETWORK_ERROR",
+    });
+
+    await expect(createService().getPushToken()).rejects.toMatchObject({ code: "unavailable" });
+  });
+
+  test("returns the data of the tap that launched the app, and clears it", () => {
+    const content = { data: { orderId: "order-1" } };
+    Notifications.getLastNotificationResponse.mockReturnValue({
+      notification: { request: { content } },
+    });
+
+    expect(createService().takeLaunchTap()).toEqual({ orderId: "order-1" });
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  test("schedules a reminder for an instant under its ID", async () => {
+    await createService().scheduleReminder({
+      id: "pump-1",
+      at: "2027-01-08T15:10:00Z",
+      title: "Stop the pump",
+    });
+
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+      identifier: "pump-1",
+      trigger: { type: "date", date: new Date("2027-01-08T15:10:00Z"), channelId: "reminders" },
+    });
+  });
+});
+
+describe("printer", () => {
+  test("prints to a file at the given size, whatever the system font size", async () => {
+    printToFileAsync.mockResolvedValue({ uri: "file:///label.pdf" });
+
+    const uri = await printer.createPdf({ html: "<p>Label</p>", width: 288, height: 432 });
+
+    expect(uri).toBe("file:///label.pdf");
+    expect(printToFileAsync).toHaveBeenCalledWith({
+      html: "<p>Label</p>",
+      width: 288,
+      height: 432,
+      textZoom: 100,
+    });
+  });
+
+  test("treats a dismissed print sheet as success", async () => {
+    printAsync.mockRejectedValue({ code: "ERR_PRINT_INCOMPLETE" });
+
+    await expect(printer.printPdf("file:///label.pdf")).resolves.toBeUndefined();
+  });
+
+  test("rethrows a failed print job", async () => {
+    printAsync.mockRejectedValue({ code: "ERR_PRINTING_JOB_FAILED" });
+
+    await expect(printer.printPdf("file:///label.pdf")).rejects.toEqual({
+      code: "ERR_PRINTING_JOB_FAILED",
+    });
+  });
+});
+
+describe("openDirections", () => {
+  test.each([
+    ["ios", { lat: 0, lng: -74, address: "1 Main St" }, "maps://?daddr=0%2C-74"],
+    [
+      "android",
+      { lat: null, lng: null, address: "5th & Oak #2" },
+      "geo:0,0?q=5th%20%26%20Oak%20%232",
+    ],
+  ])("on %s opens %j as %s", async (platform, destination, expectedUrl) => {
+    jest.replaceProperty(Platform, "OS", platform);
+
+    await system.openDirections(destination);
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+  });
+});
