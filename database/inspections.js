@@ -1,8 +1,8 @@
-import { AppError } from "../domain/errors";
 import { getLatestTemplate } from "../domain/forms/templates";
 import { buildLicenseFields, validateInspectionSetup } from "../domain/inspections";
 import { formatInspectionNumber } from "../domain/recordNumbers";
 import { assertNoErrors } from "../domain/validation";
+import { findLockError } from "./core/rowLocks";
 
 export async function createInspection(database, setup, member) {
   assertNoErrors(validateInspectionSetup(setup));
@@ -39,19 +39,14 @@ export function reopenInspection(database, inspectionId) {
   return database.updateRow("inspections", inspectionId, { status: "draft", completedAt: null });
 }
 
+/** Throws what `deleteInspection` would, so that a screen can check before it asks to confirm. */
 export function assertInspectionDeletable(inspection) {
-  if (inspection.activeOrderCount > 0) {
-    throw new AppError(
-      `Inspection ${inspection.id} has activeOrderCount ${inspection.activeOrderCount}`,
-      {
-        reason: "has_active_orders",
-        userMessage: "This inspection has lab orders, so it can't be deleted.",
-      },
-    );
+  const lockError = findLockError("inspections", inspection, "delete");
+  if (lockError) {
+    throw lockError;
   }
 }
 
-export async function deleteInspection(database, inspectionId) {
-  assertInspectionDeletable(await database.loadRow("inspections", inspectionId));
-  await database.deleteRow("inspections", inspectionId);
+export function deleteInspection(database, inspectionId) {
+  return database.deleteRow("inspections", inspectionId);
 }

@@ -8,7 +8,7 @@ import { useDatabase } from "./useDatabase";
 import { useRecentRows } from "./useRows";
 import { useTemplate } from "./useTemplates";
 
-const MAX_HOME_ROWS = 5;
+const MAX_HOME_ROWS = 4;
 
 /** Returns the user's own rows first, so that a colleague's do not push them off Home. */
 function takeOwnFirst(rows, isOwn) {

@@ -93,7 +93,7 @@ export default function InspectionMenu({ inspection }) {
       />
       <ActionSheet
         isVisible={isOpen}
-        title={siteName}
+        title={`Inspection ${inspection.number}`}
         actions={isOwner ? [...readerActions, ...ownerActions] : readerActions}
         onClose={() => setIsOpen(false)}
       />

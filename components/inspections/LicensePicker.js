@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import orderBy from "lodash/orderBy";
 import xor from "lodash/xor";
 
 import { isLicenseValidOn } from "../../domain/licenses";
@@ -35,7 +36,7 @@ export default function LicensePicker({ licenses, selectedIds, date, specialty, 
     <>
       <SectionHeader title="Licenses that apply" />
       <ListCard>
-        {licenses.map(renderLicense)}
+        {orderBy(licenses, "expiresOn", "desc").map(renderLicense)}
         <ListRow
           icon="ribbon-outline"
           title="Add a license"

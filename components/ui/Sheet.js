@@ -34,14 +34,14 @@ export default function Sheet({
         <Pressable
           accessible={false}
           onPress={onClose}
-          style={[{ minHeight: insets.top + SPACING.xl }, isScrollable && styles.fill]}
+          style={[{ minHeight: insets.top + SPACING.sm }, isScrollable && styles.fill]}
         />
         <Animated.View
           entering={SlideInDown.duration(SLIDE_DURATION_MS)}
           style={[styles.sheet, { paddingBottom: insets.bottom }, !isScrollable && styles.fill]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close sheet" color="mutedText" onPress={onClose} />
@@ -53,7 +53,7 @@ export default function Sheet({
           ) : (
             children
           )}
-          {Boolean(footer) && <View style={styles.content}>{footer}</View>}
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </AppModal>
@@ -76,6 +76,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
+  },
+  title: { flex: 1, paddingVertical: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   content: {
     gap: SPACING.md,
