@@ -10,7 +10,7 @@ import {
 } from "../database/answers";
 import { createAutosave } from "../database/autosave";
 import { compileTemplate } from "../domain/forms/compileTemplate";
-import { isLicenseMissing } from "../domain/forms/completion";
+import { describeHiddenRows, isLicenseMissing } from "../domain/forms/completion";
 import { getFieldStates, getInvalidStates } from "../domain/forms/fieldStates";
 import { createFormStore } from "../domain/forms/formStore";
 import { useDatabase } from "./useDatabase";
@@ -41,7 +41,7 @@ export function useInspectionForm(inspectionId) {
 export function useAnswers(inspection, template) {
   const database = useDatabase();
   const { appState, haptics } = useServices();
-  const { showSuccess } = useFeedback();
+  const { confirmAction, showSuccess } = useFeedback();
   const [submitCount, setSubmitCount] = useState(0);
   const [autosave] = useState(() =>
     createAutosave((changes) => saveAnswers(database, inspection.id, changes)),
@@ -67,6 +67,20 @@ export function useAnswers(inspection, template) {
     };
   }, [appState, autosave]);
 
+  // One mistaken tap can hide a day of readings, which completing would then clear.
+  async function confirmHiddenRowRemoval() {
+    const hiddenRowsText = describeHiddenRows(store.getStates());
+    if (hiddenRowsText === null) {
+      return true;
+    }
+    return confirmAction({
+      title: "Remove hidden entries?",
+      message: `Your answers hide ${hiddenRowsText}. Completing removes whatever is hidden.`,
+      confirmTitle: "Remove",
+      isDestructive: true,
+    });
+  }
+
   async function completeForm() {
     if (!(await autosave.flushChanges())) {
       throw autosave.getStatus().error;
@@ -74,6 +88,9 @@ export function useAnswers(inspection, template) {
     setSubmitCount((count) => count + 1);
     if (isLicenseMissing(inspection) || getInvalidStates(store.getStates()).length > 0) {
       haptics.notifyError();
+      return;
+    }
+    if (!(await confirmHiddenRowRemoval())) {
       return;
     }
     await completeInspection(database, inspection.id, template);

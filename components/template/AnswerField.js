@@ -8,6 +8,7 @@ import TextField from "../form/TextField";
 import YesNoField from "../form/YesNoField";
 import CalculatedField from "./CalculatedField";
 import NumberAnswerField from "./NumberAnswerField";
+import ReadOnlyAnswer from "./ReadOnlyAnswer";
 
 const CHOICE_FIELDS = {
   bool: YesNoField,
@@ -29,15 +30,17 @@ function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus }) {
   const error = state.isMissing && !isSubmitted ? null : state.error;
   const fieldProps = {
     label: field.label,
-    hint: isReadOnly ? null : field.hint,
-    isRequired: field.required && !isReadOnly,
-    isReadOnly,
+    hint: field.hint,
+    isRequired: field.required,
     error,
     onChange: (nextAnswer) => store.setAnswer(fieldKey, nextAnswer),
   };
 
   if (field.formula) {
     return <CalculatedField state={state} error={error} />;
+  }
+  if (isReadOnly) {
+    return <ReadOnlyAnswer state={state} />;
   }
   if (field.type === "number") {
     const acceptsNegative = (field.min ?? -Infinity) < 0;

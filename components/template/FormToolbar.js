@@ -12,7 +12,7 @@ import ProgressBar from "../ui/ProgressBar";
 
 function getSaveLabel({ hasUnsavedChanges, error }) {
   if (error) {
-    return "Not saved";
+    return "Not\u00A0saved";
   }
   return hasUnsavedChanges ? "Saving…" : "Saved";
 }

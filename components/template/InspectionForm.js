@@ -33,9 +33,10 @@ export default function InspectionForm({ inspection, template, isOwner, isEditab
     [autosave, navigation, inspectionId],
   );
 
-  function handleComplete() {
+  // Dismissing first would let iOS commit an autocorrection after the form is locked.
+  async function handleComplete() {
+    await completeForm();
     Keyboard.dismiss();
-    return completeForm();
   }
 
   const action = isEditable ? (

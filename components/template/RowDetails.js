@@ -1,19 +1,16 @@
-import { formatAnswer, NO_VALUE_TEXT } from "../../domain/forms/formatAnswer";
 import Card from "../ui/Card";
-import DetailRow from "../ui/DetailRow";
+import CalculatedField from "./CalculatedField";
+import ReadOnlyAnswer from "./ReadOnlyAnswer";
 
 /** The visible answers of one evaluated `row`, read-only. */
 export default function RowDetails({ row }) {
   const visibleStates = [...row.states.values()].filter((state) => state.isVisible);
   return (
     <Card>
-      {visibleStates.map((state) => (
-        <DetailRow
-          key={state.field.key}
-          label={state.field.label}
-          value={formatAnswer(state) ?? NO_VALUE_TEXT}
-        />
-      ))}
+      {visibleStates.map((state) => {
+        const Answer = state.field.formula ? CalculatedField : ReadOnlyAnswer;
+        return <Answer key={state.field.key} state={state} />;
+      })}
     </Card>
   );
 }

@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { SPECIALTY_LABELS } from "../../domain/specialties";
 import { useTemplateEditor } from "../../hooks/useTemplateEditor";
@@ -19,19 +21,44 @@ export default function TemplateEditor({ latestTemplate }) {
   const editor = useTemplateEditor(latestTemplate);
   const { template, errors, parseCurrentSource } = useTemplateSource(editor.source);
   const [view, setView] = useState("source");
-  const [selection, setSelection] = useState(undefined);
+  const [caret, setCaret] = useState({ offset: 0, isRequested: false });
   const [previewSubmitCount, setPreviewSubmitCount] = useState(0);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The toolbar and footer would leave only a few lines of text above the keyboard.
+  const isTypingSource = view === "source" && keyboardHeight > 0;
 
   function handleViewChange(nextView) {
     parseCurrentSource();
     setPreviewSubmitCount(0);
+    setCaret({ ...caret, isRequested: caret.offset > 0 });
     setView(nextView);
   }
 
   function moveCaretToError({ offset }) {
     setView("source");
-    setSelection({ start: offset, end: offset });
+    setCaret({ offset, isRequested: true });
   }
+
+  const doneButton = (
+    <IconButton icon="checkmark" label="Done" color="primary" onPress={Keyboard.dismiss} />
+  );
+  const discardButton = editor.hasDraft && (
+    <IconButton icon="trash-outline" label="Discard draft" onPress={editor.discardDraft} />
+  );
+  const viewSwitch = (
+    <SegmentedControl
+      label="View"
+      options={VIEW_OPTIONS}
+      value={view}
+      onChange={handleViewChange}
+    />
+  );
+  const publishButton = (
+    <Button
+      title={`Publish version ${latestTemplate.version + 1}`}
+      onPress={() => editor.publishDraft(parseCurrentSource())}
+    />
+  );
 
   return (
     <AdminOnlyScreen
@@ -42,40 +69,25 @@ export default function TemplateEditor({ latestTemplate }) {
           : `Version ${editor.baseVersion}`
       }
       headerBadge={null}
-      headerAction={
-        editor.hasDraft && (
-          <IconButton icon="trash-outline" label="Discard draft" onPress={editor.discardDraft} />
-        )
-      }
-      toolbar={
-        <SegmentedControl
-          label="View"
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={handleViewChange}
-        />
-      }
+      headerAction={isTypingSource ? doneButton : discardButton}
+      toolbar={!isTypingSource && viewSwitch}
+      footer={!isTypingSource && publishButton}
       isScrollable={view === "preview"}
       submitCount={previewSubmitCount}
-      footer={
-        <Button
-          title={`Publish version ${latestTemplate.version + 1}`}
-          onPress={() => editor.publishDraft(parseCurrentSource())}
-        />
-      }
     >
       {view === "source" && (
         <TemplateSourceEditor
           source={editor.source}
           template={template}
           errors={errors}
-          selection={selection}
+          caret={caret}
+          keyboardHeight={keyboardHeight}
           notice={
             <PublishNotice latestTemplate={latestTemplate} baseVersion={editor.baseVersion} />
           }
           onChange={editor.setSource}
           onSelectError={moveCaretToError}
-          onSelectionChange={() => setSelection(undefined)}
+          onCaretChange={setCaret}
         />
       )}
       {view === "preview" && template && (

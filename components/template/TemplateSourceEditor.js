@@ -1,7 +1,5 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { Platform, TextInput, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getLineNumber } from "../../domain/forms/templateSource";
 import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
@@ -21,39 +19,44 @@ const CODE_INPUT_PROPS = {
 };
 
 /**
- * The JSON text of a template and its first error. `selection`, when set, focuses the input and
- * moves the caret; `onSelectionChange` must then clear it, which gives the caret back to the user.
+ * The JSON text of a template and its first error. `caret` is `{ offset, isRequested }`: a requested
+ * caret focuses the input and moves there, until `onCaretChange` reports the actual one.
  */
 export default function TemplateSourceEditor({
   source,
   template,
   errors,
-  selection,
+  caret,
+  keyboardHeight,
   notice,
   onChange,
   onSelectError,
-  onSelectionChange,
+  onCaretChange,
 }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const inputRef = useRef(null);
-  const [caretOffset, setCaretOffset] = useState(0);
   const [firstError] = errors;
 
   useEffect(() => {
-    if (selection) {
+    if (caret.isRequested) {
       inputRef.current.focus();
     }
-  }, [selection]);
+  }, [caret]);
 
   function handleSelectionChange(event) {
-    setCaretOffset(event.nativeEvent.selection.start);
-    onSelectionChange();
+    onCaretChange({ offset: event.nativeEvent.selection.start, isRequested: false });
+  }
+
+  // A request for the offset that the caret already has produces no selection event.
+  function handleTextChange(text) {
+    if (caret.isRequested) {
+      onCaretChange({ ...caret, isRequested: false });
+    }
+    onChange(text);
   }
 
   return (
-    <View style={[styles.container, { marginBottom: Math.max(keyboardHeight - insets.bottom, 0) }]}>
+    <View style={[styles.container, { marginBottom: keyboardHeight }]}>
       {keyboardHeight === 0 && notice}
       <TextInput
         {...CODE_INPUT_PROPS}
@@ -61,8 +64,8 @@ export default function TemplateSourceEditor({
         aria-label="Template JSON"
         multiline
         value={source}
-        selection={selection}
-        onChangeText={onChange}
+        selection={caret.isRequested ? { start: caret.offset, end: caret.offset } : undefined}
+        onChangeText={handleTextChange}
         onSelectionChange={handleSelectionChange}
         style={styles.input}
       />
@@ -77,7 +80,7 @@ export default function TemplateSourceEditor({
           <Chip tone="danger" icon="alert-circle" label={formatCount(errors.length, "problem")} />
         )}
         <AppText variant="caption" color="mutedText" isTabular>
-          Cursor on line {getLineNumber(source, caretOffset)}
+          Cursor on line {getLineNumber(source, caret.offset)}
         </AppText>
       </View>
       {firstError && (

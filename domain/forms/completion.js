@@ -1,3 +1,4 @@
+import { formatCount } from "../../utils/format";
 import { isLicenseValidOn } from "../licenses";
 import { isLicenseRequired } from "../specialties";
 
@@ -8,6 +9,18 @@ export function isLicenseMissing({ specialty, licenses, date }) {
   return (
     isLicenseRequired(specialty) && !licenses.some((license) => isLicenseValidOn(license, date))
   );
+}
+
+/** Returns "200 entries in XRF readings" for the rows of hidden sections, or null for none. */
+export function describeHiddenRows(states) {
+  const descriptions = [...states.values()]
+    .filter(
+      ({ field, isVisible, answer }) => field.type === "rows" && !isVisible && answer?.length > 0,
+    )
+    .map(
+      ({ field, answer }) => `${formatCount(answer.length, "entry", "entries")} in ${field.label}`,
+    );
+  return descriptions.join(" and ") || null;
 }
 
 function getFinalAnswer({ rows, value }) {

@@ -55,25 +55,23 @@ function formatDetail(section, state) {
 }
 
 /**
- * Returns `{ title, reading, details }` for a row in a list. The title is its required text and
- * options, or else the first of them. The reading is its last required number, or else the first.
+ * Returns `{ title, reading, details }` for a row in a list. The title is its first text or option.
+ * The reading is its last required number, or else its first number.
  */
 export function summarizeRow(section, row) {
   const answeredStates = [...row.states.values()].filter(
     ({ field, value }) => value !== null && !field.formula,
   );
-  const nameStates = answeredStates.filter(({ field }) => ["text", "select"].includes(field.type));
-  const requiredNameStates = nameStates.filter(({ field }) => field.required);
-  const titleStates = requiredNameStates.length > 0 ? requiredNameStates : nameStates.slice(0, 1);
+  const titleState = answeredStates.find(({ field }) => ["text", "select"].includes(field.type));
 
   const numberFields = section.fields.filter(isEnteredNumber);
   const readingField = numberFields.findLast((field) => field.required) ?? numberFields[0];
   const detailStates = answeredStates.filter(
-    (state) => state.field !== readingField && !titleStates.includes(state),
+    (state) => state.field !== readingField && state !== titleState,
   );
 
   return {
-    title: joinParts(titleStates.map(formatAnswer)) || `${section.rowLabel} ${row.number}`,
+    title: titleState ? formatAnswer(titleState) : `${section.rowLabel} ${row.number}`,
     reading: readingField ? formatAnswer(row.states.get(readingField.key)) : null,
     details: joinParts(detailStates.map((state) => formatDetail(section, state))),
   };

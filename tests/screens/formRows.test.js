@@ -1,14 +1,25 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { buildXrfAnswers } from "../support/factories/answers";
+import { buildLicense } from "../support/factories/licenses";
 import { openForm, waitForServerInspection } from "../support/formScreens";
-import { pressButton, pressText, selectOption, typeText } from "../support/interactions";
+import {
+  pressButton,
+  pressOption,
+  pressText,
+  selectOption,
+  typeText,
+} from "../support/interactions";
 import { createTestOrganization } from "../support/organization";
 import { getCurrentRoute, navigateBack, restartApp } from "../support/renderApp";
 
-async function openLeadForm(readingCount) {
+async function openLeadForm(readingCount, overrides) {
   const { inspector } = await createTestOrganization({ hasLab: false });
-  return openForm(inspector, { specialty: "lead", answers: buildXrfAnswers(readingCount) });
+  return openForm(inspector, {
+    specialty: "lead",
+    answers: buildXrfAnswers(readingCount),
+    ...overrides,
+  });
 }
 
 test("Save & next stores a reading and starts the next in the same room", async () => {
@@ -92,4 +103,13 @@ test("a discarded reading does not return", async () => {
   await pressButton("Add reading");
 
   expect(await screen.findByLabelText("Room")).toHaveDisplayValue("");
+});
+
+test("Complete asks before it clears hidden readings", async () => {
+  await openLeadForm(3, { licenses: [buildLicense()] });
+  await pressOption("XRF used?", "No");
+
+  await pressButton("Complete");
+
+  expect(await screen.findByText(/Your answers hide 3 entries in XRF readings/)).toBeOnTheScreen();
 });

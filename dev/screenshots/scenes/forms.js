@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { findRows, writeRows } from "../../emulatorAdmin";
+import { readRow, writeRows } from "../../emulatorAdmin";
 
 const XRF_ROOMS = ["Living room", "Kitchen", "Front bedroom", "Upstairs hall and stairwell"];
 const XRF_COMPONENTS = ["Wall", "Window sill", "Door casing", "Baseboard", "Window sash"];
@@ -19,7 +19,7 @@ function buildXrfReadings(readingCount) {
 
 /** Stores a draft modelled on one of the demo inspector's inspections, and opens it. */
 async function openDraft({ demo, navigateTo }, overrides) {
-  const [inspection] = await findRows("inspections", { ownerId: demo.users.inspector.uid });
+  const inspection = await readRow("inspections", demo.ids.inspections.moldDraft);
   const id = randomUUID();
   const draft = {
     id,
@@ -117,6 +117,8 @@ async function captureOtherForms(scene) {
   await waitForText("Reported symptoms");
   await capture("indoor-air");
   await scrollToText("Room readings");
+  await capture("indoor-air-readings");
+  await scrollToText("Ventilation");
   await capture("indoor-air-division-by-zero");
   await pressText("Exam room 2");
   await waitForText("Save & next");
