@@ -22,6 +22,7 @@ export function createPuller(parts) {
   let isChangingAccess = false;
 
   const getQueries = () => getPullQueries(pullState.getAccess());
+  const getStreamNames = () => [...stopFunctionsByName.keys(), ...failuresByName.keys()];
 
   function checkRow(table, row) {
     const rowKey = getRowKey(table, row.id);
@@ -37,18 +38,23 @@ export function createPuller(parts) {
   }
 
   async function storeMembership(member) {
-    isChangingAccess = !pullState.hasSameAccess(member);
+    const hasNewAccess = !pullState.hasSameAccess(member);
+    isChangingAccess = hasNewAccess;
     try {
-      if (isChangingAccess) {
-        stopStreams();
+      if (hasNewAccess) {
+        // The membership stream keeps running, so that its retry repeats a change that fails.
+        getStreamNames()
+          .filter((name) => name !== MEMBERSHIP_QUERY_NAME)
+          .forEach(stopStream);
         await pullState.changeAccess(member, parts.removeServerRows);
       }
       await journal.storeServerRows("members", [member]);
     } finally {
       isChangingAccess = false;
     }
-    startStreams();
-    emit();
+    if (hasNewAccess) {
+      await parts.onAccessChange();
+    }
   }
 
   async function storeRows(query, pulledRows) {
@@ -112,7 +118,7 @@ export function createPuller(parts) {
   }
 
   function stopStreams() {
-    [...stopFunctionsByName.keys(), ...failuresByName.keys()].forEach(stopStream);
+    getStreamNames().forEach(stopStream);
   }
 
   async function fetchQueryChanges(query) {

@@ -12,11 +12,16 @@ const PUSH_DELAY_MS = 500;
 export function startSyncEngine(accountParts) {
   const { services, database, connection, pullState, registration, timers } = accountParts;
   const { emit, subscribe } = createEmitter();
-  const parts = { ...accountParts, onError: reportUnexpectedError };
+  const parts = {
+    ...accountParts,
+    onError: reportUnexpectedError,
+    onAccessChange: handleAccessChange,
+  };
   const puller = createPuller(parts);
   const pusher = createPusher({ ...parts, puller });
   let intervalTimer = null;
   let pushTimer = null;
+  let reconnectTimer = null;
 
   // An AppError is an expected failure, which the Sync screen shows on the record it concerns.
   function reportUnexpectedError(error) {
@@ -64,11 +69,35 @@ export function startSyncEngine(accountParts) {
     return services.network.getIsOnline().then(handleNetworkState).catch(reportUnexpectedError);
   }
 
+  // After some stream errors the SDK waits a full minute, although the server is reachable again.
+  function scheduleReconnect(attemptCount) {
+    timers.clearTimeout(reconnectTimer);
+    if (connection.canSend() && !connection.isOnline()) {
+      reconnectTimer = timers.setTimeout(() => {
+        scheduleReconnect(attemptCount + 1);
+        checkNetworkAndSync();
+      }, getRetryDelay(attemptCount));
+    }
+  }
+
   function handleConnectionChange() {
     emit();
+    scheduleReconnect(1);
     if (connection.isListening()) {
       runSync();
     }
+  }
+
+  // Items that were refused under the previous access may be allowed now.
+  async function handleAccessChange() {
+    const { items, uploads } = database.getUnsentWork();
+    const wasDenied = (record) => record.lastError?.code === "permission-denied";
+    await Promise.all([
+      ...items.filter(wasDenied).map((item) => database.retryItem(item.id)),
+      ...uploads.filter(wasDenied).map((upload) => database.retryUpload(upload.id)),
+    ]);
+    emit();
+    runSync();
   }
 
   function schedulePush() {
@@ -111,8 +140,7 @@ export function startSyncEngine(accountParts) {
     connection.close();
     puller.stopStreams();
     pusher.cancelRetries();
-    timers.clearTimeout(intervalTimer);
-    timers.clearTimeout(pushTimer);
+    [intervalTimer, pushTimer, reconnectTimer].forEach((timer) => timers.clearTimeout(timer));
   }
 
   return { getStatus, subscribe, syncNow, stopEngine };

@@ -3,7 +3,7 @@ import { getMediaFileKey, getMediaMimeType } from "../domain/media";
 import { getRetryDelay, isPermanentError } from "./retryPolicy";
 import { getSeparateUploads } from "./syncStatus";
 
-export const MAX_UPLOAD_ATTEMPT_COUNT = 5;
+const MAX_UPLOAD_ATTEMPT_COUNT = 5;
 
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 

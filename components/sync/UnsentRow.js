@@ -35,7 +35,7 @@ export default function UnsentRow({ entry }) {
   return (
     <RecordRow record={record} name={name} label={label} tone="danger">
       <AppText variant="detail" weight="medium" color="danger">
-        {getFailureMessage(record)}
+        {getFailureMessage(record, row)}
       </AppText>
       <EntryActions
         entry={entry}

@@ -81,9 +81,9 @@ export function getPendingMessage({ record, blockingItem }) {
     : record.lastError.userMessage;
 }
 
-export function getFailureMessage({ name, lastError }) {
-  return name === "submitOrder"
-    ? `${lastError.userMessage} The lab doesn't have this order, and its label is void.`
+export function getFailureMessage({ name, lastError }, row) {
+  return name === "submitOrder" && row?.status === "queued"
+    ? `${lastError.userMessage} This order's label is void.`
     : lastError.userMessage;
 }
 

@@ -19,6 +19,14 @@ function assertValueSize(key, text) {
   }
 }
 
+function buildWriteError(key, cause) {
+  return new AppError(`Writing ${key} failed: ${cause.message}`, {
+    code: "resource-exhausted",
+    userMessage: "Couldn't save. This phone may be out of storage. Free some space and try again.",
+    cause,
+  });
+}
+
 /** Stores `value` as JSON in one atomic AsyncStorage write. Rejects with an AppError. */
 export async function writeStorageValue(storage, key, value) {
   const text = JSON.stringify(value).padEnd(MIN_VALUE_LENGTH);
@@ -26,12 +34,16 @@ export async function writeStorageValue(storage, key, value) {
   try {
     await storage.setItem(key, text);
   } catch (cause) {
-    throw new AppError(`Writing ${key} failed: ${cause.message}`, {
-      code: "resource-exhausted",
-      userMessage:
-        "Couldn't save. This phone may be out of storage. Free some space and try again.",
-      cause,
-    });
+    throw buildWriteError(key, cause);
+  }
+}
+
+/** On iOS the keys are removed one at a time, so a failure can leave some of them. */
+export async function removeStorageValues(storage, keys) {
+  try {
+    await storage.multiRemove(keys);
+  } catch (cause) {
+    throw buildWriteError(keys[0], cause);
   }
 }
 

@@ -72,7 +72,7 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
     ];
     const latestRecords = [...new Map(records.map((record) => [record.rowId, record])).values()];
     const childRecords = latestRecords.filter(
-      (record) => record.table !== "inspections" && !record.payload.deleted,
+      (record) => record.rowId !== inspectionId && !record.payload.deleted,
     );
     return groupBy(childRecords, "table");
   }

@@ -1,5 +1,5 @@
 import { AppError } from "../../domain/errors";
-import { readStorageValue, writeStorageValue } from "./storageValues";
+import { readStorageValue, removeStorageValues, writeStorageValue } from "./storageValues";
 
 const FORMAT_VERSION = 1;
 
@@ -54,7 +54,7 @@ export async function openValueStore({ storage, getTime, reportError }, uid) {
       return;
     }
     assertOpen();
-    await storage.multiRemove(removedKeys);
+    await removeStorageValues(storage, removedKeys);
     removedKeys.forEach((key) => storageKeys.delete(key));
   }
 

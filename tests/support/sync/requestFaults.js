@@ -33,8 +33,8 @@ export function createResponseGate() {
 
 /**
  * Returns `services` with each request routed through `routeRequest(name, sendRequest)`. `name` is
- * the callable's name, updateRows, putMedia, or `fetchRows/<table>`. `observer.onRead` and
- * `observer.onCommit` receive the documents that Firestore returned and accepted.
+ * the callable's name, updateRows, putMedia, `fetchRows/<table>` or `subscribeToRows/<table>`.
+ * `observer` receives the documents that Firestore returned and accepted.
  */
 export function interceptRequests(services, routeRequest, observer) {
   const { remoteDatabase } = services;
@@ -49,8 +49,11 @@ export function interceptRequests(services, routeRequest, observer) {
     function handleRows(rows) {
       observer.onRead(request.table, rows);
       listeners.onRows(rows);
+      observer.onSnapshot(request.name);
     }
-    return remoteDatabase.subscribeToRows(request, { ...listeners, onRows: handleRows });
+    return routeRequest(`subscribeToRows/${request.table}`, () =>
+      remoteDatabase.subscribeToRows(request, { ...listeners, onRows: handleRows }),
+    );
   }
 
   async function updateRows(targets, planWrites) {

@@ -1,4 +1,5 @@
 import { openAccount } from "../../../sync/account";
+import { getPullQueries } from "../../../sync/pullQueries";
 import { createTestDevice } from "../device";
 import { waitUntil } from "../waitUntil";
 import { createManualTimers } from "./manualTimers";
@@ -21,6 +22,7 @@ export async function createSignedInDevice(user) {
 export async function startSyncClient(user, options = {}) {
   const device = options.device ?? (await createSignedInDevice(user));
   const interceptors = [];
+  const listeningQueryNames = new Set();
   const client = { device, user, requestNames: [], readRows: [], committedRows: [], errors: [] };
 
   function routeRequest(name, sendRequest) {
@@ -33,8 +35,10 @@ export async function startSyncClient(user, options = {}) {
     const reportError = (error) => client.errors.push(error);
     const services = interceptRequests({ ...device.services, reportError }, routeRequest, {
       onRead: (table, rows) => client.readRows.push(...rows.map(({ id }) => ({ table, id }))),
+      onSnapshot: (name) => listeningQueryNames.add(name),
       onCommit: (rows) => client.committedRows.push(...rows),
     });
+    listeningQueryNames.clear();
     client.timers = createManualTimers();
     client.account = await openAccount({ services, member: user.member, timers: client.timers });
     client.database = client.account.database;
@@ -51,6 +55,10 @@ export async function startSyncClient(user, options = {}) {
     interceptNext: (names, intercept) => interceptors.push({ names: [names].flat(), intercept }),
     clearInterceptors: () => interceptors.splice(0),
     waitForStatus: (status) => waitUntil(() => expect(client.getStatus()).toMatchObject(status)),
+
+    /** Resolves when every pull query has downloaded its history and stored a snapshot. */
+    waitUntilListening: () =>
+      waitUntil(() => expect(listeningQueryNames.size).toBe(getPullQueries(user.member).length)),
 
     /** Goes online, and resolves after one attempt to send everything. */
     async reconnect() {
@@ -73,11 +81,7 @@ export async function startSyncClient(user, options = {}) {
 
   await openClientAccount();
   if (options.shouldDownload ?? true) {
-    await client.waitForStatus({ isFirstDownload: false });
-    await waitUntil(() => {
-      expect(client.database.getRow("members", user.uid)).not.toBeNull();
-      expect(client.database.getRow("organizations", user.member.orgId)).not.toBeNull();
-    });
+    await client.waitUntilListening();
   }
   return client;
 }

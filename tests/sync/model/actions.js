@@ -1,0 +1,128 @@
+import { AppError } from "../../../domain/errors";
+import { addSample, buildReceipt, postResults, submitOrder } from "../../support/sync/fieldWork";
+import { appendToken, readTokens } from "./tokens";
+
+// An action receives `{ world, client, choice }` and the rows that its device shows. `choice` is an
+// integer that selects among them. An action with no row to act on does nothing.
+
+function chooseRow(rows, choice) {
+  return rows[choice % rows.length];
+}
+
+async function saveToken(world, inspection, saveEdit) {
+  world.tokenCount += 1;
+  const token = `edit-${world.tokenCount}`;
+  await saveEdit(token);
+  world.savedEdits.push({ token, inspectionId: inspection.id });
+}
+
+function editRow({ world, client, inspection }, table, id) {
+  return saveToken(world, inspection, (token) =>
+    client.database.updateRow(table, id, (row) => appendToken(row, token)),
+  );
+}
+
+function markTokensRemoved(world, rows) {
+  rows.flatMap(readTokens).forEach((token) => world.removedTokens.add(token));
+}
+
+const INSPECTION_ACTIONS = {
+  editInspection: (context) => editRow(context, "inspections", context.inspection.id),
+
+  async editSample(context) {
+    const sample = chooseRow(context.samples, context.choice);
+    if (sample) {
+      await editRow(context, "samples", sample.id);
+    }
+  },
+
+  addSample: ({ world, client, inspection }) =>
+    saveToken(world, inspection, (token) => addSample(client, inspection, { notes: token })),
+
+  async deleteSample({ world, client, samples, choice }) {
+    const sample = chooseRow(samples, choice);
+    if (sample) {
+      await client.database.deleteRow("samples", sample.id);
+      markTokensRemoved(world, [sample]);
+    }
+  },
+
+  async deleteInspection({ world, client, inspection, samples }) {
+    await client.database.deleteRow("inspections", inspection.id);
+    markTokensRemoved(world, [inspection, ...samples]);
+  },
+
+  async submitOrder({ client, inspection, samples, choice }) {
+    if (samples.length > 0) {
+      await submitOrder(client, inspection, samples.slice(choice % samples.length));
+    }
+  },
+};
+
+const OTHER_ACTIONS = {
+  async cancelOrder({ client, orders, choice }) {
+    const order = chooseRow(
+      orders.filter(({ status }) => status === "submitted"),
+      choice,
+    );
+    if (order) {
+      await client.database.enqueueCommand("cancelOrder", { orderId: order.id });
+    }
+  },
+
+  async advanceOrder({ client, orders, choice }) {
+    const order = chooseRow(
+      orders.filter(({ status }) => status !== "cancelled"),
+      choice,
+    );
+    if (order?.status === "submitted") {
+      await client.database.enqueueCommand("markOrderReceived", buildReceipt(order));
+    } else if (order?.status === "received") {
+      await client.database.enqueueCommand("markOrderInAnalysis", { orderId: order.id });
+    } else if (order) {
+      await postResults(client, order);
+    }
+  },
+
+  async restoreConflict({ world, client, choice }) {
+    const conflict = chooseRow(client.getUnsentWork().conflicts, choice);
+    if (conflict) {
+      const children = conflict.payload.deleted
+        ? await client.database.loadChildRows("samples", conflict.rowId)
+        : [];
+      markTokensRemoved(world, [
+        client.database.getRow(conflict.table, conflict.rowId),
+        ...children,
+      ]);
+      await client.database.restoreConflict(conflict.id);
+    }
+  },
+
+  goOffline: ({ client }) => client.setOnline(false),
+  goOnline: ({ client }) => client.setOnline(true),
+};
+
+async function loadContext(world, client, choice) {
+  const { database } = client;
+  const inspection = chooseRow(await database.loadRows("inspections"), choice);
+  const orders = await database.loadRows("orders");
+  const allSamples = inspection ? await database.loadChildRows("samples", inspection.id) : [];
+  const samples = allSamples.filter((sample) => !sample.orderId);
+  return { world, client, choice, inspection, orders, samples };
+}
+
+/** Performs one user action. An AppError is a refusal that the user sees, so it is no violation. */
+export async function performAction(world, client, { action, choice }) {
+  const context = await loadContext(world, client, choice);
+  try {
+    if (action in OTHER_ACTIONS) {
+      await OTHER_ACTIONS[action](context);
+    } else if (context.inspection) {
+      await INSPECTION_ACTIONS[action](context);
+    }
+  } catch (error) {
+    if (!(error instanceof AppError)) {
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,162 @@
+import range from "lodash/range";
+import sortBy from "lodash/sortBy";
+
+import { findRows } from "../../support/organization";
+import { findStorageKeys } from "../../support/sync/offlineStore";
+import { readTokens } from "./tokens";
+
+const LAB_STATUSES = ["submitted", "received", "in_analysis"];
+
+/** Returns every change that led to the state of `order`, as "status/revision". */
+function listChanges({ status, revision }) {
+  if (status === "cancelled") {
+    return ["submitted/0", "cancelled/0"];
+  }
+  const statusCount = revision > 0 ? LAB_STATUSES.length : LAB_STATUSES.indexOf(status) + 1;
+  return [
+    ...LAB_STATUSES.slice(0, statusCount).map((name) => `${name}/0`),
+    ...range(1, revision + 1).map((number) => `results_posted/${number}`),
+  ];
+}
+
+function checkProgress(world, ordersById, order) {
+  const previousOrder = ordersById.get(order.id) ?? order;
+  const changes = listChanges(order);
+  const keepsChanges = listChanges(previousOrder).every((change) => changes.includes(change));
+  if (!keepsChanges || order.submittedAt !== previousOrder.submittedAt) {
+    world.violations.push(
+      `Order ${order.id} went back from ${previousOrder.status} to ${order.status}`,
+    );
+  }
+  ordersById.set(order.id, order);
+}
+
+/** Checks at every change that no order on the device goes back to an earlier status. */
+export function observeClient(world, { database }) {
+  const ordersById = new Map();
+
+  database.subscribeToRows(({ orders = [] }) => {
+    // An order with a queued command is optimistic, and the server may still overrule it.
+    const queuedIds = database.getUnsentWork().items.map((item) => item.rowId);
+    const confirmedOrders = orders.filter((order) => !queuedIds.includes(order.id));
+    confirmedOrders.forEach((order) => checkProgress(world, ordersById, order));
+  });
+}
+
+/** Checks the invariants that must hold between any two steps. */
+export async function checkStep(world) {
+  const orders = await findRows("orders", { orgId: world.orgId });
+  orders.forEach((order) => checkProgress(world, world.serverOrdersById, order));
+  const claimedSampleIds = orders
+    .filter((order) => order.status !== "cancelled")
+    .flatMap((order) => order.sampleLines.map((line) => line.sampleId));
+  expect(claimedSampleIds).toEqual([...new Set(claimedSampleIds)]);
+
+  for (const client of world.clients) {
+    const { state, conflictCount } = client.getStatus();
+    if (state === "synced" && conflictCount === 0) {
+      expect(findStorageKeys(client.device.storage, "/outbox/")).toEqual([]);
+    }
+    const voidedOrderIds = client
+      .getUnsentWork()
+      .items.filter((item) => item.name === "submitOrder" && item.isFailed)
+      .map((item) => item.rowId);
+    expect(orders.filter((order) => voidedOrderIds.includes(order.id))).toEqual([]);
+    expect(client.errors).toEqual([]);
+  }
+  expect(world.violations).toEqual([]);
+}
+
+export async function readServerState({ orgId }) {
+  const tables = ["inspections", "samples", "orders", "statusEvents", "results", "notifications"];
+  const entries = tables.map(async (table) => [table, await findRows(table, { orgId })]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+function getLiveRows(server) {
+  const inspections = server.inspections.filter((row) => !row.deleted);
+  const inspectionIds = inspections.map((row) => row.id);
+  const samples = server.samples.filter(
+    (row) => !row.deleted && inspectionIds.includes(row.inspectionId),
+  );
+  return { inspections, inspectionIds, samples };
+}
+
+function getRowsVisibleInSync(client) {
+  const { items, conflicts } = client.getUnsentWork();
+  const restorableChildren = conflicts
+    .filter((conflict) => conflict.kind === "deleted")
+    .flatMap(({ rowId }) => Object.values(client.database.getUnsentChildren(rowId)).flat());
+  return [...items, ...conflicts, ...restorableChildren].map((record) => record.payload);
+}
+
+/** A saved edit is on the server, visible in Sync, or removed by a later choice of the user. */
+export function checkNoEditLost(world, server) {
+  const { inspections, inspectionIds, samples } = getLiveRows(server);
+  const keptRows = [...inspections, ...samples, ...world.clients.flatMap(getRowsVisibleInSync)];
+  const keptTokens = new Set([...keptRows.flatMap(readTokens), ...world.removedTokens]);
+  const committedTokens = world.clients
+    .flatMap((client) => client.committedRows)
+    .flatMap(readTokens);
+  const wasPurged = ({ token, inspectionId }) =>
+    !inspectionIds.includes(inspectionId) && committedTokens.includes(token);
+
+  expect(
+    world.savedEdits.filter((edit) => !keptTokens.has(edit.token) && !wasPurged(edit)),
+  ).toEqual([]);
+}
+
+function expectSameRows(deviceRows, serverRows) {
+  const normalizeRows = (rows) => sortBy(rows, "id").map((row) => ({ ...row, syncedAt: null }));
+  expect(normalizeRows(deviceRows)).toEqual(normalizeRows(serverRows));
+}
+
+async function loadChildren(database, table, parents) {
+  const groups = await Promise.all(parents.map(({ id }) => database.loadChildRows(table, id)));
+  return groups.flat();
+}
+
+/** A device shows the server's rows, except those whose rejected change it keeps. */
+export async function checkConvergence(client, server) {
+  const { database } = client;
+  const keptIds = client
+    .getUnsentWork()
+    .items.filter((item) => item.op === "upsert" || item.name === "submitOrder")
+    .map((item) => item.rowId);
+  const deviceRowsByTable = {
+    orders: await database.loadRows("orders"),
+    statusEvents: await loadChildren(database, "statusEvents", server.orders),
+    results: await loadChildren(database, "results", server.orders),
+  };
+  if (client.user.member.role !== "lab") {
+    deviceRowsByTable.inspections = await database.loadRows("inspections");
+    deviceRowsByTable.samples = await loadChildren(
+      database,
+      "samples",
+      deviceRowsByTable.inspections,
+    );
+    deviceRowsByTable.notifications = await database.loadRows("notifications");
+  }
+  const serverRowsByTable = { ...server, ...getLiveRows(server) };
+  const isCompared = (row) => !keptIds.includes(row.id);
+  for (const [table, rows] of Object.entries(deviceRowsByTable)) {
+    expectSameRows(rows.filter(isCompared), serverRowsByTable[table].filter(isCompared));
+  }
+}
+
+/** Each change of an order has one event and one notification, and its samples point back to it. */
+export function checkOrderRecords(server) {
+  const { orders, samples, statusEvents, notifications } = server;
+  const expectedChanges = orders
+    .flatMap((order) => listChanges(order).map((change) => `${order.id}/${change}`))
+    .sort();
+  const describeChange = ({ orderId, status, revision }) => `${orderId}/${status}/${revision}`;
+  expect(statusEvents.map(describeChange).sort()).toEqual(expectedChanges);
+  expect(notifications.map(describeChange).sort()).toEqual(expectedChanges);
+
+  const expectedClaims = orders
+    .filter((order) => order.status !== "cancelled")
+    .flatMap((order) => order.sampleLines.map((line) => `${line.sampleId}/${order.id}`));
+  const claims = samples.filter((row) => row.orderId).map((row) => `${row.id}/${row.orderId}`);
+  expect(claims.sort()).toEqual(expectedClaims.sort());
+}

@@ -1,0 +1,108 @@
+import fc from "fast-check";
+
+import { waitUntil } from "../../support/waitUntil";
+import { performAction } from "./actions";
+import { FAULTS } from "./faults";
+import {
+  checkConvergence,
+  checkNoEditLost,
+  checkOrderRecords,
+  checkStep,
+  readServerState,
+} from "./invariants";
+import { startWorld } from "./world";
+
+const LAB_DEVICE_INDEX = 2;
+
+const ACTION_WEIGHTS = {
+  editInspection: 4,
+  editSample: 5,
+  addSample: 3,
+  deleteSample: 1,
+  deleteInspection: 1,
+  submitOrder: 5,
+  cancelOrder: 2,
+  advanceOrder: 7,
+  restoreConflict: 2,
+  goOffline: 3,
+  goOnline: 4,
+};
+
+const FAULT_WEIGHTS = {
+  none: 4,
+  noSync: 3,
+  lostRequest: 2,
+  lostResponse: 3,
+  repeatInFlight: 3,
+  neverSettles: 1,
+  termination: 3,
+  fullDisk: 1,
+};
+
+function buildWeightedArbitrary(weightsByValue) {
+  const options = Object.entries(weightsByValue).map(([value, weight]) => ({
+    arbitrary: fc.constant(value),
+    weight,
+  }));
+  return fc.oneof(...options);
+}
+
+const stepArbitrary = fc.record(
+  {
+    action: buildWeightedArbitrary(ACTION_WEIGHTS),
+    fault: buildWeightedArbitrary(FAULT_WEIGHTS),
+    deviceChoice: fc.nat(5),
+    choice: fc.nat(9),
+  },
+  { noNullPrototype: true },
+);
+
+export const scheduleArbitrary = fc.noBias(
+  fc.array(stepArbitrary, { minLength: 12, maxLength: 20 }),
+);
+
+function chooseClient({ clients }, { action, deviceChoice }) {
+  if (action === "advanceOrder") {
+    return clients[LAB_DEVICE_INDEX];
+  }
+  const appliesToLab = action === "goOffline" || action === "goOnline";
+  return clients[deviceChoice % (appliesToLab ? clients.length : LAB_DEVICE_INDEX)];
+}
+
+async function runStep(world, step) {
+  const client = chooseClient(world, step);
+  const runAction = () => performAction(world, client, step);
+  await FAULTS[step.fault]({ client, choice: step.choice, runAction });
+  client.clearInterceptors();
+  await checkStep(world);
+}
+
+function drainOutbox(client) {
+  return waitUntil(async () => {
+    await client.reconnect();
+    expect(client.getStatus()).toMatchObject({ pendingCount: 0, pullErrorMessage: null });
+  });
+}
+
+/** Runs `steps`, ends every fault, and checks the state that the devices and the server reach. */
+export async function runSchedule(participants, steps) {
+  const world = await startWorld(participants);
+  try {
+    for (const step of steps) {
+      await runStep(world, step);
+    }
+    for (const client of world.clients) {
+      await drainOutbox(client);
+    }
+    await checkStep(world);
+    // Listeners and triggers are still running, so the final state is awaited.
+    await waitUntil(async () => {
+      const server = await readServerState(world);
+      checkOrderRecords(server);
+      await Promise.all(world.clients.map((client) => checkConvergence(client, server)));
+    });
+    checkNoEditLost(world, await readServerState(world));
+  } finally {
+    await Promise.all(world.clients.map((client) => client.close()));
+  }
+}
