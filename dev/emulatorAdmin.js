@@ -24,15 +24,11 @@ const AUTH_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}/identitytoolkit
 const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`;
 export const MEDIA_URL = `${FUNCTIONS_URL}/serveMedia`;
 
-/** Returns a Firestore Lite client that the rules see as `mockUserToken`; undefined is signed out. */
-export function connectFirestoreAs(appName, mockUserToken) {
-  const client = getFirestore(initializeApp({ projectId: PROJECT_ID }, appName));
-  connectFirestoreEmulator(client, LOOPBACK_HOST, EMULATOR_PORTS.firestore, { mockUserToken });
-  return client;
-}
-
+const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, "emulator-admin"));
 // The emulator applies no rules to the token "owner".
-const firestore = connectFirestoreAs("emulator-admin", "owner");
+connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
+  mockUserToken: "owner",
+});
 
 async function postJson(url, body, headers = {}) {
   const response = await fetch(url, {
@@ -63,20 +59,21 @@ export async function createAuthUser(email, password) {
   return { uid: localId, email, password, idToken };
 }
 
-/** Replaces the document of each row, bypassing the rules. */
-export async function writeRows(table, rows) {
+/** Replaces the document of each row, bypassing the rules. `getSyncedAt(row)` may return a Date. */
+export async function writeRows(table, rows, getSyncedAt = serverTimestamp) {
   for (const rowGroup of chunk(rows, ROWS_PER_BATCH)) {
     const batch = writeBatch(firestore);
     for (const row of rowGroup) {
-      batch.set(doc(firestore, table, row.id), { ...row, syncedAt: serverTimestamp() });
+      batch.set(doc(firestore, table, row.id), { ...row, syncedAt: getSyncedAt(row) });
     }
     await batch.commit();
   }
 }
 
 function convertSnapshot(snapshot) {
-  const row = snapshot.data();
-  return row.syncedAt ? { ...row, syncedAt: row.syncedAt.toMillis() } : row;
+  const row = { ...snapshot.data(), syncedAt: snapshot.get("syncedAt")?.toMillis() };
+  // In Jest, the arrays of a fetch response belong to another realm, and the SDK cannot write them.
+  return JSON.parse(JSON.stringify(row));
 }
 
 /** Resolves to the stored row, with syncedAt in milliseconds, or null. */

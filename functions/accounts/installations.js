@@ -2,7 +2,8 @@ import minBy from "lodash/minBy";
 
 import { isDocumentId } from "../../domain/documentIds";
 import { CROCKFORD_ALPHABET } from "../../domain/recordNumbers";
-import { ALL_ROLES, requireMember } from "../core/access";
+import { ALL_ROLES } from "../../domain/roles";
+import { requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildInvalidRequestError } from "../core/rejections";
 import { buildQuery, getRowReference, readRows } from "../core/rows";

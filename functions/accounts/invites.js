@@ -4,8 +4,9 @@ import trim from "lodash/trim";
 
 import { validateInvite, validateInviteRedemption } from "../../domain/accounts";
 import { AppError } from "../../domain/errors";
+import { ADMIN_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import { ADMIN_ROLES, findOrganizationRow, requireMember } from "../core/access";
+import { findOrganizationRow, requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildQuery, getRowReference, readRow, readRows, setSyncedRow } from "../core/rows";
 import { buildCodeError, findRowByCode, generateAccessCode, isExpired } from "./accessCodes";

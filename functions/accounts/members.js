@@ -2,8 +2,9 @@ import trim from "lodash/trim";
 
 import { validateMemberUpdate } from "../../domain/accounts";
 import { AppError } from "../../domain/errors";
+import { ADMIN_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import { ADMIN_ROLES, requireMember, requireOrganizationRow } from "../core/access";
+import { requireMember, requireOrganizationRow } from "../core/access";
 import { auth, firestore } from "../core/firebase";
 import {
   buildQuery,

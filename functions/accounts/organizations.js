@@ -2,8 +2,9 @@ import trim from "lodash/trim";
 import { randomUUID } from "node:crypto";
 
 import { validateNewOrganization, validateOrganizationDetails } from "../../domain/accounts";
+import { ADMIN_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import { ADMIN_ROLES, requireMember } from "../core/access";
+import { requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { readRow, setSyncedRow, updateSyncedRow } from "../core/rows";
 import { buildAlreadyMemberError, buildMember, getMembership } from "./members";

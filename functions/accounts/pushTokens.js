@@ -1,7 +1,8 @@
 import without from "lodash/without";
 
 import { MAX_SHORT_TEXT_LENGTH } from "../../domain/limits";
-import { ALL_ROLES, requireMember } from "../core/access";
+import { ALL_ROLES } from "../../domain/roles";
+import { requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildInvalidRequestError } from "../core/rejections";
 import { readRow, readRows, updateSyncedRow } from "../core/rows";

@@ -1,6 +1,7 @@
 import { validateSignInCode } from "../../domain/accounts";
+import { ALL_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import { ALL_ROLES, requireMember } from "../core/access";
+import { requireMember } from "../core/access";
 import { auth, firestore } from "../core/firebase";
 import { getRowReference, readRow } from "../core/rows";
 import { buildCodeError, findRowByCode, generateAccessCode, isExpired } from "./accessCodes";

@@ -1,6 +1,7 @@
 import { normalizeLab, validateLab } from "../../domain/labs";
+import { ADMIN_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import { ADMIN_ROLES, findOrganizationRow, requireMember } from "../core/access";
+import { findOrganizationRow, requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { getEditTimestamps, hasFieldValues, setSyncedRow } from "../core/rows";
 

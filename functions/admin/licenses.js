@@ -1,11 +1,7 @@
 import { normalizeLicense, validateLicense } from "../../domain/licenses";
+import { ADMIN_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import {
-  ADMIN_ROLES,
-  findOrganizationRow,
-  requireMember,
-  requireOrganizationRow,
-} from "../core/access";
+import { findOrganizationRow, requireMember, requireOrganizationRow } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildInvalidRequestError, buildNotFoundError } from "../core/rejections";
 import { getEditTimestamps, hasFieldValues, setSyncedRow, updateSyncedRow } from "../core/rows";

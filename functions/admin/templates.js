@@ -1,7 +1,8 @@
 import { AppError } from "../../domain/errors";
 import { validateTemplate } from "../../domain/forms/validateTemplate";
+import { ADMIN_ROLES } from "../../domain/roles";
 import { SPECIALTIES } from "../../domain/specialties";
-import { ADMIN_ROLES, requireMember } from "../core/access";
+import { requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildInvalidRequestError } from "../core/rejections";
 import { hasFieldValues, readRow, setSyncedRow } from "../core/rows";

@@ -1,11 +1,6 @@
 import { buildNotFoundError, buildPermissionError } from "./rejections";
 import { readRow } from "./rows";
 
-export const ADMIN_ROLES = ["admin"];
-export const FIELD_ROLES = ["admin", "inspector"];
-export const LAB_ROLES = ["lab"];
-export const ALL_ROLES = [...FIELD_ROLES, ...LAB_ROLES];
-
 /** Resolves to the caller's member row. Rejects unless it is active and has one of `roles`. */
 export async function requireMember({ uid }, roles) {
   const member = await readRow("members", uid);

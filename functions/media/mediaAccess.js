@@ -1,11 +1,15 @@
 import { AppError } from "../../domain/errors";
 import { parseMediaKey } from "../../domain/media";
-import { FIELD_ROLES, LAB_ROLES } from "../core/access";
+import { INSPECTING_ROLES, LAB_ROLES } from "../../domain/roles";
 import { buildPermissionError } from "../core/rejections";
 import { buildQuery } from "../core/rows";
 import { deleteUnreferencedMedia, readManifest } from "./mediaStorage";
 
-const UPLOADER_ROLES_BY_KIND = { photo: FIELD_ROLES, signature: FIELD_ROLES, report: LAB_ROLES };
+const UPLOADER_ROLES_BY_KIND = {
+  photo: INSPECTING_ROLES,
+  signature: INSPECTING_ROLES,
+  report: LAB_ROLES,
+};
 
 /** Returns a query that is non-empty while a record uses `mediaKey`. */
 function buildReferenceQuery(mediaKey) {
@@ -31,7 +35,7 @@ async function canReadMedia(member, mediaKey) {
   if (orgId !== member.orgId) {
     return false;
   }
-  if (FIELD_ROLES.includes(member.role)) {
+  if (INSPECTING_ROLES.includes(member.role)) {
     return true;
   }
   if (kind === "photo") {

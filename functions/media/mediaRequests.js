@@ -2,7 +2,8 @@ import { Buffer } from "node:buffer";
 
 import { AppError } from "../../domain/errors";
 import { getMediaMimeType, parseMediaKey, validateMediaFile } from "../../domain/media";
-import { ALL_ROLES, requireMember } from "../core/access";
+import { ALL_ROLES } from "../../domain/roles";
+import { requireMember } from "../core/access";
 import { auth } from "../core/firebase";
 import { buildInvalidRequestError, buildNotFoundError } from "../core/rejections";
 import { assertCanReadMedia, assertCanWriteMedia, removeMedia } from "./mediaAccess";

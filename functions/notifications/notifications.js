@@ -6,6 +6,10 @@ import { buildNotification } from "./buildNotification";
 export async function handleStatusEventCreated(event) {
   const statusEvent = event.data.data();
   const order = await readRow("orders", statusEvent.orderId);
+  // Throwing for an order that an operator removed would retry the event for days.
+  if (!order) {
+    return;
+  }
   await firestore.runTransaction(async (transaction) => {
     const storedNotification = await readRow("notifications", statusEvent.id, transaction);
     if (!storedNotification) {

@@ -3,8 +3,8 @@ import chunk from "lodash/chunk";
 
 import { describeNotification } from "../../domain/notifications";
 import { getStatusEventId } from "../../domain/orders/transitions";
+import { INSPECTING_ROLES } from "../../domain/roles";
 import { removePushToken } from "../accounts/pushTokens";
-import { FIELD_ROLES } from "../core/access";
 import { firestore } from "../core/firebase";
 import { getRowReference, readRow, readRows } from "../core/rows";
 import { buildNotification } from "./buildNotification";
@@ -15,7 +15,7 @@ const RECEIPTS_PER_REQUEST = 300;
 
 async function buildMessages(order) {
   const member = await readRow("members", order.inspectorId);
-  const canReadOrder = member?.isActive && FIELD_ROLES.includes(member.role);
+  const canReadOrder = member?.isActive && INSPECTING_ROLES.includes(member.role);
   if (!canReadOrder || member.pushTokens.length === 0) {
     return [];
   }

@@ -1,7 +1,8 @@
 import { assertAcceptsReport, isReportPosted } from "../../domain/orders/transitions";
 import { validateResults } from "../../domain/results/validateResults";
+import { LAB_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import { LAB_ROLES, requireMember, requireOrganizationRow } from "../core/access";
+import { requireMember, requireOrganizationRow } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildNotFoundError } from "../core/rejections";
 import { assertOwnUpload } from "../media/mediaAccess";

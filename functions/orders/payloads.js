@@ -2,14 +2,16 @@ import mapValues from "lodash/mapValues";
 import { array, boolean, number, object, string } from "yup";
 
 import { MAX_SHORT_TEXT_LENGTH } from "../../domain/limits";
-import { assertNoErrors, getSchemaErrors, hasErrors, notesSchema } from "../../domain/validation";
+import { SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
+import { validateReceipt } from "../../domain/results/validateReceipt";
+import { assertNoErrors, getSchemaErrors, hasErrors } from "../../domain/validation";
 import { buildInvalidRequestError } from "../core/rejections";
 
 // These schemas check the types and sizes of values that the app fills in. The choices that a user
 // makes are checked by the validators in domain/.
 
 const MAX_COLLECTOR_LICENSES = 100;
-const SAMPLE_CONDITIONS = ["damaged", "not_received"];
+const SAMPLE_CONDITIONS = Object.keys(SAMPLE_CONDITION_LABELS);
 
 const optionalTextSchema = string().nullable().max(MAX_SHORT_TEXT_LENGTH);
 const requiredTextSchema = optionalTextSchema.required();
@@ -66,7 +68,6 @@ const receiptSchema = object({
   receivedNote: string().nullable(),
   sampleConditions: object().nullable(),
 });
-const receiptNoteSchema = object({ receivedNote: notesSchema });
 
 const reportSchema = object({
   commandId: requiredTextSchema,
@@ -97,7 +98,7 @@ export function parseOrderPayload(order) {
 
 export function assertReceiptPayload(payload, order) {
   assertMatchesSchema(receiptSchema, payload);
-  assertNoErrors(getSchemaErrors(receiptNoteSchema, { receivedNote: payload.receivedNote }));
+  assertNoErrors(validateReceipt(payload));
   const sampleIds = new Set(order.sampleLines.map((line) => line.sampleId));
   for (const [sampleId, condition] of Object.entries(payload.sampleConditions ?? {})) {
     if (!sampleIds.has(sampleId) || !SAMPLE_CONDITIONS.includes(condition)) {

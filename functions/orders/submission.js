@@ -1,13 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
 
 import { validateOrder } from "../../domain/orders/validateOrder";
+import { INSPECTING_ROLES } from "../../domain/roles";
 import { assertNoErrors } from "../../domain/validation";
-import {
-  FIELD_ROLES,
-  findOrganizationRow,
-  requireMember,
-  requireOrganizationRow,
-} from "../core/access";
+import { findOrganizationRow, requireMember, requireOrganizationRow } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildPermissionError } from "../core/rejections";
 import { buildQuery, readRows, updateSyncedRow } from "../core/rows";
@@ -69,7 +65,7 @@ async function verifyOrder(member, fields, transaction) {
 
 /** A repeated order ID succeeds and changes nothing, whatever the order's status is by then. */
 export async function submitOrder(payload, caller) {
-  const member = await requireMember(caller, FIELD_ROLES);
+  const member = await requireMember(caller, INSPECTING_ROLES);
   const fields = parseOrderPayload(payload.order);
 
   await firestore.runTransaction(async (transaction) => {
@@ -85,7 +81,7 @@ export async function submitOrder(payload, caller) {
 }
 
 export async function cancelOrder(payload, caller) {
-  const member = await requireMember(caller, FIELD_ROLES);
+  const member = await requireMember(caller, INSPECTING_ROLES);
   const command = { name: "cancelOrder", payload, actor: member };
 
   await firestore.runTransaction(async (transaction) => {
