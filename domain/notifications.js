@@ -1,14 +1,19 @@
 import { formatCount } from "../utils/format";
 
-function describeReceipt({ labName, problemSampleCount }, orderText) {
-  const body = `${labName} received ${orderText}.`;
-  if (!problemSampleCount) {
-    return { title: "Samples received", body };
+/** Returns the sentence about a receipt's damaged or missing samples, or null when it has none. */
+export function describeProblemSamples({ status, problemSampleCount }) {
+  if (status !== "received" || !problemSampleCount) {
+    return null;
   }
-  return {
-    title: "Received with problems",
-    body: `${body} ${formatCount(problemSampleCount, "sample is", "samples are")} damaged or missing.`,
-  };
+  return `${formatCount(problemSampleCount, "sample is", "samples are")} damaged or missing.`;
+}
+
+function describeReceipt(notification, orderText) {
+  const body = `${notification.labName} received ${orderText}.`;
+  const problemText = describeProblemSamples(notification);
+  return problemText
+    ? { title: "Received with problems", body: `${body} ${problemText}` }
+    : { title: "Samples received", body };
 }
 
 /** Returns the `{ title, body }` of both the push message and the row in the list. */

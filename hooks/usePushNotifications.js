@@ -17,8 +17,8 @@ function usePushPermissionPrompt() {
     async function promptForPermission() {
       if ((await notifications.getPermission()) === "undetermined") {
         await notifications.requestPermission();
-        await updatePushToken();
       }
+      await updatePushToken();
     }
 
     if (hasOwnOrder) {

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { CONTENT_COLUMN, createThemedStyles, SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import BrandMark from "../ui/BrandMark";
@@ -15,6 +16,7 @@ const KEYBOARD_OFFSET = 170;
 export default function BrandScreen({ title, message, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrowLayout = useIsNarrowLayout();
   const isFocused = useIsFocused();
 
   return (
@@ -28,7 +30,7 @@ export default function BrandScreen({ title, message, children }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <View style={styles.panel}>
-          <View style={[styles.content, styles.panelContent]}>
+          <View style={[styles.content, !isNarrowLayout && styles.tallPanel]}>
             <BrandMark />
             <AppText role="heading" variant="display" color="onBrand">
               {title}
@@ -46,5 +48,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   panel: { backgroundColor: colors.brand },
   content: { ...CONTENT_COLUMN, maxWidth: 480, gap: SPACING.md, padding: SPACING.xl },
-  panelContent: { paddingTop: 56, paddingBottom: 36 },
+  tallPanel: { paddingTop: 56, paddingBottom: 36 },
 }));

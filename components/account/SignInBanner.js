@@ -5,7 +5,7 @@ import Banner from "../ui/Banner";
 
 /** Renders only while Auth has dropped the session's user. */
 export default function SignInBanner({
-  message = "You can keep working. Everything is saved on this phone and syncs once you sign in.",
+  message = "Your work is saved here and syncs once you sign in.",
 }) {
   const navigation = useNavigation();
   const { needsSignIn } = useSession();

@@ -1,6 +1,6 @@
 import { ROLE_LABELS } from "../../domain/accounts";
 import { useLab } from "../../hooks/useLabs";
-import { formatShortDate, joinParts } from "../../utils/format";
+import { formatShortDate } from "../../utils/format";
 import Button from "../ui/Button";
 import ListRow from "../ui/ListRow";
 
@@ -11,10 +11,7 @@ export default function InviteRow({ invite, now, onRevoke }) {
       icon="ticket-outline"
       tone="warning"
       title={invite.inviteeName}
-      subtitle={joinParts([
-        lab?.name ?? ROLE_LABELS[invite.role],
-        `expires ${formatShortDate(invite.expiresAt, now)}`,
-      ])}
+      subtitle={`${lab?.name ?? ROLE_LABELS[invite.role]}\nExpires ${formatShortDate(invite.expiresAt, now)}`}
       right={
         <Button
           title="Revoke"

@@ -28,6 +28,12 @@ export default function RoleFields({ form }) {
     form.setValues({ role: nextRole, labId: nextRole === "lab" ? (labId ?? defaultLabId) : null });
   }
 
+  // The previous choice is cleared, so that it cannot be submitted in place of the new lab.
+  function handleAddLab() {
+    form.setValue("labId", null);
+    navigation.navigate("LabEditor", {});
+  }
+
   return (
     <>
       <FieldFrame label="Role" hint={ROLE_DESCRIPTIONS[role]} error={form.errors.role}>
@@ -55,7 +61,7 @@ export default function RoleFields({ form }) {
             />
           }
           createTitle="Add a lab"
-          onCreate={() => navigation.navigate("LabEditor", {})}
+          onCreate={handleAddLab}
           {...form.getField("labId")}
         />
       )}

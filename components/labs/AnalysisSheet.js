@@ -78,7 +78,7 @@ export default function AnalysisSheet({ analysis, otherAnalyses, onSave, onRemov
         />
         <MultiSelectField
           label="Sample types"
-          hint="With none ticked, it's offered for any sample."
+          hint="With none selected, it's offered for any sample."
           options={SAMPLE_TYPE_OPTIONS}
           {...form.getField("sampleTypes")}
         />

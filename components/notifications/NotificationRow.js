@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { describeNotification } from "../../domain/notifications";
-import { createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
-import { formatRelativeDateTime } from "../../utils/format";
+import { describeNotification, describeProblemSamples } from "../../domain/notifications";
+import { createThemedStyles, RADIUS } from "../../styles/theme";
+import { formatRelativeDateTime, joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
 import ListRow from "../ui/ListRow";
 
@@ -17,33 +17,39 @@ const PROBLEM_TILE = { icon: "alert-circle-outline", tone: "warning" };
 
 export default function NotificationRow({ notification, now, onPress }) {
   const styles = useStyles();
-  const { title, body } = describeNotification(notification);
-  const { status, problemSampleCount, note, at, readAt } = notification;
-  const hasProblems = status === "received" && problemSampleCount > 0;
-  const tile = hasProblems ? PROBLEM_TILE : TILES_BY_STATUS.get(status);
+  const { status, projectName, orderNumber, note, at, readAt } = notification;
+  const problemText = describeProblemSamples(notification);
+  const tile = problemText ? PROBLEM_TILE : TILES_BY_STATUS.get(status);
 
   return (
     <ListRow
       {...tile}
-      title={title}
-      subtitle={body}
+      title={describeNotification(notification).title}
       aria-valuetext={readAt ? undefined : "Unread"}
       right={readAt ? null : <View style={styles.unreadDot} />}
       onPress={() => onPress(notification)}
     >
+      <AppText variant="detail" weight="medium" numberOfLines={2}>
+        {projectName}
+      </AppText>
+      {problemText && (
+        <AppText variant="detail" color="warning">
+          {problemText}
+        </AppText>
+      )}
       {Boolean(note) && (
-        <AppText variant="detail" numberOfLines={2} style={styles.line}>
+        <AppText variant="detail" color="mutedText" numberOfLines={2}>
           “{note}”
         </AppText>
       )}
-      <AppText variant="caption" color="mutedText" style={styles.line}>
-        {formatRelativeDateTime(at, now)}
+      <AppText variant="caption" color="mutedText" style={styles.caption}>
+        {joinParts([orderNumber, formatRelativeDateTime(at, now)])}
       </AppText>
     </ListRow>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  line: { marginTop: SPACING.xs },
+  caption: { marginTop: 2 },
   unreadDot: { width: 10, height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
 }));

@@ -1,4 +1,5 @@
 import {
+  extractAccessCode,
   formatAccessCode,
   normalizeAccessCode,
   suggestOrderNumberPrefix,
@@ -19,6 +20,13 @@ describe("access codes", () => {
       expect(normalizeAccessCode(text)).toBe("7K3M9Q0D2H1B");
     },
   );
+
+  test.each([
+    ["Join Blue-Bird-Labs on Labbound. 7K3M-9Q0D-2H1B Works once.", "7K3M-9Q0D-2H1B"],
+    ["7k3m-9q", "7k3m-9q"],
+  ])("extracts the code from %j", (text, expectedText) => {
+    expect(extractAccessCode(text)).toBe(expectedText);
+  });
 
   test("formats a code in groups of four", () => {
     expect(formatAccessCode("7k3m9q0d2h1b")).toBe("7K3M-9Q0D-2H1B");

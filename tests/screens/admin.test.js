@@ -13,6 +13,7 @@ import {
   typeText,
 } from "../support/interactions";
 import {
+  addMember,
   callAs,
   createTestOrganization,
   createTestUser,
@@ -132,6 +133,23 @@ describe("invites", () => {
     expect(member).toMatchObject({ role: "lab", labId: organization.lab.id });
   });
 
+  test("invites staff of a lab that was added from the invite form", async () => {
+    await renderAsAdmin("InviteEditor");
+    await typeText("Their name", "Sam Lee");
+    await pressOption("Role", "Lab staff");
+    await pressButton("Lab");
+    await pressButton("Add a lab");
+    await typeText("Lab name", "Tidewater Labs");
+    await typeText("Shipping address", "5 Example Wharf");
+    await pressButton("Save lab");
+
+    await pressButton("Lab");
+    await pressText("Tidewater Labs");
+    await pressButton("Create invite code");
+
+    expect(await screen.findByText("Invite code for Sam Lee")).toBeOnTheScreen();
+  });
+
   test("revokes an open invite", async () => {
     const invite = { inviteId: randomUUID(), inviteeName: "Sam Lee", role: "admin", labId: null };
     await callAs(organization.admin, "createInvite", invite);
@@ -175,6 +193,18 @@ describe("members", () => {
     await pressButton("Reactivate member");
 
     await waitForRow("members", organization.inspector.uid, { isActive: true });
+  });
+
+  test("leaves Admin when an admin gives up their own role", async () => {
+    await addMember(organization.orgId, { role: "admin" });
+    await renderAsAdmin("MemberEditor", { memberId: organization.admin.uid });
+
+    await pressOption("Role", "Lab staff");
+    await pressButton("Save role");
+    await pressButton("Change my role");
+
+    await screen.findByText("Role saved");
+    expect(await screen.findByRole("heading", { name: "Lab inbox" })).toBeOnTheScreen();
   });
 
   test("explains that the last admin cannot change role", async () => {

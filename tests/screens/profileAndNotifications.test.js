@@ -4,9 +4,16 @@ import { randomUUID } from "node:crypto";
 import { createTestDevice } from "../support/device";
 import { buildLicense } from "../support/factories/licenses";
 import { buildNotification } from "../support/factories/notifications";
+import { buildTestOrder } from "../support/factories/orders";
 import { pickDate, pressButton, pressText, typeText } from "../support/interactions";
 import { createTestOrganization, findRows, readRow, writeRows } from "../support/organization";
-import { getCurrentRoute, navigateBack, renderApp, restartApp } from "../support/renderApp";
+import {
+  getCurrentRoute,
+  navigateBack,
+  renderApp,
+  restartApp,
+  waitUntilSignedIn,
+} from "../support/renderApp";
 import { addInspection, addPhoto, hasMediaFile } from "../support/sync/fieldWork";
 import { startSyncClient } from "../support/sync/syncClient";
 
@@ -172,6 +179,7 @@ describe("notifications", () => {
     device.notifications.setLaunchTap({ orderId: "order-1" });
 
     await restartApp();
+    await waitUntilSignedIn();
 
     await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ orderId: "order-1" }));
   });
@@ -186,6 +194,18 @@ describe("notifications", () => {
 
     expect(device.system.openSettings).toHaveBeenCalledTimes(1);
     expect(await screen.findByText("Samples received")).toBeOnTheScreen();
+  });
+
+  test("asks for the permission only once the inspector has an order", async () => {
+    const device = await createTestDevice();
+    device.notifications.setPermission("undetermined");
+    await renderApp({ user: inspector, device });
+    expect(await device.notifications.getPermission()).toBe("undetermined");
+
+    const order = buildTestOrder({ id: randomUUID(), orgId, inspectorId: inspector.uid });
+    await act(() => writeRows("orders", [order]));
+
+    await waitFor(async () => expect(await device.notifications.getPermission()).toBe("granted"));
   });
 
   test("registers for pushes when they are turned on from the list", async () => {

@@ -15,7 +15,9 @@ import { formatCount, joinParts } from "../../../utils/format";
 
 function OrganizationCard() {
   const { name, address, contactPhone, contactEmail } = useSession().organization;
-  const contactLines = [address, joinParts([contactPhone, contactEmail])].filter(Boolean);
+  const contactLines = [address?.replace(/,?\s*\n\s*/g, ", "), contactPhone, contactEmail].filter(
+    Boolean,
+  );
   return (
     <Card isBrand>
       <AppText variant="title" color="onBrand">

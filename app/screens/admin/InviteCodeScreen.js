@@ -50,7 +50,7 @@ export default function InviteCodeScreen({ invite, onInviteAnother }) {
         code={invite.code}
         caption={validityText}
       />
-      <Banner icon="eye-off-outline" message="Share it now. This code won't be shown again." />
+      <Banner icon="eye-off-outline" message="Share it now. It won't be shown again." />
       <SectionHeader title="How they join" />
       <StepList steps={JOINING_STEPS} />
       <Button title="Invite someone else" variant="link" onPress={onInviteAnother} />

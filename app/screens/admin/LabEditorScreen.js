@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 
 import AdminOnlyScreen from "../../../components/admin/AdminOnlyScreen";
@@ -10,7 +9,7 @@ import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { parseAccreditations, validateLabAnalyses, validateLabDetails } from "../../../domain/labs";
 import { STARTER_ANALYSES } from "../../../domain/starterAnalyses";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useLab, useLabActions } from "../../../hooks/useLabs";
 
@@ -22,8 +21,7 @@ function parseDetails(values) {
 }
 
 function LabForm({ lab }) {
-  const navigation = useNavigation();
-  const { confirmAction, showSuccess } = useFeedback();
+  const { confirmAction } = useFeedback();
   const { saveLab } = useLabActions();
   // The analyses stay outside the form's values, so that a keystroke does not validate them all.
   const [editedAnalyses, setEditedAnalyses] = useState(null);
@@ -38,16 +36,14 @@ function LabForm({ lab }) {
     validate: (values) => ({ ...validateLabDetails(parseDetails(values)), ...analysesErrors }),
     onSubmit: handleSubmit,
   });
-  const { releaseGuard } = useDiscardGuard(form.isDirty || editedAnalyses !== null);
+  const closeEditor = useCloseEditor(form.isDirty || editedAnalyses !== null);
 
   async function handleSubmit(
     values,
     { isArchived = lab?.isArchived, successMessage = "Lab saved" } = {},
   ) {
     await saveLab({ ...lab, ...parseDetails(values), analyses, isArchived });
-    showSuccess(successMessage);
-    releaseGuard();
-    navigation.goBack();
+    closeEditor(successMessage);
   }
 
   async function handleArchive() {

@@ -31,7 +31,7 @@ export default function LabsScreen({ navigation }) {
           <NoRecordsState
             icon="flask-outline"
             title="No labs yet"
-            message="Add the labs you send samples to, and inspectors can order from them in the field."
+            message="Add the labs you send samples to, so inspectors can order from them."
           />
         }
       />

@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-
 import MemberCard from "../../../components/account/MemberCard";
 import OnlineOnlyBanner from "../../../components/account/OnlineOnlyBanner";
 import AdminOnlyScreen from "../../../components/admin/AdminOnlyScreen";
@@ -13,7 +11,7 @@ import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
 import { validateMemberUpdate } from "../../../domain/accounts";
 import { INSPECTING_ROLES } from "../../../domain/roles";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useMember, useOrganizationActions } from "../../../hooks/useMembers";
 
@@ -25,9 +23,8 @@ const SELF_DEMOTION_CONFIRMATION = {
 };
 
 function MemberForm({ member }) {
-  const navigation = useNavigation();
   const isSelf = useSession().user.uid === member.id;
-  const { confirmAction, showSuccess } = useFeedback();
+  const { confirmAction } = useFeedback();
   const { updateMember } = useOrganizationActions();
   // Saving a deactivated member reactivates them.
   const form = useForm({
@@ -35,16 +32,11 @@ function MemberForm({ member }) {
     validate: validateMemberUpdate,
     onSubmit: handleSubmit,
   });
-  const { releaseGuard } = useDiscardGuard(form.isDirty);
+  const closeEditor = useCloseEditor(form.isDirty);
 
   async function saveChanges(changes, successMessage) {
     await updateMember({ ...member, ...changes });
-    showSuccess(successMessage);
-    releaseGuard();
-    // A change of the admin's own role replaces the whole navigator.
-    if (!isSelf || changes.role === member.role) {
-      navigation.goBack();
-    }
+    closeEditor(successMessage);
   }
 
   async function handleSubmit(values) {

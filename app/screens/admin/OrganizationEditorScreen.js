@@ -6,16 +6,14 @@ import TextField from "../../../components/form/TextField";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import DetailRow from "../../../components/ui/DetailRow";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
 import { validateOrganizationDetails } from "../../../domain/accounts";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useOrganizationActions } from "../../../hooks/useMembers";
 
-export default function OrganizationEditorScreen({ navigation }) {
+export default function OrganizationEditorScreen() {
   const { organization } = useSession();
-  const { showSuccess } = useFeedback();
   const { updateOrganization } = useOrganizationActions();
   const form = useForm({
     initialValues: {
@@ -27,13 +25,11 @@ export default function OrganizationEditorScreen({ navigation }) {
     validate: validateOrganizationDetails,
     onSubmit: handleSubmit,
   });
-  const { releaseGuard } = useDiscardGuard(form.isDirty);
+  const closeEditor = useCloseEditor(form.isDirty);
 
   async function handleSubmit(values) {
     await updateOrganization(values);
-    showSuccess("Details saved");
-    releaseGuard();
-    navigation.goBack();
+    closeEditor("Details saved");
   }
 
   return (

@@ -3,7 +3,7 @@ import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { useSession } from "../../../context/SessionContext";
 
-const CONNECTION_ERROR_CODES = ["unavailable", "deadline-exceeded"];
+const CONNECTION_ERROR_CODES = ["unavailable", "deadline-exceeded", "internal"];
 
 const CONNECTION_FAILURE = {
   icon: "cloud-offline-outline",

@@ -2,19 +2,16 @@ import FormIntro from "../../../components/account/FormIntro";
 import SignInForm from "../../../components/account/SignInForm";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 
-export default function SignInAgainScreen({ navigation }) {
-  const { showSuccess } = useFeedback();
+export default function SignInAgainScreen() {
+  const closeEditor = useCloseEditor(false);
   const { user, signIn } = useSession();
 
   async function handleSubmit(credentials) {
     await signIn(credentials);
-    showSuccess("Signed in");
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeEditor("Signed in");
   }
 
   return (

@@ -7,13 +7,13 @@ import Button from "../../../components/ui/Button";
 import { useSession } from "../../../context/SessionContext";
 import { SPACING } from "../../../styles/theme";
 
+// The no-break spaces keep the second sentence on one line.
+const TAGLINE = "Inspect, sample and order from the lab. With\u00A0or\u00A0without\u00A0signal.";
+
 export default function SignInScreen({ navigation }) {
   const { signIn } = useSession();
   return (
-    <BrandScreen
-      title="Labbound"
-      message={"Inspect, sample and order from the lab.\nWith or without signal."}
-    >
+    <BrandScreen title="Labbound" message={TAGLINE}>
       <SignInForm onSubmit={signIn} />
       <Button
         title="Use a sign-in code"

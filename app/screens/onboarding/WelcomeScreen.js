@@ -21,13 +21,13 @@ export default function WelcomeScreen({ navigation }) {
         <ListRow
           icon="business-outline"
           title="Create an organization"
-          subtitle="For your own firm. You'll be its admin."
+          subtitle="You'll be its admin"
           onPress={() => navigation.navigate("CreateOrganization")}
         />
         <ListRow
           icon="ticket-outline"
           title="Enter an invite code"
-          subtitle="Join as an inspector or as lab staff."
+          subtitle="For inspectors and lab staff"
           onPress={() => navigation.navigate("JoinOrganization")}
         />
       </ListCard>

@@ -63,6 +63,7 @@ export default function DeleteAccountScreen({ navigation }) {
   return (
     <Screen
       title="Delete account"
+      headerBadge={null}
       submitCount={form.submitCount}
       footer={
         <Button

@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-
 import AdminOnlyScreen from "../../../components/admin/AdminOnlyScreen";
 import DateField from "../../../components/form/DateField";
 import TextField from "../../../components/form/TextField";
@@ -13,7 +11,7 @@ import Screen from "../../../components/ui/Screen";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
 import { isLicenseValidOn, validateLicense } from "../../../domain/licenses";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useLicense, useLicenseActions } from "../../../hooks/useLicenses";
 import { useMember } from "../../../hooks/useMembers";
@@ -23,26 +21,19 @@ import { getCalendarDate } from "../../../utils/format";
 const EMPTY_LICENSE = { kind: "", number: "", issuer: "", expiresOn: null };
 
 function LicenseForm({ license, memberId }) {
-  const navigation = useNavigation();
   const today = getCalendarDate(useNow());
   const isOwn = useSession().user.uid === memberId;
   const { member: holder } = useMember(isOwn ? null : memberId);
-  const { confirmAction, showSuccess } = useFeedback();
+  const { confirmAction } = useFeedback();
   const { saveLicense, deleteLicense } = useLicenseActions();
   const form = useForm({
     initialValues: license ?? { ...EMPTY_LICENSE, memberId },
     validate: validateLicense,
     onSubmit: handleSubmit,
   });
-  const { releaseGuard } = useDiscardGuard(form.isDirty);
+  const closeEditor = useCloseEditor(form.isDirty);
   const isExpired = form.values.expiresOn !== null && !isLicenseValidOn(form.values, today);
   const ScreenFrame = isOwn ? Screen : AdminOnlyScreen;
-
-  function closeEditor(successMessage) {
-    showSuccess(successMessage);
-    releaseGuard();
-    navigation.goBack();
-  }
 
   async function handleSubmit(values) {
     await saveLicense(values);

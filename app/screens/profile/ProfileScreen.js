@@ -18,7 +18,7 @@ export default function ProfileScreen({ navigation }) {
   const unsentCount = pendingCount + failedCount;
 
   return (
-    <Screen title="Profile" onRefresh={syncNow}>
+    <Screen title="Profile" onRefresh={syncNow} footer={<SignOutButton />}>
       <SignInBanner />
       <MemberCard member={member} />
       {INSPECTING_ROLES.includes(member.role) && (
@@ -54,7 +54,6 @@ export default function ProfileScreen({ navigation }) {
           onPress={() => navigation.navigate("DeleteAccount")}
         />
       </ListCard>
-      <SignOutButton />
     </Screen>
   );
 }

@@ -77,12 +77,16 @@ async function captureMembers(scene) {
   await capture("invite-code");
   await navigateTo("Members");
   await waitForText("Open invites");
+  await scene.scrollToText("Open invites");
   await capture("members");
   await navigateTo("MemberEditor", { memberId: demo.users.inspector.uid });
   await capture("member-editor");
   await pressButton("Deactivate member");
   await capture("member-deactivation");
-  await pressButton("Cancel");
+  await pressButton("Deactivate");
+  await waitForText("Deactivated");
+  await scene.pressText("Dana Reyes");
+  await capture("member-deactivated");
   await pressButton("Back");
   await scene.setOnline(false);
   await typeText("Search", "zzz");
@@ -131,6 +135,9 @@ async function captureProfile(scene) {
   await capture("notifications-denied");
   await navigateTo("Profile");
   await capture("profile");
+  await navigateTo("LicenseEditor", { memberId: demo.users.admin.uid });
+  await capture("admin-guard");
+  await pressButton("Back");
   await navigateTo("SignInCode");
   await capture("sign-in-code-intro");
   await pressButton("Create a code");
@@ -197,11 +204,19 @@ async function captureBlockedAccess({
   await capture("deactivated");
 }
 
+async function captureLabProfile({ capture, navigateTo }) {
+  await navigateTo("Profile");
+  await capture("profile-lab-staff");
+  await navigateTo("DeleteAccount");
+  await capture("delete-account");
+}
+
 export const scenes = [
   { name: "sign-in", role: null, run: captureSignIn },
   { name: "new-organization", role: null, run: captureNewOrganization },
   { name: "members", role: "admin", run: captureMembers },
   { name: "labs", role: "admin", run: captureLabsAndLicenses },
   { name: "profile", role: "inspector", run: captureProfile },
+  { name: "lab-profile", role: "labStaff", run: captureLabProfile },
   { name: "blocked-access", role: null, run: captureBlockedAccess },
 ];
