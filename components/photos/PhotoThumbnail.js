@@ -11,6 +11,8 @@ function CoverImage({ uri }) {
     <Image
       source={{ uri }}
       recyclingKey={uri}
+      // A centered crop would cut through the watermark.
+      contentPosition="bottom left"
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}
     />

@@ -57,6 +57,11 @@ async function readBytes(uri, maxByteCount) {
   }
 }
 
+// On iOS, `File.text` throws on invalid UTF-8, such as a CSV that Excel saved in Windows-1252.
+async function readText(uri) {
+  return new TextDecoder().decode(await readBytes(uri));
+}
+
 async function writeTemporaryText(fileName, text) {
   const file = reserveTemporaryFile(fileName);
   // Written as bytes, so that no native string conversion can drop a byte order mark.
@@ -96,7 +101,7 @@ export const files = {
   listFiles: async (directoryKey) => listDirectory(directoryKey),
   readBytes,
   readBase64: (uri) => new File(uri).base64(),
-  readText: (uri) => new File(uri).text(),
+  readText,
   getByteCount: async (uri) => new File(uri).size,
   writeTemporaryText,
   openTemporaryFile,

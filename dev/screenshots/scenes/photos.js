@@ -30,10 +30,7 @@ export const scenes = [
       await scene.waitForText("Upload pending");
       await capture("grid-pending");
 
-      await scene.page
-        .getByRole("button", { name: /^Photo ·/ })
-        .first()
-        .click();
+      await pressButton(/^Photo · Room 104, north wall/);
       await capture("viewer");
       await pressButton("Add a caption");
       await scene.typeText("Caption", "Growth behind the radiator supply pipe, north wall");

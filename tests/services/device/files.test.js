@@ -78,6 +78,12 @@ describe("documents", () => {
     await expect(files.removeFile("missing/photo.jpg")).resolves.toBeUndefined();
   });
 
+  test("reads text that is not valid UTF-8 with a replacement character", async () => {
+    await files.writeBytes("k/results.csv", new Uint8Array([0xb5, 0x67]));
+
+    expect(await files.readText(files.getUri("k/results.csv"))).toBe("\uFFFDg");
+  });
+
   test("reads only the first maxByteCount bytes", async () => {
     await files.writeBytes("f/report.pdf", new Uint8Array([1, 2, 3]));
 
