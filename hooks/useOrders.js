@@ -37,11 +37,12 @@ export function useOrderTimeline(order) {
  * `failure` is the server's refusal of this device's command on `order`, or null. `isRejected`
  * means that the refused command was the submission itself.
  */
-export function useOrderFailure(order) {
+export function useOrderCommand(order) {
   const { item, discardItem } = useOutboxItem("orders", order.id);
   const failure = item?.isFailed ? item.lastError : null;
   return {
     failure,
+    isPending: item !== null && failure === null,
     isRejected: failure !== null && order.status === "queued",
     discardCommand: discardItem,
   };

@@ -1,15 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useFeedback } from "../../context/FeedbackContext";
-import { useOrderActions, useOrderFailure } from "../../hooks/useOrders";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useOrderActions, useOrderCommand } from "../../hooks/useOrders";
 import { formatCount } from "../../utils/format";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
 
 function CancelButton({ order }) {
   const { confirmAction, showSuccess } = useFeedback();
-  const { isOnline } = useSyncStatus();
   const { cancelOrder } = useOrderActions();
 
   async function handleCancel() {
@@ -23,7 +21,7 @@ function CancelButton({ order }) {
     });
     if (isConfirmed) {
       await cancelOrder(order.id);
-      showSuccess(isOnline ? "Order cancelled" : "The lab will be told when you are back online");
+      showSuccess("Order cancelled");
     }
   }
 
@@ -33,7 +31,7 @@ function CancelButton({ order }) {
 function UnsentOrderButtons({ order }) {
   const navigation = useNavigation();
   const { confirmAction, showSuccess } = useFeedback();
-  const { isRejected, discardCommand } = useOrderFailure(order);
+  const { isRejected, discardCommand } = useOrderCommand(order);
   const { restoreOrderDraft } = useOrderActions();
 
   async function handleDiscard() {

@@ -1,11 +1,11 @@
-import { useOrderFailure } from "../../hooks/useOrders";
+import { useOrderCommand } from "../../hooks/useOrders";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 
 /** Says where an order stands until the lab receives it, and why the server refused a command. */
 export default function OrderNotice({ order }) {
   const { isOnline } = useSyncStatus();
-  const { failure, isRejected, discardCommand } = useOrderFailure(order);
+  const { failure, isPending, isRejected, discardCommand } = useOrderCommand(order);
 
   if (isRejected) {
     return (
@@ -37,6 +37,14 @@ export default function OrderNotice({ order }) {
   }
   if (order.status === "submitted") {
     return <Banner tone="info" message="The lab has this order and is waiting for the samples." />;
+  }
+  if (order.status === "cancelled" && isPending) {
+    return (
+      <Banner
+        icon="time-outline"
+        message="The lab hasn't been told yet. The cancellation counts once this phone syncs, unless the samples arrive first."
+      />
+    );
   }
   if (order.status === "cancelled") {
     return (

@@ -1,5 +1,5 @@
 import { ORDER_STATUS_LABELS } from "../../domain/orders/labels";
-import { useOrderFailure } from "../../hooks/useOrders";
+import { useOrderCommand } from "../../hooks/useOrders";
 import Chip from "../ui/Chip";
 
 const STATUS_TONES = {
@@ -12,7 +12,7 @@ const STATUS_TONES = {
 };
 
 export default function OrderStatusChip({ order }) {
-  const { isRejected } = useOrderFailure(order);
+  const { isRejected } = useOrderCommand(order);
 
   if (isRejected) {
     return <Chip label="Rejected" tone="danger" />;

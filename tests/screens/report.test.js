@@ -115,7 +115,7 @@ describe("a posted order", () => {
   test("opens its lab report when the connection returns", async () => {
     const device = await openScreen("OrderDetail", { isOnline: false });
     await pressText("Lab report");
-    await screen.findByText("This PDF isn't on your phone yet");
+    await screen.findByText("Not downloaded yet");
 
     await act(async () => device.setOnline(true));
 

@@ -21,7 +21,7 @@ export default function PdfViewerScreen({ route }) {
         <EmptyState
           icon="cloud-offline-outline"
           tone="neutral"
-          title="This PDF isn't on your phone yet"
+          title="Not downloaded yet"
           message={error.code === "unavailable" ? OFFLINE_MESSAGE : getUserMessage(error)}
           actionTitle="Try again"
           onAction={retryDownload}

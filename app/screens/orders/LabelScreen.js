@@ -13,7 +13,7 @@ import Screen from "../../../components/ui/Screen";
 import { isOrderActive } from "../../../domain/orders/status";
 import { createLabelImage, createLabelPdf } from "../../../exports/documentFiles";
 import { useExport } from "../../../hooks/useExport";
-import { useOrder, useOrderFailure } from "../../../hooks/useOrders";
+import { useOrder, useOrderCommand } from "../../../hooks/useOrders";
 
 function LabelButtons({ order, labelRef }) {
   const { printExport } = useExport();
@@ -57,7 +57,7 @@ function LabelButtons({ order, labelRef }) {
 
 function OrderLabel({ order }) {
   const labelRef = useRef(null);
-  const { isRejected } = useOrderFailure(order);
+  const { isRejected } = useOrderCommand(order);
   const isVoid = isRejected || !isOrderActive(order);
   const voidFooter = isRejected && <OrderActions order={order} />;
 

@@ -52,10 +52,10 @@ function UnavailableState({ orderDraft, navigation }) {
     actionTitle: "Add a lab",
     onAction: () => navigation.navigate("LabEditor", {}),
   };
-  const labText = `a lab that offers ${SPECIALTY_LABELS[inspection.specialty]} analyses`;
+  const labText = `a lab with an analysis for the ${SPECIALTY_LABELS[inspection.specialty]} specialty`;
   return (
     <EmptyState
-      icon="business-outline"
+      icon="flask-outline"
       title="No lab to send to yet"
       message={`${isAdmin ? "Add" : "Ask your admin to add"} ${labText}. Your samples are saved.`}
       {...(isAdmin ? addLabAction : backAction)}

@@ -21,7 +21,7 @@ import { createSamplesCsv } from "../../../exports/documentFiles";
 import { useExport } from "../../../hooks/useExport";
 import { useInspectionRecordLoader } from "../../../hooks/useInspectionRecord";
 import { useNotificationActions } from "../../../hooks/useNotifications";
-import { useOrder, useOrderFailure } from "../../../hooks/useOrders";
+import { useOrder, useOrderCommand } from "../../../hooks/useOrders";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
 
 function ExportableResults({ order }) {
@@ -37,18 +37,10 @@ function ExportableResults({ order }) {
 
 function OrderLinks({ order, isVoid }) {
   const navigation = useNavigation();
-  const { id: orderId, inspectionId } = order;
+  const { inspectionId } = order;
 
   return (
     <ListCard>
-      {!isVoid && !order.receivedAt && (
-        <ListRow
-          icon="qr-code-outline"
-          title="Shipping label"
-          subtitle="Print it and put it on the box"
-          onPress={() => navigation.navigate("Label", { orderId })}
-        />
-      )}
       {order.revision > 0 && (
         <ListRow
           icon="reader-outline"
@@ -69,8 +61,9 @@ function OrderLinks({ order, isVoid }) {
 }
 
 function OrderDetail({ order, isOwner }) {
+  const navigation = useNavigation();
   const syncNow = useSyncNow();
-  const { isRejected } = useOrderFailure(order);
+  const { isRejected } = useOrderCommand(order);
   const { reportError } = useServices();
   const { markOrderNotificationsRead } = useNotificationActions();
   const handleOpen = useEffectEvent(() => markOrderNotificationsRead(order.id).catch(reportError));
@@ -79,12 +72,20 @@ function OrderDetail({ order, isOwner }) {
     handleOpen();
   }, []);
 
+  const labelButton = isOrderActive(order) && !order.receivedAt && (
+    <Button
+      title="Shipping label"
+      icon="qr-code-outline"
+      onPress={() => navigation.navigate("Label", { orderId: order.id })}
+    />
+  );
+
   return (
     <Screen
       title={order.projectName}
       subtitle={order.number}
       headerBadge={<OrderStatusChip order={order} />}
-      footer={isRejected && <OrderActions order={order} />}
+      footer={isRejected ? <OrderActions order={order} /> : labelButton}
       onRefresh={syncNow}
     >
       <OrderNotice order={order} />
