@@ -3,6 +3,7 @@ import { PDFDocument } from "pdf-lib/dist/pdf-lib.min.js";
 import { encodeCanvas } from "./images";
 
 const PIXELS_PER_POINT = 96 / 72;
+const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 async function loadFrame({ html, width, height }) {
   const frame = document.createElement("iframe");
@@ -19,14 +20,37 @@ async function loadFrame({ html, width, height }) {
   return frame;
 }
 
+async function renderHtml(source) {
+  const frame = await loadFrame(source);
+  const { documentElement } = frame.contentDocument;
+  documentElement.style.scrollbarWidth = "none";
+  const canvas = await toCanvas(documentElement, {
+    height: documentElement.scrollHeight,
+    pixelRatio: 2,
+    backgroundColor: "white",
+  });
+  frame.remove();
+  return canvas;
+}
+
 /** Cuts one tall image into pages. A browser has no API that applies page breaks to a PDF file. */
-async function buildPdf(canvas, { width, height }) {
+async function buildPdf({ html, width, height, margins }) {
+  const contentSize = {
+    width: width - margins.left - margins.right,
+    height: height - margins.top - margins.bottom,
+  };
+  const canvas = await renderHtml({ html, ...contentSize });
+  const sliceHeight = Math.ceil((canvas.width * contentSize.height) / contentSize.width);
   const pdfDocument = await PDFDocument.create();
-  const image = await pdfDocument.embedJpg(await encodeCanvas(canvas));
-  const imageHeight = Math.floor((canvas.height * width) / canvas.width);
-  for (let offset = 0; offset < imageHeight; offset += height) {
+
+  for (let offset = 0; offset < canvas.height; offset += sliceHeight) {
+    const context = createCanvas(canvas.width, sliceHeight).getContext("2d");
+    context.fillStyle = "white";
+    context.fillRect(0, 0, canvas.width, sliceHeight);
+    context.drawImage(canvas, 0, -offset);
+    const image = await pdfDocument.embedJpg(await encodeCanvas(context.canvas));
     const page = pdfDocument.addPage([width, height]);
-    page.drawImage(image, { y: height - imageHeight + offset, width, height: imageHeight });
+    page.drawImage(image, { x: margins.left, y: margins.bottom, ...contentSize });
   }
   return pdfDocument.save();
 }
@@ -34,15 +58,9 @@ async function buildPdf(canvas, { width, height }) {
 export function createBrowserPrinter(files) {
   const sourcesByUri = new Map();
 
-  async function createPdf({ html, width = 612, height = 792 }) {
-    const source = { html, width, height };
-    const frame = await loadFrame(source);
-    const canvas = await toCanvas(frame.contentDocument.documentElement, {
-      pixelRatio: 2,
-      backgroundColor: "white",
-    });
-    frame.remove();
-    const uri = await files.writeTemporaryBytes("document.pdf", await buildPdf(canvas, source));
+  async function createPdf({ html, width, height, margins = NO_MARGINS }) {
+    const source = { html, width, height, margins };
+    const uri = await files.writeTemporaryBytes("document.pdf", await buildPdf(source));
     sourcesByUri.set(uri, source);
     return uri;
   }
