@@ -5,19 +5,24 @@ import { ORDER_STATUS_LABELS } from "../../domain/orders/labels";
 import { SPECIALTY_LABELS } from "../../domain/specialties";
 import { SPECIALTY_ICONS } from "../../styles/specialtyIcons";
 import { formatCount, formatRelativeDate, getCalendarDate, joinParts } from "../../utils/format";
-import OrderStatusChip from "../orders/OrderStatusChip";
 import AppText from "../ui/AppText";
+import Chip from "../ui/Chip";
 import ListRow from "../ui/ListRow";
 import TurnaroundChip from "./TurnaroundChip";
+
+function renderChip({ status, revision, turnaround }) {
+  if (status === "results_posted" || status === "cancelled") {
+    return revision > 1 ? <Chip label="Amended" tone="info" /> : null;
+  }
+  return <TurnaroundChip turnaround={turnaround} />;
+}
 
 export default function LabOrderRow({ order, now }) {
   const navigation = useNavigation();
   const { status, specialty } = order;
-  const isClosed = status === "results_posted" || status === "cancelled";
   const dueText = describeDueDate(order, now);
-  const dateText =
-    !dueText && formatRelativeDate(order.reports.at(-1)?.postedAt ?? order.submittedAt, now);
-  const isDue = Boolean(dueText) && getDueDate(order) <= getCalendarDate(now);
+  const dateText = formatRelativeDate(order.reports.at(-1)?.postedAt ?? order.submittedAt, now);
+  const isDue = dueText !== null && getDueDate(order) <= getCalendarDate(now);
   return (
     <ListRow
       icon={SPECIALTY_ICONS[specialty]}
@@ -26,22 +31,13 @@ export default function LabOrderRow({ order, now }) {
       subtitle={joinParts([
         SPECIALTY_LABELS[specialty],
         formatCount(order.sampleLines.length, "sample"),
-        dateText,
       ])}
-      chip={
-        isClosed ? (
-          <OrderStatusChip order={order} />
-        ) : (
-          <TurnaroundChip turnaround={order.turnaround} />
-        )
-      }
+      chip={renderChip(order)}
       onPress={() => navigation.navigate("LabOrder", { orderId: order.id })}
     >
-      {Boolean(dueText) && (
-        <AppText variant="detail" weight="medium" color={isDue ? "danger" : "mutedText"}>
-          {joinParts([ORDER_STATUS_LABELS[status], dueText])}
-        </AppText>
-      )}
+      <AppText variant="detail" weight="medium" color={isDue ? "danger" : "mutedText"}>
+        {joinParts([ORDER_STATUS_LABELS[status], status !== "cancelled" && (dueText ?? dateText)])}
+      </AppText>
     </ListRow>
   );
 }

@@ -2,6 +2,7 @@ import { SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
 import { formatLineDetails } from "../../domain/results/formatSampleLine";
 import { getSampleTitle } from "../../domain/samples/types";
 import { joinParts } from "../../utils/format";
+import AppText from "../ui/AppText";
 import Chip from "../ui/Chip";
 import ListRow from "../ui/ListRow";
 
@@ -14,6 +15,10 @@ export default function LabSampleRow({ line, condition, ...rowProps }) {
       subtitle={joinParts([getSampleTitle(line), formatLineDetails(line), cassetteText])}
       chip={condition && <Chip label={SAMPLE_CONDITION_LABELS[condition]} tone="danger" />}
       {...rowProps}
-    />
+    >
+      <AppText variant="detail" weight="medium" color="mutedText">
+        {line.analysisName}
+      </AppText>
+    </ListRow>
   );
 }

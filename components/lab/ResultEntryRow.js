@@ -1,7 +1,8 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { formatResultLines } from "../../domain/results/formatFinding";
+import { NUMERIC_QUALIFIERS } from "../../domain/results/findings";
+import { formatFindingName, formatResultLines } from "../../domain/results/formatFinding";
 import { formatLineDetails, formatLineTitle } from "../../domain/results/formatSampleLine";
 import { isSingleValueEntry } from "../../domain/results/resultDraft";
 import { SPACING } from "../../styles/theme";
@@ -15,7 +16,8 @@ const MAX_SUMMARY_LINE_COUNT = 3;
 /** Returns how `result` will be reported, or null when that is just the number that was typed. */
 function describeResult(result) {
   const [finding, ...otherFindings] = result.findings;
-  const isPlainNumber = finding?.qualifier === "measured" && !finding.analyte && !finding.layer;
+  const isPlainNumber =
+    NUMERIC_QUALIFIERS.includes(finding?.qualifier) && formatFindingName(finding) === "";
   if (isPlainNumber && otherFindings.length === 0) {
     return null;
   }
@@ -36,6 +38,9 @@ function ResultEntryRow({
   const { sampleId, sampleCode } = line;
   const [isFocused, setIsFocused] = useState(false);
   const visibleError = isSubmitted || (!isFocused && !isBlank) ? error : null;
+  // A filled-in positive stop has no inputs, so the Next key skips it.
+  const isStopped = isBlank && result !== null;
+  const hasInputs = isSingleValueEntry(entry) && (isFocused || !isStopped);
   const resultText = result && describeResult(result);
   return (
     <View>
@@ -44,9 +49,13 @@ function ResultEntryRow({
         subtitle={formatLineDetails(line)}
         accessibilityHint="Opens layers, analytes and comments"
         onPress={() => onOpen(sampleId)}
-      />
+      >
+        <AppText variant="caption" color="mutedText">
+          {line.analysisName}
+        </AppText>
+      </ListRow>
       <View style={styles.body}>
-        {isSingleValueEntry(entry) && (
+        {hasInputs && (
           <ResultValueFields
             ref={(textInput) => onInputMount(sampleId, textInput)}
             name={sampleCode}

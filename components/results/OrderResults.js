@@ -25,7 +25,10 @@ function RevisionResults({ order, onExport }) {
   return (
     <>
       {isComplete ? (
-        <Banner tone={isSuperseded ? "neutral" : summary.tone} message={summary.text} />
+        <Banner
+          tone={isSuperseded ? "neutral" : summary.tone}
+          message={isSuperseded ? `Superseded: ${summary.text}` : summary.text}
+        />
       ) : (
         <Banner
           tone="neutral"

@@ -28,6 +28,7 @@ const MOLD_METHODS = ["spore_trap", "direct_examination", "culture"];
 const ASBESTOS_PATTERN = new RegExp(["asbestos", ...ASBESTOS_MINERALS].join("|"), "i");
 const NON_ASBESTOS_PATTERN =
   /non[- ]?(asbestos|fibrous)|cellulose|glass|wool|synthetic|binder|matrix|gypsum|quartz|calcite/i;
+const UNNAMED_ANALYTE_KEYS = ["", "-", "n/a", "none", "nonedetected", "total"];
 const LEAD_PATTERN = /\b(lead|pb)\b/i;
 
 export function isMoldMethod(method) {
@@ -55,7 +56,7 @@ export function isTotalAnalyte(analyte) {
  * "regulated", "unrelated" (cellulose in a PLM result) or "unknown" (a misspelled mineral).
  */
 export function classifyAnalyte(analyte, substance) {
-  if (!analyte || getNameKey(analyte) === "total" || substance === "fibers") {
+  if (UNNAMED_ANALYTE_KEYS.includes(getNameKey(analyte)) || substance === "fibers") {
     return "regulated";
   }
   if (substance === "lead") {

@@ -1,6 +1,8 @@
 import minBy from "lodash/minBy";
 import Papa from "papaparse";
 
+import { formatNumber } from "../../utils/format";
+
 export const CSV_COLUMN_TITLES = {
   sampleCode: "Sample ID",
   text: "Result",
@@ -13,6 +15,7 @@ export const CSV_COLUMN_TITLES = {
 const REQUIRED_FIELDS = ["sampleCode", "text", "unit"];
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_TITLE_ROW_COUNT = 50;
+const MAX_ROW_COUNT = 10_000;
 
 // Matched against the letters and digits of a header cell, lower-cased.
 const HEADER_PATTERNS = {
@@ -29,7 +32,7 @@ const FIELDS = Object.keys(HEADER_PATTERNS);
 function getHeaderFields(cells) {
   return cells.map((cell) => {
     const key = cell.toLowerCase().replace(/[^a-z0-9]/g, "");
-    return FIELDS.find((field) => HEADER_PATTERNS[field].test(key));
+    return key && FIELDS.find((field) => HEADER_PATTERNS[field].test(key));
   });
 }
 
@@ -92,13 +95,21 @@ function isRepeatedHeader({ sampleCode, text }) {
  * repeated headers. Returns `{ delimiter, records }`, or `{ error }` when no row can be trusted.
  */
 export function readCsvTable(csvText) {
-  const text = csvText.replace(/\r\n?/g, "\n");
+  const text = csvText.replace(/\r\n?/g, "\n").trimEnd();
   const header = findHeader(text);
   const headerError = getHeaderError(header);
   if (headerError) {
     return { error: headerError };
   }
-  const { data, errors } = Papa.parse(text, { delimiter: header.delimiter, newline: "\n" });
+  const { data, errors } = Papa.parse(text, {
+    delimiter: header.delimiter,
+    newline: "\n",
+    preview: MAX_ROW_COUNT + 1,
+  });
+  if (data.length > MAX_ROW_COUNT) {
+    const message = `This file has more than ${formatNumber(MAX_ROW_COUNT)} rows`;
+    return { error: { rowNumber: null, message } };
+  }
   if (errors.length > 0) {
     const message = "A quotation mark is misplaced or never closed";
     return { error: { rowNumber: errors[0].row + 1, message } };

@@ -7,6 +7,8 @@ export const DISPOSITION_LABELS = {
   not_received: "Not received",
 };
 
+export const NUMERIC_QUALIFIERS = ["measured", "below_detection_limit", "greater_than"];
+
 /**
  * Returns a finding in its stored shape. For `none_detected` and `trace`, `value` is an optional
  * upper bound, as in "ND <5".

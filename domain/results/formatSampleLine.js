@@ -8,12 +8,7 @@ export function formatLineTitle(line, inspectionNumber) {
   return joinParts([getShortSampleCode(line.sampleCode, inspectionNumber), getSampleTitle(line)]);
 }
 
-/** "PLM · HA-01 · Floor tile" or "Spore trap · 150 L" */
+/** "HA-01 · Floor tile", "150 L" or "" */
 export function formatLineDetails(line) {
-  return joinParts([
-    line.analysisName,
-    line.homogeneousAreaCode,
-    line.material,
-    formatSampleQuantity(line),
-  ]);
+  return joinParts([line.homogeneousAreaCode, line.material, formatSampleQuantity(line)]);
 }

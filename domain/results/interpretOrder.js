@@ -23,7 +23,7 @@ import { summarizeSamples } from "./summarizeSamples";
 
 const LOW_VOLUME_NOTE = "Too little air was sampled to detect fibers at the limit.";
 const UNCOMPARABLE_NOTE =
-  "The lab gave no value or detection limit in a unit that can be compared.";
+  "No value or detection limit can be compared. Check the analyte, unit and layers.";
 const SPANNING_NOTE = "As reported, the true value could lie on either side of the limit.";
 
 function isPcmVolumeTooLow(line, limit) {

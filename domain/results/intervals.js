@@ -85,11 +85,18 @@ function groupFindings(findings, field) {
 function getAnalyteInterval(findings, limit, line) {
   const intervals = findings.map((finding) => getFindingInterval(finding, limit, line));
   const interval = getMaximumInterval(intervals.filter(Boolean));
-  const isRegulated = classifyAnalyte(findings[0].analyte, limit.substance) === "regulated";
-  return isRegulated ? interval : { ...interval, min: 0, isMinOpen: false };
+  // An unrecognized analyte may or may not be the regulated substance.
+  return isRegulated(findings[0], limit) ? interval : { ...interval, min: 0, isMinOpen: false };
+}
+
+function isRegulated({ analyte }, limit) {
+  return classifyAnalyte(analyte, limit.substance) === "regulated";
 }
 
 function getLayerInterval(findings, limit, line) {
+  if (!findings.some((finding) => isRegulated(finding, limit))) {
+    return UNKNOWN_INTERVAL;
+  }
   const totalIntervals = [];
   const componentIntervals = [];
   for (const analyteFindings of groupFindings(findings, "analyte")) {

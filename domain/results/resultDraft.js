@@ -95,6 +95,7 @@ function parseEntry(line, entry, decimalSeparator) {
 
 // Entries are immutable, so a keystroke parses only the entry that it replaced.
 const evaluationsByEntry = new WeakMap();
+const stoppedEvaluationsByEntry = new WeakMap();
 
 function evaluateEntry(line, entry, decimalSeparator) {
   if (!evaluationsByEntry.has(entry)) {
@@ -110,13 +111,12 @@ function evaluateEntry(line, entry, decimalSeparator) {
   return evaluationsByEntry.get(entry);
 }
 
-function fillPositiveStop(evaluation) {
-  const { line, entry } = evaluation;
-  const { result = null, error = null } = parseEntry(line, {
-    ...entry,
-    disposition: "positive_stop",
-  });
-  return { ...evaluation, result, error };
+function fillPositiveStop({ line, entry }) {
+  if (!stoppedEvaluationsByEntry.has(entry)) {
+    const evaluation = evaluateEntry(line, { ...entry, disposition: "positive_stop" });
+    stoppedEvaluationsByEntry.set(entry, { ...evaluation, entry, isBlank: true });
+  }
+  return stoppedEvaluationsByEntry.get(entry);
 }
 
 /**

@@ -11,13 +11,12 @@ import {
   MAX_SHORT_TEXT_LENGTH,
 } from "../limits";
 import { getJsonByteCount, getLengthMessage, hasErrors } from "../validation";
-import { DISPOSITION_LABELS, isBelowDetection } from "./findings";
+import { DISPOSITION_LABELS, isBelowDetection, NUMERIC_QUALIFIERS } from "./findings";
 import { isAsbestosPositive } from "./intervals";
 
 export const FINDING_COUNT_MESSAGE = `A sample can have at most ${MAX_FINDINGS_PER_SAMPLE} findings`;
 
 const DISPOSITIONS = Object.keys(DISPOSITION_LABELS);
-const NUMERIC_QUALIFIERS = ["measured", "below_detection_limit", "greater_than"];
 const QUALIFIERS = [...NUMERIC_QUALIFIERS, "none_detected", "trace", "rating"];
 const TEXT_FIELDS = ["unit", "analyte", "layer", "rating"];
 const FINDING_FIELDS = ["value", "belowDetection", "qualifier", ...TEXT_FIELDS];

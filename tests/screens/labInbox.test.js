@@ -67,7 +67,7 @@ describe("inbox", () => {
     await pressButton("Scan a label");
     await scanBarcode(device, otherLabOrder.id);
 
-    expect(await screen.findByText("No order in your inbox has this label")).toBeOnTheScreen();
+    expect(await screen.findByText("This label isn't in your inbox")).toBeOnTheScreen();
     expect(screen.queryByText(/NGE-OTHER/)).toBeNull();
   });
 });

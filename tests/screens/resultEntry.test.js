@@ -108,6 +108,17 @@ test("the draft returns after the app is terminated", async () => {
   expect(await screen.findByLabelText(FIRST_RESULT)).toHaveDisplayValue("7.2");
 });
 
+test("a discarded draft does not return", async () => {
+  await openResultEntry([FLOOR_WIPE]);
+  await typeText(FIRST_RESULT, "7.2");
+
+  await pressButton("Discard draft");
+  await pressText("Discard");
+  await pressButton("Enter results");
+
+  expect(await screen.findByLabelText(FIRST_RESULT)).toHaveDisplayValue("");
+});
+
 test.each([
   ["a file that is not a PDF", () => "plain text", /isn't a PDF/],
   ["a 21 MB PDF", () => buildPdfBytes({ byteCount: 21 * 1024 * 1024 }), /larger than 20 MB/],

@@ -18,8 +18,7 @@ import { useRow, useRows } from "../../../hooks/useRows";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
 
 // One message for every cause, so that it reveals nothing about another lab's order.
-const UNKNOWN_LABEL_MESSAGE =
-  "It may be for another lab, or the order hasn't synced yet. Check the ship-to address and try again later.";
+const UNKNOWN_LABEL_MESSAGE = "It may be for another lab, or the order hasn't synced yet.";
 
 const EMPTY_STATES = {
   to_receive: {
@@ -84,7 +83,7 @@ export default function LabInboxScreen({ navigation }) {
         <>
           {isLabelUnknown && (
             <Banner
-              title="No order in your inbox has this label"
+              title="This label isn't in your inbox"
               message={UNKNOWN_LABEL_MESSAGE}
               actionTitle="Dismiss"
               onAction={() => setIsLabelUnknown(false)}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import LabOrderDetails from "../../../components/lab/LabOrderDetails";
 import LabSampleRow from "../../../components/lab/LabSampleRow";
-import RejectedActionBanner from "../../../components/lab/RejectedActionBanner";
+import UnsentActionBanner from "../../../components/lab/UnsentActionBanner";
 import OrderTimeline from "../../../components/orders/OrderTimeline";
 import OrderResults from "../../../components/results/OrderResults";
 import PagedListCard from "../../../components/results/PagedListCard";
@@ -66,7 +66,7 @@ function LabOrder({ order }) {
           message="Don't analyze these samples under this order."
         />
       )}
-      <RejectedActionBanner order={order} />
+      <UnsentActionBanner order={order} />
       {Boolean(order.notes) && (
         <Banner
           tone="info"

@@ -103,8 +103,11 @@ export default function ResultImportScreen({ navigation }) {
           icon="alert-circle-outline"
           tone={tone}
           title={joinParts([`Row ${rowNumber}`, sampleCode])}
-          subtitle={message}
-        />
+        >
+          <AppText variant="detail" color="mutedText">
+            {message}
+          </AppText>
+        </ListRow>
       );
     }
     return (

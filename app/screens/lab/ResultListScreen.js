@@ -18,6 +18,8 @@ import { formatCount } from "../../../utils/format";
 
 // Keeps the focused input above the footer, with the start of the next sample in view.
 const KEYBOARD_OFFSET = 160;
+// The Next key needs its target mounted, even beyond the six stopped samples of a large area.
+const DRAW_DISTANCE = 1000;
 
 function KeyboardScrollView(props) {
   return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
@@ -121,6 +123,7 @@ export default function ResultListScreen({ navigation }) {
     >
       <CardList
         ref={listRef}
+        drawDistance={DRAW_DISTANCE}
         renderScrollComponent={KeyboardScrollView}
         rows={evaluations}
         getRowKey={({ line }) => line.sampleId}
@@ -128,7 +131,9 @@ export default function ResultListScreen({ navigation }) {
           <>
             <StaleDraftBanner draft={draft} order={order} />
             <AppText variant="detail" color="mutedText">
-              {"Type a number, <5, ND or trace. Tap a sample to add layers, taxa or a comment."}
+              {
+                "Type a number, <5, ND or trace. Tap a sample to add layers, taxa or a comment. Your work is kept as a draft."
+              }
             </AppText>
           </>
         }

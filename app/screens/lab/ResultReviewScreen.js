@@ -15,6 +15,7 @@ import { formatResultLines } from "../../../domain/results/formatFinding";
 import { formatLineTitle } from "../../../domain/results/formatSampleLine";
 import { reviewResults } from "../../../domain/results/reviewResults";
 import { validateAmendmentReason } from "../../../domain/results/validateResults";
+import { useSyncStatus } from "../../../hooks/useSyncStatus";
 
 const NO_PDF_CONFIRMATION = {
   title: "Post without a PDF?",
@@ -54,6 +55,7 @@ function ReviewRow({ sample, inspectionNumber }) {
 export default function ResultReviewScreen({ navigation }) {
   const { order, currentResults, draft, evaluations, updateDraft, postDraft } = useResultDraft();
   const { confirmAction, showSuccess } = useFeedback();
+  const { isOnline } = useSyncStatus();
   const listRef = useRef(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isAmendment = order.revision > 0;
@@ -77,7 +79,7 @@ export default function ResultReviewScreen({ navigation }) {
       return;
     }
     await postDraft();
-    showSuccess(isAmendment ? "Amendment posted" : "Results posted");
+    showSuccess(`${isAmendment ? "Amendment" : "Results"} ${isOnline ? "posted" : "queued"}`);
     navigation.popTo("LabOrder", { orderId: order.id });
   }
 

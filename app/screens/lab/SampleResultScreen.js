@@ -5,11 +5,12 @@ import FieldError from "../../../components/form/FieldError";
 import SelectField from "../../../components/form/SelectField";
 import TextField from "../../../components/form/TextField";
 import FindingEditor from "../../../components/lab/FindingEditor";
-import AppText from "../../../components/ui/AppText";
+import LabSampleRow from "../../../components/lab/LabSampleRow";
 import Button from "../../../components/ui/Button";
 import ButtonRow from "../../../components/ui/ButtonRow";
 import Card from "../../../components/ui/Card";
 import Chip from "../../../components/ui/Chip";
+import ListCard from "../../../components/ui/ListCard";
 import Screen from "../../../components/ui/Screen";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useResultDraft } from "../../../context/ResultDraftContext";
@@ -19,7 +20,7 @@ import {
   getUnusedAnalytes,
 } from "../../../domain/results/findingInputs";
 import { DISPOSITION_LABELS, isBulkAsbestosMethod } from "../../../domain/results/findings";
-import { formatLineDetails, formatLineTitle } from "../../../domain/results/formatSampleLine";
+import { formatLineTitle } from "../../../domain/results/formatSampleLine";
 import { SPACING } from "../../../styles/theme";
 import { buildOptions, joinParts } from "../../../utils/format";
 
@@ -75,7 +76,6 @@ function FindingEditors({ evaluation: { line, entry, inputErrors } }) {
             label={analyte}
             aria-label={`Add ${analyte}`}
             icon="add"
-            tone="info"
             onPress={() => handleAddAnalyte(analyte)}
           />
         ))}
@@ -95,7 +95,7 @@ export default function SampleResultScreen({ navigation, route }) {
   const { order, evaluations, updateEntry } = useResultDraft();
   const sampleIndex = evaluations.findIndex(({ line }) => line.sampleId === sampleId);
   const evaluation = evaluations[sampleIndex];
-  const { line, entry, error, inputErrors, isBlank } = evaluation;
+  const { line, entry, result, error, inputErrors, isBlank } = evaluation;
   const nextLine = order.sampleLines[sampleIndex + 1];
   const sampleError = isBlank || inputErrors.length > 0 ? null : error;
   return (
@@ -120,12 +120,15 @@ export default function SampleResultScreen({ navigation, route }) {
         </ButtonRow>
       }
     >
+      <ListCard>
+        <LabSampleRow line={line} condition={order.sampleConditions[sampleId]} />
+      </ListCard>
       <Card>
-        <AppText variant="detail" color="mutedText">
-          {joinParts([line.sampleCode, formatLineDetails(line)])}
-        </AppText>
         <SelectField
           label="Status"
+          hint={
+            isBlank && result !== null && "Left blank, this sample is reported as a positive stop."
+          }
           options={DISPOSITION_OPTIONS}
           isClearable={false}
           value={entry.disposition}

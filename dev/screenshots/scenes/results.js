@@ -72,20 +72,22 @@ export const scenes = [
   {
     name: "entry",
     role: "labStaff",
-    async run({ demo, capture, navigateTo, pressButton, pressText, typeText, scrollToText }) {
+    async run({ page, demo, capture, navigateTo, pressButton, pressText, typeText, scrollToText }) {
       await navigateTo("LabOrder", { orderId: demo.ids.orders.asbestosInAnalysis });
       await pressButton("Enter results");
       await typeText(/^Result for .*-01$/, "5% chrysotile");
       await capture("entry-positive-stop");
-      await typeText(/^Result for .*-04$/, "15abc");
+      // Next skips the six positive-stopped samples.
+      await page.keyboard.press("Enter");
+      await page.keyboard.type("15abc");
       await pressButton("Review");
       await capture("entry-errors");
-      await pressText(/^04 · /);
-      await typeText("Layer for finding 1", "Tile");
+      await pressText(/^08 · /);
+      await typeText("Layer for finding 1", "Sealant");
       await typeText("Result for finding 1", "ND");
       await capture("sample");
       await pressButton("Add layer");
-      await typeText("Layer for finding 2", "Mastic");
+      await typeText("Layer for finding 2", "Base coat");
       await pressButton("Add Chrysotile");
       await typeText("Result for finding 2", "4");
       await scrollToText("Status");

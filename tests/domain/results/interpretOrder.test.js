@@ -203,6 +203,12 @@ describe("lead dust", () => {
     expect(getOutcomes(line, ["19.99", "20"])).toEqual(["does_not_exceed", "exceeds"]);
   });
 
+  test("a low value for another metal says nothing about lead", () => {
+    const sample = interpretTypedResult(FLOOR_WIPE, [{ analyte: "Cadmium", text: "1" }]);
+
+    expect(sample.outcome).toBe("indeterminate");
+  });
+
   test.each(["ppm", "constructor"])("a value in %s is indeterminate", (unit) => {
     expect(interpretTypedResult(FLOOR_WIPE, [{ text: "1", unit }]).outcome).toBe("indeterminate");
   });

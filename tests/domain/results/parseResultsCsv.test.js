@@ -117,6 +117,15 @@ test("a file takes at most 2 MB", () => {
   ]);
 });
 
+test("a file has at most 10,000 rows", () => {
+  const text = `${HEADER}${"\n".repeat(9998)}A,5,%\n`;
+
+  expect(getValues(text)).toEqual([5]);
+  expect(parseResultsCsv(`${text}B,6,%`).errors).toMatchObject([
+    { message: "This file has more than 10,000 rows" },
+  ]);
+});
+
 describe("properties", () => {
   const PARAMETERS = { seed: 20270108, numRuns: 300 };
 

@@ -2,15 +2,25 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useOutboxItem } from "../../hooks/useOutboxItem";
 import { useUnpostedDraft } from "../../hooks/useResultDraftState";
+import { useSyncStatus } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 
-/** Reports a lab action on `order` that the server refused. */
-export default function RejectedActionBanner({ order }) {
+/** Reports a lab action on `order` that is queued offline or that the server refused. */
+export default function UnsentActionBanner({ order }) {
   const navigation = useNavigation();
+  const { isOnline } = useSyncStatus();
   const { item } = useOutboxItem("orders", order.id);
   const { draft } = useUnpostedDraft(order);
-  if (!item?.isFailed) {
+  if (item === null || (isOnline && !item.isFailed)) {
     return null;
+  }
+  if (!item.isFailed) {
+    return (
+      <Banner
+        icon="time-outline"
+        message="Saved on this phone. The inspector will see it when you're back online."
+      />
+    );
   }
   const message = item.lastError.userMessage;
   if (item.name === "postOrderResults" && draft !== null) {
