@@ -87,6 +87,7 @@ function createDatabase(parts) {
     getTime: services.getTime,
     createId: services.createId,
     getRow: cache.getRow,
+    isRowDeleted: (table, id) => cache.getServerRow(table, id)?.deleted === true,
     getRowGroups: cache.getGroups,
     subscribeToRows: cache.subscribe,
     getLoadedKeys: loader.getLoadedKeys,

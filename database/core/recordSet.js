@@ -14,6 +14,27 @@ export async function openRecordSet({ values, name, reportError }) {
   const records = new Map();
   const unreadableIds = new Set();
   const { emit, subscribe } = createEmitter();
+  let deferredRecords = null;
+
+  function publishChange(changedRecords) {
+    if (deferredRecords) {
+      deferredRecords.push(...changedRecords);
+    } else {
+      emit(changedRecords);
+    }
+  }
+
+  /** Notifies subscribers once, after `runChanges` has settled. */
+  async function batchChanges(runChanges) {
+    const changedRecords = [];
+    deferredRecords = changedRecords;
+    try {
+      await runChanges();
+    } finally {
+      deferredRecords = null;
+      emit(changedRecords);
+    }
+  }
 
   async function loadRecord(id) {
     try {
@@ -27,13 +48,13 @@ export async function openRecordSet({ values, name, reportError }) {
       unreadableIds.add(id);
       throw error;
     }
-    emit([records.get(id)]);
+    publishChange([records.get(id)]);
   }
 
   async function putRecord(record) {
     await values.writeValue(keyPrefix + record.id, record);
     records.set(record.id, record);
-    emit([record]);
+    publishChange([record]);
   }
 
   /** Does nothing when the record has been removed. */
@@ -53,7 +74,7 @@ export async function openRecordSet({ values, name, reportError }) {
       records.delete(id);
       unreadableIds.delete(id);
     }
-    emit(removedRecords);
+    publishChange(removedRecords);
   }
 
   const storedIds = values.listKeys(keyPrefix).map((key) => key.slice(keyPrefix.length));
@@ -67,6 +88,7 @@ export async function openRecordSet({ values, name, reportError }) {
     putRecord,
     updateRecord,
     removeRecords,
+    batchChanges,
     /** The listener receives the records that were added, changed or removed. */
     subscribe,
   };

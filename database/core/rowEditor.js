@@ -96,6 +96,15 @@ export function createRowEditor({ member, services, cache, loader, outbox, uploa
     return saveRow(table, { ...row, ...fields, id, orgId, ownerId, createdAt });
   }
 
+  /** Each row is its own atomic write, but screens update once. */
+  function updateRows(table, ids, changes) {
+    return outbox.batchChanges(async () => {
+      for (const id of new Set(ids)) {
+        await updateRow(table, id, changes);
+      }
+    });
+  }
+
   async function deleteRow(table, id) {
     const row = await requireWritableRow(table, id, "delete");
     await saveRow(table, { ...row, deleted: true });
@@ -115,5 +124,5 @@ export function createRowEditor({ member, services, cache, loader, outbox, uploa
     await uploads.removeRecords([mediaKey]);
   }
 
-  return { createRow, updateRow, deleteRow, discardUpload };
+  return { createRow, updateRow, updateRows, deleteRow, discardUpload };
 }

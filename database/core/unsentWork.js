@@ -1,4 +1,5 @@
 import groupBy from "lodash/groupBy";
+import memoize from "lodash/memoize";
 import sortBy from "lodash/sortBy";
 
 import { AppError, getUserMessage } from "../../domain/errors";
@@ -18,6 +19,8 @@ export function buildFailureState(record, error, isFailed) {
 /** Lists, retries and discards outbox items, uploads and conflicts. The caller serializes writes. */
 export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
   const recordSets = { outbox, uploads, conflicts };
+  const getUnsentWork = memoize(listUnsentWork);
+  subscribeToUnsentWork(() => getUnsentWork.cache.clear());
 
   /** Returns the records, commands excepted, of row `rowId` and of its children. */
   function findRowRecords(recordSet, rowId) {
@@ -31,7 +34,7 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
    * Returns `{ items, uploads, conflicts, unreadableRecords }`. A record under a deleted row is left
    * out, and so never sent: the conflict, or the pending deletion, stands for it.
    */
-  function getUnsentWork() {
+  function listUnsentWork() {
     const deletions = conflicts.getRecords().filter((conflict) => conflict.kind === "deleted");
     const remotelyDeletedIds = new Set(deletions.map((conflict) => conflict.rowId));
 

@@ -1,4 +1,3 @@
-import { AppError } from "../../domain/errors";
 import { getMediaFileKey } from "../../domain/media";
 import { createTestOrganization, readRow } from "../support/organization";
 import {
@@ -8,7 +7,7 @@ import {
   hasMediaFile,
   signOrder,
 } from "../support/sync/fieldWork";
-import { createResponseGate, loseRequest } from "../support/sync/requestFaults";
+import { createResponseGate, loseRequest, rejectRequest } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -72,9 +71,7 @@ test("no attempt is spent while the server is unreachable", async () => {
 
 test("a refused photo fails at once and the next one uploads", async () => {
   await addPhoto(phone, inspection);
-  phone.interceptNext("putMedia", () =>
-    Promise.reject(new AppError("Refused", { reason: "invalid_media" })),
-  );
+  phone.interceptNext("putMedia", rejectRequest);
 
   await phone.reconnect();
 

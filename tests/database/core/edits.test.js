@@ -119,6 +119,20 @@ describe("a queued order", () => {
   });
 });
 
+test("an update of many rows notifies subscribers once", async () => {
+  await database.createRow("samples", buildAirSample({ id: "sample-2" }));
+  const listener = jest.fn();
+  database.subscribeToRows(listener);
+
+  await database.updateRows("samples", ["sample-1", "sample-2"], { notes: "Damp" });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(await database.loadChildRows("samples", "inspection-1")).toMatchObject([
+    { notes: "Damp" },
+    { notes: "Damp" },
+  ]);
+});
+
 test("a corrected command replaces the rejected one", async () => {
   await database.enqueueCommand("saveLab", { lab: buildLab({ name: "Brookfeld" }) });
   await store.journal.recordItemFailure(database.getUnsentWork().items.at(-1), new Error(), true);

@@ -10,6 +10,10 @@ export async function loseRequest() {
   throw buildConnectionError();
 }
 
+export async function rejectRequest() {
+  throw new AppError("Injected rejection", { code: "permission-denied" });
+}
+
 export async function loseResponse(sendRequest) {
   await Promise.allSettled([sendRequest()]);
   throw buildConnectionError();

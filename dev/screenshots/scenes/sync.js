@@ -1,0 +1,93 @@
+import { readRow, writeRows } from "../../emulatorAdmin";
+
+async function editOnAnotherDevice(table, id, changes) {
+  const row = await readRow(table, id);
+  await writeRows(table, [{ ...row, ...changes }]);
+}
+
+async function renameSite({ demo, navigateTo, typeText, pressButton }) {
+  await navigateTo("SiteEditor", { siteId: demo.ids.sites.warehouse });
+  await typeText("Name", "Canal Warehouse, east building");
+  await typeText("Notes", "Gate code 4411. Ask for Luis at the loading dock.");
+  await pressButton("Save site");
+}
+
+async function moveSample({ demo, navigateTo, typeText, pressButton }, inspectionName) {
+  await navigateTo("SampleEditor", {
+    inspectionId: demo.ids.inspections[inspectionName],
+    sampleId: demo.ids.samples[inspectionName][0],
+  });
+  await typeText("Location", "Boiler room, north wall");
+  await pressButton("Save");
+}
+
+async function makeOfflineEdits(scene) {
+  await renameSite(scene);
+  await scene.waitForText("Offline · pending 1");
+  await moveSample(scene, "moldDraft");
+  await scene.waitForText("Offline · pending 2");
+  await moveSample(scene, "asbestosDraft");
+  await scene.waitForText("Offline · pending 3");
+  await scene.navigateTo("Camera", { inspectionId: scene.demo.ids.inspections.asbestosDraft });
+  await scene.pressButton("Shutter");
+  await scene.pressButton("Keep photo");
+  await scene.pressButton("Done");
+  await scene.waitForText("Offline · pending 4");
+}
+
+async function makeConflictingEdits({ ids }) {
+  await editOnAnotherDevice("sites", ids.sites.warehouse, {
+    notes: "Gate code 9020",
+    updatedAt: Date.now(),
+  });
+  await editOnAnotherDevice("samples", ids.samples.moldDraft[0], { orderId: ids.orders.submitted });
+  await editOnAnotherDevice("inspections", ids.inspections.asbestosDraft, { deleted: true });
+}
+
+// A change of role starts the download again, and these requests keep it from finishing.
+async function startStalledDownload({ page, demo }) {
+  await page.evaluate(() => {
+    const { remoteDatabase } = window.preview.services;
+    const { fetchRows } = remoteDatabase;
+    remoteDatabase.fetchRows = (request) =>
+      request.table === "results" ? new Promise(() => {}) : fetchRows(request);
+  });
+  await editOnAnotherDevice("members", demo.users.inspector.uid, { role: "admin" });
+}
+
+export const scenes = [
+  {
+    name: "states",
+    role: "inspector",
+    async run(scene) {
+      const { capture, navigateTo, pressButton, scrollToText, setOnline, waitForText } = scene;
+      await setOnline(false);
+      await makeOfflineEdits(scene);
+      await navigateTo("Sync");
+      await capture("offline");
+
+      await makeConflictingEdits(scene.demo);
+      await setOnline(true);
+      await waitForText(/^This was deleted/);
+      await waitForText("1 item not sent");
+      await waitForText("Gate code 9020");
+      await capture("failed");
+      await scrollToText("Changed on two devices");
+      await capture("conflicts");
+
+      await pressButton(/^Discard Inspection/);
+      await capture("discard");
+      await pressButton("Discard");
+      for (const label of [/^Discard Canal/, /^Discard Sample/]) {
+        await pressButton(label);
+        await pressButton("Discard");
+      }
+      await waitForText("Up to date");
+      await capture("synced");
+
+      await startStalledDownload(scene);
+      await waitForText(/^\d{2,} records downloaded/);
+      await capture("first-download");
+    },
+  },
+];
