@@ -26,7 +26,7 @@ export function createCommandPusher({ services, connection, journal, puller, upl
       await connection.runRequest(() => services.callFunction(item.name, item.payload));
       return true;
     } catch (error) {
-      await journal.recordItemFailure(item, error, isPermanentError(error));
+      await journal.recordItemFailures([item], error, isPermanentError(error));
       if (isPermanentError(error)) {
         return false;
       }

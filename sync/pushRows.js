@@ -57,9 +57,7 @@ export function createRowPusher({ services, connection, journal }) {
     if (isRejected && items.length > 1) {
       return pushBatches(items.map((item) => [item]));
     }
-    for (const item of items) {
-      await journal.recordItemFailure(item, error, isRejected);
-    }
+    await journal.recordItemFailures(items, error, isRejected);
     return isRejected ? [] : items.map((item) => ({ item, error }));
   }
 
@@ -69,7 +67,7 @@ export function createRowPusher({ services, connection, journal }) {
       const [rejectedPlans, acceptedPlans] = partition(await commitBatch(items), "error");
       await journal.completeRowPush(acceptedPlans);
       for (const { item, error } of rejectedPlans) {
-        await journal.recordItemFailure(item, error, true);
+        await journal.recordItemFailures([item], error, true);
       }
       return [];
     } catch (error) {

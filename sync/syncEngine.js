@@ -56,11 +56,15 @@ export function startSyncEngine(accountParts) {
     }
   }
 
+  function resetConnection() {
+    return services.remoteDatabase.resetConnection().catch(reportUnexpectedError);
+  }
+
   async function handleNetworkState(hasNetwork) {
     const wasOffline = !connection.isOnline();
     connection.setHasNetwork(hasNetwork);
     if (wasOffline && connection.canSend()) {
-      await services.remoteDatabase.resetConnection().catch(reportUnexpectedError);
+      await resetConnection();
     }
     await runSync();
   }
@@ -75,7 +79,7 @@ export function startSyncEngine(accountParts) {
     if (connection.canSend() && !connection.isOnline()) {
       reconnectTimer = timers.setTimeout(() => {
         scheduleReconnect(attemptCount + 1);
-        checkNetworkAndSync();
+        resetConnection();
       }, getRetryDelay(attemptCount));
     }
   }

@@ -75,7 +75,11 @@ export function createUploadQueue(parts) {
       await recordAttempt(upload, error);
       return;
     }
-    await journal.completeUpload(upload);
+    const isDeleted = await journal.completeUpload(upload);
+    if (isDeleted) {
+      // The server's trigger may have handled the tombstone before these bytes arrived.
+      await connection.runRequest(() => parts.mediaStore.remove(upload.id));
+    }
   }
 
   async function uploadPhotos() {

@@ -1,11 +1,15 @@
+import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
 import pick from "lodash/pick";
 
 import { buildMediaKey } from "../../domain/media";
 import { getClientFields, TABLES } from "./tables";
 
-const ID_FIELDS = ["id", "inspectionId", "sampleId", "homogeneousAreaId"];
-const DRAFT_FIELDS = { status: "draft", completedAt: null };
+const REFERENCE_FIELDS = ["inspectionId", "sampleId", "homogeneousAreaId"];
+
+export function getDeletionConflictId(rowId) {
+  return `deleted/${rowId}`;
+}
 
 /**
  * Builds the record that keeps `row`, a version that lost. `kind` is `superseded` (this device's
@@ -13,7 +17,7 @@ const DRAFT_FIELDS = { status: "draft", completedAt: null };
  */
 export function buildConflict({ kind, table, row, savedAt }) {
   return {
-    id: kind === "deleted" ? `${kind}/${row.id}` : `${kind}/${row.id}/${row.updatedAt}`,
+    id: kind === "deleted" ? getDeletionConflictId(row.id) : `${kind}/${row.id}/${row.updatedAt}`,
     kind,
     table,
     rowId: row.id,
@@ -21,6 +25,26 @@ export function buildConflict({ kind, table, row, savedAt }) {
     payload: getClientFields(table, row),
     savedAt,
   };
+}
+
+function buildCopy({ table, payload }, newIds) {
+  const id = newIds[payload.id];
+  if (table === "inspections") {
+    return { ...payload, id, status: "draft", completedAt: null };
+  }
+  const copy = { ...payload, id };
+  if (newIds[payload.inspectionId]) {
+    // A sibling with no new ID was deleted with the inspection.
+    Object.assign(
+      copy,
+      mapValues(pick(payload, REFERENCE_FIELDS), (oldId) => newIds[oldId] ?? null),
+    );
+  }
+  if (table === "photos") {
+    // The server removes the bytes of a deleted photo, so the copy needs its own media key.
+    copy.remoteKey = buildMediaKey({ orgId: copy.orgId, kind: "photo", uid: copy.ownerId, id });
+  }
+  return copy;
 }
 
 /** Restores or discards losing versions. The caller serializes the calls. */
@@ -34,37 +58,31 @@ export function createConflictResolver(parts) {
     return conflicts.getRecord(conflict.id).newIds;
   }
 
-  async function createCopy(table, row) {
-    if (table !== "photos") {
-      await editor.createRow(table, row);
-      return;
-    }
-    // The server removes the bytes of a deleted photo, so the copy needs its own media key.
-    const remoteKey = buildMediaKey({
-      orgId: row.orgId,
-      kind: "photo",
-      uid: row.ownerId,
-      id: row.id,
-    });
-    await mediaFiles.copyFile(row.remoteKey, remoteKey);
-    await editor.createRow(table, { ...row, remoteKey });
-  }
-
   // A tombstone is permanent, so deleted work returns under new IDs.
   async function restoreDeletedRow(conflict) {
     const children = Object.values(unsentWork.getUnsentChildren(conflict.rowId)).flat();
-    const newIds = await assignNewIds(conflict, [conflict, ...children]);
-    const overrides = conflict.table === "inspections" ? DRAFT_FIELDS : null;
-    await createCopy(conflict.table, {
-      ...conflict.payload,
-      ...overrides,
-      id: newIds[conflict.rowId],
-    });
-    for (const { table, payload } of children) {
-      const references = mapValues(pick(payload, ID_FIELDS), (id) => newIds[id] ?? null);
-      await createCopy(table, { ...payload, ...references });
+    const records = [conflict, ...children];
+    const newIds = await assignNewIds(conflict, records);
+    for (const record of records) {
+      const copy = buildCopy(record, newIds);
+      if (record.table === "photos") {
+        await mediaFiles.copyFile(record.payload.remoteKey, copy.remoteKey);
+      }
+      await editor.createRow(record.table, copy);
+    }
+    for (const version of findOtherVersions(conflict.rowId, records)) {
+      await conflicts.putRecord(buildConflict({ ...version, row: buildCopy(version, newIds) }));
     }
     await unsentWork.discardRow(conflict.rowId);
+  }
+
+  /** Returns the unresolved edit conflicts whose rows `records` restore in another version. */
+  function findOtherVersions(rowId, records) {
+    const payloadsByRowId = new Map(records.map((record) => [record.rowId, record.payload]));
+    return unsentWork
+      .findRowRecords(conflicts, rowId)
+      .filter((version) => version.kind !== "deleted" && payloadsByRowId.has(version.rowId))
+      .filter((version) => !isEqual(version.payload, payloadsByRowId.get(version.rowId)));
   }
 
   async function restoreConflict(id) {

@@ -1,15 +1,19 @@
 import mapValues from "lodash/mapValues";
 
 import { AppError } from "../../domain/errors";
+import { getDeletionConflictId } from "./conflictResolver";
 import { INITIAL_RETRY_STATE } from "./outbox";
 import { findLockError } from "./rowLocks";
 import { getClientFields, TABLES } from "./tables";
 
 /** Turns edits of owned rows into outbox items. The caller serializes the calls. */
-export function createRowEditor({ member, services, cache, loader, outbox, uploads, mediaFiles }) {
+export function createRowEditor(parts) {
+  const { member, services, cache, loader, outbox, uploads, conflicts, mediaFiles } = parts;
+
   async function requireOwnRow(table, id) {
     const row = await loader.loadRow(table, id);
-    if (!row) {
+    // A conflict is stored before its tombstone, and the app can be terminated in between.
+    if (!row || conflicts.getRecord(getDeletionConflictId(id))) {
       throw new AppError(`Row ${id} of ${table} does not exist`, { code: "not-found" });
     }
     if (row.ownerId !== member.id) {

@@ -62,14 +62,23 @@ export function createSyncJournal(parts) {
     });
   }
 
-  async function recordItemFailure(item, error, isFailed) {
-    if (isCurrentRevision(item)) {
-      await outbox.updateRecord(item.id, buildFailureState(item, error, isFailed));
-    }
+  function recordItemFailures(items, error, isFailed) {
+    return outbox.batchChanges(async () => {
+      for (const item of items.filter(isCurrentRevision)) {
+        await outbox.updateRecord(item.id, buildFailureState(item, error, isFailed));
+      }
+    });
   }
 
   function recordUploadFailure(upload, error, isFailed) {
     return uploads.updateRecord(upload.id, buildFailureState(upload, error, isFailed));
+  }
+
+  /** Returns whether the photo was deleted while its file was in flight. */
+  async function completeUpload(upload) {
+    const isDeleted = uploads.getRecord(upload.id) === null;
+    await uploads.removeRecords([upload.id]);
+    return isDeleted;
   }
 
   return {
@@ -78,10 +87,10 @@ export function createSyncJournal(parts) {
     ...parts.serializeEdits({
       beginRowPush,
       beginCommand,
-      recordItemFailure,
+      recordItemFailures,
       recordUploadFailure,
       completeCommand: (item) => acknowledgeItems([item]),
-      completeUpload: (upload) => uploads.removeRecords([upload.id]),
+      completeUpload,
       saveConflict: conflicts.putRecord,
       removeConflict: (conflict) => conflicts.removeRecords([conflict.id]),
     }),

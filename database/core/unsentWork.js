@@ -64,13 +64,10 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
 
   /** Returns `{ [table]: records }` for the children of `inspectionId` that have unsent work. */
   function getUnsentChildren(inspectionId) {
-    const deletions = findRowRecords(conflicts, inspectionId).filter(
-      (conflict) => conflict.kind === "deleted",
-    );
     // In ascending precedence: an outbox item holds a row's latest version.
     const records = [
       ...findRowRecords(uploads, inspectionId),
-      ...deletions,
+      ...sortBy(findRowRecords(conflicts, inspectionId), ({ kind }) => kind === "deleted"),
       ...findRowRecords(outbox, inspectionId),
     ];
     const latestRecords = [...new Map(records.map((record) => [record.rowId, record])).values()];

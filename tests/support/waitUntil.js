@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-const POLL_INTERVAL_MS = 20;
+const MIN_POLL_INTERVAL_MS = 10;
+const MAX_POLL_INTERVAL_MS = 250;
 const DEFAULT_TIMEOUT_MS = 90_000;
 
 /** Repeats `runAssertions` until it stops throwing, and rethrows its error after `timeoutMs`. */
 export async function waitUntil(runAssertions, timeoutMs = DEFAULT_TIMEOUT_MS) {
   const deadline = Date.now() + timeoutMs;
-  for (;;) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
     try {
       return await runAssertions();
     } catch (error) {
@@ -14,6 +15,6 @@ export async function waitUntil(runAssertions, timeoutMs = DEFAULT_TIMEOUT_MS) {
         throw error;
       }
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(Math.min(attemptCount * MIN_POLL_INTERVAL_MS, MAX_POLL_INTERVAL_MS));
   }
 }

@@ -1,3 +1,4 @@
+import { buildConflict } from "../../../database/core/conflictResolver";
 import { buildInspection } from "../../support/factories/inspections";
 import { buildLab } from "../../support/factories/labs";
 import { buildTestOrder } from "../../support/factories/orders";
@@ -133,9 +134,27 @@ test("an update of many rows notifies subscribers once", async () => {
   ]);
 });
 
+test("restoring a deleted inspection carries over the unresolved conflicts of its samples", async () => {
+  const row = buildAirSample({ locationDesc: "Attic" });
+  await store.journal.saveConflict(
+    buildConflict({ kind: "overwritten", table: "samples", row, savedAt: 1 }),
+  );
+  await store.journal.storeServerRows("inspections", [{ id: "inspection-1", deleted: true }]);
+
+  await database.restoreConflict(database.getUnsentWork().conflicts[0].id);
+
+  const [{ rowId, payload }] = database.getUnsentWork().conflicts;
+  expect(payload.locationDesc).toBe("Attic");
+  expect(database.getRow("samples", rowId).locationDesc).toBe("Room 104");
+});
+
 test("a corrected command replaces the rejected one", async () => {
   await database.enqueueCommand("saveLab", { lab: buildLab({ name: "Brookfeld" }) });
-  await store.journal.recordItemFailure(database.getUnsentWork().items.at(-1), new Error(), true);
+  await store.journal.recordItemFailures(
+    database.getUnsentWork().items.slice(-1),
+    new Error(),
+    true,
+  );
 
   await database.enqueueCommand("saveLab", { lab: buildLab({ name: "Brookfield" }) });
 

@@ -60,6 +60,17 @@ describe("termination", () => {
   });
 });
 
+test("an edit is refused once its row's deletion is known, before the tombstone is stored", async () => {
+  const site = await addSite(store);
+  const { database } = await terminateDuring(1, () =>
+    store.journal.storeServerRows("sites", [{ id: site.id, deleted: true }]),
+  );
+
+  const save = database.updateRow("sites", site.id, { notes: "Gate code 4411" });
+
+  await expect(save).rejects.toMatchObject({ code: "not-found" });
+});
+
 describe.each(CORRUPT_VALUES)("the corrupt value %j", (corruptValue) => {
   test("in the outbox is listed, kept, and hides no other item", async () => {
     await addSite(store, { name: "Canal Warehouse" });

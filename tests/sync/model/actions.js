@@ -26,6 +26,13 @@ function markTokensRemoved(world, rows) {
   rows.flatMap(readTokens).forEach((token) => world.removedTokens.add(token));
 }
 
+function getConflictVersions(client, id) {
+  const { conflicts } = client.getUnsentWork();
+  return conflicts
+    .filter(({ rowId, inspectionId }) => rowId === id || inspectionId === id)
+    .map((conflict) => conflict.payload);
+}
+
 const INSPECTION_ACTIONS = {
   editInspection: (context) => editRow(context, "inspections", context.inspection.id),
 
@@ -42,14 +49,16 @@ const INSPECTION_ACTIONS = {
   async deleteSample({ world, client, samples, choice }) {
     const sample = chooseRow(samples, choice);
     if (sample) {
+      const versions = getConflictVersions(client, sample.id);
       await client.database.deleteRow("samples", sample.id);
-      markTokensRemoved(world, [sample]);
+      markTokensRemoved(world, [sample, ...versions]);
     }
   },
 
   async deleteInspection({ world, client, inspection, samples }) {
+    const versions = getConflictVersions(client, inspection.id);
     await client.database.deleteRow("inspections", inspection.id);
-    markTokensRemoved(world, [inspection, ...samples]);
+    markTokensRemoved(world, [inspection, ...samples, ...versions]);
   },
 
   async submitOrder({ client, inspection, samples, choice }) {

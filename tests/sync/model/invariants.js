@@ -84,10 +84,7 @@ function getLiveRows(server) {
 
 function getRowsVisibleInSync(client) {
   const { items, conflicts } = client.getUnsentWork();
-  const restorableChildren = conflicts
-    .filter((conflict) => conflict.kind === "deleted")
-    .flatMap(({ rowId }) => Object.values(client.database.getUnsentChildren(rowId)).flat());
-  return [...items, ...conflicts, ...restorableChildren].map((record) => record.payload);
+  return [...items, ...conflicts].map((record) => record.payload);
 }
 
 /** A saved edit is on the server, visible in Sync, or removed by a later choice of the user. */

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { getReadyItems } from "../../../sync/dependencies";
 import { waitUntil } from "../../support/waitUntil";
 import { performAction } from "./actions";
 import { FAULTS } from "./faults";
@@ -77,11 +78,39 @@ async function runStep(world, step) {
   await checkStep(world);
 }
 
+/** Only rejected items, and those that wait for one, may remain. */
 function drainOutbox(client) {
   return waitUntil(async () => {
     await client.reconnect();
-    expect(client.getStatus()).toMatchObject({ pendingCount: 0, pullErrorMessage: null });
+    expect(getReadyItems(client.getUnsentWork().items)).toEqual([]);
+    expect(client.getStatus().pullErrorMessage).toBeNull();
   });
+}
+
+async function settleWorld(world) {
+  for (const client of world.clients) {
+    await drainOutbox(client);
+  }
+  await checkStep(world);
+  // Listeners and triggers are still running, so the final state is awaited.
+  return waitUntil(async () => {
+    const server = await readServerState(world);
+    checkOrderRecords(server);
+    await Promise.all(world.clients.map((client) => checkConvergence(client, server)));
+    return server;
+  });
+}
+
+/** Work under a tombstone counts as kept only if Restore brings it back. Returns whether any did. */
+async function restoreDeletedWork({ clients }) {
+  const restorations = clients.flatMap(({ database }) =>
+    database
+      .getUnsentWork()
+      .conflicts.filter((conflict) => conflict.kind === "deleted")
+      .map((conflict) => database.restoreConflict(conflict.id)),
+  );
+  await Promise.all(restorations);
+  return restorations.length > 0;
 }
 
 /** Runs `steps`, ends every fault, and checks the state that the devices and the server reach. */
@@ -91,17 +120,11 @@ export async function runSchedule(participants, steps) {
     for (const step of steps) {
       await runStep(world, step);
     }
-    for (const client of world.clients) {
-      await drainOutbox(client);
+    let server = await settleWorld(world);
+    if (await restoreDeletedWork(world)) {
+      server = await settleWorld(world);
     }
-    await checkStep(world);
-    // Listeners and triggers are still running, so the final state is awaited.
-    await waitUntil(async () => {
-      const server = await readServerState(world);
-      checkOrderRecords(server);
-      await Promise.all(world.clients.map((client) => checkConvergence(client, server)));
-    });
-    checkNoEditLost(world, await readServerState(world));
+    checkNoEditLost(world, server);
   } finally {
     await Promise.all(world.clients.map((client) => client.close()));
   }
