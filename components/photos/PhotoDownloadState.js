@@ -22,7 +22,7 @@ export default function PhotoDownloadState({ error, onRetry }) {
     <View style={styles.state}>
       <Icon name="cloud-offline-outline" size={48} color="onMedia" />
       <AppText variant="heading" color="onMedia" isCentered>
-        This photo isn&apos;t on your phone yet
+        Not downloaded yet
       </AppText>
       <AppText color="onMedia" isCentered>
         {getUserMessage(error)}

@@ -14,6 +14,9 @@ async function startPreview() {
   const services = await createPreviewServices();
   const navigationRef = createNavigationContainerRef();
 
+  // Closes the listeners' channel, which the emulator would otherwise keep forever.
+  window.addEventListener("pagehide", services.remoteDatabase.resetConnection);
+
   // The screenshot runner drives the app through this object.
   window.preview = {
     services,

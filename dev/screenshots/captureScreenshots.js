@@ -9,12 +9,15 @@ import { isPortInUse } from "../scripts/prerequisites";
 import { runScript } from "../scripts/processes";
 import { seedDemoOrganization } from "../seed/seedDemoOrganization";
 import { createActions } from "./actions";
-import { loadPreview, openPhone } from "./phone";
+import { closePhone, loadPreview, openPhone } from "./phone";
 import { captureVariants, VARIANTS } from "./variants";
 
 const SCENE_DIRECTORY = path.resolve("dev/screenshots/scenes");
 const OUTPUT_DIRECTORY = "screenshots";
 const MAX_PROBLEM_LENGTH = 1200;
+
+// The seed and the browser must agree on the time zone, or the demo work falls outside office hours.
+process.env.TZ = "America/New_York";
 
 function assertKnownNames(kind, names, knownNames) {
   const unknownName = names.find((name) => !knownNames.includes(name));
@@ -80,7 +83,7 @@ async function runScene(scene, { browser, demo, variantNames }) {
     problems.add(`${error.message}\nSee ${failurePath}`);
     await page.screenshot({ path: failurePath });
   }
-  await page.context().close();
+  await closePhone(phone);
   return [...problems];
 }
 

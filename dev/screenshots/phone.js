@@ -3,6 +3,7 @@ import { applyVariant, PIXEL_RATIO } from "./variants";
 
 const ACTION_TIMEOUT_MS = 20_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
+const REQUEST_FLUSH_MS = 500;
 
 // Libraries log these because they run in a browser with reduced motion.
 const LIBRARY_WARNING_PATTERN =
@@ -22,18 +23,34 @@ function collectProblems(page) {
   return problems;
 }
 
+/**
+ * Runs in the page. react-native-web resubscribes to the colour scheme on every render, so a child
+ * misses the change that re-renders its parent. Calling all listeners from one event prevents that.
+ */
+function batchMediaQueryListeners() {
+  MediaQueryList.prototype.addListener = function (listener) {
+    this.listeners ??= new Set();
+    this.listeners.add(listener);
+    this.onchange = (event) => [...this.listeners].forEach((callback) => callback(event));
+  };
+  MediaQueryList.prototype.removeListener = function (listener) {
+    this.listeners?.delete(listener);
+  };
+}
+
 /** Opens a page with empty storage. `problems` collects the app's console errors and warnings. */
 export async function openPhone(browser, variant) {
   const context = await browser.newContext({
     deviceScaleFactor: PIXEL_RATIO,
     reducedMotion: "reduce",
     locale: "en-US",
-    timezoneId: "America/New_York",
+    timezoneId: process.env.TZ,
   });
   const page = await context.newPage();
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Without its WebSocket, Metro cannot reload the page when a source file changes during a scene.
   await page.routeWebSocket(/./, () => {});
+  await page.addInitScript(batchMediaQueryListeners);
 
   const phone = {
     page,
@@ -54,4 +71,13 @@ export async function loadPreview(page) {
     throw new Error(`Metro could not build the preview: ${(await response.text()).slice(0, 600)}`);
   }
   await page.waitForFunction(() => Boolean(window.preview));
+}
+
+/** Stops the app's listeners first: the emulator keeps those of a closed page and slows down. */
+export async function closePhone({ page }) {
+  await page.evaluate(() => window.preview?.services.network.setOnline(false));
+  await page.waitForTimeout(REQUEST_FLUSH_MS);
+  await page.evaluate(() => window.preview?.services.remoteDatabase.resetConnection());
+  await page.waitForTimeout(REQUEST_FLUSH_MS);
+  await page.context().close();
 }

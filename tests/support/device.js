@@ -152,7 +152,7 @@ export async function createTestDevice({
       openDevices.delete(device);
       appProcess.terminate();
       await deleteApp(appProcess.clients.app);
-      proxy.close();
+      await proxy.close();
     },
   };
   openDevices.add(device);

@@ -27,10 +27,12 @@ function forwardGrpcCall(stream, headers, session) {
     }
   }
 
+  // The upstream call is ended, not cancelled: in the emulator, a cancelled Listen call can make
+  // another client's commit fail.
   function interruptCall() {
-    upstream.unpipe(stream);
+    upstream.unpipe(stream).resume();
     stream.unpipe(upstream).resume();
-    upstream.close(http2.constants.NGHTTP2_CANCEL);
+    upstream.end();
     stream.end();
   }
 
@@ -110,10 +112,10 @@ export async function startEmulatorProxy() {
       }
     },
 
-    close() {
+    async close() {
       servers.forEach((server) => server.close());
       sockets.forEach((socket) => socket.destroy());
-      firestoreSession.destroy();
+      await new Promise((resolve) => firestoreSession.close(resolve));
     },
   };
 }

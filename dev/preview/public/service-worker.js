@@ -19,6 +19,11 @@ self.addEventListener("message", (event) => event.waitUntil(self.clients.claim()
 
 self.addEventListener("fetch", (event) => {
   const url = new URL(event.request.url);
+  // The app stops listening when it goes offline. The emulator must receive that message, or it
+  // queues every later change for the abandoned channel and slows down.
+  if (url.pathname.endsWith("/Listen/channel")) {
+    return;
+  }
   if (url.origin !== self.location.origin) {
     event.respondWith(forwardRequest(event.request));
   } else if (url.pathname.startsWith(DEVICE_PATH)) {
