@@ -2,6 +2,7 @@ import { AppError } from "../domain/errors";
 import { createEmitter } from "../utils/emitter";
 import { createPuller } from "./pull";
 import { createPusher } from "./push";
+import { getRetryDelay } from "./retryPolicy";
 import { summarizeUnsentWork } from "./syncStatus";
 
 const SYNC_INTERVAL_MS = 60_000;
