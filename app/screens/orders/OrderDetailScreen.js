@@ -10,6 +10,7 @@ import OrderStatusChip from "../../../components/orders/OrderStatusChip";
 import OrderTimeline from "../../../components/orders/OrderTimeline";
 import ReceiptProblems from "../../../components/orders/ReceiptProblems";
 import OrderResults from "../../../components/results/OrderResults";
+import Button from "../../../components/ui/Button";
 import ListCard from "../../../components/ui/ListCard";
 import ListRow from "../../../components/ui/ListRow";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
