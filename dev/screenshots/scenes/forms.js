@@ -17,6 +17,25 @@ function buildXrfReadings(readingCount) {
   }));
 }
 
+function buildLongTemplate(orgId) {
+  const fields = Array.from({ length: 500 }, (_, index) => ({
+    key: `point${index + 1}`,
+    label: `Point ${index + 1}`,
+    type: "number",
+    unit: "%",
+    required: index + 1 === 450,
+  }));
+  return {
+    id: randomUUID(),
+    orgId,
+    specialty: "mold",
+    version: 9,
+    sections: [],
+    fields,
+    createdAt: Date.now(),
+  };
+}
+
 /** Stores a draft modelled on one of the demo inspector's inspections, and opens it. */
 async function openDraft({ demo, navigateTo }, overrides) {
   const inspection = await readRow("inspections", demo.ids.inspections.moldDraft);
@@ -143,6 +162,15 @@ async function captureOtherForms(scene) {
   await openDraft(scene, { specialty: "mold", templateVersion: 9 });
   await waitForText("Sync now");
   await capture("template-not-downloaded");
+
+  await writeRows("templates", [buildLongTemplate(scene.demo.users.inspector.member.orgId)]);
+  await pressButton("Complete");
+  const errorElement = await scene.page.getByText("Enter the point 450").elementHandle();
+  await scene.page.waitForFunction(
+    (element) => element.getBoundingClientRect().top < innerHeight / 2,
+    errorElement,
+  );
+  await capture("long-form-error");
 }
 
 async function captureFailedSave(scene) {
