@@ -70,7 +70,7 @@ export function createConnection({ services, uid, timers }) {
     isOnline: () => state.hasNetwork !== false && state.isReachable,
     isListening: () => state.isListening,
     isClosed: () => state.isClosed,
-    setHasNetwork: (hasNetwork) => updateState({ hasNetwork }),
+    setHasNetwork: (hasNetwork) => updateState({ hasNetwork: hasNetwork ?? true }),
     markListenerConnected: () => updateState({ isListening: true, isReachable: true }),
     markListenerDisconnected: () => updateState({ isListening: false, isReachable: false }),
     markListenerStopped: () => updateState({ isListening: false }),

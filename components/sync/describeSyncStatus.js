@@ -33,7 +33,14 @@ export function describeSyncStatus(status, needsSignIn) {
   }
   if (state === "offline") {
     const label = pendingCount > 0 ? `Offline · pending ${pendingCount}` : "Offline";
-    return { label, headline: "You're offline", tone: "neutral", icon: "cloud-offline-outline" };
+    const shortLabel = pendingCount > 0 ? `Offline · ${pendingCount}` : label;
+    return {
+      label,
+      shortLabel,
+      headline: "You're offline",
+      tone: "neutral",
+      icon: "cloud-offline-outline",
+    };
   }
   if (state === "pending") {
     const headline = `${formatCount(pendingCount, "item")} to send`;

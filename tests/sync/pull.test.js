@@ -143,6 +143,19 @@ test("a row that met a full disk is pulled again", async () => {
   await phone.waitForStatus({ pullErrorMessage: null });
 });
 
+test("a weak signal shows as offline, and ends without a network event", async () => {
+  const phone = await startSyncClient(inspector);
+  phone.device.setServerReachable(false);
+  await phone.waitForStatus({ state: "offline" });
+  const site = await addSite(phone);
+
+  phone.device.setServerReachable(true);
+  phone.timers.advanceTime(1000);
+
+  await phone.waitForStatus({ state: "synced" });
+  expect(await readRow("sites", site.id)).toMatchObject({ name: site.name });
+});
+
 test("a malformed row is skipped and reported, and the rest are stored", async () => {
   const [site] = await writeSitesOfAges([0]);
   await writeRows("sites", [{ id: randomUUID(), orgId, name: { first: "Canal" } }]);

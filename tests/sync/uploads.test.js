@@ -1,3 +1,4 @@
+import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { getMediaFileKey } from "../../domain/media";
 import { createTestOrganization, readRow } from "../support/organization";
 import {
@@ -112,6 +113,20 @@ test("deleting a photo drops its upload and its file", async () => {
 
   expect(getUploads()).toEqual([]);
   expect(await hasMediaFile(phone, photo.remoteKey)).toBe(false);
+});
+
+test("a photo deleted during its upload leaves no bytes on the server", async () => {
+  const gate = createResponseGate();
+  phone.interceptNext("putMedia", gate.interceptRequest);
+  await phone.reconnect();
+  await gate.arrival;
+
+  await phone.database.deleteRow("photos", photo.id);
+  gate.releaseResponse();
+
+  await waitUntil(async () =>
+    expect((await requestMediaAs(phone.user, "GET", photo.remoteKey)).status).toBe(404),
+  );
 });
 
 test("freeing space removes only the files that are on the server", async () => {
