@@ -88,6 +88,7 @@ export function createRemoteDatabase(firestore) {
       : buildQuery(request);
     // A cached snapshot can be partial, so its changes wait for the next one from the server.
     const changedSnapshotsById = new Map();
+    let hasConnected = false;
 
     function handleSnapshot(snapshot) {
       const changedSnapshots = request.documentId
@@ -95,9 +96,13 @@ export function createRemoteDatabase(firestore) {
         : snapshot.docChanges().flatMap((change) => (change.type === "removed" ? [] : change.doc));
       changedSnapshots.forEach((changed) => changedSnapshotsById.set(changed.id, changed));
       if (snapshot.metadata.fromCache) {
-        onDisconnect();
+        // Before it connects, the SDK reports rows that it has cached even when it is online.
+        if (hasConnected || !changedSnapshots.some((changed) => changed.exists())) {
+          onDisconnect();
+        }
         return;
       }
+      hasConnected = true;
       const rows = [...changedSnapshotsById.values()].map(readRow).filter(Boolean);
       changedSnapshotsById.clear();
       onRows(rows);
