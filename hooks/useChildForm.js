@@ -1,25 +1,45 @@
+import isEmpty from "lodash/isEmpty";
 import pickBy from "lodash/pickBy";
 import { useState } from "react";
 
+import { useServices } from "../context/ServicesContext";
+import { hasErrors } from "../domain/validation";
 import { NEW_ROW_KEY } from "./useChildDrafts";
 import { useForm } from "./useForm";
 
 /**
- * `useForm` for a sample or an area, with every entry kept in `childDrafts` (a loaded result of
- * `useChildDrafts`) until it is saved. `storedValues` is null for a new row.
- * A submit calls `saveValues(values)`, then `onSaved(row, submitOptions)`.
+ * `useForm` for the row `rowId` of `rows`, or for a new row that starts with `suggestFields()`.
+ * Every entry stays in `childDrafts`, a loaded result of `useChildDrafts`, until it is saved.
+ * `buildValues(row)` returns form values. A submit calls `saveValues(values)` and then
+ * `onSaved(row, submitOptions)`.
  */
 export function useChildForm({
   childDrafts,
-  storedValues,
-  buildNewValues,
+  rows,
+  rowId,
+  suggestFields,
+  buildValues,
   validate,
   saveValues,
   onSaved,
 }) {
+  const { createId } = useServices();
   const { drafts, setRowDraft } = childDrafts;
+
+  function findStoredValues(id) {
+    const row = rows.find((candidate) => candidate.id === id);
+    return row ? buildValues(row) : null;
+  }
+
+  function buildNewValues(fields = suggestFields()) {
+    return buildValues({ ...fields, id: createId() });
+  }
+
+  const [uneditedValues, setUneditedValues] = useState(
+    () => findStoredValues(rowId) ?? buildNewValues(),
+  );
+  const storedValues = findStoredValues(uneditedValues.id);
   const rowKey = storedValues?.id ?? NEW_ROW_KEY;
-  const [uneditedValues, setUneditedValues] = useState(() => storedValues ?? buildNewValues());
   const [initialValues] = useState({ ...uneditedValues, ...drafts[rowKey] });
   const [isRestored, setIsRestored] = useState(rowKey in drafts);
 
@@ -28,33 +48,49 @@ export function useChildForm({
     return pickBy(values, (value, name) => !storedValues || value !== uneditedValues[name]);
   }
 
-  async function handleSubmit(values, submitOptions) {
+  function markUnedited(values) {
+    setUneditedValues(values);
+    setIsRestored(false);
+  }
+
+  async function saveRow(values) {
     const row = await saveValues({ ...storedValues, ...getUnsavedValues(values) });
+    markUnedited(values);
     await setRowDraft(rowKey, null);
-    onSaved(row, submitOptions);
+    return row;
   }
 
   const form = useForm({
     initialValues,
     validate,
-    onSubmit: handleSubmit,
+    onSubmit: async (values, submitOptions) => onSaved(await saveRow(values), submitOptions),
     onChange: (values) => setRowDraft(rowKey, getUnsavedValues(values)),
   });
 
   function resetValues(values) {
-    setUneditedValues(values);
-    setIsRestored(false);
+    markUnedited(values);
     form.resetValues(values);
   }
 
-  async function discardDraft() {
-    await setRowDraft(rowKey, null);
-    resetValues(storedValues ?? buildNewValues());
-  }
+  return {
+    ...form,
+    isRestored,
+    isSaved: isEmpty(getUnsavedValues(form.values)),
+    startNewRow: (fields) => resetValues(buildNewValues(fields)),
+    saveDraft: () => setRowDraft(rowKey, getUnsavedValues(form.values)),
 
-  function saveDraft() {
-    return setRowDraft(rowKey, getUnsavedValues(form.values));
-  }
+    async discardDraft() {
+      await setRowDraft(rowKey, null);
+      resetValues(storedValues ?? buildNewValues());
+    },
 
-  return { ...form, isRestored, resetValues, saveDraft, discardDraft };
+    /** Applies `changes` and, if the form is then valid, saves it without calling `onSaved`. */
+    async saveChanges(changes) {
+      const values = { ...form.values, ...changes };
+      form.setValues(changes);
+      if (!hasErrors(validate(values))) {
+        await saveRow(values);
+      }
+    },
+  };
 }

@@ -25,7 +25,7 @@ export function useSampleForm({
   childDrafts,
   onDone,
 }) {
-  const { createId, decimalSeparator } = useServices();
+  const { decimalSeparator } = useServices();
   const { showSuccess } = useFeedback();
   const { saveSample } = useSampleActions();
   const getUsedCodes = useMemo(
@@ -33,25 +33,21 @@ export function useSampleForm({
     [samples],
   );
 
-  function buildNewValues(fields) {
-    return buildSampleValues({ ...fields, id: createId() }, decimalSeparator);
-  }
-
   function handleSaved(savedSample, { shouldContinue } = {}) {
     showSuccess(`${savedSample.sampleCode} saved`);
     if (!shouldContinue) {
       onDone();
       return;
     }
-    const nextSample = suggestNextSample({ savedSample, samples });
-    form.resetValues(buildNewValues(nextSample));
+    form.startNewRow(suggestNextSample({ savedSample, samples }));
   }
 
   const form = useChildForm({
     childDrafts,
-    storedValues: storedSample ? buildSampleValues(storedSample, decimalSeparator) : null,
-    buildNewValues: () =>
-      buildNewValues(suggestNewSample({ inspection, samples, area: requestedArea })),
+    rows: samples,
+    rowId: storedSample?.id,
+    suggestFields: () => suggestNewSample({ inspection, samples, area: requestedArea }),
+    buildValues: (sample) => buildSampleValues(sample, decimalSeparator),
     validate: (values) =>
       validateSampleValues(values, { decimalSeparator, usedCodes: getUsedCodes(values.id) }),
     saveValues: (values) =>

@@ -19,7 +19,7 @@ import AreaFields from "./AreaFields";
 /** Edits `storedArea`, or a new area without one. */
 export default function AreaForm({ inspectionId, siteName, storedArea, areas, childDrafts }) {
   const navigation = useNavigation();
-  const { createId, decimalSeparator } = useServices();
+  const { decimalSeparator } = useServices();
   const { confirmAction, showSuccess } = useFeedback();
   const { saveArea, deleteArea } = useHomogeneousAreaActions();
 
@@ -36,9 +36,10 @@ export default function AreaForm({ inspectionId, siteName, storedArea, areas, ch
 
   const form = useChildForm({
     childDrafts,
-    storedValues: storedArea ? buildAreaValues(storedArea, decimalSeparator) : null,
-    buildNewValues: () =>
-      buildAreaValues({ id: createId(), code: suggestAreaCode(areas) }, decimalSeparator),
+    rows: areas,
+    rowId: storedArea?.id,
+    suggestFields: () => ({ code: suggestAreaCode(areas) }),
+    buildValues: (row) => buildAreaValues(row, decimalSeparator),
     validate: (values) => validateAreaValues(values, { decimalSeparator, areas }),
     saveValues: (values) =>
       saveArea({ ...parseAreaValues(values, decimalSeparator), inspectionId }),

@@ -8,6 +8,7 @@ import UnsavedRowBanners from "../samples/UnsavedRowBanners";
 import CardList from "../ui/CardList";
 import NoMatchState from "../ui/NoMatchState";
 import SearchBar from "../ui/SearchBar";
+import SectionHeader from "../ui/SectionHeader";
 import AreaRow from "./AreaRow";
 import NoAreasState from "./NoAreasState";
 
@@ -42,6 +43,7 @@ export default function AreaList({ inspection, isOwner, samples, areas, isLoadin
         codeField="code"
         onOpen={openArea}
       />
+      {areas.length > 0 && <SectionHeader title="Homogeneous areas" />}
     </>
   );
 

@@ -45,7 +45,6 @@ export default function PumpCard({ sample, siteName, canStop }) {
           icon="stop"
           variant="onBrand"
           onPress={handleStop}
-          style={styles.stopButton}
         />
       )}
     </Card>
@@ -55,5 +54,4 @@ export default function PumpCard({ sample, siteName, canStop }) {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", paddingVertical: SPACING.md },
   summary: { flex: 1 },
-  stopButton: { paddingHorizontal: SPACING.lg },
 });

@@ -18,10 +18,11 @@ export default function PumpFields({ form, sample, specialty }) {
   const { values, getField } = form;
   const hasPostCalibration = Boolean(values.stopAt || values.postCalibrationFlowLpm);
 
-  function recordCurrentTime() {
+  // Saving at once puts the timer on Home and sets the reminder, even if the editor stays open.
+  function recordCurrentTime(fieldName) {
     haptics.notifySelection();
     Keyboard.dismiss();
-    form.setValue(values.startAt ? "stopAt" : "startAt", new Date(getTime()).toISOString());
+    return form.saveChanges({ [fieldName]: new Date(getTime()).toISOString() });
   }
 
   return (
@@ -32,19 +33,28 @@ export default function PumpFields({ form, sample, specialty }) {
           <NumberField label="Flow rate" unit="L/min" isRequired {...getField("flowLpm")} />
           <NumberField label="Target volume" unit="L" {...getField("targetVolumeL")} />
         </FieldRow>
-        {!values.stopAt && (
+        {!values.startAt && (
           <Button
             variant="secondary"
-            title={values.startAt ? "Stop now" : "Start now"}
-            icon={values.startAt ? "stop" : "play"}
-            onPress={recordCurrentTime}
+            title="Start now"
+            icon="play"
+            onPress={() => recordCurrentTime("startAt")}
           />
         )}
         <FieldRow>
           <TimeField label="Start" isRequired {...getField("startAt")} />
           <TimeField label="Stop" {...getField("stopAt")} />
         </FieldRow>
-        <PumpResults sample={sample} specialty={specialty} />
+        <PumpResults sample={sample} specialty={specialty} isSaved={form.isSaved} />
+        {/* Stop is apart from Start, so that a second tap cannot end the run. */}
+        {isPumpRunning(sample) && (
+          <Button
+            variant="secondary"
+            title="Stop now"
+            icon="stop"
+            onPress={() => recordCurrentTime("stopAt")}
+          />
+        )}
         {hasPostCalibration && (
           <NumberField
             label="Post-calibration flow"
@@ -54,7 +64,7 @@ export default function PumpFields({ form, sample, specialty }) {
           />
         )}
         <FlowDriftRow sample={sample} />
-        {isPumpRunning(sample) && sample.targetVolumeL > 0 && <PumpReminderNote sample={sample} />}
+        <PumpReminderNote sample={sample} isSaved={form.isSaved} />
       </Card>
     </>
   );

@@ -6,7 +6,7 @@ import { formatTime } from "../../utils/format";
 import Banner from "../ui/Banner";
 
 /** Says when a running pump reaches its target volume, and whether a reminder can appear. */
-export default function PumpReminderNote({ sample }) {
+export default function PumpReminderNote({ sample, isSaved }) {
   const { notifications, system } = useServices();
   const permission = usePermission(notifications);
   const now = useNow();
@@ -26,7 +26,6 @@ export default function PumpReminderNote({ sample }) {
       />
     );
   }
-  return (
-    <Banner tone="info" icon="alarm-outline" message={`${targetText} Saving sets a reminder.`} />
-  );
+  const reminderText = isSaved ? "You'll get a reminder." : "Save to get a reminder.";
+  return <Banner tone="info" icon="alarm-outline" message={`${targetText} ${reminderText}`} />;
 }

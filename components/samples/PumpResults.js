@@ -12,9 +12,15 @@ import { useNow } from "../../hooks/useNow";
 import { formatNumber } from "../../utils/format";
 import CalculatedRow from "../ui/CalculatedRow";
 
-function ElapsedTimeRow({ startAt }) {
+function ElapsedTimeRow({ startAt, isSaved }) {
   const now = useNow(1000);
-  return <CalculatedRow label="Pump running" value={formatElapsedTime(startAt, now)} />;
+  return (
+    <CalculatedRow
+      label="Pump running"
+      inputs={!isSaved && "Not saved yet"}
+      value={formatElapsedTime(startAt, now)}
+    />
+  );
 }
 
 function DetectionLimitRow({ sample }) {
@@ -30,9 +36,9 @@ function DetectionLimitRow({ sample }) {
 }
 
 /** The values calculated from a pump's flow and times, for a `sample` that may be incomplete. */
-export default function PumpResults({ sample, specialty }) {
+export default function PumpResults({ sample, specialty, isSaved = true }) {
   if (isPumpRunning(sample)) {
-    return <ElapsedTimeRow startAt={sample.startAt} />;
+    return <ElapsedTimeRow startAt={sample.startAt} isSaved={isSaved} />;
   }
   if (sample.volumeL === null) {
     return null;

@@ -26,14 +26,13 @@ const TILES_BY_TYPE = {
 };
 const FIELD_BLANK_TILE = { icon: "ellipse-outline", tone: "neutral" };
 
-function describeSample(sample) {
-  const isPurposeShown = sample.purpose !== "routine" && sample.locationDesc;
-  return joinParts([
-    sample.sampleCode,
-    sample.material ?? SAMPLE_TYPE_LABELS[sample.type],
-    SURFACE_TYPE_LABELS[sample.surfaceType],
-    isPurposeShown && SAMPLE_PURPOSE_LABELS[sample.purpose],
-  ]);
+function describeSample({ sampleCode, type, surfaceType, material, purpose, locationDesc }) {
+  const hasNamedSurface = surfaceType && surfaceType !== "other";
+  const kindLabel = hasNamedSurface ? SURFACE_TYPE_LABELS[surfaceType] : SAMPLE_TYPE_LABELS[type];
+  // Without a location, the purpose is already the row's title.
+  const purposeLabel = purpose !== "routine" && locationDesc && SAMPLE_PURPOSE_LABELS[purpose];
+  const lines = [joinParts([sampleCode, kindLabel]), joinParts([material, purposeLabel])];
+  return lines.filter(Boolean).join("\n");
 }
 
 function SampleRow({ sample, isDuplicate }) {

@@ -70,13 +70,14 @@ describe("pumps", () => {
     await typeText("Target volume", "1200");
     context.device.setTime("2027-01-08T15:00:00Z");
     await pressButton("Start now");
-    await pressButton("Save & next");
-    await screen.findByDisplayValue("270108-A301-02");
+    await screen.findByText(/You'll get a reminder/);
     return context;
   }
 
   test("another pump takes its location and two taps", async () => {
     const { inspectionId } = await startPump();
+    await pressButton("Save & next");
+    await screen.findByDisplayValue("270108-A301-02");
 
     await typeText("Location", "Gym");
     await pressButton("Start now");
@@ -100,6 +101,26 @@ describe("pumps", () => {
     expect(device.notifications.getReminders()).toMatchObject([
       { at: expect.stringMatching(/^2027-01-08T17:00/), data: { inspectionId } },
     ]);
+  });
+
+  test("Start now saves the sample and leaves no unsaved entries", async () => {
+    await startPump();
+
+    await pressButton("Close");
+
+    expect(await screen.findByText(/L so far/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Continue" })).toBeNull();
+  });
+
+  test("Start now on an incomplete sample keeps the start time as an unsaved entry", async () => {
+    await openSamplesTab();
+    await pressButton("Add sample");
+    await pressButton("Start now");
+    await pressButton("Close");
+
+    await pressButton("Continue");
+
+    expect(await screen.findByText("Pump running")).toBeOnTheScreen();
   });
 
   test("Stop makes the sample ready to order and cancels its reminder", async () => {
