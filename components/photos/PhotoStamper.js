@@ -6,6 +6,7 @@ import WatermarkedPhoto from "./WatermarkedPhoto";
 
 const INTERMEDIATE_OPTIONS = { maxEdge: MAX_PHOTO_EDGE_PIXELS, quality: 0.95 };
 const FINAL_OPTIONS = { maxEdge: MAX_PHOTO_EDGE_PIXELS, quality: 0.8 };
+const LOAD_TIMEOUT_MS = 30_000;
 
 function waitForFrame() {
   return new Promise((resolve) => requestAnimationFrame(resolve));
@@ -50,6 +51,12 @@ export default function PhotoStamper({ capture, onStamped, onError }) {
   useEffect(() => {
     stampCapture();
   }, []);
+
+  // An image that never reports its load would otherwise block every later capture.
+  useEffect(() => {
+    const timer = photoProps && setTimeout(photoProps.onError, LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [photoProps]);
 
   return (
     photoProps && <WatermarkedPhoto ref={viewRef} lines={capture.watermarkLines} {...photoProps} />

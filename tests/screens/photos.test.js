@@ -138,6 +138,23 @@ describe("a picture is not lost", () => {
     expect(await screen.findByText("Uploaded")).toBeVisible();
   });
 
+  test("when the user goes back during the exposure", async () => {
+    await openCamera();
+    const pictureUri = await device.files.writeTemporaryText("camera.jpg", "original picture");
+    let finishExposure;
+    jest
+      .spyOn(device.files, "writeTemporaryBytes")
+      .mockReturnValueOnce(new Promise((resolve) => (finishExposure = resolve)));
+    await pressButton("Shutter");
+
+    await navigateBack();
+    expect(screen.getByTestId("camera-view")).toBeOnTheScreen();
+    finishExposure(pictureUri);
+    await finishStamping();
+
+    expect(await screen.findByText("Uploaded")).toBeVisible();
+  });
+
   test("when the app is terminated with the camera open", async () => {
     await openCamera();
     await screen.findByText("±4 m");

@@ -1,6 +1,6 @@
 import { toCanvas } from "html-to-image";
 import { PDFDocument } from "pdf-lib/dist/pdf-lib.min.js";
-import { encodeCanvas } from "./images";
+import { createCanvas, encodeCanvas } from "./images";
 
 const PIXELS_PER_POINT = 96 / 72;
 const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
