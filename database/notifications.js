@@ -1,10 +1,7 @@
 export async function markNotificationsRead(database, notifications) {
   const readAt = new Date(database.getTime()).toISOString();
-  for (const notification of notifications) {
-    if (!notification.readAt) {
-      await database.updateRow("notifications", notification.id, { readAt });
-    }
-  }
+  const unreadIds = notifications.filter((row) => !row.readAt).map((row) => row.id);
+  await database.updateRows("notifications", unreadIds, { readAt });
 }
 
 /** An order's screen shows its whole timeline, so opening it reads all of its notifications. */

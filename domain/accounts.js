@@ -41,9 +41,9 @@ export function extractAccessCode(text) {
 /** Returns the initials of a name of three or more words, otherwise its first three characters. */
 export function suggestOrderNumberPrefix(organizationName) {
   const asciiName = deburr(organizationName).toUpperCase().replace(/['’]/g, "");
-  const words = asciiName.match(/[A-Z0-9]+/g) ?? [];
-  const initials = words.map((word) => word[0]);
-  const parts = initials.length >= SUGGESTED_PREFIX_LENGTH ? initials : words;
+  const tokens = asciiName.match(/[A-Z0-9]+/g) ?? [];
+  const initials = tokens.map((token) => token[0]);
+  const parts = initials.length >= SUGGESTED_PREFIX_LENGTH ? initials : tokens;
   return parts.join("").slice(0, SUGGESTED_PREFIX_LENGTH);
 }
 

@@ -17,11 +17,21 @@ function selectNewerRow(sessionRow, storedRow) {
   return isStale || isEqual(storedRow, sessionRow) ? sessionRow : storedRow;
 }
 
+function getNewestMembership({ database }, { member, organization }) {
+  const storedMember = database.isRowDeleted("members", member.id)
+    ? { ...member, isActive: false, deleted: true }
+    : database.getRow("members", member.id);
+  return {
+    member: selectNewerRow(member, storedMember),
+    organization: selectNewerRow(organization, database.getRow("organizations", member.orgId)),
+  };
+}
+
 /** Holds the current session and its open account. The caller serializes the async methods. */
 export function createSessionState(services) {
   const changes = createEmitter();
   let state = { ...EMPTY_SESSION, status: "loading", needsSignIn: false };
-  let unsubscribeFromRows = null;
+  const unsubscribeFunctions = [];
 
   function updateState(fields) {
     state = { ...state, ...fields };
@@ -33,14 +43,7 @@ export function createSessionState(services) {
     return writeSessionValue(services, SESSION_KEY, { user, member, organization });
   }
 
-  function getNewestMembership({ database }, { member, organization }) {
-    return {
-      member: selectNewerRow(member, database.getRow("members", member.id)),
-      organization: selectNewerRow(organization, database.getRow("organizations", member.orgId)),
-    };
-  }
-
-  function handleRowChange() {
+  function followMembership() {
     const membership = getNewestMembership(state.account, state);
     if (membership.member !== state.member || membership.organization !== state.organization) {
       updateState({ ...membership, status: getStatus(membership) });
@@ -48,11 +51,14 @@ export function createSessionState(services) {
     }
   }
 
+  function unsubscribeFromAccount() {
+    unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe());
+  }
+
   /** Hides the account's data, then stops its sync. `fields` holds at least the next `status`. */
   async function closeSession(fields) {
     const { account } = state;
-    unsubscribeFromRows?.();
-    unsubscribeFromRows = null;
+    unsubscribeFromAccount();
     updateState({ ...EMPTY_SESSION, ...fields });
     await account?.close();
   }
@@ -66,7 +72,12 @@ export function createSessionState(services) {
     const account = state.account ?? (await openAccount({ services, member }));
     const membership = getNewestMembership(account, { member, organization });
     updateState({ ...membership, user, account, error: null, status: getStatus(membership) });
-    unsubscribeFromRows ??= account.database.subscribeToRows(handleRowChange);
+    unsubscribeFromAccount();
+    unsubscribeFunctions.push(
+      account.database.subscribeToRows(followMembership),
+      // A member's tombstone changes no visible row, so only the sync engine reports it.
+      account.syncEngine.subscribe(followMembership),
+    );
   }
 
   return {

@@ -217,6 +217,14 @@ describe("account deletion", () => {
     expect([...session.device.storage.values].flat().join()).not.toContain(inspector.uid);
   });
 
+  test("ends field work on the account's other devices", async () => {
+    const session = await startSignedInSession(organization.inspector);
+
+    await callAs(organization.inspector, "deleteAccount", {});
+
+    await session.waitForState({ status: "deactivated", member: { deleted: true } });
+  });
+
   test("is refused while there is unsent work", async () => {
     const session = await startSignedInSession(organization.inspector);
     await addOfflineSites(session, ["Canal Warehouse"]);

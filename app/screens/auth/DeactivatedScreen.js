@@ -10,11 +10,27 @@ import { formatCount } from "../../../utils/format";
 
 /** Sync keeps following the member's row, so a reactivation leaves this screen by itself. */
 export default function DeactivatedScreen({ navigation }) {
-  const { user, organization } = useSession();
+  const { user, member, organization, signOut } = useSession();
   const { pendingCount, failedCount } = useSyncStatus();
   const unsentCount = pendingCount + failedCount;
   const organizationName = organization?.name ?? "your organization";
 
+  if (member.deleted) {
+    return (
+      <Screen
+        title="Labbound"
+        subtitle={user.email}
+        footer={<Button title="Sign out" onPress={signOut} />}
+      >
+        <EmptyState
+          icon="person-remove-outline"
+          tone="neutral"
+          title="This account was deleted"
+          message={`It was deleted on another device. The records you synced stay with ${organizationName}.`}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Labbound"

@@ -202,6 +202,9 @@ async function captureBlockedAccess({
   });
   await waitForText("Your account is deactivated");
   await capture("deactivated");
+  await callAs(user, "deleteAccount", {});
+  await waitForText("This account was deleted");
+  await capture("account-deleted");
 }
 
 async function captureLabProfile({ capture, navigateTo }) {
