@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { AppError, getUserMessage } from "../domain/errors";
+import { waitForNextFrame } from "../utils/waitForNextFrame";
 import { FeedbackContext, FeedbackStateContext } from "./FeedbackContext";
 import { useServices } from "./ServicesContext";
 
@@ -40,8 +41,9 @@ export default function FeedbackProvider({ children }) {
       confirmAction(options) {
         Keyboard.dismiss();
         return new Promise((resolve) => {
-          function handleAnswer(isConfirmed) {
+          async function handleAnswer(isConfirmed) {
             setConfirmation(null);
+            await waitForNextFrame();
             resolve(isConfirmed);
           }
           setConfirmation({ ...options, onAnswer: handleAnswer });

@@ -1,3 +1,4 @@
+import { waitForNextFrame } from "../../utils/waitForNextFrame";
 import ListCard from "./ListCard";
 import ListRow from "./ListRow";
 import Sheet from "./Sheet";
@@ -6,8 +7,7 @@ import Sheet from "./Sheet";
 export default function ActionSheet({ isVisible, title, actions, onClose }) {
   async function handleSelect(action) {
     onClose();
-    // The modal must leave the screen before the action presents another one.
-    await new Promise((resolve) => requestAnimationFrame(resolve));
+    await waitForNextFrame();
     await action.onPress();
   }
 
