@@ -15,8 +15,10 @@ export async function openRecordSet({ values, name, reportError }) {
   const unreadableIds = new Set();
   const { emit, subscribe } = createEmitter();
   let deferredRecords = null;
+  let changeCount = 0;
 
   function publishChange(changedRecords) {
+    changeCount += 1;
     if (deferredRecords) {
       deferredRecords.push(...changedRecords);
     } else {
@@ -84,6 +86,7 @@ export async function openRecordSet({ values, name, reportError }) {
     getRecord: (id) => records.get(id) ?? null,
     getRecords: () => [...records.values()],
     getUnreadableIds: () => [...unreadableIds],
+    getChangeCount: () => changeCount,
     loadRecord,
     putRecord,
     updateRecord,

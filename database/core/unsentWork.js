@@ -1,6 +1,6 @@
 import groupBy from "lodash/groupBy";
-import memoize from "lodash/memoize";
 import sortBy from "lodash/sortBy";
+import sumBy from "lodash/sumBy";
 
 import { AppError, getUserMessage } from "../../domain/errors";
 import { INITIAL_RETRY_STATE } from "./outbox";
@@ -19,8 +19,7 @@ export function buildFailureState(record, error, isFailed) {
 /** Lists, retries and discards outbox items, uploads and conflicts. The caller serializes writes. */
 export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
   const recordSets = { outbox, uploads, conflicts };
-  const getUnsentWork = memoize(listUnsentWork);
-  subscribeToUnsentWork(() => getUnsentWork.cache.clear());
+  let snapshot = null;
 
   /** Returns the records, commands excepted, of row `rowId` and of its children. */
   function findRowRecords(recordSet, rowId) {
@@ -60,6 +59,14 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
         recordSet.getUnreadableIds().map((id) => ({ source, id })),
       ),
     };
+  }
+
+  function getUnsentWork() {
+    const changeCount = sumBy(Object.values(recordSets), (records) => records.getChangeCount());
+    if (snapshot?.changeCount !== changeCount) {
+      snapshot = { changeCount, unsentWork: listUnsentWork() };
+    }
+    return snapshot.unsentWork;
   }
 
   /** Returns `{ [table]: records }` for the children of `inspectionId` that have unsent work. */
