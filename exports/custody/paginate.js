@@ -13,11 +13,8 @@ const CELL_PADDING = 10;
 const TABLE_HEADER_HEIGHT = 32;
 const NOTES_HEADER_HEIGHT = 26;
 const SIGNATURE_HEIGHT = 76;
-const FULL_TEXT_WIDTH = 700;
-const FIRM_TEXT_WIDTH = 440;
+const TEXT_WIDTHS = { notes: 700, firm: 440, detail: 280, transfer: 330 };
 const FIRM_NAME_SCALE = 1.6;
-const DETAIL_TEXT_WIDTH = 280;
-const TRANSFER_TEXT_WIDTH = 330;
 
 export const SAMPLE_COLUMNS = [
   { title: "No.", width: 28 },
@@ -49,8 +46,8 @@ function estimateRowHeight(row) {
 }
 
 function estimateLetterheadHeight({ organizationName, organizationContact }) {
-  const nameHeight = estimateTextHeight([organizationName], FIRM_TEXT_WIDTH / FIRM_NAME_SCALE);
-  const contactHeight = estimateTextHeight([organizationContact], FIRM_TEXT_WIDTH);
+  const nameHeight = estimateTextHeight([organizationName], TEXT_WIDTHS.firm / FIRM_NAME_SCALE);
+  const contactHeight = estimateTextHeight([organizationContact], TEXT_WIDTHS.firm);
   return nameHeight * FIRM_NAME_SCALE + Math.max(contactHeight, LINE_HEIGHT) + CELL_PADDING;
 }
 
@@ -63,7 +60,7 @@ function estimateBoxRowHeight(boxes, textWidth) {
 }
 
 function estimateTransferHeight({ relinquishment, receipt }) {
-  return estimateBoxRowHeight([relinquishment, receipt], TRANSFER_TEXT_WIDTH) + SIGNATURE_HEIGHT;
+  return estimateBoxRowHeight([relinquishment, receipt], TEXT_WIDTHS.transfer) + SIGNATURE_HEIGHT;
 }
 
 /**
@@ -85,11 +82,11 @@ export function paginateCustody(custody) {
   }
 
   const detailsHeight = sumBy(custody.detailRows, ({ boxes }) =>
-    estimateBoxRowHeight(boxes, DETAIL_TEXT_WIDTH),
+    estimateBoxRowHeight(boxes, TEXT_WIDTHS.detail),
   );
   const noteHeights = custody.noteParagraphs.map(
     (paragraph, index) =>
-      estimateTextHeight([paragraph], FULL_TEXT_WIDTH) + (index === 0 ? NOTES_HEADER_HEIGHT : 0),
+      estimateTextHeight([paragraph], TEXT_WIDTHS.notes) + (index === 0 ? NOTES_HEADER_HEIGHT : 0),
   );
   const transferHeight = estimateTransferHeight(custody);
   const closingHeight = sum(noteHeights) + transferHeight;

@@ -148,6 +148,7 @@ describe("a submitted order", () => {
     const { job, order, device } = await openSubmittedOrder("OrderDetail");
     await act(async () => device.setOnline(false));
     await pressAndConfirm("Cancel order");
+    await screen.findByText(/^The lab hasn't been told yet/);
     await markReceived(job, order);
 
     await act(async () => device.setOnline(true));
