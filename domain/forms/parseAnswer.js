@@ -6,7 +6,7 @@ import { parseDecimal } from "../numbers";
 import { getLengthMessage } from "../validation";
 import { formatInlineLabel, formatQuantity } from "./formatAnswer";
 
-export function isBlankAnswer(answer) {
+function isBlankAnswer(answer) {
   if (typeof answer === "string") {
     return answer.trim() === "";
   }
