@@ -66,8 +66,10 @@ export function isDraftStale(draft, order) {
   return order.revision > 0 && !knownCommandIds.includes(order.reports.at(-1).commandId);
 }
 
-export function isSingleValueEntry({ disposition, inputs }) {
-  return disposition === "analyzed" && inputs.length === 1;
+/** Returns whether an evaluation is the plain case of one value, rather than layers or a stop. */
+export function isTypedInList({ entry, result, isBlank }) {
+  const isFilledStop = isBlank && result !== null;
+  return entry.disposition === "analyzed" && entry.inputs.length === 1 && !isFilledStop;
 }
 
 function isInputBlank({ text, analyte, layer }) {

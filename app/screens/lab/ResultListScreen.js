@@ -14,11 +14,12 @@ import Screen from "../../../components/ui/Screen";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useResultDraft } from "../../../context/ResultDraftContext";
 import { useServices } from "../../../context/ServicesContext";
+import { useResultInputFocus } from "../../../hooks/useResultInputFocus";
 import { formatCount } from "../../../utils/format";
 
 // Keeps the focused input above the footer, with the start of the next sample in view.
 const KEYBOARD_OFFSET = 160;
-// The Next key needs its target mounted, even beyond the six stopped samples of a large area.
+// Keeps the Next key's target mounted beyond the six stopped samples of a large area.
 const DRAW_DISTANCE = 1000;
 
 function KeyboardScrollView(props) {
@@ -45,41 +46,18 @@ function DiscardDraftButton({ onDiscarded }) {
   return <IconButton icon="trash-outline" label="Discard draft" size={22} onPress={handlePress} />;
 }
 
-/** Recycled cells are not in visual sequence, so the Next key finds its target by sample ID. */
-function useInputSequence(sampleLines) {
-  const [textInputs] = useState(() => new Map());
-  const registerInput = useCallback(
-    (sampleId, textInput) => {
-      textInputs.set(sampleId, textInput);
-    },
-    [textInputs],
-  );
-  const focusNextInput = useCallback(
-    (sampleId) => {
-      const lineIndex = sampleLines.findIndex((line) => line.sampleId === sampleId);
-      const nextLine = sampleLines
-        .slice(lineIndex + 1)
-        .find((line) => textInputs.get(line.sampleId));
-      if (nextLine) {
-        textInputs.get(nextLine.sampleId).focus();
-      } else {
-        Keyboard.dismiss();
-      }
-    },
-    [sampleLines, textInputs],
-  );
-  return { registerInput, focusNextInput };
-}
-
 export default function ResultListScreen({ navigation }) {
   const { order, draft, evaluations, updateInput } = useResultDraft();
   const { haptics } = useServices();
-  const { registerInput, focusNextInput } = useInputSequence(order.sampleLines);
   const listRef = useRef(null);
+  const { registerInput, focusNextInput } = useResultInputFocus(listRef, evaluations);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const enteredCount = evaluations.filter(({ result }) => result !== null).length;
   const openSample = useCallback(
-    (sampleId) => navigation.navigate("SampleResult", { sampleId }),
+    (sampleId) => {
+      Keyboard.dismiss();
+      navigation.navigate("SampleResult", { sampleId });
+    },
     [navigation],
   );
 
@@ -123,6 +101,7 @@ export default function ResultListScreen({ navigation }) {
     >
       <CardList
         ref={listRef}
+        keyboardDismissMode="interactive"
         drawDistance={DRAW_DISTANCE}
         renderScrollComponent={KeyboardScrollView}
         rows={evaluations}

@@ -64,22 +64,34 @@ export const scenes = [
   {
     name: "empty",
     role: "otherLabStaff",
-    async run({ capture, pressText }) {
-      await pressText("Posted");
+    async run({ capture }) {
       await capture("inbox-empty");
     },
   },
   {
     name: "entry",
     role: "labStaff",
-    async run({ page, demo, capture, navigateTo, pressButton, pressText, typeText, scrollToText }) {
+    async run({
+      page,
+      demo,
+      capture,
+      navigateTo,
+      pressButton,
+      pressText,
+      typeText,
+      scrollToText,
+      waitForText,
+    }) {
       await navigateTo("LabOrder", { orderId: demo.ids.orders.asbestosInAnalysis });
       await pressButton("Enter results");
       await typeText(/^Result for .*-01$/, "5% chrysotile");
       await capture("entry-positive-stop");
       // Next skips the six positive-stopped samples.
-      await page.keyboard.press("Enter");
-      await page.keyboard.type("15abc");
+      await page.getByLabel(/^Result for .*-01$/).press("Enter");
+      await page
+        .getByLabel(/^Result for .*-08$/)
+        .and(page.locator(":focus"))
+        .fill("15abc");
       await pressButton("Review");
       await capture("entry-errors");
       await pressText(/^08 · /);
@@ -94,6 +106,16 @@ export const scenes = [
       await capture("sample-layers");
       await pressButton("Done");
       await capture("entry-layers");
+
+      await pressButton("Review");
+      await page.getByLabel(/^Result for .*-13$/).click();
+      for (let sampleNumber = 13; sampleNumber <= 24; sampleNumber++) {
+        await page.locator("input:focus").fill("ND");
+        await page.keyboard.press("Enter", { delay: 100 });
+      }
+      await pressButton("Review");
+      await waitForText("Review results");
+      await capture("review-asbestos");
     },
   },
   {
