@@ -71,14 +71,6 @@ service cloud.firestore {
       return row.keys().hasOnly(getMetadataFields().concat(fields));
     }
 
-    function isEmptyTombstone(row) {
-      return row.deleted && hasOnlyFields(row, []);
-    }
-
-    function isEmptyChildTombstone(row) {
-      return row.deleted && hasOnlyFields(row, ['inspectionId']);
-    }
-
     function getStoredValue(field, defaultValue) {
       return resource == null ? defaultValue : resource.data.get(field, defaultValue);
     }
@@ -92,11 +84,13 @@ service cloud.firestore {
       return resource == null && request.auth != null && isFieldMember(getMember().orgId);
     }
 
-    function canReplaceStoredRow(row, storedRow) {
-      return !storedRow.deleted
-        && storedRow.ownerId == row.ownerId
-        && storedRow.orgId == row.orgId
-        && storedRow.createdAt == row.createdAt;
+    // The rules below branch on this with `? :` instead of `&&`. The emulator first evaluates a
+    // write without `resource`, and `&&` would run every field check in those passes too.
+    function canReplaceStoredRow(row) {
+      return !getStoredValue('deleted', false)
+        && isUnchanged(row, 'ownerId')
+        && isUnchanged(row, 'orgId')
+        && isUnchanged(row, 'createdAt');
     }
 
     function canWriteOwnedRow(row, rowId) {
@@ -106,8 +100,7 @@ service cloud.firestore {
         && row.createdAt is int
         && row.updatedAt is int
         && row.deleted is bool
-        && row.syncedAt == request.time
-        && (resource == null || canReplaceStoredRow(row, resource.data));
+        && row.syncedAt == request.time;
     }
 
     // getAfter lets one transaction create an inspection together with its children.
@@ -123,8 +116,9 @@ service cloud.firestore {
     }
 
     match /licenses/{licenseId} {
-      function isValidLicense(row) {
-        return hasOnlyFields(row, ['memberId', 'kind', 'number', 'issuer', 'expiresOn'])
+      function canWriteLicense(row) {
+        return canWriteOwnedRow(row, licenseId)
+          && hasOnlyFields(row, ['memberId', 'kind', 'number', 'issuer', 'expiresOn'])
           && row.memberId == row.ownerId
           && isText(row.kind)
           && isText(row.number)
@@ -134,13 +128,14 @@ service cloud.firestore {
 
       allow get: if canGetAbsentRow();
       allow read: if isFieldMember(resource.data.orgId);
-      allow create, update: if canWriteOwnedRow(request.resource.data, licenseId)
-        && (isEmptyTombstone(request.resource.data) || isValidLicense(request.resource.data));
+      allow create, update: if canReplaceStoredRow(request.resource.data)
+        ? canWriteLicense(request.resource.data) : false;
     }
 
     match /sites/{siteId} {
-      function isValidSite(row) {
-        return hasOnlyFields(row, ['name', 'address', 'lat', 'lng', 'notes', 'ownerName'])
+      function canWriteSite(row) {
+        return canWriteOwnedRow(row, siteId)
+          && hasOnlyFields(row, ['name', 'address', 'lat', 'lng', 'notes', 'ownerName'])
           && isText(row.name)
           && hasOptionalText(row, 'address')
           && hasOptionalNumber(row, 'lat')
@@ -151,13 +146,15 @@ service cloud.firestore {
 
       allow get: if canGetAbsentRow();
       allow read: if isFieldMember(resource.data.orgId);
-      allow create, update: if canWriteOwnedRow(request.resource.data, siteId)
-        && (isEmptyTombstone(request.resource.data) || isValidSite(request.resource.data));
+      allow create, update: if canReplaceStoredRow(request.resource.data)
+        ? canWriteSite(request.resource.data) : false;
     }
 
     match /inspections/{inspectionId} {
-      function isValidInspection(row) {
-        return hasOnlyFields(row, [
+      function canWriteInspection(row) {
+        return canWriteOwnedRow(row, inspectionId)
+          && respectsActiveOrders(row)
+          && hasOnlyFields(row, [
             'siteId', 'siteName', 'siteAddress', 'inspectorId', 'inspectorName', 'specialty',
             'templateVersion', 'number', 'date', 'status', 'completedAt', 'answers', 'licenseIds',
             'licenses', 'activeOrderCount'
@@ -187,14 +184,15 @@ service cloud.firestore {
 
       allow get: if canGetAbsentRow();
       allow read: if isFieldMember(resource.data.orgId);
-      allow create, update: if canWriteOwnedRow(request.resource.data, inspectionId)
-        && respectsActiveOrders(request.resource.data)
-        && (isEmptyTombstone(request.resource.data) || isValidInspection(request.resource.data));
+      allow create, update: if canReplaceStoredRow(request.resource.data)
+        ? canWriteInspection(request.resource.data) : false;
     }
 
     match /samples/{sampleId} {
-      function isValidSample(row) {
-        return hasOnlyFields(row, [
+      function canWriteSample(row) {
+        return canWriteChildRow(row, sampleId)
+          && isUnordered(row)
+          && hasOnlyFields(row, [
             'inspectionId', 'sampleCode', 'type', 'purpose', 'locationDesc', 'material',
             'collectedAt', 'flowLpm', 'postCalibrationFlowLpm', 'startAt', 'stopAt', 'volumeL',
             'targetVolumeL', 'cassetteSerialNumber', 'length', 'width', 'dimensionUnit', 'areaCm2',
@@ -240,14 +238,14 @@ service cloud.firestore {
 
       allow get: if canGetAbsentRow();
       allow read: if isFieldMember(resource.data.orgId);
-      allow create, update: if canWriteChildRow(request.resource.data, sampleId)
-        && isUnordered(request.resource.data)
-        && (isEmptyChildTombstone(request.resource.data) || isValidSample(request.resource.data));
+      allow create, update: if canReplaceStoredRow(request.resource.data)
+        ? canWriteSample(request.resource.data) : false;
     }
 
     match /homogeneousAreas/{areaId} {
-      function isValidArea(row) {
-        return hasOnlyFields(row, [
+      function canWriteArea(row) {
+        return canWriteChildRow(row, areaId)
+          && hasOnlyFields(row, [
             'inspectionId', 'code', 'description', 'materialClass', 'locations', 'quantity',
             'quantityUnit', 'isFriable', 'condition', 'isAssumed'
           ])
@@ -264,8 +262,8 @@ service cloud.firestore {
 
       allow get: if canGetAbsentRow();
       allow read: if isFieldMember(resource.data.orgId);
-      allow create, update: if canWriteChildRow(request.resource.data, areaId)
-        && (isEmptyChildTombstone(request.resource.data) || isValidArea(request.resource.data));
+      allow create, update: if canReplaceStoredRow(request.resource.data)
+        ? canWriteArea(request.resource.data) : false;
     }
 
     match /photos/{photoId} {
@@ -277,8 +275,9 @@ service cloud.firestore {
           && segments[3].matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
       }
 
-      function isValidPhoto(row) {
-        return hasOnlyFields(row, [
+      function canWritePhoto(row) {
+        return canWriteChildRow(row, photoId)
+          && hasOnlyFields(row, [
             'inspectionId', 'sampleId', 'remoteKey', 'takenAt', 'lat', 'lng', 'caption', 'width',
             'height'
           ])
@@ -295,8 +294,8 @@ service cloud.firestore {
 
       allow get: if canGetAbsentRow();
       allow read: if isFieldMember(resource.data.orgId);
-      allow create, update: if canWriteChildRow(request.resource.data, photoId)
-        && (isEmptyChildTombstone(request.resource.data) || isValidPhoto(request.resource.data));
+      allow create, update: if canReplaceStoredRow(request.resource.data)
+        ? canWritePhoto(request.resource.data) : false;
     }
 
     // Server-written rows
@@ -312,7 +311,6 @@ service cloud.firestore {
     match /members/{uid} {
       // A device reads its own member even when inactive, which is how it learns of deactivation.
       allow get: if request.auth != null && request.auth.uid == uid;
-      allow list: if request.auth != null && request.auth.uid == resource.data.id;
       allow read: if isAdmin(resource.data.orgId);
     }
 

@@ -30,10 +30,13 @@ connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore, {
   mockUserToken: "owner",
 });
 
+// An emulator may close an idle socket while Jest is loading a file, and reusing it would fail.
+const CONNECTION_HEADERS = { Connection: "close" };
+
 async function postJson(url, body, headers = {}) {
   const response = await fetch(url, {
     method: "POST",
-    headers: { ...headers, "Content-Type": "application/json" },
+    headers: { ...CONNECTION_HEADERS, ...headers, "Content-Type": "application/json" },
     body: JSON.stringify(body),
   });
   return response.json();
@@ -125,7 +128,11 @@ export async function callAs(user, name, payload = {}, headers = {}) {
 export function requestMediaAs(user, method, mediaKey, bytes) {
   return fetch(`${MEDIA_URL}?key=${encodeURIComponent(mediaKey)}`, {
     method,
-    headers: { ...getAuthorizationHeaders(user), "Content-Type": "application/octet-stream" },
+    headers: {
+      ...CONNECTION_HEADERS,
+      ...getAuthorizationHeaders(user),
+      "Content-Type": "application/octet-stream",
+    },
     body: bytes,
   });
 }

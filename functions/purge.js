@@ -24,7 +24,8 @@ async function purgeChildRows(table, inspection, purgeRow) {
   }
 }
 
-// The row is deleted after its bytes, so a retry of an interrupted purge still finds the key.
+// The row first becomes a tombstone, which releases its file. It is deleted last, so a retry of an
+// interrupted purge still finds the key.
 async function purgePhotoRow(reference, { remoteKey }) {
   if (remoteKey) {
     await reference.set({ deleted: true }, { merge: true });
@@ -49,9 +50,8 @@ export async function handleInspectionWritten(event) {
 
 /** Removes the bytes of a deleted photo. */
 export async function handlePhotoWritten(event) {
-  const tombstone = getNewTombstone(event);
-  const remoteKey = tombstone?.remoteKey ?? event.data.before.data()?.remoteKey;
-  if (tombstone && remoteKey) {
+  const remoteKey = getNewTombstone(event)?.remoteKey;
+  if (remoteKey) {
     await removeMedia(remoteKey);
   }
 }

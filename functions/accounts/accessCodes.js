@@ -59,16 +59,16 @@ function assertAttemptAllowed({ failedCount, expiresAt }) {
 
 /**
  * Resolves to the row of `table` that `code` belongs to, or null. A miss counts against `subject`,
- * a uid or an IP address. The count shares the lookup's transaction, so concurrent requests cannot
- * exceed the limit.
+ * a uid or an IP address. One transaction checks and raises the count before the outcome is
+ * returned, so concurrent requests cannot exceed the limit.
  */
-export function findRowByCode(table, code, subject) {
+export async function findRowByCode(table, code, subject) {
   const windowId = hashText(`${table}:${subject}`);
   const query = buildQuery(table, { codeHash: hashText(normalizeAccessCode(code)) });
+  const [row] = await readRows(query);
   return firestore.runTransaction(async (transaction) => {
     const attemptWindow = await readAttemptWindow(windowId, transaction);
     assertAttemptAllowed(attemptWindow);
-    const [row] = await readRows(query, transaction);
     if (row) {
       return row;
     }

@@ -1,3 +1,4 @@
+import find from "lodash/find";
 import minBy from "lodash/minBy";
 
 import { isDocumentId } from "../../domain/documentIds";
@@ -6,16 +7,15 @@ import { ALL_ROLES } from "../../domain/roles";
 import { requireMember } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildInvalidRequestError } from "../core/rejections";
-import { buildQuery, getRowReference, readRows } from "../core/rows";
+import { getRowReference, readRow } from "../core/rows";
 
 const CODE_CHARACTERS = [...CROCKFORD_ALPHABET];
 const INSTALLATION_CODES = CODE_CHARACTERS.flatMap((first) =>
   CODE_CHARACTERS.map((second) => first + second),
 );
 
-/** Resolves to the first free code or, when all 1,024 are assigned, the longest unused one. */
-async function allocateCode(orgId, transaction) {
-  const installations = await readRows(buildQuery("installations", { orgId }), transaction);
+/** Returns the first free code or, when all 1,024 are assigned, the longest unused one. */
+function allocateCode(installations) {
   const assignedCodes = new Set(installations.map(({ code }) => code));
   const freeCode = INSTALLATION_CODES.find((code) => !assignedCodes.has(code));
   return freeCode ?? minBy(installations, "lastSeenAt").code;
@@ -29,13 +29,17 @@ export async function registerInstallation({ installationId }, caller) {
       `installationId is malformed: ${JSON.stringify(installationId)}`,
     );
   }
-  const identity = { orgId, uid: caller.uid, installationId };
+  const identity = { uid: caller.uid, installationId };
 
   return firestore.runTransaction(async (transaction) => {
-    const [installation] = await readRows(buildQuery("installations", identity), transaction);
-    const code = installation?.code ?? (await allocateCode(orgId, transaction));
-    const reference = getRowReference("installations", `${orgId}_${code}`);
-    transaction.set(reference, { ...identity, code, lastSeenAt: new Date().toISOString() });
+    const registry = await readRow("installations", orgId, transaction);
+    const installations = registry?.entries ?? [];
+    const code = find(installations, identity)?.code ?? allocateCode(installations);
+    const entries = [
+      ...installations.filter((installation) => installation.code !== code),
+      { ...identity, code, lastSeenAt: new Date().toISOString() },
+    ];
+    transaction.set(getRowReference("installations", orgId), { entries });
     return { installationCode: code };
   });
 }

@@ -1,4 +1,4 @@
-import without from "lodash/without";
+import { FieldValue } from "firebase-admin/firestore";
 
 import { MAX_SHORT_TEXT_LENGTH } from "../../domain/limits";
 import { ALL_ROLES } from "../../domain/roles";
@@ -15,28 +15,27 @@ function assertToken(token) {
   }
 }
 
-async function detachToken(token, transaction) {
+/** Removes `token` from every member other than `exemptUid`, which is optional. */
+export async function removePushToken(token, exemptUid) {
   const query = firestore.collection("members").where("pushTokens", "array-contains", token);
-  for (const member of await readRows(query, transaction)) {
-    const pushTokens = without(member.pushTokens, token);
-    updateSyncedRow(transaction, "members", member.id, { pushTokens });
+  const members = await readRows(query);
+  const batch = firestore.batch();
+  for (const { id } of members.filter((member) => member.id !== exemptUid)) {
+    updateSyncedRow(batch, "members", id, { pushTokens: FieldValue.arrayRemove(token) });
   }
-}
-
-export function removePushToken(token) {
-  return firestore.runTransaction((transaction) => detachToken(token, transaction));
+  await batch.commit();
 }
 
 /** A token identifies one phone, so registering it removes it from that phone's previous user. */
 export async function registerPushToken({ token }, caller) {
   await requireMember(caller, ALL_ROLES);
   assertToken(token);
+  await removePushToken(token, caller.uid);
   await firestore.runTransaction(async (transaction) => {
     const member = await readRow("members", caller.uid, transaction);
     if (member.pushTokens.includes(token)) {
       return;
     }
-    await detachToken(token, transaction);
     const pushTokens = [...member.pushTokens, token].slice(-MAX_TOKENS_PER_MEMBER);
     updateSyncedRow(transaction, "members", member.id, { pushTokens });
   });

@@ -1,4 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
+import filter from "lodash/filter";
+import unionBy from "lodash/unionBy";
 
 import { validateOrder } from "../../domain/orders/validateOrder";
 import { INSPECTING_ROLES } from "../../domain/roles";
@@ -6,7 +8,7 @@ import { assertNoErrors } from "../../domain/validation";
 import { findOrganizationRow, requireMember, requireOrganizationRow } from "../core/access";
 import { firestore } from "../core/firebase";
 import { buildPermissionError } from "../core/rejections";
-import { buildQuery, readRows, updateSyncedRow } from "../core/rows";
+import { buildQuery, getRowReference, readRows, updateSyncedRow } from "../core/rows";
 import { assertOwnUpload } from "../media/mediaAccess";
 import { writeOrderCommand } from "./orderCommands";
 import { parseOrderPayload } from "./payloads";
@@ -40,6 +42,19 @@ function releaseSamples(transaction, order) {
   changeActiveOrderCount(transaction, order, -1);
 }
 
+// Only the ordered samples are locked. The others are read just to find duplicate codes.
+async function readInspectionSamples({ orgId, inspectionId, sampleLines }, transaction) {
+  const liveSampleFields = { orgId, inspectionId, deleted: false };
+  const references = sampleLines.map(({ sampleId }) => getRowReference("samples", sampleId));
+  const snapshots = await transaction.getAll(...references);
+  const orderedSamples = filter(
+    snapshots.map((snapshot) => snapshot.data()),
+    liveSampleFields,
+  );
+  const allSamples = await readRows(buildQuery("samples", liveSampleFields));
+  return unionBy(orderedSamples, allSamples, "id");
+}
+
 /** Resolves to the queued order that `fields` describe, once it agrees with the stored rows. */
 async function verifyOrder(member, fields, transaction) {
   const { orgId } = member;
@@ -58,8 +73,7 @@ async function verifyOrder(member, fields, transaction) {
   const lab = await requireOrganizationRow(orgId, "labs", labId, transaction);
   assertNoErrors(validateOrder(order, lab));
   await assertOwnUpload(member, "signature", order.signatureImageKey, transaction);
-  const samplesQuery = buildQuery("samples", { orgId, inspectionId, deleted: false });
-  const samples = await readRows(samplesQuery, transaction);
+  const samples = await readInspectionSamples(order, transaction);
   return { ...order, sampleLines: verifySampleLines(order.sampleLines, samples) };
 }
 

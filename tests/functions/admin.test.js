@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { getLatestTemplate } from "../../domain/forms/templates";
 import { MAX_SHORT_TEXT_LENGTH, MAX_TEMPLATE_FIELDS } from "../../domain/limits";
 import { SPECIALTIES } from "../../domain/specialties";
