@@ -59,13 +59,13 @@ export function formatAreaName({ code, description }) {
   return joinParts([code, description]);
 }
 
-export function sortByAreaCode(areas) {
+function sortByAreaCode(areas) {
   return sortBy(areas, (area) => getCodeSortKey(area.code));
 }
 
 /** Returns whether `sample` counts toward a minimum. A duplicate repeats another sample. */
-export function isCountedSample(sampleOrLine) {
-  return sampleOrLine.purpose !== "duplicate" && sampleOrLine.purpose !== "field_blank";
+function isCountedSample(sample) {
+  return sample.purpose !== "duplicate" && sample.purpose !== "field_blank";
 }
 
 /** Returns `{ area, sampleCount, minimumCount, isComplete }` for each area, in code order. */

@@ -1,4 +1,3 @@
-import isEmpty from "lodash/isEmpty";
 import pickBy from "lodash/pickBy";
 import { useState } from "react";
 
@@ -75,7 +74,7 @@ export function useChildForm({
   return {
     ...form,
     isRestored,
-    isSaved: isEmpty(getUnsavedValues(form.values)),
+    unsavedValues: getUnsavedValues(form.values),
     startNewRow: (fields) => resetValues(buildNewValues(fields)),
     saveDraft: () => setRowDraft(rowKey, getUnsavedValues(form.values)),
 

@@ -12,10 +12,13 @@ import FlowDriftRow from "./FlowDriftRow";
 import PumpReminderNote from "./PumpReminderNote";
 import PumpResults from "./PumpResults";
 
+const RUN_FIELD_NAMES = ["flowLpm", "targetVolumeL", "startAt", "stopAt"];
+
 /** `sample` is the parsed form of `form.values`. */
 export default function PumpFields({ form, sample, specialty }) {
   const { getTime, haptics } = useServices();
   const { values, getField } = form;
+  const isSaved = !RUN_FIELD_NAMES.some((name) => name in form.unsavedValues);
   const hasPostCalibration = Boolean(values.stopAt || values.postCalibrationFlowLpm);
 
   // Saving at once puts the timer on Home and sets the reminder, even if the editor stays open.
@@ -45,7 +48,7 @@ export default function PumpFields({ form, sample, specialty }) {
           <TimeField label="Start" isRequired {...getField("startAt")} />
           <TimeField label="Stop" {...getField("stopAt")} />
         </FieldRow>
-        <PumpResults sample={sample} specialty={specialty} isSaved={form.isSaved} />
+        <PumpResults sample={sample} specialty={specialty} isSaved={isSaved} />
         {/* Stop is apart from Start, so that a second tap cannot end the run. */}
         {isPumpRunning(sample) && (
           <Button
@@ -64,7 +67,7 @@ export default function PumpFields({ form, sample, specialty }) {
           />
         )}
         <FlowDriftRow sample={sample} />
-        <PumpReminderNote sample={sample} isSaved={form.isSaved} />
+        {isPumpRunning(sample) && <PumpReminderNote sample={sample} isSaved={isSaved} />}
       </Card>
     </>
   );
