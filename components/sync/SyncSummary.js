@@ -67,8 +67,8 @@ export default function SyncSummary({ changeCount, uploadCount }) {
         />
       )}
       <View style={[styles.row, styles.divided]}>
-        <Count label="Changes" count={changeCount} color="text" />
-        <Count label="Photos" count={uploadCount} color="text" />
+        <Count label="To send" count={changeCount} color="text" />
+        <Count label="To upload" count={uploadCount} color="text" />
         <Count label="Failed" count={status.failedCount} color="danger" />
       </View>
     </Card>

@@ -58,11 +58,11 @@ export function getChangeLabel({ kind, record }) {
   return record.isNewRow ? `New ${TABLE_DESCRIPTIONS[record.table].noun}` : "Edited";
 }
 
-/** "2 samples, 1 photo", or an empty string. */
+/** "2 samples and 1 photo", or an empty string. */
 export function formatChildCounts(recordsByTable) {
   return Object.entries(recordsByTable)
     .map(([table, records]) => formatCount(records.length, TABLE_DESCRIPTIONS[table].noun))
-    .join(", ");
+    .join(" and ");
 }
 
 /** Returns why a pending entry is delayed, or null when it is only waiting for its turn. */

@@ -38,7 +38,7 @@ test("lists pending work by name, and nothing once it is sent", async () => {
   expect(await screen.findByText("Inspection 270108-A301")).toBeVisible();
   expect(screen.getByText("Sample 270108-A301-01")).toBeVisible();
   expect(screen.getByText("North wall")).toBeVisible();
-  expect(screen.getByLabelText("Changes: 2")).toBeVisible();
+  expect(screen.getByLabelText("To send: 2")).toBeVisible();
 
   phone.setOnline(true);
 

@@ -1,5 +1,6 @@
 import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { getMediaFileKey } from "../../domain/media";
+import { buildJpegBytes } from "../support/fileContents";
 import { createTestOrganization, readRow } from "../support/organization";
 import {
   addInspection,
@@ -56,18 +57,19 @@ test("Retry uploads a failed photo", async () => {
 });
 
 test("no attempt is spent while the server is unreachable", async () => {
-  phone.interceptNext("putMedia", () => {
-    phone.interceptNext("fetchRows/photos", loseRequest);
-    return loseRequest();
+  phone.interceptNext("putMedia", (sendRequest) => {
+    phone.device.setServerReachable(false);
+    return sendRequest();
+  });
+  phone.setOnline(true);
+  await phone.waitForStatus({ state: "offline" });
+
+  await waitUntil(async () => {
+    await phone.syncNow();
+    expect(phone.requestNames.filter((name) => name === "putMedia").length).toBeGreaterThan(5);
   });
 
-  phone.setOnline(true);
-
-  await waitUntil(() =>
-    expect(phone.timers.hasTimer(1000) || getUploads().length === 0).toBe(true),
-  );
-  expect(phone.requestNames).toContain("putMedia");
-  expect(getUploads().filter((upload) => upload.attempts > 0)).toEqual([]);
+  expect(getUploads()).toMatchObject([{ attempts: 0, isFailed: false }]);
 });
 
 test("a refused photo fails at once and the next one uploads", async () => {
@@ -116,14 +118,17 @@ test("deleting a photo drops its upload and its file", async () => {
 });
 
 test("a photo deleted during its upload leaves no bytes on the server", async () => {
-  const gate = createResponseGate();
-  phone.interceptNext("putMedia", gate.interceptRequest);
+  const lateUpload = new Promise((resolve) => {
+    phone.interceptNext("putMedia", async () => {
+      await phone.database.deleteRow("photos", photo.id);
+      await phone.syncNow();
+      resolve(await requestMediaAs(phone.user, "PUT", photo.remoteKey, buildJpegBytes()));
+    });
+  });
+
   await phone.reconnect();
-  await gate.arrival;
 
-  await phone.database.deleteRow("photos", photo.id);
-  gate.releaseResponse();
-
+  expect((await lateUpload).ok).toBe(true);
   await waitUntil(async () =>
     expect((await requestMediaAs(phone.user, "GET", photo.remoteKey)).status).toBe(404),
   );

@@ -86,6 +86,7 @@ export const scenes = [
       await capture("synced");
 
       await startStalledDownload(scene);
+      await pressButton("Downloading");
       await waitForText(/^\d{2,} records downloaded/);
       await capture("first-download");
     },

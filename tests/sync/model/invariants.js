@@ -90,8 +90,8 @@ function getRowsVisibleInSync(client) {
 /** A saved edit is on the server, visible in Sync, or removed by a later choice of the user. */
 export function checkNoEditLost(world, server) {
   const { inspections, inspectionIds, samples } = getLiveRows(server);
-  const keptRows = [...inspections, ...samples, ...world.clients.flatMap(getRowsVisibleInSync)];
-  const keptTokens = new Set([...keptRows.flatMap(readTokens), ...world.removedTokens]);
+  const retainedRows = [...inspections, ...samples, ...world.clients.flatMap(getRowsVisibleInSync)];
+  const accountedTokens = new Set([...retainedRows.flatMap(readTokens), ...world.removedTokens]);
   const committedTokens = world.clients
     .flatMap((client) => client.committedRows)
     .flatMap(readTokens);
@@ -99,7 +99,7 @@ export function checkNoEditLost(world, server) {
     !inspectionIds.includes(inspectionId) && committedTokens.includes(token);
 
   expect(
-    world.savedEdits.filter((edit) => !keptTokens.has(edit.token) && !wasPurged(edit)),
+    world.savedEdits.filter((edit) => !accountedTokens.has(edit.token) && !wasPurged(edit)),
   ).toEqual([]);
 }
 
@@ -116,7 +116,7 @@ async function loadChildren(database, table, parents) {
 /** A device shows the server's rows, except those whose rejected change it keeps. */
 export async function checkConvergence(client, server) {
   const { database } = client;
-  const keptIds = client
+  const rejectedRowIds = client
     .getUnsentWork()
     .items.filter((item) => item.op === "upsert" || item.name === "submitOrder")
     .map((item) => item.rowId);
@@ -135,7 +135,7 @@ export async function checkConvergence(client, server) {
     deviceRowsByTable.notifications = await database.loadRows("notifications");
   }
   const serverRowsByTable = { ...server, ...getLiveRows(server) };
-  const isCompared = (row) => !keptIds.includes(row.id);
+  const isCompared = (row) => !rejectedRowIds.includes(row.id);
   for (const [table, rows] of Object.entries(deviceRowsByTable)) {
     expectSameRows(rows.filter(isCompared), serverRowsByTable[table].filter(isCompared));
   }

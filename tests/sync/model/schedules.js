@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { getReadyItems } from "../../../sync/dependencies";
 import { waitUntil } from "../../support/waitUntil";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { runSchedule, scheduleArbitrary } from "./schedules";
 import { createParticipants } from "./world";
