@@ -1,22 +1,19 @@
-/** A permission that starts as granted. */
+/** A permission that starts as granted. A request grants an undetermined one. */
 export function createFakePermission() {
   let status = "granted";
-  let statusAfterPrompt = "granted";
 
   return {
     getPermission: async () => status,
 
     async requestPermission() {
       if (status === "undetermined") {
-        status = statusAfterPrompt;
+        status = "granted";
       }
       return status;
     },
 
-    /** `promptAnswer` is the user's choice when an undetermined permission is requested. */
-    setPermission(nextStatus, { promptAnswer = "granted" } = {}) {
+    setPermission(nextStatus) {
       status = nextStatus;
-      statusAfterPrompt = promptAnswer;
     },
   };
 }

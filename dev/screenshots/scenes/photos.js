@@ -11,14 +11,15 @@ export const scenes = [
     role: "inspector",
     async run(scene) {
       const { demo, capture, navigateTo, pressButton, setOnline, setPermission } = scene;
+      const sampleParams = {
+        inspectionId: demo.ids.inspections.moldDraft,
+        sampleId: demo.ids.samples.moldDraft[2],
+      };
       await openPhotosTab(scene, "moldDraft");
       await capture("grid");
 
       await setOnline(false);
-      await navigateTo("Camera", {
-        inspectionId: demo.ids.inspections.moldDraft,
-        sampleId: demo.ids.samples.moldDraft[2],
-      });
+      await navigateTo("Camera", sampleParams);
       await capture("camera");
       await pressButton("Shutter");
       await scene.waitForText("Retake");
@@ -43,6 +44,19 @@ export const scenes = [
       await capture("viewer-zoomed");
       await pressButton("Delete photo");
       await capture("viewer-delete");
+
+      await scene.page.reload();
+      await scene.waitForText(/^Offline/);
+      await scene.page.evaluate(() => {
+        window.preview.services.files.uploadFile = async () => ({ status: 400 });
+      });
+      await setOnline(true);
+      await openPhotosTab(scene, "moldDraft");
+      await scene.waitForText(/tap to retry/);
+      await capture("upload-failed");
+      await navigateTo("SampleEditor", sampleParams);
+      await scene.scrollToText("Photos");
+      await capture("sample-photos");
     },
   },
   {
@@ -66,6 +80,7 @@ export const scenes = [
       await pressButton("Keep photo");
       await pressButton("Done");
       await scene.waitForText(/tap to retry/);
+      await page.getByText(/It's kept in Photos/).waitFor({ state: "hidden" });
       await capture("stamp-failed");
       await pressButton("Back");
 
