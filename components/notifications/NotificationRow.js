@@ -20,6 +20,8 @@ export default function NotificationRow({ notification, now, onPress }) {
   const { status, projectName, orderNumber, note, at, readAt } = notification;
   const problemText = describeProblemSamples(notification);
   const tile = problemText ? PROBLEM_TILE : TILES_BY_STATUS.get(status);
+  // No-break spaces make the time wrap as a whole on a narrow screen.
+  const timeText = formatRelativeDateTime(at, now).replace(/ /g, "\u00A0");
 
   return (
     <ListRow
@@ -43,7 +45,7 @@ export default function NotificationRow({ notification, now, onPress }) {
         </AppText>
       )}
       <AppText variant="caption" color="mutedText" style={styles.caption}>
-        {joinParts([orderNumber, formatRelativeDateTime(at, now)])}
+        {joinParts([orderNumber, timeText])}
       </AppText>
     </ListRow>
   );

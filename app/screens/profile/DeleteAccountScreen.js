@@ -87,15 +87,15 @@ export default function DeleteAccountScreen({ navigation }) {
           title="What's deleted"
           subtitle={
             account
-              ? "Your sign-in, your licenses and everything stored for you on this phone."
+              ? "Your sign-in, any licenses and everything stored for you on this phone."
               : "Your email and password."
           }
         />
         {account && (
           <ListRow
             icon="business-outline"
-            title="What your organization keeps"
-            subtitle="Your sites, inspections, photos and orders, with your name on them."
+            title="What the organization keeps"
+            subtitle="The inspections, orders and results you worked on, with your name on them."
           />
         )}
       </ListCard>
