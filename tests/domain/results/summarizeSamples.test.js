@@ -1,0 +1,49 @@
+import { interpretOrder } from "../../../domain/results/interpretOrder";
+import { buildResult } from "../../support/factories/results";
+import {
+  buildOrderOfLines,
+  FLOOR_WIPE,
+  interpretTypedResults,
+  parseTypedResult,
+} from "../../support/resultFixtures";
+
+test.each([
+  [["7.2", "4", "<2.5", "<2.5"], "danger", "1 of 4 samples is at or above its action level."],
+  [
+    ["7.2", "9", "<10"],
+    "danger",
+    "2 of 3 samples are at or above their action level. 1 can't be judged.",
+  ],
+  [["<2.5", "<10"], "warning", "1 of 2 samples can't be judged."],
+  [["<2.5", "4.9"], "warning", "No sample is at or above its action level. 1 has reportable lead."],
+  [["<2.5"], "success", "No sample is at or above its action level."],
+])("of the floor wipes %j has the tone %s", (typedResults, tone, text) => {
+  const { summary } = interpretTypedResults(
+    typedResults.map((typedResult) => [FLOOR_WIPE, typedResult]),
+  );
+
+  expect(summary).toEqual({ tone, text });
+});
+
+test("is not a pass when a sample has no limit", () => {
+  const { summary } = interpretTypedResults([
+    [FLOOR_WIPE, "<2.5"],
+    [{ ...FLOOR_WIPE, surfaceType: "other" }, "900"],
+    [{ ...FLOOR_WIPE, purpose: "field_blank" }, "<2.5"],
+  ]);
+
+  expect(summary).toEqual({
+    tone: "info",
+    text: "No sample is at or above its action level. 1 has no reference limit.",
+  });
+});
+
+test("is not a pass while a result has not downloaded", () => {
+  const order = buildOrderOfLines([FLOOR_WIPE, FLOOR_WIPE], { revision: 1 });
+  const results = [buildResult(parseTypedResult(order.sampleLines[0], "<2.5"))];
+
+  expect(interpretOrder({ order, results }).summary).toEqual({
+    tone: "neutral",
+    text: "1 of 2 samples has no result yet.",
+  });
+});
