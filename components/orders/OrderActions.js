@@ -13,8 +13,8 @@ function CancelButton({ order }) {
   async function handleCancel() {
     const sampleText = formatCount(order.sampleLines.length, "sample");
     const isConfirmed = await confirmAction({
-      title: `Cancel order ${order.number}?`,
-      message: `Its label becomes void, and its ${sampleText} can be ordered again.`,
+      title: "Cancel this order?",
+      message: `The label of ${order.number} becomes void, and its ${sampleText} can be ordered again.`,
       confirmTitle: "Cancel order",
       cancelTitle: "Keep order",
       isDestructive: true,
@@ -36,8 +36,8 @@ function UnsentOrderButtons({ order }) {
 
   async function handleDiscard() {
     const isConfirmed = await confirmAction({
-      title: `Discard order ${order.number}?`,
-      message: "The lab never got it. Your samples are kept; throw away any label you printed.",
+      title: "Discard this order?",
+      message: `${order.number} never reached the lab. Your samples are kept; throw away any label you printed.`,
       confirmTitle: "Discard order",
       cancelTitle: "Keep order",
       isDestructive: true,

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
 import { formatLineDetails, formatLineTitle } from "../../domain/results/formatSampleLine";
+import { joinParts } from "../../utils/format";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";
 import Chip from "../ui/Chip";
@@ -17,7 +18,7 @@ function SampleLineRow({ order, line }) {
   return (
     <ListRow
       title={formatLineTitle(line, order.inspectionNumber)}
-      subtitle={formatLineDetails(line)}
+      subtitle={joinParts([line.analysisName, formatLineDetails(line)])}
       chip={condition && <Chip label={SAMPLE_CONDITION_LABELS[condition]} tone="danger" />}
     />
   );

@@ -121,6 +121,12 @@ describe("an order that was never sent", () => {
 });
 
 describe("a submitted order", () => {
+  test("lists the analysis and quantity of each sample", async () => {
+    await openSubmittedOrder("OrderDetail");
+
+    expect(await screen.findAllByText("Lead wipe, SW-846 7000B · 1 ft²")).toHaveLength(3);
+  });
+
   test("can be cancelled, which voids its label", async () => {
     const { order, params } = await openSubmittedOrder("OrderDetail");
 

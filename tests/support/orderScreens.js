@@ -48,12 +48,15 @@ export async function uploadMedia(user, kind, bytes) {
 }
 
 /** Submits an order of `job` from another of the inspector's devices. */
-export async function submitOrderElsewhere(job, { samples = job.samples, lab = job.lab } = {}) {
+export async function submitOrderElsewhere(
+  job,
+  { samples = job.samples, lab = job.lab, number = "NGE-270108-Z901" } = {},
+) {
   const { inspector, inspection, organization } = job;
   const [analysis] = getOfferedAnalyses(lab, inspection.specialty, samples[0].type);
   const order = buildOrder({
     id: randomUUID(),
-    number: "NGE-270108-Z901",
+    number,
     organization,
     inspection,
     lab,
