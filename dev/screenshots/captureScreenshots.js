@@ -61,30 +61,42 @@ async function loadScenes({ areas, sceneNames }) {
 /** Runs `scene` on a new phone, and returns its errors and the app's console messages. */
 async function runScene(scene, { browser, demo, variantNames }) {
   const outputDirectory = path.join(OUTPUT_DIRECTORY, scene.area);
-  const phone = await openPhone(browser, VARIANTS[variantNames[0]]);
-  const { page, problems } = phone;
-  const actions = createActions(page);
+  const phones = [];
+  const sceneErrors = [];
 
-  async function captureScreen(name) {
-    const basePath = path.join(outputDirectory, name);
-    await captureVariants(phone, { basePath, variantNames });
-    console.log(`  ${basePath}-{${variantNames}}.png`);
+  /** Resolves to the actions of a phone that shares no storage with the others. */
+  async function addPhone() {
+    const phone = await openPhone(browser, VARIANTS[variantNames[0]]);
+    phones.push(phone);
+    await loadPreview(phone.page);
+
+    async function captureScreen(name) {
+      const basePath = path.join(outputDirectory, name);
+      await captureVariants(phone, { basePath, variantNames });
+      console.log(`  ${basePath}-{${variantNames}}.png`);
+    }
+
+    return { ...createActions(phone.page), page: phone.page, capture: captureScreen };
   }
 
   try {
-    await loadPreview(page);
+    const actions = await addPhone();
     if (scene.role) {
       await actions.signIn(demo.users[scene.role]);
       await actions.waitUntilSynced();
     }
-    await scene.run({ ...actions, page, demo, capture: captureScreen });
+    await scene.run({ ...actions, demo, addPhone });
   } catch (error) {
-    const failurePath = path.join(outputDirectory, `${scene.name}-FAILED.png`);
-    problems.add(`${error.message}\nSee ${failurePath}`);
-    await page.screenshot({ path: failurePath });
+    sceneErrors.push(error.message);
+    for (const [index, { page }] of phones.entries()) {
+      const suffix = index === 0 ? "" : `-${index + 1}`;
+      const failurePath = path.join(outputDirectory, `${scene.name}-FAILED${suffix}.png`);
+      await page.screenshot({ path: failurePath });
+      sceneErrors.push(`See ${failurePath}`);
+    }
   }
-  await closePhone(phone);
-  return [...problems];
+  await Promise.all(phones.map(closePhone));
+  return [...phones.flatMap(({ problems }) => [...problems]), ...sceneErrors];
 }
 
 runScript(async () => {
