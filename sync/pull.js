@@ -46,6 +46,7 @@ export function createPuller(parts) {
         getStreamNames()
           .filter((name) => name !== MEMBERSHIP_QUERY_NAME)
           .forEach(stopStream);
+        downloadedRowCount = 0;
         await pullState.changeAccess(member, parts.removeServerRows);
       }
       await journal.storeServerRows("members", [member]);
