@@ -25,18 +25,24 @@ const FIRST_AREA_CODE = "HA-01";
 const MAX_QUANTITY = 10_000_000;
 const PATCH_QUANTITY_LIMIT_FEET = 6;
 
+function isOversizedPatch({ materialClass, quantity, quantityUnit }) {
+  const isMeasuredPatch = materialClass === "thermal_patch" && quantityUnit !== "each";
+  return isMeasuredPatch && quantity >= PATCH_QUANTITY_LIMIT_FEET;
+}
+
 /** Returns the number of bulk samples that 40 CFR 763.86 requires. `quantity` is in ft². */
-export function getMinimumSampleCount({ materialClass, quantity, isFriable, isAssumed }) {
+export function getMinimumSampleCount(area) {
+  const { materialClass, quantity, isAssumed } = area;
   if (isAssumed) {
     return 0;
   }
-  if (materialClass === "thermal") {
+  if (materialClass === "thermal" || isOversizedPatch(area)) {
     return 3;
   }
   if (materialClass === "thermal_patch") {
     return 1;
   }
-  if (!isSampledBySize({ materialClass, isFriable })) {
+  if (!isSampledBySize(area)) {
     return 2;
   }
   if (quantity > 5000) {
@@ -123,8 +129,7 @@ function getQuantityErrors(area) {
   if (isSampledBySize(area) && area.quantity === null) {
     return { quantity: "Enter the quantity. It sets the number of samples." };
   }
-  const isMeasuredPatch = area.materialClass === "thermal_patch" && area.quantityUnit !== "each";
-  if (isMeasuredPatch && area.quantity >= PATCH_QUANTITY_LIMIT_FEET) {
+  if (isOversizedPatch(area)) {
     return {
       quantity: `A patch is under ${PATCH_QUANTITY_LIMIT_FEET} ft. Choose Thermal insulation for more.`,
     };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { formatLineTitle } from "../../domain/results/formatSampleLine";
-import { SAMPLE_TYPE_LABELS } from "../../domain/samples/types";
+import { SAMPLE_TYPE_LABELS, SURFACE_TYPE_LABELS } from "../../domain/samples/types";
 import { SPACING } from "../../styles/theme";
 import { joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
@@ -23,7 +23,11 @@ function describeAnalysis(
       color: hasError ? "danger" : "primary",
     };
   }
-  return { text: joinParts([sample.material, analysis?.name ?? typeLabel]), color: "mutedText" };
+  const surfaceLabel = SURFACE_TYPE_LABELS[sample.surfaceType];
+  return {
+    text: joinParts([sample.material, surfaceLabel, analysis?.name ?? typeLabel]),
+    color: "mutedText",
+  };
 }
 
 /** The text opens the choice of analysis when there is one, and otherwise toggles the checkbox. */

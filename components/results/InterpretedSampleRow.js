@@ -1,5 +1,5 @@
 import { formatLineTitle } from "../../domain/results/formatSampleLine";
-import { SAMPLE_PURPOSE_LABELS } from "../../domain/samples/types";
+import { SAMPLE_PURPOSE_LABELS, SURFACE_TYPE_LABELS } from "../../domain/samples/types";
 import { joinParts } from "../../utils/format";
 import Chip from "../ui/Chip";
 import ResultRow from "./ResultRow";
@@ -22,6 +22,7 @@ export default function InterpretedSampleRow({ sample, inspectionNumber }) {
         joinParts([
           line.homogeneousAreaCode,
           line.material,
+          SURFACE_TYPE_LABELS[line.surfaceType],
           purposeText,
           isCompared && limit.citation,
         ]),

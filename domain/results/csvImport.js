@@ -6,6 +6,7 @@ import { getSampleTitle } from "../samples/types";
 import { combineFindings } from "./combineFindings";
 import { CSV_COLUMN_TITLES } from "./csvTable";
 import { createFinding, DISPOSITION_LABELS } from "./findings";
+import { getSuggestedUnit } from "./units";
 import { getReportSizeError } from "./validateResults";
 
 /** Returns the cells of the file that a lab fills in: a header and one row per sample. */
@@ -13,7 +14,8 @@ export function buildStarterRows(order) {
   const header = [...Object.values(CSV_COLUMN_TITLES), "Location", "Material", "Analysis"];
   const rows = order.sampleLines.map((line) => {
     const condition = order.sampleConditions[line.sampleId];
-    const resultCells = [DISPOSITION_LABELS[condition] ?? null, line.defaultUnit, null, null, null];
+    const unit = getSuggestedUnit(line);
+    const resultCells = [DISPOSITION_LABELS[condition] ?? null, unit, null, null, null];
     return [
       line.sampleCode,
       ...resultCells,

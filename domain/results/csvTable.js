@@ -13,6 +13,7 @@ export const CSV_COLUMN_TITLES = {
 };
 
 const REQUIRED_FIELDS = ["sampleCode", "text", "unit"];
+const NON_NUMERIC_FIELDS = ["analyte", "comment"];
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_TITLE_ROW_COUNT = 50;
 const MAX_ROW_COUNT = 10_000;
@@ -73,15 +74,22 @@ function getHeaderError(header) {
   return null;
 }
 
-function buildRecord(cells, rowNumber, { fields, delimiter }) {
-  const record = { rowNumber };
-  for (const field of FIELDS) {
-    record[field] = cells[fields.indexOf(field)]?.trim() ?? "";
+/** An unquoted "2,400" becomes two cells and shifts the rest of its row to the right. */
+function isRowMisaligned(cells, { fields, delimiter }) {
+  const nextIndex = fields.indexOf("text") + 1;
+  const nextCell = delimiter === "," ? cells[nextIndex] : "";
+  // A row without trailing commas gains no extra cell; the "400" fills an optional column.
+  if (NON_NUMERIC_FIELDS.includes(fields[nextIndex]) && /^\d[\d.]*$/.test(nextCell)) {
+    return true;
   }
-  // An unquoted "2,400" becomes two cells and shifts the rest of its row to the right.
-  const extraCells = cells.slice(fields.length);
-  const isResultSplit = delimiter === "," && /^\d/.test(cells[fields.indexOf("text") + 1]);
-  record.isMisaligned = extraCells.some((cell) => cell.trim() !== "" || isResultSplit);
+  return cells.slice(fields.length).some((cell) => cell.trim() !== "" || /^\d/.test(nextCell));
+}
+
+function buildRecord(cells, rowNumber, header) {
+  const record = { rowNumber, isMisaligned: isRowMisaligned(cells, header) };
+  for (const field of FIELDS) {
+    record[field] = cells[header.fields.indexOf(field)]?.trim() ?? "";
+  }
   return record;
 }
 
@@ -95,6 +103,11 @@ function isRepeatedHeader({ sampleCode, text }) {
  * repeated headers. Returns `{ delimiter, records }`, or `{ error }` when no row can be trusted.
  */
 export function readCsvTable(csvText) {
+  // UTF-16 text and spreadsheet workbooks contain NUL characters when they are read as UTF-8.
+  if (csvText.includes("\0")) {
+    const message = "This file can't be read. Save it as CSV UTF-8";
+    return { error: { rowNumber: null, message } };
+  }
   const text = csvText.replace(/\r\n?/g, "\n").trimEnd();
   const header = findHeader(text);
   const headerError = getHeaderError(header);

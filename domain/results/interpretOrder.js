@@ -2,6 +2,7 @@ import uniq from "lodash/uniq";
 
 import { formatNumber, getCalendarDate } from "../../utils/format";
 import { calculatePcmDetectionLimit } from "../samples/measurements";
+import { isFieldBlank } from "../samples/types";
 import { classifyAnalyte } from "./analytes";
 import { describeOutcome, POINT_COUNT_NOTE } from "./describeOutcome";
 import { applyTraceConvention, isDetection } from "./findings";
@@ -25,6 +26,7 @@ const LOW_VOLUME_NOTE = "Too little air was sampled to detect fibers at the limi
 const UNCOMPARABLE_NOTE =
   "No value or detection limit can be compared. Check the analyte, unit and layers.";
 const SPANNING_NOTE = "As reported, the true value could lie on either side of the limit.";
+const BLANK_DETECTION_NOTE = "A detection in a field blank can mean contamination.";
 
 function isPcmVolumeTooLow(line, limit) {
   if (line.method !== "pcm" || !line.volumeL) {
@@ -57,9 +59,23 @@ function compareFindings(findings, limit, line) {
   return { outcome, isReportable: note !== null, note };
 }
 
-function compareSample(line, result, collectionDate) {
-  const limit = findReferenceLimit(line, collectionDate);
+/** A duplicate among clearance samples is held to the clearance limit too. */
+function findLineLimit(line, order) {
+  const isClearanceDuplicate =
+    line.purpose === "duplicate" &&
+    order.sampleLines.some(
+      ({ method, purpose }) => method === line.method && purpose === "clearance",
+    );
+  const purpose = isClearanceDuplicate ? "clearance" : line.purpose;
+  const collectionDate = getCalendarDate(line.collectedAt ?? order.relinquishedAt);
+  return findReferenceLimit({ ...line, purpose }, collectionDate);
+}
+
+function compareSample(line, result, limit) {
   const sample = { line, result, limit, isReportable: false, note: null };
+  if (isFieldBlank(line) && result?.findings.some(isDetection)) {
+    return { ...sample, outcome: "not_applicable", note: BLANK_DETECTION_NOTE };
+  }
   if (limit === null || result?.disposition === "positive_stop") {
     return { ...sample, outcome: "not_applicable" };
   }
@@ -132,7 +148,7 @@ export function interpretOrder({ order, results, revision = order.revision }) {
   const comparedSamples = order.sampleLines.map((line) => {
     const storedResult = resultsBySampleId.get(line.sampleId);
     const result = storedResult ? normalizeResult(storedResult, line.method) : null;
-    return compareSample(line, result, getCalendarDate(line.collectedAt ?? order.relinquishedAt));
+    return compareSample(line, result, findLineLimit(line, order));
   });
   const samples = applyMeanLimits(comparedSamples).map((sample) => ({
     ...sample,

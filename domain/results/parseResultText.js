@@ -19,7 +19,7 @@ const DISPOSITION_PATTERNS = {
 
 const QUALIFIER_PATTERNS = {
   none_detected:
-    /^(n[./]?d|nad|nsd|bdl|no(ne|t|\s+asbestos)\s+detected|non[- ]?detect(ed)?|<\s*(lod|loq|m?dl|rl))(?![a-z])\.?/i,
+    /^(n[./]?d|nad|nsd|bdl|no(ne|t|\s+asbestos)\s+detected|non[- ]?detect(ed)?|<\s*(lod|m?dl|rl))(?![a-z])\.?/i,
   trace: /^(trace|tr)(?![a-z])\.?/i,
   below_detection_limit: /^</,
   greater_than: /^>/,
@@ -79,14 +79,14 @@ function parseQualifiedValue(text, unit, decimalSeparator) {
   };
 }
 
-/** Moves the mineral of "5% chrysotile" to `analyte`, unless `analyte` names another. */
+/** Moves the mineral of "5% chrysotile" or "Chrysotile 5%" to `analyte`, unless that names another. */
 function extractMineral(text, analyte) {
   const lowerCaseText = text.toLowerCase();
-  const mineral = ASBESTOS_MINERALS.find((name) => lowerCaseText.endsWith(name.toLowerCase()));
+  const mineral = ASBESTOS_MINERALS.find((name) => lowerCaseText.includes(name.toLowerCase()));
   if (!mineral || (analyte && getNameKey(analyte) !== getNameKey(mineral))) {
     return { valueText: text, analyte };
   }
-  return { valueText: text.slice(0, -mineral.length).trim(), analyte: mineral };
+  return { valueText: lowerCaseText.replace(mineral.toLowerCase(), " ").trim(), analyte: mineral };
 }
 
 /**

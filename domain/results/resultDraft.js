@@ -3,7 +3,7 @@ import { combineFindings } from "./combineFindings";
 import { createFindingInput } from "./findingInputs";
 import { isAsbestosPositive } from "./intervals";
 import { formatResultText, parseResultText } from "./parseResultText";
-import { RATING_UNIT } from "./units";
+import { getSuggestedUnit, RATING_UNIT } from "./units";
 import { getPositiveStopError } from "./validateResults";
 
 /**
@@ -27,7 +27,7 @@ const NO_REPORT_FILE = { resultFileKey: null, fileName: null, byteCount: null };
 
 /** Returns the ResultEntry that reads back as `result`. */
 export function createEntry(line, { disposition, comment, findings }, decimalSeparator) {
-  const defaultUnit = line.defaultUnit ?? "";
+  const defaultUnit = getSuggestedUnit(line) ?? "";
   const inputs = findings.map((finding) => ({
     text: formatResultText(finding, decimalSeparator),
     unit: finding.qualifier === "rating" ? RATING_UNIT : (finding.unit ?? defaultUnit),

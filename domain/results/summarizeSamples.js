@@ -18,8 +18,12 @@ const GENERAL_PREDICATES = {
 };
 const INDETERMINATE_PREDICATE = ["can't be judged", "can't be judged"];
 const UNANALYZED_PREDICATE = ["was not analyzed", "were not analyzed"];
+const STOPPED_PREDICATE = ["was skipped after a positive", "were skipped after a positive"];
 const NO_LIMIT_PREDICATE = ["has no reference limit", "have no reference limit"];
 const OUTSTANDING_PREDICATE = ["has no result yet", "have no result yet"];
+
+// 40 CFR 763.90(i)(5)
+const PCM_CLEARANCE_SAMPLE_COUNT = 5;
 
 function getPredicates(samples) {
   if (samples.every(({ limit }) => limit === BULK_ASBESTOS_LIMIT)) {
@@ -52,19 +56,34 @@ function summarizeUncomparedSamples(samples) {
   ]);
 }
 
+function describeReportableSamples(samples) {
+  const reportableSamples = samples.filter(({ isReportable }) => isReportable);
+  return buildSentence(reportableSamples.length, getPredicates(reportableSamples).reportable);
+}
+
+function describeShortPcmClearance(samples) {
+  const clearanceCount = samples.filter(
+    ({ line }) => line.method === "pcm" && line.purpose === "clearance",
+  ).length;
+  const isShort = clearanceCount > 0 && clearanceCount < PCM_CLEARANCE_SAMPLE_COUNT;
+  return isShort ? `An AHERA clearance needs ${PCM_CLEARANCE_SAMPLE_COUNT} samples.` : null;
+}
+
 function summarizeSamplesWithinLimits(samples, comparedSamples) {
   const predicates = getPredicates(comparedSamples);
-  const reportableCount = samples.filter(({ isReportable }) => isReportable).length;
   const noLimitCount = samples.filter(({ limit, line }) => !limit && !isFieldBlank(line)).length;
+  const warnings = [describeReportableSamples(samples), describeShortPcmClearance(samples)];
   const sentences = [
     `No sample ${predicates.exceeds[0]}.`,
-    buildSentence(reportableCount, predicates.reportable),
+    ...warnings,
     buildSentence(noLimitCount, NO_LIMIT_PREDICATE),
   ];
-  if (reportableCount > 0) {
+  if (warnings.some(Boolean)) {
     return buildSummary("warning", sentences);
   }
-  return buildSummary(noLimitCount > 0 ? "info" : "success", sentences);
+  // Negative bulk samples are no pass: an area can still be assumed or have too few samples.
+  const isPass = noLimitCount === 0 && predicates !== ASBESTOS_PREDICATES;
+  return buildSummary(isPass ? "success" : "info", sentences);
 }
 
 /** Returns the one-line `{ tone, text }` for InterpretedSamples of one order or of several. */
@@ -76,8 +95,10 @@ export function summarizeSamples(samples) {
 
   if (exceedingSamples.length > 0) {
     const predicate = getPredicates(exceedingSamples).exceeds;
+    const stoppedSamples = samples.filter(({ result }) => result?.disposition === "positive_stop");
     return buildSummary("danger", [
       buildSentence(exceedingSamples.length, predicate, samples.length),
+      buildSentence(stoppedSamples.length, STOPPED_PREDICATE),
       buildSentence(indeterminateCount, INDETERMINATE_PREDICATE),
     ]);
   }
@@ -89,6 +110,7 @@ export function summarizeSamples(samples) {
   if (indeterminateCount > 0) {
     return buildSummary("warning", [
       buildSentence(indeterminateCount, INDETERMINATE_PREDICATE, samples.length),
+      describeReportableSamples(samples),
     ]);
   }
   if (comparedSamples.length === 0) {

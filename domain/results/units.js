@@ -1,4 +1,5 @@
 import { convertToSquareFeet } from "../samples/measurements";
+import { isFieldBlank } from "../samples/types";
 
 export const RATING_UNIT = "rating";
 
@@ -30,6 +31,12 @@ const ALIASES_BY_UNIT = {
   [RATING_UNIT]: [],
 };
 
+// A field blank has no area or volume, so a lab cannot report a concentration for it.
+const BLANK_UNITS_BY_UNIT = new Map([
+  ["µg/ft²", "µg"],
+  ["f/cc", "f/mm²"],
+]);
+
 const SQUARE_CENTIMETERS_PER_SQUARE_FOOT = 929.0304;
 
 // Target unit → source unit → multiplier. The target fixes the matrix: "ppm" is mg/kg in a solid
@@ -60,6 +67,12 @@ const UNITS_BY_KEY = new Map(
     [unit, ...aliases].map((spelling) => [getUnitKey(spelling), unit]),
   ),
 );
+
+/** Returns the unit that result entry suggests for a sample line, or null. */
+export function getSuggestedUnit(line) {
+  const blankUnit = isFieldBlank(line) ? BLANK_UNITS_BY_UNIT.get(line.defaultUnit) : null;
+  return blankUnit ?? line.defaultUnit;
+}
 
 /** Returns the standard spelling of `text` ("ug/ft2" → "µg/ft²"), or null for an unknown unit. */
 export function findKnownUnit(text) {

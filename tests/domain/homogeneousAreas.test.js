@@ -22,7 +22,8 @@ describe("getMinimumSampleCount", () => {
     ["surfacing", 6200, false, 2],
     ["thermal", 6200, true, 3],
     ["thermal", 40, false, 3],
-    ["thermal_patch", 4, true, 1],
+    ["thermal_patch", 5.9, true, 1],
+    ["thermal_patch", 6, true, 3],
     ["miscellaneous", 6200, true, 2],
   ])("%s of %d ft², friable %s, needs %d", (materialClass, quantity, isFriable, expectedCount) => {
     const area = { materialClass, quantity, isFriable, isAssumed: false };

@@ -251,3 +251,19 @@ test("mold has no limit and no verdict", () => {
     tone: "neutral",
   });
 });
+
+test("a duplicate of a PCM clearance sample is held to the clearance limit", () => {
+  const { samples } = interpretTypedResults([
+    [PCM_CLEARANCE, "0.008"],
+    [{ ...PCM_CLEARANCE, purpose: "duplicate" }, "0.02"],
+  ]);
+
+  expect(samples[1].outcome).toBe("exceeds");
+});
+
+test("a detection in a field blank is noted, but not compared", () => {
+  expect(interpretTypedResult({ ...FLOOR_WIPE, purpose: "field_blank" }, "12")).toMatchObject({
+    outcome: "not_applicable",
+    note: "A detection in a field blank can mean contamination.",
+  });
+});

@@ -161,3 +161,14 @@ test.each([
     expect(isTextBelowDetection(expectedText, method)).toBe(isSet);
   },
 );
+
+test("reads a mineral before its percentage", () => {
+  expect(parseText("Chrysotile 5%", "%").finding).toMatchObject({
+    value: 5,
+    analyte: "Chrysotile",
+  });
+});
+
+test("does not read <LOQ, which can be a detection, as none detected", () => {
+  expect(parseText("<LOQ", "%").error).toBe("Enter a number, <5, ND or trace");
+});

@@ -209,3 +209,18 @@ describe("properties", () => {
     );
   });
 });
+
+test("does not read an unquoted 1,200 as the result 1 with the comment 200", () => {
+  expect(parseResultsCsv("Sample ID,Unit,Result,Comment\nW-1,ug/ft2,1,200")).toMatchObject({
+    rows: [],
+    errors: [{ rowNumber: 2, message: expect.stringContaining("don't line up") }],
+  });
+});
+
+test("asks for UTF-8 when the file is UTF-16", () => {
+  const text = Buffer.from(`${HEADER}W-1,7.2,ug/ft2`, "utf16le").toString();
+
+  expect(parseResultsCsv(text).errors).toMatchObject([
+    { message: "This file can't be read. Save it as CSV UTF-8" },
+  ]);
+});

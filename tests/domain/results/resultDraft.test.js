@@ -34,6 +34,16 @@ test("a blank entry has no result, rather than none detected", () => {
   ]);
 });
 
+test.each([
+  ["µg/ft²", "µg"],
+  ["f/cc", "f/mm²"],
+  ["s/mm²", "s/mm²"],
+])("a field blank of an analysis in %s starts in %s", (defaultUnit, expectedUnit) => {
+  const order = buildOrderOfLines([{ purpose: "field_blank", defaultUnit }]);
+
+  expect(createDraft(order).entries["sample-1"].inputs).toMatchObject([{ unit: expectedUnit }]);
+});
+
 test("a sample damaged on receipt starts with that disposition", () => {
   const order = buildOrderOfLines([BULK_ASBESTOS], { sampleConditions: { "sample-1": "damaged" } });
 

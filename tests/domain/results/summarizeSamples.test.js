@@ -2,9 +2,11 @@ import { interpretOrder } from "../../../domain/results/interpretOrder";
 import { buildResult } from "../../support/factories/results";
 import {
   buildOrderOfLines,
+  BULK_ASBESTOS,
   FLOOR_WIPE,
   interpretTypedResults,
   parseTypedResult,
+  PCM_CLEARANCE,
 } from "../../support/resultFixtures";
 
 test.each([
@@ -15,6 +17,7 @@ test.each([
     "2 of 3 samples are at or above their action level. 1 can't be judged.",
   ],
   [["<2.5", "<10"], "warning", "1 of 2 samples can't be judged."],
+  [["4.9", "<10"], "warning", "1 of 2 samples can't be judged. 1 has reportable lead."],
   [["<2.5", "4.9"], "warning", "No sample is at or above its action level. 1 has reportable lead."],
   [["<2.5"], "success", "No sample is at or above its action level."],
 ])("of the floor wipes %j has the tone %s", (typedResults, tone, text) => {
@@ -46,4 +49,28 @@ test("is not a pass while a result has not downloaded", () => {
     tone: "neutral",
     text: "1 of 2 samples has no result yet.",
   });
+});
+
+test("is not a pass for a PCM clearance of four samples", () => {
+  const { summary } = interpretTypedResults(Array(4).fill([PCM_CLEARANCE, "0.004"]));
+
+  expect(summary).toEqual({
+    tone: "warning",
+    text: "No sample exceeds its limit. An AHERA clearance needs 5 samples.",
+  });
+});
+
+test("is not a pass for negative bulk samples, whose areas decide", () => {
+  expect(interpretTypedResults([[BULK_ASBESTOS, "ND"]]).summary.tone).toBe("info");
+});
+
+test("counts positive stops, so that they do not read as negative", () => {
+  const { summary } = interpretTypedResults([
+    [BULK_ASBESTOS, "5"],
+    [BULK_ASBESTOS, "positive stop"],
+  ]);
+
+  expect(summary.text).toBe(
+    "1 of 2 samples contains more than 1 % asbestos. 1 was skipped after a positive.",
+  );
 });
