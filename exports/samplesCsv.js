@@ -65,6 +65,7 @@ const OUTCOME_COLUMNS = {
   "Reference limit": (interpretation) => interpretation?.limit?.text,
   Citation: (interpretation) => interpretation?.limit?.citation,
   "Sample outcome": (interpretation) => interpretation?.outcomeLabel,
+  "Outcome note": (interpretation) => interpretation?.note,
   "Lab comment": (interpretation) => interpretation?.result.comment,
 };
 

@@ -35,7 +35,7 @@ export default function ReportOverview({ record }) {
       <Card isBrand>
         <View style={styles.row}>
           <AppText variant="caption" weight="semibold" color="onBrandMuted" style={styles.fill}>
-            {getReportName(inspection.specialty).toUpperCase()}
+            {getReportName(inspection).toUpperCase()}
           </AppText>
           {stageLabel !== null && <Chip label={stageLabel} tone="warning" />}
         </View>

@@ -1,14 +1,12 @@
-import lowerFirst from "lodash/lowerFirst";
-
 import { formatAddressInline } from "../../domain/orders/shippingLabel";
-import { formatResultLines } from "../../domain/results/formatFinding";
-import { getSampleTitle } from "../../domain/samples/types";
+import { isFieldBlank } from "../../domain/samples/types";
 import { SPECIALTY_LABELS } from "../../domain/specialties";
 import { formatCount, formatDate } from "../../utils/format";
 import { buildSafeName } from "../fileNames";
 import { LETTER_PAGE, renderDocument } from "../html";
 import { describeLetterhead, formatLicense } from "../letterhead";
 import { buildSampleEntries } from "../sampleEntries";
+import { listHighlights } from "./highlights";
 import { describeOverview } from "./overview";
 import {
   describeAreas,
@@ -20,34 +18,23 @@ import {
 } from "./sections";
 import { REPORT_PARTIALS } from "./template";
 
-export function getReportName(specialty) {
+// The regulations define these kinds of work apart from an inspection.
+const NAMED_ACTIVITIES = ["Clearance", "Risk assessment", "Hazard screen", "Exposure monitoring"];
+
+export function getReportName({ specialty, answers }) {
+  const activity = answers.activity ?? answers.surveyType;
+  const activityName = NAMED_ACTIVITIES.includes(activity) ? activity.toLowerCase() : "inspection";
   const subject = specialty === "other" ? "Environmental" : SPECIALTY_LABELS[specialty];
-  return `${subject} inspection report`;
+  return `${subject} ${activityName} report`;
 }
 
-function describeScope({ organization, inspection, siteName }, sampleCount) {
+function describeScope({ organization, inspection, siteName }, entries) {
+  const sampleCount = entries.length;
+  const blankCount = entries.filter(({ sample }) => isFieldBlank(sample)).length;
   const inspector = `${inspection.inspectorName} of ${organization.name}`;
   const sampleText = sampleCount === 0 ? "no samples" : formatCount(sampleCount, "sample");
-  return `${inspector} inspected ${siteName} on ${formatDate(inspection.date)} and collected ${sampleText}.`;
-}
-
-function isNotable(interpretation) {
-  return interpretation?.outcome === "exceeds" || interpretation?.isReportable;
-}
-
-/** Lists each area that is not negative, and each notable result of a sample outside any area. */
-function listHighlights(areas, entries) {
-  const hasResults = entries.some((entry) => entry.interpretation);
-  const areaTexts = areas
-    .filter(({ status }) => (hasResults ? status !== "negative" : status === "assumed"))
-    .map(({ area, label }) => `${area.description} (${area.code}): ${lowerFirst(label)}`);
-  const sampleTexts = entries
-    .filter((entry) => isNotable(entry.interpretation) && !entry.homogeneousArea)
-    .map(({ sample, interpretation: { result, limit, note } }) => {
-      const subject = `${getSampleTitle(sample)} (${sample.sampleCode})`;
-      return `${subject}: ${formatResultLines(result).join("; ")}. ${note ?? `${limit.text}.`}`;
-    });
-  return [...areaTexts, ...sampleTexts];
+  const blankText = blankCount === 0 ? "" : `, including ${formatCount(blankCount, "field blank")}`;
+  return `${inspector} inspected ${siteName} on ${formatDate(inspection.date)} and collected ${sampleText}${blankText}.`;
 }
 
 /**
@@ -60,7 +47,7 @@ export function buildReportHtml({ record, imagesByPhotoId, now }) {
   const areas = describeAreas(record.homogeneousAreas, entries);
   const missingPhotoCount = photos.filter((photo) => !imagesByPhotoId.has(photo.id)).length;
   const overview = describeOverview({ inspection, template, entries, missingPhotoCount });
-  const reportName = getReportName(inspection.specialty);
+  const reportName = getReportName(inspection);
 
   return renderDocument({
     title: `${reportName} ${inspection.number}`,
@@ -82,12 +69,13 @@ export function buildReportHtml({ record, imagesByPhotoId, now }) {
       reportName,
       siteName: record.siteName,
       siteAddress: formatAddressInline(record.siteAddress),
+      clientName: inspection.answers.client ?? null,
       inspectionDate: formatDate(inspection.date),
       reportDate: formatDate(now),
       inspectorName: inspection.inspectorName,
       licenses: inspection.licenses.map(formatLicense),
-      scopeText: describeScope(record, entries.length),
-      highlights: listHighlights(areas, entries),
+      scopeText: describeScope(record, entries),
+      highlights: listHighlights({ template, answers: inspection.answers, areas, entries }),
       areas,
       sporeChart: describeSporeChart(entries),
       orders: describeOrders(record.orders),

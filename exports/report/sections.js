@@ -1,4 +1,5 @@
 import chunk from "lodash/chunk";
+import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
@@ -10,19 +11,22 @@ import {
   MATERIAL_CLASS_LABELS,
 } from "../../domain/homogeneousAreas";
 import { describeAnswers } from "../../domain/forms/describeAnswers";
-import { ORDER_STATUS_LABELS } from "../../domain/orders/labels";
+import { ORDER_STATUS_LABELS, SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
+import { formatAddressInline } from "../../domain/orders/shippingLabel";
 import { isOrderActive } from "../../domain/orders/status";
 import { rollUpAreas } from "../../domain/results/areaRollup";
-import { formatResultLines } from "../../domain/results/formatFinding";
+import { isDetection } from "../../domain/results/findings";
+import { formatFinding, formatResultLines } from "../../domain/results/formatFinding";
 import { compareSpores, SPORE_UNIT } from "../../domain/results/sporeComparison";
-import { formatSampleQuantity } from "../../domain/samples/measurements";
+import { calculateFlowDrift, formatSampleQuantity } from "../../domain/samples/measurements";
 import {
   getSampleTitle,
   SAMPLE_PURPOSE_LABELS,
   SAMPLE_TYPE_LABELS,
   SURFACE_TYPE_LABELS,
 } from "../../domain/samples/types";
-import { formatDate, formatDateTime, joinParts } from "../../utils/format";
+import { hasExcessiveDrift } from "../../domain/samples/warnings";
+import { formatDate, formatDateTime, formatNumber, joinParts } from "../../utils/format";
 import { describeMissingResult, getInterpretations } from "../sampleEntries";
 
 const ITEMS_PER_ROW = 2;
@@ -44,7 +48,13 @@ export function describeForm(template, answers) {
   return { conclusions, observations };
 }
 
+function listDetections(entries) {
+  const findings = getInterpretations(entries).flatMap(({ result }) => result.findings);
+  return uniq(findings.filter(isDetection).map(formatFinding));
+}
+
 export function describeAreas(homogeneousAreas, entries) {
+  const entriesByAreaId = groupBy(entries, "homogeneousArea.id");
   const rollups = rollUpAreas({
     homogeneousAreas,
     samples: entries.map((entry) => entry.sample),
@@ -58,8 +68,18 @@ export function describeAreas(homogeneousAreas, entries) {
       AREA_CONDITION_LABELS[rollup.area.condition],
     ]),
     quantityText: formatAreaQuantity(rollup.area) ?? "—",
+    detections: listDetections(entriesByAreaId[rollup.area.id] ?? []),
     progressText: formatSamplingProgress(rollup),
   }));
+}
+
+/** Returns what casts doubt on a sample apart from its result. */
+function listSampleCautions({ sample, order }) {
+  const condition = order?.sampleConditions[sample.id];
+  return [
+    condition && `On receipt: ${SAMPLE_CONDITION_LABELS[condition].toLowerCase()}`,
+    hasExcessiveDrift(sample) && `Flow drifted ${formatNumber(calculateFlowDrift(sample))} %`,
+  ].filter(Boolean);
 }
 
 function describeSample(entry, footnotes) {
@@ -77,6 +97,7 @@ function describeSample(entry, footnotes) {
     ]),
     analysisName: line?.analysisName ?? null,
     resultLines: interpretation ? formatResultLines(interpretation.result) : ["—"],
+    cautions: listSampleCautions(entry),
     comment: interpretation?.result.comment ?? null,
     limit: interpretation?.limit ?? null,
     outcomeLabel: interpretation?.outcomeLabel ?? describeMissingResult(entry),
@@ -128,6 +149,7 @@ export function describeOrders(orders) {
     return {
       number: order.number,
       labName: order.labName,
+      labAddress: formatAddressInline(order.labAddress),
       sampleCount: order.sampleLines.length,
       receivedText: order.receivedAt ? formatDate(order.receivedAt) : "—",
       reportText: report ? formatDate(report.postedAt) : ORDER_STATUS_LABELS[order.status],
@@ -139,15 +161,15 @@ export function describeOrders(orders) {
 }
 
 export function describePhotoRows(photos, imagesByPhotoId, entries) {
-  const codesBySampleId = new Map(entries.map(({ sample }) => [sample.id, sample.sampleCode]));
-  const figures = photos.map((photo, index) => ({
-    number: index + 1,
-    imageBase64: imagesByPhotoId.get(photo.id) ?? null,
-    caption: photo.caption,
-    detail: joinParts([
-      formatDateTime(photo.takenAt),
-      codesBySampleId.has(photo.sampleId) && `Sample ${codesBySampleId.get(photo.sampleId)}`,
-    ]),
-  }));
+  const samplesById = new Map(entries.map(({ sample }) => [sample.id, sample]));
+  const figures = photos.map((photo, index) => {
+    const sample = samplesById.get(photo.sampleId);
+    return {
+      number: index + 1,
+      imageBase64: imagesByPhotoId.get(photo.id) ?? null,
+      caption: photo.caption || joinParts([sample?.locationDesc, sample?.material]),
+      detail: joinParts([formatDateTime(photo.takenAt), sample && `Sample ${sample.sampleCode}`]),
+    };
+  });
   return chunk(figures, ITEMS_PER_ROW).map((rowFigures) => ({ figures: rowFigures }));
 }

@@ -17,6 +17,8 @@ export const REPORT_STYLES = `
   .title { display: flex; align-items: center; gap: 16px; margin: 26px 0 16px; font-size: 13px; }
   .title > div { flex: 1; min-width: 0; }
   .title .caption { color: #2563EB; font-size: 11px; }
+  .client { margin-top: 6px; }
+  .caution { color: #92400E; }
   .stage {
     padding: 6px 12px; border: 2px solid; border-radius: 4px; color: #92400E; font-weight: 700;
     letter-spacing: 0.1em; text-transform: uppercase;

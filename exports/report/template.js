@@ -7,6 +7,7 @@ const TITLE = `
     <p class="caption">{{reportName}}</p>
     <h1>{{siteName}}</h1>
     <p class="muted">{{siteAddress}}</p>
+    {{#clientName}}<p class="client">Prepared for <b>{{.}}</b></p>{{/clientName}}
   </div>
   {{#stageLabel}}<p class="stage">{{stageLabel}}</p>{{/stageLabel}}
 </section>
@@ -76,7 +77,11 @@ const AREAS = `
       <td><p>{{area.description}}</p><p class="muted">{{area.locations}}</p></td>
       <td><p>{{classText}}</p><p class="muted">{{conditionText}}</p></td>
       <td><p>{{quantityText}}</p><p class="muted">{{progressText}}</p></td>
-      <td><p class="tag {{tone}}">{{label}}</p><p class="muted small">{{note}}</p></td>
+      <td>
+        <p class="tag {{tone}}">{{label}}</p>
+        {{#detections}}<p class="small">{{.}}</p>{{/detections}}
+        <p class="muted small">{{note}}</p>
+      </td>
     </tr>
     {{/areas}}
   </tbody>
@@ -102,6 +107,7 @@ const SAMPLES = `
       <td>
         {{#resultLines}}<p><b>{{.}}</b></p>{{/resultLines}}
         <p class="muted">{{analysisName}}</p>
+        {{#cautions}}<p class="caution">{{.}}</p>{{/cautions}}
         {{#comment}}<p class="muted multiline">Lab comment: {{comment}}</p>{{/comment}}
       </td>
       {{#hasLimits}}
@@ -147,14 +153,14 @@ const ORDERS = `
         <th>Laboratory</th>
         <th style="width: 70px">Samples</th>
         <th style="width: 100px">Received</th>
-        <th style="width: 220px">Lab report</th>
+        <th style="width: 170px">Lab report</th>
       </tr>
     </thead>
     <tbody>
       {{#orders}}
       <tr>
         <td><b>{{number}}</b></td>
-        <td>{{labName}}</td>
+        <td><p>{{labName}}</p><p class="muted">{{labAddress}}</p></td>
         <td>{{sampleCount}}</td>
         <td>{{receivedText}}</td>
         <td><p>{{reportText}}</p><p class="muted">{{amendmentText}}</p></td>

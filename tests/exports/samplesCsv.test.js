@@ -32,6 +32,12 @@ test("writes a result beside its sample, limit and outcome", async () => {
   });
 });
 
+test("says that reportable lead below the action level is a hazard", async () => {
+  const [row] = await exportRows(buildLeadRecord());
+
+  expect(row["Outcome note"]).toMatch(/is a dust-lead hazard/);
+});
+
 test.each([
   ["2400", "2400"],
   ["0", "0"],
