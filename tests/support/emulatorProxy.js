@@ -2,6 +2,7 @@ import { once } from "node:events";
 import http2 from "node:http2";
 import net from "node:net";
 import { EMULATOR_PORTS, LOOPBACK_HOST } from "../../dev/emulatorSettings";
+import { createListenFrameFilter } from "./listenFrames";
 
 const GRPC_HEADERS = { ":status": 200, "content-type": "application/grpc" };
 const UNAVAILABLE_TRAILERS = { "grpc-status": 14, "grpc-message": "The test device is offline" };
@@ -19,6 +20,8 @@ function forwardConnection(socket, port) {
 /** Forwards one gRPC call over `session`, and returns a function that interrupts it. */
 function forwardGrpcCall(stream, headers, session) {
   const upstream = session.request(headers);
+  const isListenCall = headers[":path"].endsWith("/Listen");
+  const responses = isListenCall ? upstream.pipe(createListenFrameFilter(interruptCall)) : upstream;
   let trailers = UNAVAILABLE_TRAILERS;
 
   function storeStatus({ "grpc-status": status, "grpc-message": message = "" }) {
@@ -30,7 +33,8 @@ function forwardGrpcCall(stream, headers, session) {
   // The upstream call is ended, not cancelled: in the emulator, a cancelled Listen call can make
   // another client's commit fail.
   function interruptCall() {
-    upstream.unpipe(stream).resume();
+    responses.unpipe(stream);
+    upstream.unpipe().resume();
     stream.unpipe(upstream).resume();
     upstream.end();
     stream.end();
@@ -44,7 +48,8 @@ function forwardGrpcCall(stream, headers, session) {
   stream.on("close", interruptCall);
   stream.on("wantTrailers", () => stream.sendTrailers(trailers));
   stream.respond(GRPC_HEADERS, { waitForTrailers: true });
-  stream.pipe(upstream).pipe(stream);
+  stream.pipe(upstream);
+  responses.pipe(stream);
   return interruptCall;
 }
 
