@@ -2,6 +2,7 @@ import { sortBySampleCode } from "../../domain/samples/codes";
 import { isPumpRunning } from "../../domain/samples/measurements";
 import { useInspection } from "../../hooks/useInspections";
 import { usePumpInspectionIds } from "../../hooks/usePumpInspectionIds";
+import { usePumpReminderCleanup } from "../../hooks/usePumpReminderCleanup";
 import { useSamples } from "../../hooks/useSamples";
 import PumpCard from "./PumpCard";
 
@@ -11,6 +12,7 @@ function InspectionPumpCard({ sample }) {
 }
 
 function InspectionPumps({ inspectionId }) {
+  usePumpReminderCleanup(inspectionId);
   const { samples } = useSamples(inspectionId);
   const runningSamples = sortBySampleCode(samples.filter(isPumpRunning));
   return runningSamples.map((sample) => <InspectionPumpCard key={sample.id} sample={sample} />);

@@ -10,6 +10,7 @@ import {
   buildRunningSample,
 } from "../support/factories/samples";
 import { pressButton, pressOption, pressText, typeText } from "../support/interactions";
+import { findRows, writeRows } from "../support/organization";
 import { getCurrentRoute, restartApp } from "../support/renderApp";
 import { expectServerSamples, openSamplesTab } from "../support/sampleScreens";
 
@@ -131,6 +132,18 @@ describe("pumps", () => {
 
     expect(await screen.findByText("Ready to order")).toBeOnTheScreen();
     expect(device.notifications.getReminders()).toEqual([]);
+  });
+
+  test("stopping the pump on another device cancels this device's reminder", async () => {
+    const { device, inspectionId } = await startPump();
+    await expectServerSamples(inspectionId, [{ stopAt: null }]);
+    const [sample] = await findRows("samples", { inspectionId });
+    expect(device.notifications.getReminders()).toHaveLength(1);
+
+    const stopFields = { stopAt: "2027-01-08T16:00:00.000Z", volumeL: 600 };
+    await writeRows("samples", [{ ...sample, ...stopFields, updatedAt: sample.updatedAt + 1 }]);
+
+    await waitFor(() => expect(device.notifications.getReminders()).toEqual([]));
   });
 
   test("after an offline restart, Home shows the pump of an old inspection with its elapsed time", async () => {
