@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 
 import { useGuardedAction } from "../../hooks/useGuardedAction";
@@ -24,6 +23,9 @@ const TEXT_COLORS = {
   onBrand: "brand",
 };
 
+// Shared by all buttons: the second touch of a double tap can land on the next screen's main action.
+let lastTouchTime = -Infinity;
+
 /**
  * `variant` is a key of TEXT_COLORS. `onPress` takes no arguments. While its promise is pending the
  * button shows a spinner and ignores presses; a rejection is shown as a toast.
@@ -42,15 +44,14 @@ export default function Button({
   const theme = useTheme();
   const styles = useStyles();
   const { runAction, isRunning } = useGuardedAction(onPress);
-  const lastTouchTimeRef = useRef(-Infinity);
   const isBusy = isLoading || isRunning;
   const textColor = TEXT_COLORS[variant];
 
   // A local save settles between the two touches of a double tap, so the time is checked as well.
   function handlePress(event) {
     const touchTime = event?.nativeEvent.timestamp;
-    const isDoubleTap = touchTime - lastTouchTimeRef.current < DOUBLE_TAP_INTERVAL_MS;
-    lastTouchTimeRef.current = touchTime;
+    const isDoubleTap = touchTime - lastTouchTime < DOUBLE_TAP_INTERVAL_MS;
+    lastTouchTime = touchTime;
     if (!isDoubleTap && !isLoading) {
       runAction();
     }

@@ -8,6 +8,7 @@ import {
   buildRunningSample,
 } from "../support/factories/samples";
 import {
+  drawSignature,
   pressButton,
   pressByRole,
   pressOption,
@@ -161,6 +162,19 @@ describe("the signature", () => {
     await pressText("Sign");
 
     expect(screen.getByText("Choose an analysis for 3 samples")).toBeOnTheScreen();
+  });
+
+  test("is not submitted by the second touch of a double tap on Done", async () => {
+    await openBuilder(await seedJob());
+    await pressText("Sign");
+    await drawSignature();
+
+    const doneButton = screen.getByRole("button", { name: "Done" });
+    await act(async () => fireEvent.press(doneButton, { nativeEvent: { timestamp: 1000 } }));
+    const submitButton = await screen.findByRole("button", { name: "Submit 3 samples" });
+    await act(async () => fireEvent.press(submitButton, { nativeEvent: { timestamp: 1200 } }));
+
+    expect(screen.getByRole("button", { name: "Submit 3 samples", busy: false })).toBeOnTheScreen();
   });
 
   test("cannot be empty", async () => {
