@@ -1,4 +1,5 @@
 import maxBy from "lodash/maxBy";
+import uniqBy from "lodash/uniqBy";
 import { useMemo } from "react";
 
 import { getFormProgress } from "../domain/forms/progress";
@@ -20,6 +21,7 @@ export function useHome() {
   const { uid } = useDatabase();
   const inspections = useRecentRows("inspections");
   const orders = useRecentRows("orders");
+  const notifications = useRecentRows("notifications");
 
   function isOwn(row) {
     return row.inspectorId === uid;
@@ -28,9 +30,13 @@ export function useHome() {
   const ownDrafts = inspections.rows.filter((row) => isOwn(row) && row.status === "draft");
   const currentDraft = maxBy(ownDrafts, "updatedAt") ?? null;
   const otherInspections = inspections.rows.filter((row) => row !== currentDraft);
+  const unreadResults = notifications.rows.filter(
+    (row) => row.status === "results_posted" && !row.readAt,
+  );
 
   return {
     currentDraft,
+    resultNotifications: uniqBy(unreadResults, "orderId").slice(0, MAX_HOME_ROWS),
     awaitingOrders: takeOwnFirst(orders.rows.filter(isAwaitingResults), isOwn),
     recentInspections: sortInspectionsByDate(takeOwnFirst(otherInspections, isOwn)),
     isEmpty: inspections.rows.length === 0,

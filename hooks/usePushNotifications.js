@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../context/ServicesContext";
 import { useSession } from "../context/SessionContext";
 import { INSPECTING_ROLES } from "../domain/roles";
-import { useNotificationActions } from "./useNotifications";
 import { useRecentRows } from "./useRows";
 
 /** Asks for permission only once the member has an order to be notified about. */
@@ -29,9 +28,8 @@ function usePushPermissionPrompt() {
 
 /** Handles taps on order pushes and pump reminders, including the tap that launched the app. */
 export function usePushNotifications({ onOpenOrder, onOpenInspection }) {
-  const { notifications, reportError } = useServices();
+  const { notifications } = useServices();
   const { member } = useSession();
-  const { markOrderNotificationsRead } = useNotificationActions();
   usePushPermissionPrompt();
 
   const handleTap = useEffectEvent((data) => {
@@ -40,7 +38,6 @@ export function usePushNotifications({ onOpenOrder, onOpenInspection }) {
     }
     if (typeof data.orderId === "string") {
       onOpenOrder(data.orderId);
-      markOrderNotificationsRead(data.orderId).catch(reportError);
     } else if (typeof data.inspectionId === "string") {
       onOpenInspection(data.inspectionId);
     }

@@ -9,8 +9,14 @@ import Banner from "../ui/Banner";
 import ListCard from "../ui/ListCard";
 import SectionHeader from "../ui/SectionHeader";
 import DraftCard from "./DraftCard";
+import NewResultsRow from "./NewResultsRow";
 
-export default function HomeFeed({ currentDraft, awaitingOrders, recentInspections }) {
+export default function HomeFeed({
+  currentDraft,
+  resultNotifications,
+  awaitingOrders,
+  recentInspections,
+}) {
   const navigation = useNavigation();
   const { member } = useSession();
   const { labs, isLoading: areLabsLoading } = useLabs();
@@ -28,6 +34,16 @@ export default function HomeFeed({ currentDraft, awaitingOrders, recentInspectio
           actionTitle="Add a lab"
           onAction={() => navigation.navigate("LabEditor", {})}
         />
+      )}
+      {resultNotifications.length > 0 && (
+        <>
+          <SectionHeader title="New results" />
+          <ListCard>
+            {resultNotifications.map((notification) => (
+              <NewResultsRow key={notification.id} notification={notification} />
+            ))}
+          </ListCard>
+        </>
       )}
       {awaitingOrders.length > 0 && (
         <>

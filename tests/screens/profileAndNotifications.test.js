@@ -2,6 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { createTestDevice } from "../support/device";
+import { buildInspection } from "../support/factories/inspections";
 import { buildLicense } from "../support/factories/licenses";
 import { buildNotification } from "../support/factories/notifications";
 import { buildTestOrder } from "../support/factories/orders";
@@ -44,7 +45,7 @@ async function addLicense() {
   await typeText("License type", "Mold Assessor");
   await typeText("License number", "MA-5");
   await typeText("Issued by", "NYS Department of Labor");
-  await pickDate("Expiry date", "2030-01-20");
+  await pickDate("Expiration date", "2030-01-20");
   await pressButton("Save license");
 }
 
@@ -122,12 +123,12 @@ describe("profile", () => {
     await renderApp({ user: inspector, route: "DeleteAccount" });
     await typeText("Password", "wrong-password");
     await pressButton("Delete my account");
-    await pressButton("Delete for good");
+    await pressButton("Delete permanently");
     await screen.findByText("Wrong email or password");
 
     await typeText("Password", inspector.password);
     await pressButton("Delete my account");
-    await pressButton("Delete for good");
+    await pressButton("Delete permanently");
 
     expect(await screen.findByText("Account deleted")).toBeOnTheScreen();
     expect(await readRow("members", inspector.uid)).toMatchObject({ deleted: true });
@@ -150,6 +151,31 @@ describe("notifications", () => {
     await navigateBack();
 
     expect(await screen.findByText("Unread · 1")).toBeOnTheScreen();
+  });
+
+  test("marks a notification read that arrives after its push opened the order", async () => {
+    const { device } = await renderApp({ user: inspector });
+    await act(async () => device.notifications.tapNotification({ orderId: "order-1" }));
+
+    const { id } = await storeNotification({ orderId: "order-1" });
+
+    await waitFor(async () =>
+      expect(await readRow("notifications", id)).toMatchObject({ readAt: expect.any(String) }),
+    );
+  });
+
+  test("lists an order's new results once on Home, until the order is opened", async () => {
+    await storeNotification({ status: "results_posted", revision: 1, projectName: "Harbor Lofts" });
+    await storeNotification({ status: "results_posted", revision: 2, projectName: "Harbor Lofts" });
+    await storeOwnRow("inspections", buildInspection);
+    await renderApp({ user: inspector });
+    expect(await screen.findAllByText("Harbor Lofts")).toHaveLength(1);
+
+    await pressText("Harbor Lofts");
+    await navigateBack();
+
+    await screen.findByRole("heading", { name: "Home" });
+    await waitFor(() => expect(screen.queryByText("New results")).toBeNull());
   });
 
   test("marks all read on the server", async () => {

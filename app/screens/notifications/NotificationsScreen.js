@@ -12,11 +12,10 @@ export default function NotificationsScreen({ navigation }) {
   const now = useNow();
   const syncNow = useSyncNow();
   const { unreadNotifications, readNotifications, isLoading } = useNotifications();
-  const { markNotificationsRead, markOrderNotificationsRead } = useNotificationActions();
+  const { markNotificationsRead } = useNotificationActions();
 
   function openOrder({ orderId }) {
     navigation.navigate("OrderDetail", { orderId });
-    return markOrderNotificationsRead(orderId);
   }
 
   const sections = [

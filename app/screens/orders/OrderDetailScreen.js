@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
 
 import CustodyRow from "../../../components/orders/CustodyRow";
 import OrderActions from "../../../components/orders/OrderActions";
@@ -16,12 +15,11 @@ import ListRow from "../../../components/ui/ListRow";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
-import { useServices } from "../../../context/ServicesContext";
 import { isOrderActive } from "../../../domain/orders/status";
 import { createSamplesCsv } from "../../../exports/documentFiles";
 import { useExport } from "../../../hooks/useExport";
 import { useInspectionRecordLoader } from "../../../hooks/useInspectionRecord";
-import { useNotificationActions } from "../../../hooks/useNotifications";
+import { useMarkOrderRead } from "../../../hooks/useNotifications";
 import { useOrder, useOrderCommand } from "../../../hooks/useOrders";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
 
@@ -65,13 +63,6 @@ function OrderDetail({ order, isOwner }) {
   const navigation = useNavigation();
   const syncNow = useSyncNow();
   const { isRejected } = useOrderCommand(order);
-  const { reportError } = useServices();
-  const { markOrderNotificationsRead } = useNotificationActions();
-  const handleOpen = useEffectEvent(() => markOrderNotificationsRead(order.id).catch(reportError));
-
-  useEffect(() => {
-    handleOpen();
-  }, []);
 
   const labelButton = isOrderActive(order) && !order.receivedAt && (
     <Button
@@ -103,7 +94,9 @@ function OrderDetail({ order, isOwner }) {
 }
 
 export default function OrderDetailScreen({ route }) {
-  const { order, isOwner, isLoading } = useOrder(route.params.orderId);
+  const { orderId } = route.params;
+  const { order, isOwner, isLoading } = useOrder(orderId);
+  useMarkOrderRead(orderId);
 
   if (!order) {
     return <RecordFallbackScreen noun="order" isLoading={isLoading} />;
