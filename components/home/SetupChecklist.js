@@ -20,7 +20,8 @@ function ChecklistRow({ routeName, isDone, ...rowProps }) {
 }
 
 export default function SetupChecklist() {
-  const isAdmin = useSession().member.role === "admin";
+  const { member, organization } = useSession();
+  const isAdmin = member.role === "admin";
   const { labs } = useLabs();
   const { licenses } = useMyLicenses();
   const { rows: sites } = useRecentRows("sites");
@@ -58,6 +59,15 @@ export default function SetupChecklist() {
           subtitle="Inspectors and lab staff"
           routeName="InviteEditor"
           isDone={members.length > 1}
+        />
+      )}
+      {isAdmin && (
+        <ChecklistRow
+          icon="call-outline"
+          title="Add contact details"
+          subtitle="For labels and reports"
+          routeName="OrganizationEditor"
+          isDone={Boolean(organization.address || organization.contactPhone)}
         />
       )}
     </ListCard>
