@@ -2,7 +2,7 @@ import maxBy from "lodash/maxBy";
 import sortBy from "lodash/sortBy";
 import { boolean, number, object, string } from "yup";
 
-import { formatNumber, joinParts } from "../utils/format";
+import { formatCount, formatNumber, joinParts } from "../utils/format";
 import { findNextCode, getCodeSortKey, normalizeSampleCode } from "./samples/codes";
 import { getSchemaErrors, notesSchema, shortTextSchema } from "./validation";
 
@@ -87,12 +87,15 @@ export function getSamplingProgress(areas, samples) {
   });
 }
 
-/** Returns "2 of 5 samples", or "Assumed" for an area that needs none. */
+/** Returns "2 of 5 samples", "6 samples" above the minimum, or "Assumed". */
 export function formatSamplingProgress({ area, sampleCount, minimumCount }) {
   if (area.isAssumed) {
     return "Assumed";
   }
-  return `${sampleCount} of ${minimumCount} ${minimumCount === 1 ? "sample" : "samples"}`;
+  if (sampleCount > minimumCount) {
+    return formatCount(sampleCount, "sample");
+  }
+  return `${sampleCount} of ${formatCount(minimumCount, "sample")}`;
 }
 
 export function suggestAreaCode(areas) {

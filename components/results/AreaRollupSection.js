@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import { StyleSheet, View } from "react-native";
 
 import { formatAreaQuantity } from "../../domain/homogeneousAreas";
@@ -29,6 +30,11 @@ function AreaRollupRow({ rollup: { area, sampleCount, label, tone, note } }) {
   );
 }
 
+function isPlainNegative({ status, hasTrace }) {
+  return status === "negative" && !hasTrace;
+}
+
+/** Negative areas come last, so that a long list cannot hide an assumed or undetermined one. */
 export default function AreaRollupSection({ order }) {
   const rollups = useAreaRollups(order);
   if (rollups.length === 0) {
@@ -38,7 +44,7 @@ export default function AreaRollupSection({ order }) {
     <>
       <SectionHeader title="Homogeneous areas" />
       <PagedListCard
-        rows={rollups}
+        rows={sortBy(rollups, isPlainNegative)}
         renderRow={(rollup) => <AreaRollupRow key={rollup.area.id} rollup={rollup} />}
       />
     </>

@@ -27,6 +27,7 @@ const UNCOMPARABLE_NOTE =
   "No value or detection limit can be compared. Check the analyte, unit and layers.";
 const SPANNING_NOTE = "As reported, the true value could lie on either side of the limit.";
 const BLANK_DETECTION_NOTE = "A detection in a field blank can mean contamination.";
+const POSITIVE_AREA_NOTE = "Another sample makes this whole area asbestos-containing.";
 
 function isPcmVolumeTooLow(line, limit) {
   if (line.method !== "pcm" || !line.volumeL) {
@@ -127,6 +128,20 @@ function applyMeanLimits(samples) {
   );
 }
 
+/** One positive decides a homogeneous area, so its other samples must not read as a pass. */
+function markPositiveAreas(samples) {
+  const positiveAreaIds = new Set(
+    samples
+      .filter(({ line, outcome }) => line.homogeneousAreaId && outcome === "exceeds")
+      .map(({ line }) => line.homogeneousAreaId),
+  );
+  return samples.map((sample) =>
+    sample.outcome === "does_not_exceed" && positiveAreaIds.has(sample.line.homogeneousAreaId)
+      ? { ...sample, tone: "warning", note: POSITIVE_AREA_NOTE }
+      : sample,
+  );
+}
+
 function normalizeResult(result, method) {
   const findings = result.findings.map((finding) => applyTraceConvention(finding, method));
   return { ...result, findings };
@@ -150,16 +165,18 @@ export function interpretOrder({ order, results, revision = order.revision }) {
     const result = storedResult ? normalizeResult(storedResult, line.method) : null;
     return compareSample(line, result, findLineLimit(line, order));
   });
-  const samples = applyMeanLimits(comparedSamples).map((sample) => ({
+  const describedSamples = applyMeanLimits(comparedSamples).map((sample) => ({
     ...sample,
     ...describeOutcome(sample),
   }));
+  const samples = markPositiveAreas(describedSamples);
   return { summary: summarizeSamples(samples), samples };
 }
 
 /** Returns the InterpretedSamples of the current revision of every order that has results. */
 export function interpretPostedOrders(orders, results) {
-  return orders
+  const samples = orders
     .filter((order) => order.status === "results_posted")
     .flatMap((order) => interpretOrder({ order, results }).samples);
+  return markPositiveAreas(samples);
 }

@@ -36,6 +36,12 @@ describe("getMinimumSampleCount", () => {
   });
 });
 
+test("sampling progress above the minimum shows only the count", () => {
+  const progress = { area: buildHomogeneousArea(), sampleCount: 4, minimumCount: 3 };
+
+  expect(formatSamplingProgress(progress)).toBe("4 samples");
+});
+
 test("sampling progress counts the area's own samples and no duplicate", () => {
   const area = buildHomogeneousArea({ id: "ceiling", quantity: 2400 });
   const samples = [

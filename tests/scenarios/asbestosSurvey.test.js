@@ -163,6 +163,7 @@ test(
     expect(screenText).toContain("HA-03 · Joint compound 3 samples Trace, 1 % or less");
     expect(screenText).toContain("HA-19 · Roof flashing 2 samples Negative");
     expect(screenText).toContain("HA-20 · Fire door cores Not sampled Assumed asbestos-containing");
+    expect(screenText.indexOf("HA-20")).toBeLessThan(screenText.indexOf("HA-04"));
 
     await pressText("Inspection report");
     const reportText = await createReport(job);

@@ -105,3 +105,17 @@ test("results from separate orders complete one area", () => {
 
   expect(rollup.status).toBe("negative");
 });
+
+test("a negative sample of an asbestos-containing area does not read as a pass", () => {
+  const { samples } = interpretTypedResults([
+    [BULK_ASBESTOS, "ND"],
+    [BULK_ASBESTOS, "5"],
+    [{ ...BULK_ASBESTOS, homogeneousAreaId: "area-2" }, "ND"],
+  ]);
+
+  expect(samples).toMatchObject([
+    { tone: "warning", note: "Another sample makes this whole area asbestos-containing." },
+    { tone: "danger" },
+    { tone: "success", note: null },
+  ]);
+});
