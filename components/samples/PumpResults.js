@@ -1,8 +1,6 @@
 import {
-  calculateDurationMinutes,
-  calculateMeanFlow,
   calculatePcmDetectionLimit,
-  formatFlow,
+  formatPumpRun,
   formatVolume,
   isPumpRunning,
 } from "../../domain/samples/measurements";
@@ -43,12 +41,11 @@ export default function PumpResults({ sample, specialty, isSaved = true }) {
   if (sample.volumeL === null) {
     return null;
   }
-  const minutes = calculateDurationMinutes(sample.startAt, sample.stopAt);
   return (
     <>
       <CalculatedRow
         label="Volume"
-        inputs={`${formatFlow(calculateMeanFlow(sample))} × ${formatNumber(minutes)} min`}
+        inputs={formatPumpRun(sample)}
         value={formatVolume(sample.volumeL)}
       />
       {specialty === "asbestos" && <DetectionLimitRow sample={sample} />}

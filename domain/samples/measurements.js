@@ -85,6 +85,12 @@ export function formatFlow(flowLpm) {
   return `${formatNumber(flowLpm, 3)} L/min`;
 }
 
+/** "10 L/min × 120 min", for a sample whose pump has stopped. */
+export function formatPumpRun(sample) {
+  const minutes = calculateDurationMinutes(sample.startAt, sample.stopAt);
+  return `${formatFlow(calculateMeanFlow(sample))} × ${formatNumber(minutes)} min`;
+}
+
 /** "24.125 × 3.25 in" */
 export function formatDimensions({ length, width, dimensionUnit }) {
   return `${formatNumber(length, 4)} × ${formatNumber(width, 4)} ${dimensionUnit}`;

@@ -18,7 +18,11 @@ import { rollUpAreas } from "../../domain/results/areaRollup";
 import { isDetection } from "../../domain/results/findings";
 import { formatFinding, formatResultLines } from "../../domain/results/formatFinding";
 import { compareSpores, SPORE_UNIT } from "../../domain/results/sporeComparison";
-import { calculateFlowDrift, formatSampleQuantity } from "../../domain/samples/measurements";
+import {
+  calculateFlowDrift,
+  formatPumpRun,
+  formatSampleQuantity,
+} from "../../domain/samples/measurements";
 import {
   getSampleTitle,
   SAMPLE_PURPOSE_LABELS,
@@ -88,6 +92,7 @@ function describeSample(entry, footnotes) {
   return {
     sampleCode: sample.sampleCode,
     typeText: joinParts([SAMPLE_TYPE_LABELS[sample.type], formatSampleQuantity(sample)]),
+    pumpRunText: sample.stopAt ? formatPumpRun(sample) : null,
     location: getSampleTitle(sample),
     description: joinParts([
       homogeneousArea?.code,

@@ -102,7 +102,11 @@ const SAMPLES = `
   <tbody>
     {{#sampleRows}}
     <tr>
-      <td><p><b>{{sampleCode}}</b></p><p class="muted">{{typeText}}</p></td>
+      <td>
+        <p><b>{{sampleCode}}</b></p>
+        <p class="muted">{{typeText}}</p>
+        <p class="muted small">{{pumpRunText}}</p>
+      </td>
       <td><p>{{location}}</p><p class="muted">{{description}}</p></td>
       <td>
         {{#resultLines}}<p><b>{{.}}</b></p>{{/resultLines}}
@@ -174,8 +178,9 @@ const CLOSING = `
 <section>
   <h2>Limitations and signature</h2>
   <p>
-    This report describes the accessible areas of the site on the inspection date. Results apply
-    only to the samples analyzed. Reference limits are federal; state and local rules can be stricter.
+    This report describes the accessible areas of the site on the inspection date.
+    {{#sampleRows.length}}Results apply only to the samples analyzed.{{/sampleRows.length}}
+    {{#hasLimits}}Reference limits are federal; state and local rules can be stricter.{{/hasLimits}}
   </p>
   <div class="columns">
     <div class="signature-line"><p><b>{{inspectorName}}</b></p><p class="muted">{{organizationName}}</p></div>

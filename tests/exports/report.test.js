@@ -129,6 +129,12 @@ test("says beside a result that its sample arrived damaged", () => {
   expect(getReportText(record)).toContain("4.9 µg/ft² Lead in dust On receipt: damaged");
 });
 
+test("prints the flow and duration behind an air volume", () => {
+  const record = buildInspectionRecord({ samples: [buildAirSample()] });
+
+  expect(getReportText(record)).toContain("Air · 150 L 15 L/min × 10 min");
+});
+
 test("says beside a result that its pump drifted more than 5 %", () => {
   const record = buildPcmRecord();
   Object.assign(record.samples[1], { flowLpm: 10, postCalibrationFlowLpm: 9.3 });
