@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import difference from "lodash/difference";
 import orderBy from "lodash/orderBy";
 import xor from "lodash/xor";
+import { useEffect, useRef } from "react";
 
 import { isLicenseValidOn } from "../../domain/licenses";
 import { isLicenseRequired, SPECIALTY_LABELS } from "../../domain/specialties";
@@ -15,6 +17,22 @@ import SectionHeader from "../ui/SectionHeader";
 /** A license that has expired by the calendar `date` is listed, but cannot be selected. */
 export default function LicensePicker({ licenses, selectedIds, date, specialty, onChange }) {
   const navigation = useNavigation();
+  const idsBeforeAddingRef = useRef(null);
+
+  // A license that is added from here is meant for this inspection.
+  useEffect(() => {
+    const licenseIds = licenses.map((license) => license.id);
+    const addedIds = difference(licenseIds, idsBeforeAddingRef.current ?? licenseIds);
+    if (addedIds.length > 0) {
+      idsBeforeAddingRef.current = null;
+      onChange([...selectedIds, ...addedIds]);
+    }
+  }, [licenses, selectedIds, onChange]);
+
+  function openLicenseEditor() {
+    idsBeforeAddingRef.current = licenses.map((license) => license.id);
+    navigation.navigate("LicenseEditor", {});
+  }
 
   function renderLicense(license) {
     const isValid = isLicenseValidOn(license, date);
@@ -41,7 +59,7 @@ export default function LicensePicker({ licenses, selectedIds, date, specialty, 
           icon="ribbon-outline"
           title="Add a license"
           subtitle="Shown on reports and lab orders"
-          onPress={() => navigation.navigate("LicenseEditor", {})}
+          onPress={openLicenseEditor}
         />
       </ListCard>
       {isLicenseRequired(specialty) && selectedIds.length === 0 && (

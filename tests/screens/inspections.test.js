@@ -148,3 +148,17 @@ describe("inspection menu", () => {
     await waitForServerInspection(inspectionId, { status: "draft", completedAt: null });
   });
 });
+
+test("a license that is added during setup is selected", async () => {
+  await renderWithRows({ inspections: [] });
+  await pressButton("New inspection");
+
+  await pressButton(/Add a license/);
+  await typeText("License type", "Lead Risk Assessor");
+  await typeText("License number", "LRA-7");
+  await typeText("Issued by", "EPA");
+  await pickDate("Expiration date", "2099-06-30T12:00");
+  await pressButton("Save license");
+
+  expect(await screen.findByRole("checkbox", { name: /Lead Risk Assessor/ })).toBeChecked();
+});
