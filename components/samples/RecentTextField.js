@@ -46,6 +46,8 @@ function RecentTextField({ recentValues, ...fieldProps }) {
       <TextField {...fieldProps} />
       {matchingValues.length > 0 && (
         <FlatList
+          // A newly used value goes first, so the key returns the list to its start.
+          key={recentValues[0]}
           horizontal
           data={matchingValues}
           keyExtractor={(value) => value}

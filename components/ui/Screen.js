@@ -17,7 +17,7 @@ const FOCUSED_FIELD_MARGIN = 48;
  *   `headerBadge` (the sync badge unless given; null hides it) and `headerAction`.
  * - `hasHeader={false}` is for a tab, whose parent has the header and whose bar has the inset.
  * - The body scrolls and spaces its children. `isScrollable={false}` leaves both to the child.
- * - A change of `submitCount` scrolls to the first field error.
+ * - A change of `submitCount` scrolls to the first field error, and one of `recordId` to the top.
  * - Footer children are stacked; wrap two buttons in a ButtonRow.
  */
 export default function Screen({
@@ -31,6 +31,7 @@ export default function Screen({
   footer,
   isScrollable = true,
   submitCount,
+  recordId,
   onRefresh,
   children,
 }) {
@@ -58,6 +59,7 @@ export default function Screen({
       {isScrollable ? (
         <ScreenScrollView
           submitCount={submitCount}
+          recordId={recordId}
           keyboardOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           onRefresh={onRefresh}
         >

@@ -14,11 +14,21 @@ function measureTop(view, ancestorView) {
 }
 
 /** Scrolls to the topmost FieldError whenever `submitCount` changes, and to the top when it is reset. */
-export default function ScreenScrollView({ submitCount = 0, keyboardOffset, onRefresh, children }) {
+export default function ScreenScrollView({
+  submitCount = 0,
+  recordId,
+  keyboardOffset,
+  onRefresh,
+  children,
+}) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const [errorViews] = useState(() => new Set());
   const refresh = useGuardedAction(onRefresh);
+
+  useEffect(() => {
+    scrollViewRef.current.scrollTo({ y: 0 });
+  }, [recordId]);
 
   useEffect(() => {
     if (submitCount === 0) {

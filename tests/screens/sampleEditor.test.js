@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import * as FieldFrameModule from "../../components/form/FieldFrame";
 import { buildAirSample, buildBulkSample, buildRunningSample } from "../support/factories/samples";
@@ -56,6 +57,17 @@ describe("a new sample", () => {
       { sampleCode: "01A" },
       { sampleCode: "01B", type: "bulk", locationDesc: "Boiler room", material: "Pipe wrap" },
     ]);
+  });
+
+  test("Save & next scrolls back to the top", async () => {
+    await openNewSample({ specialty: "asbestos" });
+    await typeText("Location", "Boiler room");
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await pressButton("Save & next");
+    await screen.findByDisplayValue("270108-A301-02");
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
   });
 
   test("a 24 1/8 × 3 1/4 in sill wipe shows and stores its area", async () => {
