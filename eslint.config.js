@@ -2,6 +2,8 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
+const benchmarkPackage = require("./dev/benchmarks/package.json");
+
 // A layer imports only from itself and from the layers after it.
 const LAYERS = [
   "app",
@@ -56,6 +58,11 @@ const MISSING_PROPERTIES = [
   { object: "Intl", property: "ListFormat" },
 ];
 
+// Only `npm run bench` installs these.
+const BENCHMARK_PEER_PATTERNS = Object.keys(benchmarkPackage.dependencies).map(
+  (name) => `^${name}`,
+);
+
 module.exports = defineConfig([
   globalIgnores(["dist/", "screenshots/", "**/lib/", "**/.expo/"]),
   expoConfig,
@@ -98,5 +105,9 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ["**/service-worker.js"], languageOptions: { globals: globals.serviceworker } },
-  { files: ["tests/**"], languageOptions: { globals: globals.jest } },
+  { files: ["tests/**", "dev/benchmarks/screens/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["dev/benchmarks/**"],
+    rules: { "import/no-unresolved": ["error", { ignore: BENCHMARK_PEER_PATTERNS }] },
+  },
 ]);
