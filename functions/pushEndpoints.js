@@ -1,13 +1,15 @@
-import { onDocumentWritten } from "firebase-functions/firestore";
+import { onDocumentCreated } from "firebase-functions/firestore";
 import { onSchedule } from "firebase-functions/scheduler";
 
-import { checkPushReceipts, handleOrderWritten } from "./notifications/pushMessages";
+import { checkPushReceipts, sendStatusEventPush } from "./notifications/pushMessages";
 
 /** `pushClient` has the interface of expo-server-sdk's `Expo`. */
 export function createPushEndpoints(pushClient) {
   return {
-    sendOrderPush: onDocumentWritten({ document: "orders/{orderId}", retry: true }, (event) =>
-      handleOrderWritten(pushClient, event),
+    // Each change of an order's status or revision writes one status event. The order itself is no
+    // trigger, because its old and new versions together can exceed the 512 KB limit of an event.
+    sendOrderPush: onDocumentCreated({ document: "statusEvents/{eventId}", retry: true }, (event) =>
+      sendStatusEventPush(pushClient, event.data.data()),
     ),
     checkPushReceipts: onSchedule("every 30 minutes", () =>
       checkPushReceipts(pushClient, Date.now()),

@@ -2,7 +2,6 @@ import { warn as logWarning } from "firebase-functions/logger";
 import chunk from "lodash/chunk";
 
 import { describeNotification } from "../../domain/notifications";
-import { getStatusEventId } from "../../domain/orders/transitions";
 import { INSPECTING_ROLES } from "../../domain/roles";
 import { removePushToken } from "../accounts/pushTokens";
 import { firestore } from "../core/firebase";
@@ -12,15 +11,14 @@ import { buildNotification } from "./buildNotification";
 // Expo advises reading a receipt 15 minutes after sending, and at most 300 in one request.
 const RECEIPT_DELAY_MS = 15 * 60_000;
 const RECEIPTS_PER_REQUEST = 300;
+// Longer than the function's timeout, so an older claim belongs to an instance that has stopped.
+const CLAIM_LIFETIME_MS = 2 * 60_000;
 
-async function buildMessages(order) {
-  const member = await readRow("members", order.inspectorId);
+async function buildMessages(statusEvent) {
+  const order = await readRow("orders", statusEvent.orderId);
+  const member = order && (await readRow("members", order.inspectorId));
   const canReadOrder = member?.isActive && INSPECTING_ROLES.includes(member.role);
-  if (!canReadOrder || member.pushTokens.length === 0) {
-    return [];
-  }
-  const statusEvent = await readRow("statusEvents", getStatusEventId(order));
-  if (!statusEvent) {
+  if (!canReadOrder) {
     return [];
   }
   const notification = buildNotification(order, statusEvent);
@@ -34,13 +32,21 @@ async function buildMessages(order) {
   }));
 }
 
-/** Resolves to true for only the first delivery of the change `eventId`. */
+/**
+ * Resolves to whether this instance must send the push of `eventId`. Rejects while another instance
+ * holds the claim, so that the platform retries the event until that one has sent or crashed.
+ */
 function claimDelivery(eventId) {
   return firestore.runTransaction(async (transaction) => {
-    if (await readRow("pushDeliveries", eventId, transaction)) {
+    const delivery = await readRow("pushDeliveries", eventId, transaction);
+    if (delivery?.isSent) {
       return false;
     }
-    transaction.create(getRowReference("pushDeliveries", eventId), { createdAt: Date.now() });
+    if (delivery && Date.now() < delivery.createdAt + CLAIM_LIFETIME_MS) {
+      throw new Error(`Another instance holds the claim of eventId ${eventId}`);
+    }
+    const claim = { createdAt: Date.now(), isSent: false };
+    transaction.set(getRowReference("pushDeliveries", eventId), claim);
     return true;
   });
 }
@@ -63,21 +69,18 @@ async function recordTicket(token, ticket) {
   await getRowReference("pushTickets", id).set({ id, token, createdAt: Date.now() });
 }
 
-export async function handleOrderWritten(pushClient, event) {
-  const order = event.data.after.data();
-  const messages = order ? await buildMessages(order) : [];
-  if (messages.length === 0) {
+export async function sendStatusEventPush(pushClient, statusEvent) {
+  const messages = await buildMessages(statusEvent);
+  if (messages.length === 0 || !(await claimDelivery(statusEvent.id))) {
     return;
   }
-  const eventId = getStatusEventId(order);
-  if (!(await claimDelivery(eventId))) {
-    return;
-  }
+  const deliveryReference = getRowReference("pushDeliveries", statusEvent.id);
   const tickets = await pushClient.sendPushNotificationsAsync(messages).catch(async (error) => {
-    // Releasing the claim lets the platform's retry of this event send the messages.
-    await getRowReference("pushDeliveries", eventId).delete();
+    // Releasing the claim lets the platform's next retry of this event send the messages.
+    await deliveryReference.delete();
     throw error;
   });
+  await deliveryReference.update({ isSent: true });
   for (const [index, ticket] of tickets.entries()) {
     await recordTicket(messages[index].to, ticket);
   }

@@ -7,7 +7,7 @@ import { createFakePushClient } from "../../dev/functions/fakePushClient";
 import { applyOrderCommand } from "../../domain/orders/transitions";
 import { firestore } from "../../functions/core/firebase";
 import { handleStatusEventCreated } from "../../functions/notifications/notifications";
-import { checkPushReceipts, handleOrderWritten } from "../../functions/notifications/pushMessages";
+import { checkPushReceipts, sendStatusEventPush } from "../../functions/notifications/pushMessages";
 import { handleInspectionWritten, handlePhotoWritten } from "../../functions/purge";
 import { buildTestOrder } from "../support/factories/orders";
 import { buildResultsPayload } from "../support/factories/results";
@@ -111,22 +111,27 @@ describe("createNotification", () => {
 });
 
 describe("sendOrderPush", () => {
-  // The order is not stored, so the emulator's own trigger does not also handle the event.
+  // The status event is not stored, so the emulator's own trigger does not also handle it.
   async function createSubmissionEvent(memberFields) {
     const { uid, member } = await addMember(team.orgId, memberFields);
     const queuedOrder = buildTestOrder({ id: randomUUID(), inspectorId: uid, status: "queued" });
     const command = { name: "submitOrder", actor: member, at: new Date().toISOString() };
     const { order, statusEvent } = applyOrderCommand(queuedOrder, command);
-    await writeRows("statusEvents", [statusEvent]);
-    return { uid, event: buildWriteEvent(undefined, order) };
+    await writeRows("orders", [order]);
+    return { uid, event: statusEvent };
+  }
+
+  function writeUnsentClaim(event, ageMs) {
+    const claim = { id: event.id, createdAt: Date.now() - ageMs, isSent: false };
+    return writeRows("pushDeliveries", [claim]);
   }
 
   test("sends one message when its event is delivered twice", async () => {
     const token = randomUUID();
     const { event } = await createSubmissionEvent({ pushTokens: [token] });
 
-    await handleOrderWritten(pushClient, event);
-    await handleOrderWritten(pushClient, event);
+    await sendStatusEventPush(pushClient, event);
+    await sendStatusEventPush(pushClient, event);
 
     expect(await findRows("recordedPushMessages", { to: token })).toHaveLength(1);
   });
@@ -135,9 +140,26 @@ describe("sendOrderPush", () => {
     const token = randomUUID();
     const { event } = await createSubmissionEvent({ pushTokens: [token] });
     const failingClient = { sendPushNotificationsAsync: () => Promise.reject(new Error("503")) };
-    await expect(handleOrderWritten(failingClient, event)).rejects.toThrow("503");
+    await expect(sendStatusEventPush(failingClient, event)).rejects.toThrow("503");
 
-    await handleOrderWritten(pushClient, event);
+    await sendStatusEventPush(pushClient, event);
+
+    expect(await findRows("recordedPushMessages", { to: token })).toHaveLength(1);
+  });
+
+  test("asks for a retry while another instance holds the claim", async () => {
+    const { event } = await createSubmissionEvent({ pushTokens: [randomUUID()] });
+    await writeUnsentClaim(event, 0);
+
+    await expect(sendStatusEventPush(pushClient, event)).rejects.toThrow("holds the claim");
+  });
+
+  test("sends the message that a crashed instance claimed 2 minutes ago", async () => {
+    const token = randomUUID();
+    const { event } = await createSubmissionEvent({ pushTokens: [token] });
+    await writeUnsentClaim(event, 2 * MINUTE_MS);
+
+    await sendStatusEventPush(pushClient, event);
 
     expect(await findRows("recordedPushMessages", { to: token })).toHaveLength(1);
   });
@@ -146,7 +168,7 @@ describe("sendOrderPush", () => {
     const token = randomUUID();
     const { event } = await createSubmissionEvent({ ...fields, pushTokens: [token] });
 
-    await handleOrderWritten(pushClient, event);
+    await sendStatusEventPush(pushClient, event);
 
     expect(await findRows("recordedPushMessages", { to: token })).toEqual([]);
   });
@@ -157,7 +179,7 @@ describe("sendOrderPush", () => {
       pushTokens: [`dead-ticket-${token}`, token],
     });
 
-    await handleOrderWritten(pushClient, event);
+    await sendStatusEventPush(pushClient, event);
 
     expect(await readRow("members", uid)).toMatchObject({ pushTokens: [token] });
   });
@@ -167,7 +189,7 @@ describe("sendOrderPush", () => {
     const { uid, event } = await createSubmissionEvent({
       pushTokens: [`dead-receipt-${token}`, token],
     });
-    await handleOrderWritten(pushClient, event);
+    await sendStatusEventPush(pushClient, event);
 
     await checkPushReceipts(pushClient, Date.now() + 16 * MINUTE_MS);
 
