@@ -35,17 +35,20 @@ async function purgePhotoRow(reference, { remoteKey }) {
 }
 
 /** Removes a deleted inspection's children, files and content. Its empty tombstone is permanent. */
-export async function handleInspectionWritten(event) {
-  const inspection = getNewTombstone(event);
-  if (!inspection) {
-    return;
-  }
+export async function purgeInspection(inspection) {
   await purgeChildRows("photos", inspection, purgePhotoRow);
   await purgeChildRows("samples", inspection, (reference) => reference.delete());
   await purgeChildRows("homogeneousAreas", inspection, (reference) => reference.delete());
   const batch = firestore.batch();
   setSyncedRow(batch, "inspections", pick(inspection, TOMBSTONE_FIELDS));
   await batch.commit();
+}
+
+export async function handleInspectionWritten(event) {
+  const inspection = getNewTombstone(event);
+  if (inspection) {
+    await purgeInspection(inspection);
+  }
 }
 
 /** Removes the bytes of a deleted photo. */

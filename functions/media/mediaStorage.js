@@ -5,6 +5,7 @@ import { createHash, randomUUID } from "node:crypto";
 
 import { AppError } from "../../domain/errors";
 import { firestore } from "../core/firebase";
+import { readRows } from "../core/rows";
 
 // A file is a manifest document with a subcollection of chunks. The manifest is written last and
 // deleted first, so a file that has one is complete. To move the bytes to a bucket, replace this
@@ -22,6 +23,16 @@ function getManifestReference(mediaKey) {
 function getChunkReferences(mediaKey, { uploadId, chunkCount }) {
   const chunks = getManifestReference(mediaKey).collection("mediaChunks");
   return range(chunkCount).map((index) => chunks.doc(`${uploadId}_${index}`));
+}
+
+// This record exists before a file's first chunk is written or deleted, so that the daily cleanup
+// finds the chunks of an interrupted request, and a file that no record came to use.
+function getUploadReference({ uploadId }) {
+  return firestore.collection("mediaUploads").doc(uploadId);
+}
+
+function buildUploadRecord(mediaKey, { uploadId, chunkCount }) {
+  return { mediaKey, uploadId, chunkCount, createdAt: Date.now() };
 }
 
 /** Resolves to `{ byteCount, sha256, uploadId, chunkCount }` or null. `transaction` is optional. */
@@ -56,6 +67,7 @@ async function createMedia(mediaKey, bytes, sha256) {
     uploadId: randomUUID(),
     chunkCount: Math.ceil(bytes.length / CHUNK_BYTE_COUNT),
   };
+  await getUploadReference(manifest).set(buildUploadRecord(mediaKey, manifest));
   await writeChunks(mediaKey, manifest, bytes);
   const earlierManifest = await firestore.runTransaction(async (transaction) => {
     const storedManifest = await readManifest(mediaKey, transaction);
@@ -97,7 +109,9 @@ export async function deleteUnreferencedMedia(mediaKey, referenceQuery) {
   const { isReferenced, manifest } = await firestore.runTransaction(async (transaction) => {
     const storedManifest = await readManifest(mediaKey, transaction);
     const references = await transaction.get(referenceQuery);
-    if (references.empty) {
+    if (storedManifest && references.empty) {
+      const uploadRecord = buildUploadRecord(mediaKey, storedManifest);
+      transaction.set(getUploadReference(storedManifest), uploadRecord);
       transaction.delete(getManifestReference(mediaKey));
     }
     return { isReferenced: !references.empty, manifest: storedManifest };
@@ -106,4 +120,17 @@ export async function deleteUnreferencedMedia(mediaKey, referenceQuery) {
     await deleteChunks(mediaKey, manifest);
   }
   return !isReferenced;
+}
+
+export function readUploadRecords(createdBefore) {
+  return readRows(firestore.collection("mediaUploads").where("createdAt", "<", createdBefore));
+}
+
+/** Deletes `uploadRecord`, and its chunks unless they are the content of a stored file. */
+export async function deleteUploadRecord(uploadRecord) {
+  const manifest = await readManifest(uploadRecord.mediaKey);
+  if (manifest?.uploadId !== uploadRecord.uploadId) {
+    await deleteChunks(uploadRecord.mediaKey, uploadRecord);
+  }
+  await getUploadReference(uploadRecord).delete();
 }

@@ -53,6 +53,7 @@ test("the production entry point loads from a copy of functions/ alone", async (
       "purgeInspection",
       "sendOrderPush",
       "checkPushReceipts",
+      "removeOrphanedData",
     ]),
   );
 });

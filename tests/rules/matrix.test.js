@@ -48,6 +48,7 @@ const ALLOWED_ACTORS = {
   installations: SERVER_ONLY,
   pushDeliveries: SERVER_ONLY,
   pushTickets: SERVER_ONLY,
+  mediaUploads: SERVER_ONLY,
   media: SERVER_ONLY,
   "media/manifest/mediaChunks": SERVER_ONLY,
 };
