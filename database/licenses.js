@@ -1,5 +1,6 @@
 import { normalizeLicense, validateLicense } from "../domain/licenses";
 import { assertNoErrors } from "../domain/validation";
+import { loadEditTimestamps } from "./editTimestamps";
 
 // Only its owner can write a license, so an admin's change to another member's is a command.
 
@@ -10,8 +11,10 @@ export async function saveLicense(database, values) {
 
   if (values.memberId !== database.uid) {
     const id = values.id ?? database.createId();
-    const createdAt = values.createdAt ?? database.getTime();
-    await database.enqueueCommand("saveMemberLicense", { license: { ...fields, id, createdAt } });
+    const timestamps = await loadEditTimestamps(database, "licenses", id);
+    await database.enqueueCommand("saveMemberLicense", {
+      license: { ...fields, id, ...timestamps },
+    });
   } else if (values.id) {
     await database.updateRow("licenses", values.id, fields);
   } else {

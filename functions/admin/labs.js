@@ -15,7 +15,7 @@ export async function saveLab({ lab }, caller) {
     if (hasFieldValues(storedLab, fields)) {
       return;
     }
-    const timestamps = getEditTimestamps(storedLab, lab.createdAt);
+    const timestamps = getEditTimestamps(storedLab, lab);
     setSyncedRow(transaction, "labs", { id: lab.id, orgId, ...fields, ...timestamps });
   });
 }

@@ -29,7 +29,7 @@ async function upsertLicense(orgId, license, transaction) {
   if (hasFieldValues(storedLicense, fields)) {
     return;
   }
-  const timestamps = getEditTimestamps(storedLicense, license.createdAt);
+  const timestamps = getEditTimestamps(storedLicense, license);
   setSyncedRow(transaction, "licenses", { id, orgId, ...fields, ...timestamps });
 }
 

@@ -3,6 +3,7 @@ import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
 
 import { isDocumentId } from "../../domain/documentIds";
+import { AppError } from "../../domain/errors";
 import { firestore } from "./firebase";
 import { buildInvalidRequestError } from "./rejections";
 
@@ -53,14 +54,26 @@ export function serializeRow(row) {
   return { ...row, syncedAt: row.syncedAt.toMillis() };
 }
 
-/** Returns the timestamps of an edit by the server. A new row keeps the device's `createdAt`. */
-export function getEditTimestamps(storedRow, deviceCreatedAt) {
-  const now = Date.now();
-  if (storedRow) {
-    return { createdAt: storedRow.createdAt, updatedAt: Math.max(now, storedRow.updatedAt + 1) };
+function getTimeOrNow(deviceTime) {
+  return Number.isSafeInteger(deviceTime) ? deviceTime : Date.now();
+}
+
+/**
+ * Returns the timestamps of an edit of `storedRow`, which is null for a new row. `deviceRow` is the
+ * version that a device queued, if any. The last write wins, so it throws when that one is older.
+ */
+export function getEditTimestamps(storedRow, deviceRow = {}) {
+  const editTime = getTimeOrNow(deviceRow.updatedAt);
+  if (!storedRow) {
+    return { createdAt: getTimeOrNow(deviceRow.createdAt), updatedAt: editTime };
   }
-  const createdAt = Number.isSafeInteger(deviceCreatedAt) ? deviceCreatedAt : now;
-  return { createdAt, updatedAt: now };
+  if (deviceRow.updatedAt < storedRow.updatedAt) {
+    throw new AppError(`updatedAt ${editTime} precedes the stored ${storedRow.updatedAt}`, {
+      reason: "superseded",
+      userMessage: "This was changed later on another device, so your change wasn't saved.",
+    });
+  }
+  return { createdAt: storedRow.createdAt, updatedAt: Math.max(editTime, storedRow.updatedAt + 1) };
 }
 
 /** Returns whether writing `valuesByField` would leave `row`, which may be null, as it is. */

@@ -72,7 +72,7 @@ describe("saveMemberLicense", () => {
   test("advances updatedAt in an edit", async () => {
     const { updatedAt } = await saveLicense();
 
-    const license = await saveLicense({ expiresOn: "2030-01-31", updatedAt: 1 });
+    const license = await saveLicense({ expiresOn: "2030-01-31", updatedAt });
 
     expect(license.updatedAt).toBeGreaterThan(updatedAt);
   });
