@@ -11,7 +11,7 @@ import { getSchemaErrors, shortTextSchema } from "./validation";
 export const EXPIRY_WARNING_DAY_COUNT = 60;
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const EXPIRY_DATE_MESSAGE = "Choose the expiry date";
+const EXPIRY_DATE_MESSAGE = "Choose the expiration date";
 
 function isCalendarDate(text) {
   return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));

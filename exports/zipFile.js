@@ -9,7 +9,8 @@ function assertZipSize(byteCount, maxByteCount) {
   if (byteCount > maxByteCount) {
     throw new AppError(`ZIP byteCount ${byteCount} exceeds maxByteCount ${maxByteCount}`, {
       code: "resource-exhausted",
-      userMessage: "This inspection is larger than 4 GB, the most that a ZIP file can hold.",
+      userMessage:
+        "This inspection is larger than 4 GB, the most that a ZIP file can hold. Share the report and the CSV separately.",
     });
   }
 }

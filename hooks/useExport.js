@@ -59,7 +59,7 @@ export function useExport() {
     return confirmAction({
       title: `${formatCount(missingFileCount, "file isn't", "files aren't")} on this phone`,
       message:
-        "Photos, signatures and lab reports from other phones need a connection. If you continue, each missing one is marked as missing.",
+        "Photos, signatures and lab reports from other devices need a connection. If you continue, each missing one is marked as missing.",
       confirmTitle: "Continue",
     });
   }

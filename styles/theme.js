@@ -3,6 +3,8 @@ import { StyleSheet, useColorScheme } from "react-native";
 
 import { DARK_THEME, LIGHT_THEME } from "./palettes";
 
+const OUTLINE_ALPHA_HEX = "24";
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 10, card: 12, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
@@ -25,6 +27,11 @@ export function useTheme() {
 /** Resolves `colorName`, a key of `theme.colors` or a tone name, to a foreground colour. */
 export function getColor(theme, colorName) {
   return theme.colors[colorName] ?? theme.tones[colorName].text;
+}
+
+/** Returns the fill of `tone` with a faint outline, which sets it off from a screen's background. */
+export function getOutlinedFill({ fill, text }) {
+  return { backgroundColor: fill, borderWidth: 1, borderColor: `${text}${OUTLINE_ALPHA_HEX}` };
 }
 
 /** Returns a `useStyles` hook whose style sheet is built once for each theme. */

@@ -50,7 +50,7 @@ export default function AreaForm({ inspectionId, siteName, storedArea, areas, ch
   async function handleDelete() {
     const isConfirmed = await confirmAction({
       title: `Delete area ${storedArea.code}?`,
-      message: `${storedArea.description} is removed from the areas. Its samples stay in the inspection.`,
+      message: `${storedArea.description} will be removed for everyone. Its samples stay in the inspection.`,
       confirmTitle: "Delete",
       isDestructive: true,
     });

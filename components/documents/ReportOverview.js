@@ -11,14 +11,14 @@ import Banner from "../ui/Banner";
 import Card from "../ui/Card";
 import Chip from "../ui/Chip";
 
-function Statistic({ label, count }) {
+function Statistic({ noun, count }) {
   return (
     <View accessible style={styles.fill}>
       <AppText variant="title" color="onBrand" isTabular>
         {formatNumber(count)}
       </AppText>
       <AppText variant="caption" color="onBrandMuted">
-        {label}
+        {count === 1 ? noun : `${noun}s`}
       </AppText>
     </View>
   );
@@ -48,13 +48,13 @@ export default function ReportOverview({ record }) {
           </AppText>
         </View>
         <View style={styles.row}>
-          <Statistic label="Samples" count={entries.length} />
-          <Statistic label="Results" count={getInterpretations(entries).length} />
-          <Statistic label="Photos" count={record.photos.length} />
+          <Statistic noun="Sample" count={entries.length} />
+          <Statistic noun="Result" count={getInterpretations(entries).length} />
+          <Statistic noun="Photo" count={record.photos.length} />
         </View>
       </Card>
       {summary !== null && <Banner tone={summary.tone} message={summary.text} />}
-      {notices.length > 0 && <Banner title="The report will say" message={notices.join("\n")} />}
+      {notices.length > 0 && <Banner title="Noted in the report" message={notices.join("\n")} />}
     </>
   );
 }

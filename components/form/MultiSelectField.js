@@ -26,6 +26,7 @@ function MultiSelectField({ options, value, onChange, isReadOnly, ...frameProps 
             isSelected={selectedValues.includes(option.value)}
             hasError={Boolean(frameProps.error)}
             isDisabled={isReadOnly}
+            style={styles.option}
             onPress={() => toggleOption(option.value)}
           />
         ))}
@@ -38,4 +39,6 @@ export default memo(MultiSelectField);
 
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  // Two columns, except that a longer label takes a whole row.
+  option: { flexGrow: 1, minWidth: "48.5%", justifyContent: "flex-start" },
 });

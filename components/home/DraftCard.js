@@ -6,7 +6,6 @@ import { useFormProgress } from "../../hooks/useHome";
 import { useInspection, useInspectionCounts } from "../../hooks/useInspections";
 import { SPACING } from "../../styles/theme";
 import { formatCount, joinParts } from "../../utils/format";
-import PumpChip from "../samples/PumpChip";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
@@ -34,12 +33,9 @@ export default function DraftCard({ inspection }) {
   return (
     <Touchable onPress={() => navigation.navigate("Inspection", { inspectionId })}>
       <Card isBrand style={styles.card}>
-        <View style={styles.row}>
-          <AppText variant="caption" weight="semibold" color="onBrandMuted" style={styles.overline}>
-            Continue draft
-          </AppText>
-          <PumpChip inspectionId={inspectionId} />
-        </View>
+        <AppText variant="caption" weight="semibold" color="onBrandMuted" style={styles.overline}>
+          Continue draft
+        </AppText>
         <View>
           <AppText variant="title" color="onBrand" numberOfLines={2}>
             {siteName}

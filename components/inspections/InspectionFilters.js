@@ -3,7 +3,6 @@ import { SPECIALTY_LABELS } from "../../domain/specialties";
 import { buildOptions } from "../../utils/format";
 import FilterChips from "../ui/FilterChips";
 import SearchBar from "../ui/SearchBar";
-import SegmentedControl from "../ui/SegmentedControl";
 
 export const EMPTY_FILTER = { query: "", status: null, ownerId: null, specialty: null };
 
@@ -39,7 +38,7 @@ export default function InspectionFilters({ filter, onChange }) {
         value={filter.query}
         onChange={(query) => onChange({ ...filter, query })}
       />
-      <SegmentedControl
+      <FilterChips
         label="Show"
         options={SCOPE_OPTIONS}
         value={scope}

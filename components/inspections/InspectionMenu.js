@@ -11,6 +11,17 @@ import { formatCount, formatDate, joinParts } from "../../utils/format";
 import ActionSheet from "../ui/ActionSheet";
 import IconButton from "../ui/IconButton";
 
+/** "its answers", "its answers and 1 photo" or "its answers, 3 samples and 1 photo" */
+function describeContents({ sampleCount, photoCount }) {
+  const parts = [
+    "its answers",
+    sampleCount > 0 && formatCount(sampleCount, "sample"),
+    photoCount > 0 && formatCount(photoCount, "photo"),
+  ].filter(Boolean);
+  const lastPart = parts.pop();
+  return parts.length > 0 ? `${parts.join(", ")} and ${lastPart}` : lastPart;
+}
+
 export default function InspectionMenu({ inspection }) {
   const inspectionId = inspection.id;
   const navigation = useNavigation();
@@ -28,10 +39,10 @@ export default function InspectionMenu({ inspection }) {
 
   async function handleDelete() {
     assertInspectionDeletable(inspection);
-    const contents = `${formatCount(sampleCount, "sample")} and ${formatCount(photoCount, "photo")}`;
+    const contents = describeContents({ sampleCount, photoCount });
     const isConfirmed = await confirmAction({
       title: "Delete this inspection?",
-      message: `${inspection.number} at ${siteName} will be removed for everyone, with its answers, ${contents}. This can't be undone.`,
+      message: `${inspection.number} at ${siteName} will be removed for everyone, with ${contents}. This can't be undone.`,
       confirmTitle: "Delete",
       isDestructive: true,
     });
@@ -45,8 +56,8 @@ export default function InspectionMenu({ inspection }) {
   const readerActions = [
     {
       title: "Report and export",
-      subtitle: "PDF for the client, CSV or ZIP",
-      icon: "document-text-outline",
+      subtitle: "PDF for your client, CSV and ZIP",
+      icon: "reader-outline",
       onPress: () => navigation.navigate("Report", { inspectionId }),
     },
     site && {
@@ -61,7 +72,7 @@ export default function InspectionMenu({ inspection }) {
       title: "Date and licenses",
       subtitle: joinParts([
         formatDate(inspection.date),
-        formatCount(inspection.licenses.length, "license"),
+        inspection.licenses.length > 0 && formatCount(inspection.licenses.length, "license"),
       ]),
       icon: "ribbon-outline",
       onPress: () => navigation.navigate("InspectionSetup", { inspectionId }),

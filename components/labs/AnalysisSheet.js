@@ -63,7 +63,7 @@ export default function AnalysisSheet({ analysis, otherAnalyses, onSave, onRemov
             {...form.getField("code")}
           />
           <TextField
-            label="Usual unit"
+            label="Default unit"
             autoCapitalize="none"
             autoCorrect={false}
             {...form.getField("defaultUnit")}

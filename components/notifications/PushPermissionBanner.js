@@ -24,7 +24,7 @@ export default function PushPermissionBanner() {
       <Banner
         tone="info"
         icon="notifications-outline"
-        message="Get an alert when a lab receives your samples or posts results."
+        message="Get notified when a lab receives your samples or posts results."
         actionTitle="Turn on"
         onAction={handleTurnOn}
       />
@@ -34,7 +34,7 @@ export default function PushPermissionBanner() {
     return (
       <Banner
         icon="notifications-off-outline"
-        message="Alerts are off on this phone. Updates still appear here."
+        message="Notifications are off. Updates still appear here."
         actionTitle="Open settings"
         onAction={system.openSettings}
       />

@@ -16,7 +16,7 @@ export default function CustodyRow({ order }) {
       <ListRow
         icon="document-text-outline"
         title="Chain of custody"
-        subtitle={progress ? "Making the PDF…" : hint}
+        subtitle={progress ? "Creating the PDF…" : hint}
         isDisabled={progress !== null}
         onPress={() => setIsSheetVisible(true)}
       />

@@ -101,7 +101,7 @@ export default function OrderForm({ orderDraft, onSubmit }) {
         <Card>
           <SwitchField
             label="Positive stop"
-            hint="The lab skips the rest of an area after its first positive sample"
+            hint="The lab skips the rest of an area after its first positive sample."
             {...getField("isPositiveStop")}
           />
         </Card>

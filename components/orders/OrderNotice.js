@@ -30,7 +30,7 @@ export default function OrderNotice({ order }) {
   if (order.status === "queued") {
     const timing = isOnline
       ? "is on its way to the lab"
-      : "will reach the lab when you are back online";
+      : "will reach the lab when you're back online";
     return (
       <Banner icon="time-outline" message={`Queued. It ${timing}. The number stays the same.`} />
     );

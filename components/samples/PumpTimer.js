@@ -27,7 +27,7 @@ function TargetProgress({ sample, volumeL }) {
     <View style={styles.target}>
       <ProgressBar isOnBrand label="Volume collected" progress={volumeL / sample.targetVolumeL} />
       <AppText variant="caption" color="onBrandMuted">
-        {`${targetText} at ${formatTime(calculateTargetTime(sample))}`}
+        {`Reaches ${targetText} at ${formatTime(calculateTargetTime(sample))}`}
       </AppText>
     </View>
   );

@@ -37,7 +37,7 @@ export default function SampleForm({ siteName, ...formOptions }) {
   async function handleDelete() {
     const isConfirmed = await confirmAction({
       title: `Delete sample ${storedSample.sampleCode}?`,
-      message: `${getSampleTitle(storedSample)} is removed from the samples. Its photos stay in the inspection.`,
+      message: `${getSampleTitle(storedSample)} will be removed for everyone. Its photos stay in the inspection.`,
       confirmTitle: "Delete",
       isDestructive: true,
     });

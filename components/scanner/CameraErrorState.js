@@ -7,7 +7,7 @@ export default function CameraErrorState({ onRetry }) {
       tone="danger"
       title="The camera didn't start"
       message="Another app may be using it. Close that app, then try again."
-      actionTitle="Try again"
+      actionTitle="Retry"
       onAction={onRetry}
     />
   );

@@ -51,7 +51,7 @@ export default function GpsPinField({ lat, lng, onChange }) {
       />
       {failureReason === "permission_denied" && (
         <Banner
-          message="Location is turned off for Labbound. You can save the site without a pin."
+          message="Location access is off. You can save the site without a pin."
           actionTitle="Open settings"
           onAction={system.openSettings}
         />

@@ -49,6 +49,7 @@ export default function SitePickerField({ site, error, onSelect, onCreate }) {
         isVisible={isOpen}
         title="Choose a site"
         noun="sites"
+        isSearchable
         options={options}
         value={site?.id}
         empty={isLoading ? <LoadingState /> : emptyState}

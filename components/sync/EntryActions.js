@@ -10,14 +10,14 @@ export default function EntryActions({ entry, name, getDiscardMessage, actionTit
 
   async function handleDiscard() {
     const isConfirmed = await confirmAction({
-      title: "Discard this?",
+      title: "Discard this change?",
       message: getDiscardMessage(),
       confirmTitle: "Discard",
       isDestructive: true,
     });
     if (isConfirmed) {
       await discardEntry(entry);
-      showSuccess("Discarded");
+      showSuccess("Change discarded");
     }
   }
 

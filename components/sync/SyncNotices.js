@@ -10,7 +10,7 @@ export default function SyncNotices() {
         <Banner
           tone="neutral"
           icon="phone-portrait-outline"
-          message="Your work is saved on this phone. It is sent as soon as you're back online."
+          message="Your work is saved on this phone. It will be sent when you're back online."
         />
       )}
       {isOnline && Boolean(pullErrorMessage) && (

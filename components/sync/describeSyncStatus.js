@@ -5,6 +5,7 @@ function describeIdleStatus({ conflictCount, isFirstDownload, pullErrorMessage }
     const headline = `${formatCount(conflictCount, "record")} to review`;
     return {
       label: `Review ${conflictCount}`,
+      count: conflictCount,
       headline,
       tone: "warning",
       icon: "git-compare-outline",
@@ -28,8 +29,14 @@ function describeIdleStatus({ conflictCount, isFirstDownload, pullErrorMessage }
 export function describeSyncStatus(status, needsSignIn) {
   const { state, pendingCount, failedCount } = status;
   if (state === "failed") {
-    const headline = `${formatCount(failedCount, "item")} not sent`;
-    return { label: `Failed ${failedCount}`, headline, tone: "danger", icon: "warning-outline" };
+    const headline = `${formatCount(failedCount, "change")} not sent`;
+    return {
+      label: `Failed ${failedCount}`,
+      count: failedCount,
+      headline,
+      tone: "danger",
+      icon: "warning-outline",
+    };
   }
   if (state === "offline") {
     const label = pendingCount > 0 ? `Offline · pending ${pendingCount}` : "Offline";
@@ -37,15 +44,17 @@ export function describeSyncStatus(status, needsSignIn) {
     return {
       label,
       shortLabel,
+      count: pendingCount,
       headline: "You're offline",
       tone: "neutral",
       icon: "cloud-offline-outline",
     };
   }
   if (state === "pending") {
-    const headline = `${formatCount(pendingCount, "item")} to send`;
+    const headline = `${formatCount(pendingCount, "change")} to send`;
     return {
       label: `Pending ${pendingCount}`,
+      count: pendingCount,
       headline,
       tone: "warning",
       icon: "cloud-upload-outline",

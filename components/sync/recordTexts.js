@@ -77,7 +77,7 @@ export function getPendingMessage({ record, blockingItem }) {
   }
   const isConnectionError = ["unavailable", "deadline-exceeded"].includes(record.lastError.code);
   return isConnectionError
-    ? `Couldn't reach the server after ${formatCount(record.attempts, "try", "tries")}. Trying again by itself.`
+    ? `Couldn't reach the server after ${formatCount(record.attempts, "try", "tries")}. Labbound keeps trying.`
     : record.lastError.userMessage;
 }
 
@@ -91,7 +91,7 @@ export function getFailureMessage({ name, lastError }, row) {
 export function getDiscardMessage(entry, name, childCounts) {
   const { kind, record } = entry;
   if (kind === "upload") {
-    return "This photo was never uploaded. It will be deleted from the inspection for good.";
+    return "This photo was never uploaded. It will be permanently deleted.";
   }
   if (record.name === "submitOrder") {
     return `${name} and its signature will be removed. Don't use its label. The samples stay in the inspection.`;

@@ -35,7 +35,7 @@ export default function RepeatingSectionCard({
           <Button
             variant="link"
             icon="search"
-            title={`See all ${rows.length}`}
+            title={`Show all ${rows.length}`}
             onPress={() => onOpenRowList(sectionKey)}
           />
         )}

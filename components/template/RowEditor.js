@@ -70,7 +70,7 @@ export default function RowEditor({ answerRows, initialRow, rowDraft }) {
   async function handleDelete() {
     const isConfirmed = await confirmAction({
       title: `Delete ${formatInlineLabel(title)}?`,
-      message: `It is removed from ${section.title}, and later entries move up one number.`,
+      message: `It will be removed from ${section.title}, and later entries move up one number.`,
       confirmTitle: "Delete",
       isDestructive: true,
     });

@@ -18,17 +18,19 @@ export default function Chip({
   const pill = (
     <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText
-        variant="caption"
-        weight="semibold"
-        color={tone}
-        isTabular={isTabular}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {Boolean(label) && (
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={tone}
+          isTabular={isTabular}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </View>
   );
 
@@ -47,6 +49,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     maxWidth: "100%",
+    alignItems: "center",
     justifyContent: "center",
   },
   pill: {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING, useTheme } from "../../styles/theme";
+import { getOutlinedFill, RADIUS, SPACING, useTheme } from "../../styles/theme";
 import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
@@ -18,7 +18,7 @@ export default function EmptyState({
   const { tones } = useTheme();
   return (
     <View style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: tones[tone].fill }]}>
+      <View style={[styles.circle, getOutlinedFill(tones[tone])]}>
         <Icon name={icon} size={40} color={tone} />
       </View>
       <AppText role="heading" variant="title" isCentered>

@@ -49,7 +49,7 @@ export default function OptionButton({
       <AppText
         variant="label"
         color={isSelected ? "info" : unselectedColor}
-        isCentered
+        isCentered={role === "radio"}
         style={styles.label}
       >
         {label}

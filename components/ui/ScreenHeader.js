@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HeaderAccessoryContext } from "../../context/HeaderAccessoryContext";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { createThemedStyles, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
@@ -25,13 +26,20 @@ function LeadingButton({ isEditor }) {
 export default function ScreenHeader({ title, subtitle, isEditor, badge, action }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrowLayout = useIsNarrowLayout();
   const syncBadge = useContext(HeaderAccessoryContext);
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={[styles.bar, !action && styles.barWithoutAction]}>
         <LeadingButton isEditor={isEditor} />
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <AppText
+            role="heading"
+            variant={isNarrowLayout ? "strong" : "heading"}
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {title}
           </AppText>
           {Boolean(subtitle) && (

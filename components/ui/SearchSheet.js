@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles/theme";
@@ -6,10 +6,13 @@ import { createRowSearch } from "../../utils/search";
 import Button from "./Button";
 import CardList from "./CardList";
 import Icon from "./Icon";
+import ListCard from "./ListCard";
 import ListRow from "./ListRow";
 import NoMatchState from "./NoMatchState";
 import SearchBar from "./SearchBar";
 import Sheet from "./Sheet";
+
+const MIN_SEARCHABLE_OPTION_COUNT = 7;
 
 const searchOptions = createRowSearch((option) => [option.label, option.description]);
 
@@ -17,6 +20,7 @@ const searchOptions = createRowSearch((option) => [option.label, option.descript
  * Picks one of `options`, each `{ value, label, description, icon, tone }`, and closes.
  * `noun` is plural ("sites") and `empty` renders when there are no options at all.
  * With `createTitle`, a footer button calls `onCreate(query)`.
+ * A few options fit a short sheet with no search bar, unless `isSearchable` is set.
  */
 export default function SearchSheet({
   isVisible,
@@ -29,6 +33,7 @@ export default function SearchSheet({
   empty,
   createTitle,
   onCreate,
+  isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT,
 }) {
   const [query, setQuery] = useState("");
 
@@ -62,32 +67,54 @@ export default function SearchSheet({
     );
   }
 
+  function renderShortList() {
+    if (options.length === 0) {
+      return empty;
+    }
+    return (
+      <ListCard>
+        {options.map((option) => (
+          <Fragment key={getOptionKey(option)}>{renderOption(option)}</Fragment>
+        ))}
+      </ListCard>
+    );
+  }
+
+  function renderSearchableList() {
+    const searchLabel = `Search ${noun}`;
+    return (
+      <>
+        <View style={styles.search}>
+          <SearchBar
+            label={searchLabel}
+            placeholder={searchLabel}
+            value={query}
+            onChange={setQuery}
+          />
+        </View>
+        <CardList
+          rows={searchOptions(options, query)}
+          getRowKey={getOptionKey}
+          renderRow={renderOption}
+          empty={options.length === 0 ? empty : <NoMatchState noun={noun} />}
+        />
+      </>
+    );
+  }
+
   return (
     <Sheet
       isVisible={isVisible}
       title={title}
       onClose={handleClose}
-      isScrollable={false}
+      isScrollable={!isSearchable}
       footer={
         createTitle && (
           <Button title={createTitle} icon="add" variant="secondary" onPress={handleCreate} />
         )
       }
     >
-      <View style={styles.search}>
-        <SearchBar
-          label={`Search ${noun}`}
-          placeholder={`Search ${noun}`}
-          value={query}
-          onChange={setQuery}
-        />
-      </View>
-      <CardList
-        rows={searchOptions(options, query)}
-        getRowKey={getOptionKey}
-        renderRow={renderOption}
-        empty={options.length === 0 ? empty : <NoMatchState noun={noun} />}
-      />
+      {isSearchable ? renderSearchableList() : renderShortList()}
     </Sheet>
   );
 }

@@ -30,7 +30,7 @@ export function createCommandQueue({ member, services, loader, outbox }) {
     if (claimedSample) {
       throw new AppError(`Sample ${claimedSample.id} belongs to order ${claimedSample.orderId}`, {
         reason: "sample_ordered",
-        userMessage: `Sample ${claimedSample.sampleCode} is already in another order.`,
+        userMessage: `Sample ${claimedSample.sampleCode} is already in another order. Leave it out of this one.`,
       });
     }
   }

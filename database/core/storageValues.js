@@ -14,7 +14,8 @@ function assertValueSize(key, text) {
   if (byteCount > MAX_VALUE_BYTES) {
     throw new AppError(`Value of ${key} has ${byteCount} bytes, maximum is ${MAX_VALUE_BYTES}`, {
       code: "invalid-argument",
-      userMessage: "This is too large to save. One record holds up to 1 MB.",
+      userMessage:
+        "This is too large to save. One record holds up to 1 MB. Shorten its longest text.",
     });
   }
 }

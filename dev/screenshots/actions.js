@@ -22,7 +22,7 @@ export function createActions(page) {
   }
 
   async function waitUntilSynced() {
-    const badge = page.getByText("Synced", { exact: true });
+    const badge = page.getByLabel("Synced", { exact: true });
     await badge.first().waitFor({ state: "attached", timeout: SIGN_IN_TIMEOUT_MS });
   }
 
@@ -92,6 +92,7 @@ export function createActions(page) {
     selectOption: (label, option) => findByRole("combobox", label).selectOption({ label: option }),
     typeText: (label, text) => findByLabel(label).fill(text),
     waitForText: (text) => findByText(text).waitFor(),
+    waitForButton: (name) => findByRole("button", name).waitFor(),
     scrollToText: (text) =>
       findByText(text).evaluate((element) => element.scrollIntoView({ container: "nearest" })),
     pickDate,

@@ -2,14 +2,19 @@ export const PIXEL_RATIO = 2;
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 693 }, insets: { top: 39, bottom: 28 } };
+const TABLET = { viewport: { width: 834, height: 1194 }, insets: { top: 24, bottom: 20 } };
 
 export const VARIANTS = {
   light: { ...LARGE_PHONE, colorScheme: "light" },
   dark: { ...LARGE_PHONE, colorScheme: "dark" },
   narrow: { ...SMALL_PHONE, colorScheme: "light" },
+  tablet: { ...TABLET, colorScheme: "light" },
 };
+export const DEFAULT_VARIANT_NAMES = ["light", "dark", "narrow"];
 
 const IDLE_DURATION_MS = 250;
+// A change of variant starts no storage read or request, so it settles sooner than an action.
+const VARIANT_IDLE_DURATION_MS = 80;
 const MAX_IDLE_WAIT_MS = 3000;
 
 /** Runs in the page. Resolves when the DOM has not changed for `idleDurationMs`. */
@@ -36,13 +41,10 @@ function areVisibleImagesLoaded() {
   );
 }
 
-export async function waitUntilRendered(page) {
+export async function waitUntilRendered(page, idleDurationMs = IDLE_DURATION_MS) {
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.locator('[data-testid="pdf-view"][aria-busy="true"]').waitFor({ state: "detached" });
-  await page.evaluate(waitUntilDomIdle, {
-    idleDurationMs: IDLE_DURATION_MS,
-    timeoutMs: MAX_IDLE_WAIT_MS,
-  });
+  await page.evaluate(waitUntilDomIdle, { idleDurationMs, timeoutMs: MAX_IDLE_WAIT_MS });
   await page.waitForFunction(areVisibleImagesLoaded);
 }
 
@@ -54,9 +56,10 @@ export async function applyVariant({ page, devTools }, { viewport, insets, color
 
 /** Writes `<basePath>-<variant>.png` for each of `variantNames`, then restores the first variant. */
 export async function captureVariants(phone, { basePath, variantNames }) {
+  await waitUntilRendered(phone.page);
   for (const variantName of variantNames) {
     await applyVariant(phone, VARIANTS[variantName]);
-    await waitUntilRendered(phone.page);
+    await waitUntilRendered(phone.page, VARIANT_IDLE_DURATION_MS);
     await phone.page.screenshot({ path: `${basePath}-${variantName}.png` });
   }
   await applyVariant(phone, VARIANTS[variantNames[0]]);

@@ -1,20 +1,29 @@
-import { readFile } from "node:fs/promises";
-
+import { buildWatermarkLines } from "../../domain/watermark";
 import { buildNotification } from "../../functions/notifications/buildNotification";
 import { buildFieldWork } from "./buildFieldWork";
 import { buildOrderHistory } from "./buildOrderHistory";
-import { getPhotoPath } from "./photoFiles";
+import { drawPhoto } from "./drawPhoto";
 
 function claimSample(sample, activeOrder) {
   const line = activeOrder?.sampleLines.find(({ sampleId }) => sampleId === sample.id);
   return line ? { ...sample, orderId: activeOrder.id, analysisCode: line.analysisCode } : sample;
 }
 
-function readPhotoFiles(job, photos) {
+function buildPhotoWatermark({ takenAt, lat, lng, sampleId }, { inspection, samples }) {
+  const time = Date.parse(takenAt);
+  return buildWatermarkLines({
+    time,
+    fix: lat === null ? null : { lat, lng, time },
+    inspectionNumber: inspection.number,
+    sampleCode: samples.find(({ id }) => id === sampleId)?.sampleCode,
+  });
+}
+
+function drawPhotoFiles(job, fieldWork) {
   return Promise.all(
-    photos.map(async ({ remoteKey }, index) => ({
-      mediaKey: remoteKey,
-      bytes: await readFile(getPhotoPath(job.photos[index].scene)),
+    fieldWork.photos.map(async (photo, index) => ({
+      mediaKey: photo.remoteKey,
+      bytes: await drawPhoto(job.photos[index].scene, buildPhotoWatermark(photo, fieldWork)),
     })),
   );
 }
@@ -45,7 +54,7 @@ export async function buildJobRecords(job, context) {
       statusEvents.map((statusEvent) => buildNotification(order, statusEvent)),
     ),
   };
-  const photoFiles = await readPhotoFiles(job, fieldWork.photos);
+  const photoFiles = await drawPhotoFiles(job, fieldWork);
   const files = [...photoFiles, ...histories.flatMap((history) => history.files)];
   return { rowsByTable, files, orderIds };
 }

@@ -3,13 +3,13 @@ import { isAwaitingResults } from "./status";
 
 export const ORDER_FILTERS = [
   { value: "all", label: "All", isMatch: () => true },
+  { value: "own", label: "Mine", isMatch: (order, uid) => order.inspectorId === uid },
   { value: "awaiting", label: "Awaiting results", isMatch: isAwaitingResults },
   {
     value: "posted",
     label: "Results posted",
     isMatch: (order) => order.status === "results_posted",
   },
-  { value: "own", label: "My orders", isMatch: (order, uid) => order.inspectorId === uid },
   { value: "cancelled", label: "Cancelled", isMatch: (order) => order.status === "cancelled" },
 ];
 

@@ -18,7 +18,7 @@ function assertOwner(member, ownerId) {
   if (member.id !== ownerId) {
     throw buildPermissionError(
       `Member ${member.id} does not own the inspection, ownerId is ${ownerId}`,
-      "Only the inspector who made this inspection can submit or cancel its orders.",
+      "Only the inspector who started this inspection can submit or cancel its orders.",
     );
   }
 }

@@ -24,7 +24,7 @@ async function writeDocument(key, writeContent) {
   } catch (cause) {
     throw new AppError(`Writing the file with key ${key} failed: ${cause.message}`, {
       code: "resource-exhausted",
-      userMessage: "This phone couldn't save the file. Free up some storage and try again.",
+      userMessage: "This phone couldn't save the file. Free some space and try again.",
       cause,
     });
   }

@@ -13,7 +13,11 @@ const WRONG_CREDENTIALS = describeFieldFailure(
   "password",
   "Wrong email or password",
 );
-const INVALID_EMAIL = describeFieldFailure("invalid_email", "email", "Enter a valid email address");
+const INVALID_EMAIL = describeFieldFailure(
+  "invalid_email",
+  "email",
+  "Enter an email like name@company.com",
+);
 const WEAK_PASSWORD = describeFieldFailure(
   "weak_password",
   "password",

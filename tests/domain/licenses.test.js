@@ -16,7 +16,7 @@ test("requires every field", () => {
     kind: "Enter the license type",
     number: "Enter the license number",
     issuer: "Enter who issued it",
-    expiresOn: "Choose the expiry date",
+    expiresOn: "Choose the expiration date",
   });
 });
 
@@ -24,7 +24,7 @@ test.each(["2027-02-30", "01/08/2027", "2027-01-08T00:00:00Z"])(
   "rejects expiresOn %j",
   (expiresOn) => {
     expect(validateLicense(buildLicense({ expiresOn }))).toEqual({
-      expiresOn: "Choose the expiry date",
+      expiresOn: "Choose the expiration date",
     });
   },
 );

@@ -249,7 +249,7 @@ describe("licenses", () => {
     await pressButton("Lead Inspector");
     await typeText("License number", "LI-77");
     await typeText("Issued by", "EPA");
-    await pickDate("Expiry date", "2099-01-31");
+    await pickDate("Expiration date", "2099-01-31");
     await pressButton("Save license");
 
     const license = await waitForNewRow("licenses", { number: "LI-77" });

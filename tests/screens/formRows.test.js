@@ -56,7 +56,7 @@ test("a reading without its required answers stays open with errors", async () =
 test("finds and corrects one of 200 readings", async () => {
   const { inspection } = await openLeadForm(200);
 
-  await pressButton("See all 200");
+  await pressButton("Show all 200");
   await typeText("Search", "room 257");
   await pressText(/^Room 257/);
   await typeText("Lead reading", "1.4");

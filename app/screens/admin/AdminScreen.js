@@ -42,7 +42,7 @@ function LicensesRow({ onPress }) {
     <ListRow
       icon="ribbon-outline"
       title="Licenses"
-      subtitle={licenseCount > 0 ? summary : "Everyone's expiry dates"}
+      subtitle={licenseCount > 0 ? summary : "Everyone's expiration dates"}
       chip={expiring.length > 0 && <Chip label={`${expiring.length} expiring`} tone="warning" />}
       onPress={onPress}
     />

@@ -17,7 +17,7 @@ const STORAGE_FAILURE = {
   tone: "danger",
   title: "Couldn't open your records",
   message:
-    "Nothing was removed. If Retry doesn't help, free some storage or restart this phone. Don't uninstall the app: that would erase unsent work.",
+    "Nothing was removed. If Retry doesn't help, free some space or restart this phone. Don't uninstall the app: that would erase unsent work.",
 };
 
 export default function SessionFailedScreen() {

@@ -23,7 +23,7 @@ export default function PdfViewerScreen({ route }) {
           tone="neutral"
           title="Not downloaded yet"
           message={error.code === "unavailable" ? OFFLINE_MESSAGE : getUserMessage(error)}
-          actionTitle="Try again"
+          actionTitle="Retry"
           onAction={retryDownload}
         />
       ) : (

@@ -39,7 +39,8 @@ export default function ReportScreen({ navigation, route }) {
   function handleCreateReport() {
     return runExport(
       async (context) => createReportPdf(context, await loadRecord()),
-      ({ uri, fileName }) => navigation.navigate("ReportPreview", { uri, fileName }),
+      ({ uri, fileName }) =>
+        navigation.navigate("ReportPreview", { uri, fileName, subtitle: record.inspection.number }),
     );
   }
 

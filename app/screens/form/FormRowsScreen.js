@@ -35,7 +35,7 @@ export default function FormRowsScreen({ navigation, route }) {
     ) : (
       <EmptyState
         icon="list-outline"
-        title="No entries"
+        title="No entries yet"
         message="Each one you add is listed here."
       />
     );
@@ -45,9 +45,6 @@ export default function FormRowsScreen({ navigation, route }) {
       title={section.title}
       subtitle={joinParts([formatCount(rows.length, "entry", "entries"), siteName])}
       isScrollable={false}
-      toolbar={
-        <SearchBar value={query} onChange={setQuery} placeholder="Number, location or value" />
-      }
       footer={
         isEditable && (
           <Button
@@ -63,6 +60,9 @@ export default function FormRowsScreen({ navigation, route }) {
         renderRow={(row) => (
           <AnswerRow section={section} row={row} onPress={() => openRow(row.id)} />
         )}
+        header={
+          <SearchBar value={query} onChange={setQuery} placeholder="Number, location or value" />
+        }
         empty={emptyState}
       />
     </Screen>

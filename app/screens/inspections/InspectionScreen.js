@@ -1,4 +1,5 @@
 import InspectionMenu from "../../../components/inspections/InspectionMenu";
+import SyncBadge from "../../../components/sync/SyncBadge";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import ScreenHeader from "../../../components/ui/ScreenHeader";
 import { SPECIALTY_LABELS } from "../../../domain/specialties";
@@ -18,6 +19,7 @@ export default function InspectionScreen({ route }) {
       <ScreenHeader
         title={siteName}
         subtitle={joinParts([SPECIALTY_LABELS[inspection.specialty], inspection.number])}
+        badge={<SyncBadge isCompact />}
         action={<InspectionMenu inspection={inspection} />}
       />
       <InspectionTabs key={inspectionId} inspectionId={inspectionId} />

@@ -6,6 +6,7 @@ import UnsentActionBanner from "../../../components/lab/UnsentActionBanner";
 import OrderTimeline from "../../../components/orders/OrderTimeline";
 import OrderResults from "../../../components/results/OrderResults";
 import PagedListCard from "../../../components/results/PagedListCard";
+import SyncBadge from "../../../components/sync/SyncBadge";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
@@ -57,6 +58,7 @@ function LabOrder({ order }) {
     <Screen
       title={order.number}
       subtitle={joinParts([SPECIALTY_LABELS[order.specialty], ORDER_STATUS_LABELS[order.status]])}
+      headerBadge={<SyncBadge isCompact />}
       onRefresh={syncNow}
       footer={!isCancelled && <NextStepButton order={order} />}
     >

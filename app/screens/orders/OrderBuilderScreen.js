@@ -37,7 +37,8 @@ function UnavailableState({ orderDraft, navigation }) {
   }
   if (items.length === 0) {
     const message =
-      describeBlockedSamples(sampleGroups).join(" ") || "Log a sample that isn't in an order yet.";
+      describeBlockedSamples(sampleGroups).join(" ") ||
+      "Add a sample on the Samples tab, then come back to order it.";
     return (
       <EmptyState
         icon="flask-outline"

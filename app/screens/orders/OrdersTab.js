@@ -46,6 +46,11 @@ export default function OrdersTab({ inspectionId }) {
       onAction={() => navigation.navigate("SamplesTab")}
     />
   );
+  const banner = isOwner ? (
+    <Banner tone="info" message={message} />
+  ) : (
+    <Banner icon="lock-closed-outline" message={message} />
+  );
   const reportLink = (
     <ListCard>
       <ListRow
@@ -69,10 +74,7 @@ export default function OrdersTab({ inspectionId }) {
       <CardList
         rows={orders}
         renderRow={(order) => <OrderRow order={order} isInInspection />}
-        header={
-          orders.length > 0 &&
-          message !== "" && <Banner tone={isOwner ? "info" : "warning"} message={message} />
-        }
+        header={orders.length > 0 && message !== "" && banner}
         footer={reportLink}
         empty={emptyState}
         isLoading={isLoading}

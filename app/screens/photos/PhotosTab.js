@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import CameraDeniedState from "../../../components/photos/CameraDeniedState";
 import FailedCapturesBanner from "../../../components/photos/FailedCapturesBanner";
 import PhotoGrid from "../../../components/photos/PhotoGrid";
+import ColleagueBanner from "../../../components/samples/ColleagueBanner";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import LoadingState from "../../../components/ui/LoadingState";
@@ -24,8 +25,7 @@ export default function PhotosTab({ inspectionId }) {
   function renderBanner() {
     const failedCaptures = items.filter((item) => item.isFailed);
     if (inspection && !isOwner) {
-      const message = `Read-only. Only ${inspection.inspectorName} can change these photos.`;
-      return <Banner icon="lock-closed-outline" message={message} />;
+      return <ColleagueBanner inspection={inspection} subject="these photos" />;
     }
     if (failedCaptures.length > 0) {
       return <FailedCapturesBanner captures={failedCaptures} />;

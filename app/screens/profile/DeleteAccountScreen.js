@@ -28,7 +28,7 @@ function UnsentWorkBanner({ canSync, onOpenSync }) {
       message={
         canSync
           ? "Sync or discard your unsent work first."
-          : "Deleting your account erases unsent work for good."
+          : "Deleting your account permanently erases unsent work."
       }
       actionTitle={canSync && "Open Sync"}
       onAction={onOpenSync}
@@ -50,8 +50,8 @@ export default function DeleteAccountScreen({ navigation }) {
   async function handleSubmit(credentials) {
     const isConfirmed = await confirmAction({
       title: "Delete your account?",
-      message: `${user.email} is deleted for good. This can't be undone.`,
-      confirmTitle: "Delete for good",
+      message: `${user.email} will be deleted. This can't be undone.`,
+      confirmTitle: "Delete permanently",
       isDestructive: true,
     });
     if (isConfirmed) {

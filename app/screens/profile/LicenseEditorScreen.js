@@ -78,12 +78,19 @@ function LicenseForm({ license, memberId }) {
           autoCapitalize="words"
           {...form.getField("issuer")}
         />
-        <DateField label="Expiry date" isRequired {...form.getField("expiresOn")} />
+        <DateField label="Expiration date" isRequired {...form.getField("expiresOn")} />
         {isExpired && (
           <Banner message="This license has expired, so it can't be attached to a new inspection." />
         )}
       </Card>
-      {license && <Button title="Delete license" variant="danger" onPress={handleDelete} />}
+      {license && (
+        <Button
+          title="Delete license"
+          variant="danger"
+          icon="trash-outline"
+          onPress={handleDelete}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -93,7 +93,7 @@ export default function OfflineDataScreen({ navigation }) {
       {error && (
         <Banner
           tone="danger"
-          message="Couldn't measure what's stored."
+          message="Couldn't check what's stored on this phone."
           actionTitle="Retry"
           onAction={reloadSummary}
         />

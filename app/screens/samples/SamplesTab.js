@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import AreaList from "../../../components/areas/AreaList";
-import ColleagueBanner from "../../../components/samples/ColleagueBanner";
 import SampleList from "../../../components/samples/SampleList";
 import Button from "../../../components/ui/Button";
 import Screen from "../../../components/ui/Screen";
@@ -44,14 +43,12 @@ export default function SamplesTab({ inspectionId }) {
         )
       }
       footer={
-        isOwner ? (
+        isOwner && (
           <Button
             title={addTitle}
             icon="add"
             onPress={() => navigation.navigate(editorRoute, { inspectionId })}
           />
-        ) : (
-          <ColleagueBanner inspection={inspection} subject={`these ${viewName}`} />
         )
       }
     >

@@ -1,5 +1,6 @@
 import InspectionRow from "../../../components/inspections/InspectionRow";
 import SiteCard from "../../../components/sites/SiteCard";
+import SyncBadge from "../../../components/sync/SyncBadge";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
@@ -55,15 +56,17 @@ export default function SiteDetailScreen({ navigation, route }) {
       icon="clipboard-outline"
       title="No inspections yet"
       message="Every inspection of this site will be listed here."
-      actionTitle={isOwner && "Delete site"}
-      actionVariant="secondary"
-      onAction={handleDelete}
-    />
+    >
+      {isOwner && (
+        <Button title="Delete site" variant="danger" icon="trash-outline" onPress={handleDelete} />
+      )}
+    </NoRecordsState>
   );
 
   return (
     <Screen
       title={site.name}
+      headerBadge={<SyncBadge isCompact />}
       headerAction={
         isOwner && (
           <IconButton

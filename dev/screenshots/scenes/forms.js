@@ -95,7 +95,7 @@ async function captureLeadForm(scene) {
   await capture("lead-license-required");
   await scrollToText("XRF readings");
   await capture("lead-readings");
-  await pressButton("See all 200");
+  await pressButton("Show all 200");
   await waitForText(/^200 entries/);
   await capture("row-list");
   await typeText("Search", "garage");

@@ -148,7 +148,7 @@ async function captureDocuments({
   await setOnline(false);
   await navigateTo("OrderDetail", { orderId: orders.moldPosted });
   await pressText("Lab report");
-  await waitForText("Try again");
+  await waitForText("Retry");
   await capture("pdf-viewer-offline");
   await navigateTo("Report", { inspectionId: inspections.moldAssessment });
   await pressText("Whole inspection");

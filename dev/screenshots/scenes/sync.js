@@ -23,16 +23,16 @@ async function moveSample({ demo, navigateTo, typeText, pressButton }, inspectio
 
 async function makeOfflineEdits(scene) {
   await renameSite(scene);
-  await scene.waitForText("Offline · pending 1");
+  await scene.waitForButton("Offline · pending 1");
   await moveSample(scene, "moldDraft");
-  await scene.waitForText("Offline · pending 2");
+  await scene.waitForButton("Offline · pending 2");
   await moveSample(scene, "asbestosDraft");
-  await scene.waitForText("Offline · pending 3");
+  await scene.waitForButton("Offline · pending 3");
   await scene.navigateTo("Camera", { inspectionId: scene.demo.ids.inspections.asbestosDraft });
   await scene.pressButton("Shutter");
   await scene.pressButton("Keep photo");
   await scene.pressButton("Done");
-  await scene.waitForText("Offline · pending 4");
+  await scene.waitForButton("Offline · pending 4");
 }
 
 async function makeConflictingEdits({ ids }) {
@@ -69,7 +69,7 @@ export const scenes = [
       await makeConflictingEdits(scene.demo);
       await setOnline(true);
       await waitForText(/^This was deleted/);
-      await waitForText("1 item not sent");
+      await waitForText("1 change not sent");
       await waitForText("Gate code 9020");
       await capture("failed");
       await scrollToText("Changed on two devices");

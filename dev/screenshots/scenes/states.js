@@ -1,0 +1,157 @@
+import { randomUUID } from "node:crypto";
+
+import { callAs, readRow, writeRows } from "../../emulatorAdmin";
+
+/** Makes `methodName` of a service hang or, given `errorMessage`, reject. */
+function breakService(page, fault) {
+  return page.evaluate(({ serviceName, methodName, errorMessage }) => {
+    window.preview.services[serviceName][methodName] = () =>
+      errorMessage ? Promise.reject(new Error(errorMessage)) : new Promise(() => {});
+  }, fault);
+}
+
+async function captureFirstDownload(phone) {
+  await breakService(phone.page, { serviceName: "remoteDatabase", methodName: "fetchRows" });
+  await phone.signIn(phone.demo.users.inspector);
+  await phone.waitForText("Downloading your records");
+  await phone.capture("first-download");
+  await phone.setOnline(false);
+  await phone.waitForText("Waiting for a connection");
+  await phone.capture("first-download-offline");
+  await phone.navigateTo("Inspection", { inspectionId: phone.demo.ids.inspections.moldDraft });
+  await phone.capture("inspection-not-downloaded");
+}
+
+async function captureStorageFaults(phone) {
+  const { page, demo } = phone;
+  const writeFault = { serviceName: "storage", methodName: "setItem" };
+  await phone.navigateTo("SiteEditor", { siteId: demo.ids.sites.library });
+  await phone.typeText("Notes", "Keys are at the front desk.");
+  await breakService(page, { ...writeFault, errorMessage: "The disk is full" });
+  await phone.pressButton("Save site");
+  await phone.waitForText(/^Couldn't save/);
+  await phone.capture("save-failed");
+
+  await page.getByText(/^Couldn't save/).waitFor({ state: "hidden" });
+  await breakService(page, writeFault);
+  await phone.pressButton("Save site");
+  await phone.capture("saving");
+
+  await breakService(page, { serviceName: "storage", methodName: "getItem" });
+  await phone.navigateTo("Inspection", {
+    inspectionId: demo.ids.inspections.moldAssessment,
+    screen: "SamplesTab",
+  });
+  await phone.capture("loading");
+}
+
+async function captureLoadFailures(phone) {
+  const { page, demo } = phone;
+  await page.evaluate(() => {
+    const { services } = window.preview;
+    services.reportError = () => {};
+    services.callFunction = () => Promise.reject(new Error("Injected function failure"));
+  });
+  await phone.navigateTo("Members");
+  await phone.scrollToText("Retry");
+  await phone.capture("invites-failed");
+
+  const fileFault = { serviceName: "files", errorMessage: "Injected file failure" };
+  await breakService(page, { ...fileFault, methodName: "listFiles" });
+  await phone.navigateTo("OfflineData");
+  await phone.waitForText("Retry");
+  await phone.capture("offline-data-failed");
+
+  await breakService(page, { ...fileFault, methodName: "readBytes" });
+  await phone.navigateTo("OrderDetail", { orderId: demo.ids.orders.leadPosted });
+  await phone.pressText("Lab report");
+  await phone.waitForText("This PDF can't be shown");
+  await phone.capture("pdf-unreadable");
+}
+
+async function captureRecovery(phone) {
+  await phone.page.evaluate(() => {
+    // React logs the injected render error, which would otherwise fail the scene.
+    console.error = () => {};
+    window.preview.services.PdfView = () => {
+      throw new Error("Injected render failure");
+    };
+  });
+  await phone.navigateTo("OrderDetail", { orderId: phone.demo.ids.orders.leadPosted });
+  await phone.pressText("Lab report");
+  await phone.waitForText("This screen ran into a problem");
+  await phone.capture("recovery");
+  await phone.pressButton("Reopen Labbound");
+  await phone.waitForText("Recent inspections");
+}
+
+async function captureOrderChanges(phone) {
+  const { labs, inspections } = phone.demo.ids;
+  const lab = await readRow("labs", labs.brookfield);
+  await writeRows("labs", [
+    { ...lab, id: randomUUID(), name: "Hudson Microbiology", accreditations: ["AIHA EMLAP"] },
+  ]);
+  await phone.navigateTo("OrderBuilder", { inspectionId: inspections.moldDraft });
+  await phone.pressText(/^(Change|Choose)$/);
+  await phone.capture("lab-picker");
+  await phone.pressText(lab.name);
+  await phone.pressButton("Set analysis for all");
+  await phone.pressText(/^Spore trap/);
+  await phone.pressText("Sign");
+  await phone.drawSignature();
+  await phone.pressButton("Done");
+  await phone.pressByRole("checkbox", /Boiler room/);
+  await phone.scrollToText("The order changed after you signed");
+  await phone.capture("signature-outdated");
+}
+
+async function captureCancellation(phone) {
+  const { ids, users } = phone.demo;
+  const orderId = ids.orders.submitted;
+  await phone.navigateTo("OrderDetail", { orderId });
+  await phone.setOnline(false);
+  await phone.pressButton("Cancel order");
+  await phone.capture("cancellation-confirm");
+  await phone.pressButton("Cancel order");
+  await phone.waitForText(/^The lab hasn't been told yet/);
+  await phone.navigateTo("Home");
+  await phone.capture("home-offline");
+  await phone.navigateTo("OrderDetail", { orderId });
+  await phone.capture("cancellation-pending");
+
+  await callAs(users.labStaff, "markOrderReceived", {
+    orderId,
+    receivedNote: "Seal intact",
+    sampleConditions: {},
+    receivedAt: new Date().toISOString(),
+  });
+  await phone.setOnline(true);
+  await phone.waitForText("This order wasn't cancelled");
+  await phone.capture("cancellation-refused");
+}
+
+async function captureRefusedReceipt(phone) {
+  const { ids, users } = phone.demo;
+  const orderId = ids.orders.submitted;
+  await phone.navigateTo("LabOrder", { orderId });
+  await phone.setOnline(false);
+  await phone.pressButton("Mark received");
+  await phone.pressButton("Confirm receipt");
+  await phone.waitForText(/^Saved on this phone/);
+  await phone.capture("receipt-pending");
+
+  await callAs(users.inspector, "cancelOrder", { orderId });
+  await phone.setOnline(true);
+  await phone.waitForText("Open Sync");
+  await phone.capture("receipt-refused");
+}
+
+export const scenes = [
+  { name: "first-download", role: null, run: captureFirstDownload },
+  { name: "storage-faults", role: "inspector", run: captureStorageFaults },
+  { name: "load-failures", role: "admin", run: captureLoadFailures },
+  { name: "recovery", role: "inspector", run: captureRecovery },
+  { name: "order-changes", role: "inspector", run: captureOrderChanges },
+  { name: "cancellation", role: "inspector", run: captureCancellation },
+  { name: "refused-receipt", role: "labStaff", run: captureRefusedReceipt },
+];
