@@ -67,3 +67,8 @@ export function formatDecimalInput(value, decimalSeparator) {
 export function removeFloatingPointError(value) {
   return Number.isInteger(value) ? value : Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
 }
+
+/** Returns `unit` as it follows a number: " ppm", but "%" with no space. */
+export function formatUnitSuffix(unit) {
+  return unit === "%" ? unit : ` ${unit}`;
+}

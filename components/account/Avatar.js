@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, useTheme } from "../../styles/theme";
+import { getOutlinedFill, RADIUS, useTheme } from "../../styles/theme";
 import AppText from "../ui/AppText";
 
 function getInitials(name) {
@@ -16,7 +16,7 @@ export default function Avatar({ member, isLarge = false }) {
   return (
     <View
       aria-hidden
-      style={[styles.circle, isLarge && styles.large, { backgroundColor: tones[tone].fill }]}
+      style={[styles.circle, isLarge && styles.large, getOutlinedFill(tones[tone])]}
     >
       <AppText variant={isLarge ? "title" : "strong"} color={tone} allowFontScaling={false}>
         {getInitials(member.displayName)}

@@ -18,16 +18,9 @@ function describeAnalysis(
     return { text: `${typeLabel} · no analysis at this lab`, color: "mutedText" };
   }
   if (analysis === null && isSelected && offeredAnalyses.length > 0) {
-    return {
-      text: `${sample.material ?? typeLabel} · choose an analysis`,
-      color: hasError ? "danger" : "primary",
-    };
+    return { text: "Choose an analysis", color: hasError ? "danger" : "primary" };
   }
-  const surfaceLabel = SURFACE_TYPE_LABELS[sample.surfaceType];
-  return {
-    text: joinParts([sample.material, surfaceLabel, analysis?.name ?? typeLabel]),
-    color: "mutedText",
-  };
+  return { text: analysis?.name ?? typeLabel, color: "mutedText" };
 }
 
 /** The text opens the choice of analysis when there is one, and otherwise toggles the checkbox. */
@@ -41,6 +34,7 @@ export default function DraftSampleRow({
   const { sample, isSelected, isSupported } = item;
   const title = formatLineTitle(sample, inspectionNumber);
   const { text, color } = describeAnalysis(item, hasError);
+  const materialText = joinParts([sample.material, SURFACE_TYPE_LABELS[sample.surfaceType]]);
   const hasChoice = isSelected && item.offeredAnalyses.length > 1;
 
   return (
@@ -60,6 +54,11 @@ export default function DraftSampleRow({
           <AppText variant="strong" color={isSelected ? "text" : "mutedText"} numberOfLines={2}>
             {title}
           </AppText>
+          {materialText !== "" && (
+            <AppText variant="detail" color="mutedText" numberOfLines={1}>
+              {materialText}
+            </AppText>
+          )}
           <AppText variant="detail" color={color} numberOfLines={2}>
             {text}
           </AppText>

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { formatUnitSuffix } from "../../domain/numbers";
 import { getFindingParts } from "../../domain/results/formatFinding";
 import AppText from "../ui/AppText";
 
@@ -8,7 +9,11 @@ export default function FindingValue({ finding, variant = "strong" }) {
   return (
     <AppText variant={variant} isTabular style={styles.value}>
       {valueText}
-      {Boolean(unitText) && <AppText variant="detail" color="mutedText">{` ${unitText}`}</AppText>}
+      {Boolean(unitText) && (
+        <AppText variant="detail" color="mutedText">
+          {formatUnitSuffix(unitText)}
+        </AppText>
+      )}
     </AppText>
   );
 }

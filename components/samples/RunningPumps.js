@@ -4,21 +4,21 @@ import { useInspection } from "../../hooks/useInspections";
 import { usePumpInspectionIds } from "../../hooks/usePumpInspectionIds";
 import { usePumpReminderCleanup } from "../../hooks/usePumpReminderCleanup";
 import { useSamples } from "../../hooks/useSamples";
-import PumpCard from "./PumpCard";
+import PumpRow from "./PumpRow";
 
-function InspectionPumpCard({ sample }) {
+function InspectionPumpRow({ sample }) {
   const { inspection, siteName } = useInspection(sample.inspectionId);
-  return inspection && <PumpCard sample={sample} siteName={siteName} canStop />;
+  return inspection && <PumpRow sample={sample} siteName={siteName} />;
 }
 
 function InspectionPumps({ inspectionId }) {
   usePumpReminderCleanup(inspectionId);
   const { samples } = useSamples(inspectionId);
   const runningSamples = sortBySampleCode(samples.filter(isPumpRunning));
-  return runningSamples.map((sample) => <InspectionPumpCard key={sample.id} sample={sample} />);
+  return runningSamples.map((sample) => <InspectionPumpRow key={sample.id} sample={sample} />);
 }
 
-/** A card for each pump that the user has running, in any inspection. The parent spaces them. */
+/** A row for each pump that the user has running, in any inspection. The parent spaces them. */
 export default function RunningPumps() {
   const inspectionIds = usePumpInspectionIds();
   return inspectionIds.map((id) => <InspectionPumps key={id} inspectionId={id} />);

@@ -56,6 +56,7 @@ export default function SampleForm({ siteName, ...formOptions }) {
       headerBadge={null}
       headerAction={<IconButton icon="camera-outline" label="Take a photo" onPress={openCamera} />}
       submitCount={form.submitCount}
+      recordId={sample.id}
       footer={
         <ButtonRow>
           <Button

@@ -1,4 +1,5 @@
 import { formatDate, formatNumber } from "../../utils/format";
+import { formatUnitSuffix } from "../numbers";
 
 const DEFAULT_CALCULATED_DECIMALS = 2;
 const MAX_ENTERED_DECIMALS = 12;
@@ -15,7 +16,7 @@ export function formatInlineLabel(label) {
 export function formatQuantity(value, unit, decimals = MAX_ENTERED_DECIMALS) {
   const text = formatNumber(value, decimals);
   if (unit) {
-    return `${text} ${unit}`;
+    return text + formatUnitSuffix(unit);
   }
   return Number.isInteger(value) && Math.abs(value) < FIRST_FIVE_DIGIT_NUMBER
     ? String(value)

@@ -7,6 +7,8 @@ import { MAX_REPEATING_ROWS } from "../limits";
 import { ROW_LIMIT_MESSAGE } from "./fieldStates";
 import { formatAnswer } from "./formatAnswer";
 
+const MAX_SHORT_LABEL_LENGTH = 5;
+
 /** Returns the answers of a new row of `section`: the `carryOver` fields of `previousAnswers`. */
 export function buildNextRow(section, previousAnswers, rowId) {
   const carriedKeys = section.fields.filter((field) => field.carryOver).map(({ key }) => key);
@@ -43,6 +45,7 @@ function isEnteredNumber(field) {
 }
 
 // Text and options describe themselves, and so does a number whose unit no other field shares.
+// A label as short as "PM2.5" takes little room, so it is always shown.
 function formatDetail(section, state) {
   const { field } = state;
   const isUnitAmbiguous =
@@ -50,7 +53,9 @@ function formatDetail(section, state) {
     section.fields.some(
       (other) => other !== field && isEnteredNumber(other) && other.unit === field.unit,
     );
-  const needsLabel = field.type === "bool" || (field.type === "number" && isUnitAmbiguous);
+  const isLabelShort = field.label.length <= MAX_SHORT_LABEL_LENGTH;
+  const needsLabel =
+    field.type === "bool" || (field.type === "number" && (isUnitAmbiguous || isLabelShort));
   return needsLabel ? `${field.label} ${formatAnswer(state)}` : formatAnswer(state);
 }
 

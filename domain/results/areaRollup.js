@@ -11,7 +11,7 @@ const STATUS_DESCRIPTIONS = {
   negative: { label: "Negative", tone: "success" },
   undetermined: { label: "Undetermined", tone: "neutral" },
 };
-const TRACE_DESCRIPTION = { label: "Trace, 1 % or less", tone: "warning" };
+const TRACE_DESCRIPTION = { label: "Trace, 1% or less", tone: "warning" };
 
 function getAreaStatus({ area, sampleCount, minimumCount, isComplete }, outcomes) {
   if (outcomes.includes("exceeds")) {

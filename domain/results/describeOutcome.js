@@ -8,7 +8,7 @@ const INDETERMINATE = { outcomeLabel: "Indeterminate", tone: "warning" };
 
 const ASBESTOS_LABELS = {
   exceeds: "Contains asbestos",
-  detected: "Detected, 1 % or less",
+  detected: "Detected, 1% or less",
   below: "Negative",
 };
 const INCLUSIVE_LABELS = {

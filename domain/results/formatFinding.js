@@ -1,4 +1,5 @@
 import { formatNumber } from "../../utils/format";
+import { formatUnitSuffix } from "../numbers";
 import { DISPOSITION_LABELS } from "./findings";
 
 // A reported value is never rounded: 0.0104 f/cc must not read as the limit of 0.01.
@@ -7,7 +8,7 @@ const MAX_FRACTION_DIGITS = 20;
 const WORDS_BY_QUALIFIER = { none_detected: "None detected", trace: "Trace" };
 const SIGNS_BY_QUALIFIER = { measured: "", below_detection_limit: "<", greater_than: ">" };
 
-/** Returns `{ valueText, unitText }`: "<2.5" and "µg/ft²", "Trace" and "(<1 %)", "High" and null. */
+/** Returns `{ valueText, unitText }`: "<2.5" and "µg/ft²", "Trace" and "(<1%)", "High" and null. */
 export function getFindingParts({ qualifier, value, unit, rating }) {
   if (qualifier === "rating") {
     return { valueText: rating, unitText: null };
@@ -15,15 +16,15 @@ export function getFindingParts({ qualifier, value, unit, rating }) {
   const numberText = value === null ? null : formatNumber(value, MAX_FRACTION_DIGITS);
   const word = WORDS_BY_QUALIFIER[qualifier];
   if (word) {
-    return { valueText: word, unitText: numberText && `(<${numberText} ${unit})` };
+    return { valueText: word, unitText: numberText && `(<${numberText}${formatUnitSuffix(unit)})` };
   }
   return { valueText: `${SIGNS_BY_QUALIFIER[qualifier]}${numberText}`, unitText: unit };
 }
 
-/** "7.2 µg/ft²", "<0.0022 f/cc", "0 %", "None detected", "Trace (<1 %)" or a rating. */
+/** "7.2 µg/ft²", "<0.0022 f/cc", "0%", "None detected", "Trace (<1%)" or a rating. */
 export function formatFindingValue(finding) {
   const { valueText, unitText } = getFindingParts(finding);
-  return unitText ? `${valueText} ${unitText}` : valueText;
+  return unitText ? valueText + formatUnitSuffix(unitText) : valueText;
 }
 
 /** "Mastic, Chrysotile", or "" for a finding with neither layer nor analyte. */
@@ -31,7 +32,7 @@ export function formatFindingName({ layer, analyte }) {
   return [layer, analyte].filter(Boolean).join(", ");
 }
 
-/** "Mastic, Chrysotile: 4 %", or only the value in the plain case. */
+/** "Mastic, Chrysotile: 4%", or only the value in the plain case. */
 export function formatFinding(finding) {
   const name = formatFindingName(finding);
   return name ? `${name}: ${formatFindingValue(finding)}` : formatFindingValue(finding);

@@ -16,7 +16,7 @@ const WATER_RULE_DATE = "2027-11-01";
  */
 
 export const BULK_ASBESTOS_LIMIT = {
-  text: "Limit 1 %",
+  text: "Limit 1%",
   citation: "40 CFR 763.87",
   substance: "asbestos",
   thresholds: [{ value: 1, unit: "%" }],
@@ -39,7 +39,7 @@ const TEM_CLEARANCE_LIMIT = {
 };
 
 const LEAD_PAINT_LIMIT = {
-  text: "Lead-based paint level 0.5 % or 1.0 mg/cm²",
+  text: "Lead-based paint level 0.5% or 1.0 mg/cm²",
   citation: "40 CFR 745.227(h)",
   substance: "lead",
   thresholds: [

@@ -5,8 +5,8 @@ import { BULK_ASBESTOS_LIMIT } from "./referenceLimits";
 
 // Each predicate is [singular, plural].
 const ASBESTOS_PREDICATES = {
-  exceeds: ["contains more than 1 % asbestos", "contain more than 1 % asbestos"],
-  reportable: ["has asbestos at 1 % or less", "have asbestos at 1 % or less"],
+  exceeds: ["contains more than 1% asbestos", "contain more than 1% asbestos"],
+  reportable: ["has asbestos at 1% or less", "have asbestos at 1% or less"],
 };
 const INCLUSIVE_PREDICATES = {
   exceeds: ["is at or above its action level", "are at or above their action level"],
@@ -16,7 +16,7 @@ const GENERAL_PREDICATES = {
   exceeds: ["exceeds its limit", "exceed their limit"],
   reportable: ["has a reportable detection", "have a reportable detection"],
 };
-const INDETERMINATE_PREDICATE = ["can't be judged", "can't be judged"];
+const INDETERMINATE_PREDICATE = ["is indeterminate", "are indeterminate"];
 const UNANALYZED_PREDICATE = ["was not analyzed", "were not analyzed"];
 const STOPPED_PREDICATE = ["was skipped after a positive", "were skipped after a positive"];
 const NO_LIMIT_PREDICATE = ["has no reference limit", "have no reference limit"];

@@ -94,7 +94,7 @@ export function getReportSizeError(results) {
   return null;
 }
 
-/** Returns the `homogeneousAreaId` of each line with more than 1 % asbestos; null is included. */
+/** Returns the `homogeneousAreaId` of each line with more than 1% asbestos; null is included. */
 function findPositiveAreaIds(order, resultsBySampleId) {
   const positiveLines = order.sampleLines.filter((line) =>
     isAsbestosPositive(resultsBySampleId.get(line.sampleId)?.findings ?? [], line),
@@ -108,7 +108,7 @@ export function getPositiveStopError(order, line, positiveAreaIds) {
     return "This order didn't ask for positive stop";
   }
   if (!positiveAreaIds.has(line.homogeneousAreaId)) {
-    return "Positive stop needs a result above 1 % in the same area";
+    return "Positive stop needs a result above 1% in the same area";
   }
   return null;
 }

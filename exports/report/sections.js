@@ -82,7 +82,7 @@ function listSampleCautions({ sample, order }) {
   const condition = order?.sampleConditions[sample.id];
   return [
     condition && `On receipt: ${SAMPLE_CONDITION_LABELS[condition].toLowerCase()}`,
-    hasExcessiveDrift(sample) && `Flow drifted ${formatNumber(calculateFlowDrift(sample))} %`,
+    hasExcessiveDrift(sample) && `Flow drifted ${formatNumber(calculateFlowDrift(sample))}%`,
   ].filter(Boolean);
 }
 

@@ -43,7 +43,7 @@ function buildSurveyOrder(sampleCount, overrides) {
     isPositiveStop: true,
     projectName: "École <b>Sainte-Thérèse</b> & Annex",
     collectorLicenses: [buildLicense()],
-    notes: "Call José & Zoë with results.\nPoint count anything <1 %.",
+    notes: "Call José & Zoë with results.\nPoint count anything <1%.",
     sampleLines,
     ...overrides,
   });

@@ -49,7 +49,7 @@ async function printReport(name, record) {
 }
 
 test.each([
-  ["asbestos", "2 of 9 samples contain more than 1 % asbestos.", buildAsbestosRecord],
+  ["asbestos", "2 of 9 samples contain more than 1% asbestos.", buildAsbestosRecord],
   ["pcm", "No sample exceeds its limit.", buildPcmRecord],
   ["lead", "2 of 4 samples are at or above their action level.", buildLeadRecord],
   ["mold", "There is no federal limit for mold.", buildMoldRecord],

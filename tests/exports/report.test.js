@@ -118,7 +118,7 @@ test("names the client below the title", () => {
 
 test("prints the layer, mineral and percentage that make an area asbestos-containing", () => {
   expect(getReportText(buildAsbestosRecord())).toContain(
-    "Asbestos-containing Mastic, Chrysotile: 4 %",
+    "Asbestos-containing Mastic, Chrysotile: 4%",
   );
 });
 
@@ -135,11 +135,11 @@ test("prints the flow and duration behind an air volume", () => {
   expect(getReportText(record)).toContain("Air · 150 L 15 L/min × 10 min");
 });
 
-test("says beside a result that its pump drifted more than 5 %", () => {
+test("says beside a result that its pump drifted more than 5%", () => {
   const record = buildPcmRecord();
   Object.assign(record.samples[1], { flowLpm: 10, postCalibrationFlowLpm: 9.3 });
 
-  expect(getReportText(record)).toContain("0.004 f/cc PCM, NIOSH 7400 Flow drifted 7 %");
+  expect(getReportText(record)).toContain("0.004 f/cc PCM, NIOSH 7400 Flow drifted 7%");
 });
 
 test("captions an uncaptioned photo with the location of its sample", () => {

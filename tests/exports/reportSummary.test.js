@@ -24,7 +24,7 @@ test.each([
 
 test.each([
   "Ceiling texture (HA-01): asbestos-containing.",
-  "Joint compound (HA-03): trace, 1 % or less. Trace is a detection.",
+  "Joint compound (HA-03): trace, 1% or less. Trace is a detection.",
   "Pipe insulation (HA-05): assumed asbestos-containing.",
 ])("an asbestos survey lists %j", (expectedText) => {
   expect(getSummaryText(buildAsbestosRecord())).toContain(expectedText);

@@ -155,23 +155,23 @@ test(
     // Back with the inspector
     await openResults(
       job,
-      "2 of 60 samples contain more than 1 % asbestos. 8 were skipped after a positive.",
+      "2 of 60 samples contain more than 1% asbestos. 8 were skipped after a positive.",
     );
     await waitForScreenText("HA-01 · Ceiling texture 6,200 ft² · 7 samples Asbestos-containing");
     const screenText = getScreenText();
     expect(screenText).toContain("HA-02 · Floor tile and mastic 3 samples Asbestos-containing");
-    expect(screenText).toContain("HA-03 · Joint compound 3 samples Trace, 1 % or less");
+    expect(screenText).toContain("HA-03 · Joint compound 3 samples Trace, 1% or less");
     expect(screenText).toContain("HA-19 · Roof flashing 2 samples Negative");
     expect(screenText).toContain("HA-20 · Fire door cores Not sampled Assumed asbestos-containing");
     expect(screenText.indexOf("HA-20")).toBeLessThan(screenText.indexOf("HA-04"));
 
     await pressText("Inspection report");
     const reportText = await createReport(job);
-    expect(reportText).toContain("7 of 7 samples Asbestos-containing Chrysotile: 5 %");
+    expect(reportText).toContain("7 of 7 samples Asbestos-containing Chrysotile: 5%");
     expect(reportText).toContain("Floor tile and mastic (HA-02): asbestos-containing");
     expect(reportText).toContain("Fire door cores (HA-20): assumed asbestos-containing");
-    expect(reportText).toContain("Tile: None detected Mastic, Chrysotile: 4 %");
-    expect(reportText).toContain("Chrysotile: Trace (<1 %)");
+    expect(reportText).toContain("Tile: None detected Mastic, Chrysotile: 4%");
+    expect(reportText).toContain("Chrysotile: Trace (<1%)");
     expect(reportText.match(/Not analyzed \(positive stop\)/g)).toHaveLength(8);
   },
   SURVEY_TIMEOUT_MS,

@@ -70,7 +70,7 @@ describe("answering", () => {
 
     fireEvent(screen.getByLabelText("Humidity"), "blur");
 
-    expect(screen.getByText("Must be from 1 to 100 %")).toBeOnTheScreen();
+    expect(screen.getByText("Must be from 1 to 100%")).toBeOnTheScreen();
   });
 
   test("saves when the app enters the background", async () => {

@@ -73,7 +73,7 @@ test("a positive layer stops the rest of its area", async () => {
   await postWithReport(device);
 
   expect(await readServerResults(order)).toEqual([
-    ["Tile: None detected", "Mastic, Chrysotile: 4 %"],
+    ["Tile: None detected", "Mastic, Chrysotile: 4%"],
     ["Not analyzed (positive stop)"],
   ]);
 });

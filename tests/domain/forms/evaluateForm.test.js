@@ -87,7 +87,7 @@ describe("answers", () => {
     [{ type: "select", options: ["Wood"] }, "Steel", "Choose one"],
     [{ type: "date" }, "2027-02-30", "Choose a date"],
     [{}, "15abc", "Enter a number"],
-    [{ min: 1, max: 100, unit: "%" }, 100.1, "Must be from 1 to 100 %"],
+    [{ min: 1, max: 100, unit: "%" }, 100.1, "Must be from 1 to 100%"],
     [{ max: 24, unit: "h" }, 25, "Must be 24 h or less"],
   ])("a field with %j rejects %j", (fieldOverrides, answer, expectedMessage) => {
     expect(getError(fieldOverrides, answer)).toBe(expectedMessage);

@@ -27,7 +27,7 @@ test.each([
   expect(evaluateText(text)).toEqual({ value, error: null });
 });
 
-test("calculates a dew point of 9.26 °C at 20 °C and 50 %", () => {
+test("calculates a dew point of 9.26 °C at 20 °C and 50%", () => {
   expect(evaluateText("dewPointC(20, 50)").value).toBeCloseTo(9.26, 2);
 });
 

@@ -45,7 +45,14 @@ test("labels a detail whose unit another field shares", () => {
   const readings = [{ location: "Lobby", temperature: 72, humidity: 40, co2: 650, co: 0 }];
   const { section, rows } = evaluateSection("indoor_air", "readings", { readings });
 
-  expect(summarizeRow(section, rows[0]).details).toBe("72 °F · 40 % · CO 0 ppm");
+  expect(summarizeRow(section, rows[0]).details).toBe("72 °F · 40% · CO 0 ppm");
+});
+
+test("labels a detail whose label is short", () => {
+  const readings = [{ location: "Lobby", co2: 650, tvoc: 180 }];
+  const { section, rows } = evaluateSection("indoor_air", "readings", { readings });
+
+  expect(summarizeRow(section, rows[0]).details).toBe("TVOC 180 ppb");
 });
 
 test("titles a row with no text by its number", () => {

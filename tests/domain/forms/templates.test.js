@@ -65,13 +65,13 @@ describe("calculations", () => {
   const ventilation = { outdoorCo2: 420, ventilationMeasured: true, supplyCo2: 780 };
   const exposure = { assessmentType: "Worker exposure", concentration1: 150, duration1: 2 };
 
-  test("75 °F and 60 % give a dew point of 60.18 °F", () => {
+  test("75 °F and 60% give a dew point of 60.18 °F", () => {
     const { calculatedValues } = evaluateAnswers("mold", { temperature: 75, humidity: 60 });
 
     expect(calculatedValues.dewPoint).toBeCloseTo(60.18, 2);
   });
 
-  test("900, 780 and 420 ppm give 25 % outdoor air", () => {
+  test("900, 780 and 420 ppm give 25% outdoor air", () => {
     const { calculatedValues } = evaluateAnswers("indoor_air", { ...ventilation, returnCo2: 900 });
 
     expect(calculatedValues.outdoorAirPercent).toBe(25);
@@ -115,7 +115,7 @@ describe("calculations", () => {
 
     expect(table).toEqual({
       columns: ["Location", "Temperature", "Humidity", "Dew point", "CO₂", "CO₂ above outdoors"],
-      rows: [["Room 104", "75 °F", "60 %", "60.2 °F", "1,250 ppm", "830 ppm"]],
+      rows: [["Room 104", "75 °F", "60%", "60.2 °F", "1,250 ppm", "830 ppm"]],
     });
   });
 

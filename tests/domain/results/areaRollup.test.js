@@ -31,13 +31,13 @@ function rollUpTypedResults(
   return rollup;
 }
 
-test("5 % chrysotile with the rest positive-stopped is asbestos-containing", () => {
+test("5% chrysotile with the rest positive-stopped is asbestos-containing", () => {
   const rollup = rollUpTypedResults(["5% chrysotile", "positive stop", "positive stop"]);
 
   expect(rollup).toMatchObject({ status: "containing", label: "Asbestos-containing" });
 });
 
-test("tile with none detected over 4 % mastic is asbestos-containing", () => {
+test("tile with none detected over 4% mastic is asbestos-containing", () => {
   const layers = [
     { layer: "Tile", text: "ND" },
     { layer: "Mastic", text: "4" },
@@ -61,7 +61,7 @@ test("an area is negative when its minimum is met and every sample is negative",
 test("an area with trace says so and notes the point count", () => {
   expect(rollUpTypedResults(["ND", "<1", "ND"])).toMatchObject({
     status: "negative",
-    label: "Trace, 1 % or less",
+    label: "Trace, 1% or less",
     note: expect.stringContaining("point count"),
   });
 });

@@ -20,10 +20,10 @@ function getMatchedCodes({ matches }) {
 test("combines the rows of a sample, ignoring case and spaces in its code", () => {
   const { matches } = matchRows(["01a,ND,%,Tile", "01B,ND,%,", "01 A,4,%,Mastic"]);
 
-  expect(formatResultLines(matches[0].result)).toEqual(["Tile: None detected", "Mastic: 4 %"]);
+  expect(formatResultLines(matches[0].result)).toEqual(["Tile: None detected", "Mastic: 4%"]);
 });
 
-test("reads <1 % as trace once it is matched to a bulk asbestos analysis", () => {
+test("reads <1% as trace once it is matched to a bulk asbestos analysis", () => {
   const { matches } = matchRows(["01A,<1,%,"]);
 
   expect(matches[0].result.findings).toMatchObject([{ qualifier: "trace", belowDetection: false }]);

@@ -32,10 +32,10 @@ describe("bulk asbestos", () => {
     expect(interpretTypedResult(BULK_ASBESTOS, text).outcome).toBe(outcome);
   });
 
-  test("<1 % reads as trace, with a note about point counting", () => {
+  test("<1% reads as trace, with a note about point counting", () => {
     const { result, note } = interpretTypedResult(BULK_ASBESTOS, "<1 %");
 
-    expect(formatResultLines(result)).toEqual(["Trace (<1 %)"]);
+    expect(formatResultLines(result)).toEqual(["Trace (<1%)"]);
     expect(note).toContain("point count");
   });
 

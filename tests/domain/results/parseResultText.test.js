@@ -107,7 +107,7 @@ test("formats zero, none detected, trace and not analyzed differently", () => {
   );
 
   expect([...texts, ...formatResultLines({ disposition: "overloaded" })]).toEqual([
-    "0 %",
+    "0%",
     "None detected",
     "Trace",
     "Not analyzed (overloaded)",

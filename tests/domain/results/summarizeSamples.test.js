@@ -14,10 +14,10 @@ test.each([
   [
     ["7.2", "9", "<10"],
     "danger",
-    "2 of 3 samples are at or above their action level. 1 can't be judged.",
+    "2 of 3 samples are at or above their action level. 1 is indeterminate.",
   ],
-  [["<2.5", "<10"], "warning", "1 of 2 samples can't be judged."],
-  [["4.9", "<10"], "warning", "1 of 2 samples can't be judged. 1 has reportable lead."],
+  [["<2.5", "<10"], "warning", "1 of 2 samples is indeterminate."],
+  [["4.9", "<10"], "warning", "1 of 2 samples is indeterminate. 1 has reportable lead."],
   [["<2.5", "4.9"], "warning", "No sample is at or above its action level. 1 has reportable lead."],
   [["<2.5"], "success", "No sample is at or above its action level."],
 ])("of the floor wipes %j has the tone %s", (typedResults, tone, text) => {
@@ -71,6 +71,6 @@ test("counts positive stops, so that they do not read as negative", () => {
   ]);
 
   expect(summary.text).toBe(
-    "1 of 2 samples contains more than 1 % asbestos. 1 was skipped after a positive.",
+    "1 of 2 samples contains more than 1% asbestos. 1 was skipped after a positive.",
   );
 });

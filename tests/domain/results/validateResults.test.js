@@ -68,7 +68,7 @@ test("requires a reason for an amendment", () => {
 
 test.each([
   [true, "5", {}],
-  [true, "1", { "results.sample-2": expect.stringContaining("needs a result above 1 %") }],
+  [true, "1", { "results.sample-2": expect.stringContaining("needs a result above 1%") }],
   [false, "5", { "results.sample-2": expect.stringContaining("didn't ask for positive stop") }],
 ])(
   "validates a positive stop with isPositiveStop %s after %s percent",

@@ -63,11 +63,11 @@ describe("calculateVolume", () => {
 });
 
 describe("calculateFlowDrift", () => {
-  test("returns 3.92 % for 10.2 and 9.8 L/min", () => {
+  test("returns 3.92% for 10.2 and 9.8 L/min", () => {
     expect(calculateFlowDrift({ flowLpm: 10.2, postCalibrationFlowLpm: 9.8 })).toBeCloseTo(3.92, 2);
   });
 
-  test("returns exactly 5 % for 2 and 2.1 L/min", () => {
+  test("returns exactly 5% for 2 and 2.1 L/min", () => {
     expect(calculateFlowDrift({ flowLpm: 2, postCalibrationFlowLpm: 2.1 })).toBe(5);
   });
 
