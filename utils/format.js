@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 import memoize from "lodash/memoize";
+import round from "lodash/round";
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
@@ -60,7 +61,9 @@ const getNumberFormat = memoize(
 
 /** "1,200" or "0.54": grouped, rounded, and without trailing zeros. */
 export function formatNumber(value, maximumFractionDigits = 2) {
-  const text = getNumberFormat(maximumFractionDigits).format(value);
+  // Hermes on iOS rounds a half to even, so Intl alone would give 112.2 there and 112.3 elsewhere.
+  const roundedValue = Math.sign(value) * round(Math.abs(value), maximumFractionDigits);
+  const text = getNumberFormat(maximumFractionDigits).format(roundedValue);
   return text === "-0" ? "0" : text;
 }
 

@@ -35,6 +35,16 @@ test.each([
 });
 
 test.each([
+  [112.25, "112.3"],
+  [-0.25, "-0.3"],
+])("rounds %d to %s before Intl, which rounds a half to even on iOS", (value, expectedText) => {
+  const formatGetter = jest.spyOn(Intl.NumberFormat.prototype, "format", "get");
+  formatGetter.mockReturnValueOnce(String);
+
+  expect(formatNumber(value, 1)).toBe(expectedText);
+});
+
+test.each([
   [0, "0 samples"],
   [1, "1 sample"],
   [1000, "1,000 samples"],
