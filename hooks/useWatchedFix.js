@@ -12,5 +12,5 @@ export function useWatchedFix() {
 
   useEffect(() => (isGranted ? location.watchFix(setFix) : undefined), [location, isGranted]);
 
-  return { fix: isGranted ? fix : null, isLocationDenied: permission === "denied" };
+  return { fix: isGranted ? fix : null, isLocationDenied: permission !== null && !isGranted };
 }

@@ -1,5 +1,4 @@
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { startOfMinute } from "date-fns/startOfMinute";
 import { useEffect, useEffectEvent } from "react";
 import { Platform, StyleSheet } from "react-native";
 
@@ -41,22 +40,17 @@ function DialogPicker({ mode, value, onChange, onDismiss }) {
   return null;
 }
 
-/** Open while mounted. `mode` is "date" or "datetime". */
+/** Open while mounted. `mode` is "date" or "datetime". A picked Date may have seconds. */
 export default function DateTimePicker({ mode, value, onChange, onDismiss, renderSheet }) {
-  // The pickers keep the seconds of `value`, which would distort a duration between picked times.
-  function handleChange(date) {
-    onChange(startOfMinute(date));
-  }
-
   if (Platform.OS === "android") {
-    return <DialogPicker mode={mode} value={value} onChange={handleChange} onDismiss={onDismiss} />;
+    return <DialogPicker mode={mode} value={value} onChange={onChange} onDismiss={onDismiss} />;
   }
   return renderSheet(
     <NativePicker
       mode={mode}
       display={mode === "date" ? "inline" : "spinner"}
       value={value}
-      onValueChange={(event, date) => handleChange(date)}
+      onValueChange={(event, date) => onChange(date)}
       style={styles.inlinePicker}
     />,
   );

@@ -1,9 +1,10 @@
 import { Camera } from "expo-camera";
 
 import CameraView from "./CameraView";
+import { convertToPermissionStatus } from "./permissionStatus";
 
 export const camera = {
-  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  getPermission: async () => convertToPermissionStatus(await Camera.getCameraPermissionsAsync()),
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   CameraView,
 };

@@ -1,5 +1,7 @@
 import * as Location from "expo-location";
 
+import { convertToPermissionStatus } from "./permissionStatus";
+
 const FIX_TIMEOUT_MS = 15_000;
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.High,
@@ -19,7 +21,7 @@ function convertToFix({ coords, timestamp }) {
 }
 
 async function getPermission() {
-  return (await Location.getForegroundPermissionsAsync()).status;
+  return convertToPermissionStatus(await Location.getForegroundPermissionsAsync());
 }
 
 async function requestPermission() {

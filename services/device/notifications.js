@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 
 import { AppError } from "../../domain/errors";
+import { convertToPermissionStatus } from "./permissionStatus";
 
 // The server's push messages name ORDER_CHANNEL_ID.
 const ORDER_CHANNEL_ID = "orders";
@@ -27,12 +28,7 @@ async function createChannels() {
 }
 
 async function getPermission() {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) {
-    return "granted";
-  }
-  // `status` is not used, because Android 13 reports "denied" before the first prompt.
-  return canAskAgain ? "undetermined" : "denied";
+  return convertToPermissionStatus(await Notifications.getPermissionsAsync());
 }
 
 /** Returns the data of a tapped notification, and clears the tap so that it is handled once. */

@@ -28,6 +28,19 @@ describe("CameraView", () => {
     ).toBe(true);
   });
 
+  test.each([
+    ["android", 0, 0],
+    ["android", 0.1, 0.19],
+    ["android", 1, 1],
+    ["ios", 1, 0.5],
+  ])("on %s converts zoom %d to %d", (platform, zoom, expectedZoom) => {
+    jest.replaceProperty(Platform, "OS", platform);
+
+    render(<CameraView zoom={zoom} />);
+
+    expect(screen.UNSAFE_getByType(ExpoCameraView).props.zoom).toBeCloseTo(expectedZoom);
+  });
+
   test("reports the text of a barcode", () => {
     const handleBarcode = jest.fn();
     render(<CameraView onBarcode={handleBarcode} />);
@@ -93,7 +106,7 @@ describe("DateTimePicker", () => {
     render(
       <DateTimePicker
         mode="datetime"
-        value={new Date("2027-01-08T09:00:42")}
+        value={new Date("2027-01-08T09:00:00")}
         renderSheet={(content) => content}
         {...handlers}
       />,
@@ -101,17 +114,13 @@ describe("DateTimePicker", () => {
     return handlers;
   }
 
-  test("reports a time from the iOS wheel without its seconds", () => {
+  test("keeps the instant from the iOS wheel in the repeated hour of November", () => {
     const { onChange } = renderPicker("ios");
+    const pickedDate = new Date("2026-11-01T01:30:00-05:00");
 
-    fireEvent(
-      screen.UNSAFE_getByType(NativePicker),
-      "valueChange",
-      {},
-      new Date("2027-01-08T10:10:42"),
-    );
+    fireEvent(screen.UNSAFE_getByType(NativePicker), "valueChange", {}, pickedDate);
 
-    expect(onChange).toHaveBeenCalledWith(new Date("2027-01-08T10:10:00"));
+    expect(onChange).toHaveBeenCalledWith(new Date("2026-11-01T06:30:00Z"));
   });
 
   test("combines Android's date dialog and time dialog", async () => {

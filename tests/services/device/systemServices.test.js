@@ -1,9 +1,11 @@
+import { Camera } from "expo-camera";
 import * as Location from "expo-location";
 import { addNetworkStateListener } from "expo-network";
 import * as Notifications from "expo-notifications";
 import { printAsync, printToFileAsync } from "expo-print";
 import { Linking, Platform } from "react-native";
 
+import { camera } from "../../../services/device/camera";
 import { createLocationService } from "../../../services/device/location";
 import { network } from "../../../services/device/network";
 import { createNotificationService } from "../../../services/device/notifications";
@@ -24,6 +26,33 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+describe("an Android permission with the status denied", () => {
+  const EXPIRED_ONE_TIME_GRANT = { status: "denied", granted: false, canAskAgain: true };
+
+  test("is undetermined for the camera after a one-time grant expires", async () => {
+    jest.spyOn(Camera, "getCameraPermissionsAsync").mockResolvedValue(EXPIRED_ONE_TIME_GRANT);
+
+    expect(await camera.getPermission()).toBe("undetermined");
+  });
+
+  test("is undetermined for the location after a one-time grant expires", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue(EXPIRED_ONE_TIME_GRANT);
+
+    expect(await createLocationService({ reportError }).getPermission()).toBe("undetermined");
+  });
+
+  test("is denied when the system no longer prompts", async () => {
+    const response = { status: "denied", granted: false, canAskAgain: false };
+    jest.spyOn(Camera, "getCameraPermissionsAsync").mockResolvedValue(response);
+
+    expect(await camera.getPermission()).toBe("denied");
+  });
+});
+
 describe("location", () => {
   const location = createLocationService({ reportError });
   const subscription = { remove: jest.fn() };
@@ -39,13 +68,9 @@ describe("location", () => {
 
   beforeEach(() => {
     jest.useFakeTimers();
-    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "granted" });
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
     Location.hasServicesEnabledAsync.mockResolvedValue(true);
     Location.watchPositionAsync.mockResolvedValue(subscription);
-  });
-
-  afterEach(() => {
-    jest.useRealTimers();
   });
 
   test("skips a cached position and resolves to the first new one", async () => {
@@ -67,7 +92,7 @@ describe("location", () => {
   });
 
   test("resolves to null without prompting when the permission is undetermined", async () => {
-    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: "undetermined" });
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 
     expect(await location.getCurrentFix()).toBeNull();
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
@@ -173,6 +198,16 @@ describe("printer", () => {
       height: 432,
       textZoom: 100,
     });
+  });
+
+  test("rejects after 3 minutes when the web view never finishes the PDF", async () => {
+    jest.useFakeTimers();
+    printToFileAsync.mockReturnValue(new Promise(() => {}));
+
+    const request = printer.createPdf({ html: "<p>Report</p>" });
+    jest.advanceTimersByTime(180_000);
+
+    await expect(request).rejects.toMatchObject({ code: "deadline-exceeded" });
   });
 
   test("treats a dismissed print sheet as success", async () => {
