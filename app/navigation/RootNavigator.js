@@ -1,4 +1,5 @@
 import PhotoProcessor from "../../components/photos/PhotoProcessor";
+import SyncAnnouncer from "../../components/sync/SyncAnnouncer";
 import SyncBadge from "../../components/sync/SyncBadge";
 import { HeaderAccessoryContext } from "../../context/HeaderAccessoryContext";
 import { useSession } from "../../context/SessionContext";
@@ -38,6 +39,7 @@ export default function RootNavigator({ navigationRef }) {
       <PhotoProcessor>
         <StackNavigator routes={getSignedInRoutes(member.role)} navigationRef={navigationRef}>
           <PushListener />
+          <SyncAnnouncer />
         </StackNavigator>
       </PhotoProcessor>
     </HeaderAccessoryContext>

@@ -3,17 +3,20 @@ import { memo, useState } from "react";
 import { Platform, View } from "react-native";
 
 import { createThemedStyles, FONTS } from "../../styles/theme";
+import { joinParts } from "../../utils/format";
 import FieldFrame from "./FieldFrame";
 import PickerButton from "./PickerButton";
 import PickerSheet from "./PickerSheet";
 
 // Items are identified by index, because the native picker converts values to strings.
-function OptionPicker({ label, options, value, onChange, placeholder, style }) {
+function OptionPicker({ label, text, options, value, onChange, placeholder, style }) {
   const styles = useStyles();
   const selectedIndex = options.findIndex((option) => option.value === value);
+  // TalkBack reads the label instead of the selected item.
+  const accessibleName = Platform.OS === "android" ? joinParts([label, text]) : label;
   return (
     <Picker
-      accessibilityLabel={label}
+      accessibilityLabel={accessibleName}
       prompt={label}
       selectedValue={String(selectedIndex)}
       onValueChange={(index) => onChange(options[Number(index)]?.value ?? null)}
@@ -48,6 +51,7 @@ function SelectField({
   const buttonProps = { label, text, placeholder, isReadOnly, hasError: Boolean(frameProps.error) };
   const pickerProps = {
     label,
+    text,
     options,
     value,
     onChange,
@@ -83,5 +87,6 @@ export default memo(SelectField);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   wheelItem: { color: colors.text, fontFamily: FONTS.regular, fontSize: 18 },
-  overlay: { position: "absolute", width: "100%", height: "100%", opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: { position: "absolute", width: "100%", height: "100%", opacity: 0.001 },
 }));

@@ -14,7 +14,8 @@ export default function DrawerMenuItem({ title, icon, counter, isActive, onPress
     <Touchable
       role="menuitem"
       aria-label={title}
-      aria-valuetext={hasCount ? `${counter.count} ${counter.description}` : undefined}
+      // Android keeps the previous value when it becomes undefined.
+      aria-valuetext={hasCount ? `${counter.count} ${counter.description}` : ""}
       aria-selected={isActive}
       onPress={onPress}
       style={[styles.item, isActive && styles.active]}

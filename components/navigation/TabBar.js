@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_COLUMN, createThemedStyles, SPACING } from "../../styles/theme";
@@ -6,6 +6,9 @@ import { formatNumber } from "../../utils/format";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
+
+// iOS has no tab role. VoiceOver reads the children of a "tabbar" as tabs.
+const TAB_LIST_ROLE = Platform.select({ ios: "tabbar", default: "tablist" });
 
 /** Each of `tabs` is `{ name, title, icon, count }`; a count of zero is not shown. */
 export default function TabBar({ tabs, activeTabName, onSelect }) {
@@ -41,7 +44,7 @@ export default function TabBar({ tabs, activeTabName, onSelect }) {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View collapsable={false} accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
         {tabs.map(renderTab)}
       </View>
     </View>

@@ -22,12 +22,15 @@ export default function NotificationRow({ notification, now, onPress }) {
   const tile = problemText ? PROBLEM_TILE : TILES_BY_STATUS.get(status);
   // No-break spaces make the time wrap as a whole on a narrow screen.
   const timeText = formatRelativeDateTime(at, now).replace(/ /g, "\u00A0");
+  const { title } = describeNotification(notification);
+  const caption = joinParts([orderNumber, timeText]);
+  const label = joinParts([!readAt && "Unread", title, projectName, problemText, note, caption]);
 
   return (
     <ListRow
       {...tile}
-      title={describeNotification(notification).title}
-      aria-valuetext={readAt ? undefined : "Unread"}
+      title={title}
+      aria-label={label}
       right={readAt ? null : <View style={styles.unreadDot} />}
       onPress={() => onPress(notification)}
     >
@@ -45,7 +48,7 @@ export default function NotificationRow({ notification, now, onPress }) {
         </AppText>
       )}
       <AppText variant="caption" color="mutedText" style={styles.caption}>
-        {joinParts([orderNumber, timeText])}
+        {caption}
       </AppText>
     </ListRow>
   );

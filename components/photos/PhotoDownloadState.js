@@ -12,7 +12,8 @@ export default function PhotoDownloadState({ error, onRetry }) {
   if (!error) {
     return (
       <ActivityIndicator
-        aria-label="Downloading photo"
+        accessible
+        accessibilityLabel="Downloading photo"
         color={colors.onMedia}
         style={styles.state}
       />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { SPACING } from "../../styles/theme";
 import { formatNumber } from "../../utils/format";
 import AppText from "../ui/AppText";
@@ -18,6 +19,8 @@ function StepButton({ isDisabled, ...buttonProps }) {
 
 /** `onStep` receives -1 or 1. */
 export default function PhotoPager({ index, photoCount, onStep }) {
+  const positionText = `${formatNumber(index + 1)} of ${formatNumber(photoCount)}`;
+  useAnnouncement(`Photo ${positionText}`);
   return (
     <View style={styles.pager}>
       <StepButton
@@ -26,8 +29,8 @@ export default function PhotoPager({ index, photoCount, onStep }) {
         isDisabled={index === 0}
         onPress={() => onStep(-1)}
       />
-      <AppText aria-live="polite" variant="label" color="onMedia" isTabular>
-        {formatNumber(index + 1)} of {formatNumber(photoCount)}
+      <AppText variant="label" color="onMedia" isTabular>
+        {positionText}
       </AppText>
       <StepButton
         icon="chevron-forward"

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
 import { formatCount, formatNumber } from "../../utils/format";
 import AppText from "../ui/AppText";
@@ -8,14 +9,10 @@ import PhotoThumbnail from "./PhotoThumbnail";
 
 function PhotoCounter({ items }) {
   const styles = useStyles();
+  const label = `${formatCount(items.length, "photo")} taken`;
+  useAnnouncement(label);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${formatCount(items.length, "photo")} taken`}
-      aria-live="polite"
-      style={styles.counter}
-    >
+    <View accessible role="img" aria-label={label} style={styles.counter}>
       <PhotoThumbnail item={items[0]} style={StyleSheet.absoluteFill} />
       <View style={styles.count}>
         <AppText variant="label" weight="bold" color="onMedia" maxFontSizeMultiplier={1.2}>

@@ -14,23 +14,18 @@ export default function ZoomControl({ percent, onChange }) {
       <IconButton
         icon="add"
         label="Zoom in"
+        aria-valuetext={`${percent}%`}
         color="onMedia"
         isDisabled={percent === 100}
         onPress={() => onChange(percent + STEP_PERCENT)}
       />
-      <AppText
-        aria-label={`Zoom ${percent}%`}
-        aria-live="polite"
-        variant="caption"
-        color="onMedia"
-        isTabular
-        maxFontSizeMultiplier={1.3}
-      >
+      <AppText aria-hidden variant="caption" color="onMedia" isTabular maxFontSizeMultiplier={1.3}>
         {percent}%
       </AppText>
       <IconButton
         icon="remove"
         label="Zoom out"
+        aria-valuetext={`${percent}%`}
         color="onMedia"
         isDisabled={percent === 0}
         onPress={() => onChange(percent - STEP_PERCENT)}

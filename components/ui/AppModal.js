@@ -1,4 +1,4 @@
-import { Modal } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 
 import FeedbackHost from "./FeedbackHost";
 
@@ -9,8 +9,14 @@ import FeedbackHost from "./FeedbackHost";
 export default function AppModal({ onClose, children }) {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      {children}
+      <View collapsable={false} onAccessibilityEscape={onClose} style={styles.content}>
+        {children}
+      </View>
       <FeedbackHost />
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

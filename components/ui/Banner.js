@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
+import { joinParts } from "../../utils/format";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -13,6 +15,7 @@ const DEFAULT_ICONS = {
   neutral: "information-circle-outline",
 };
 
+/** With `isAnnounced`, a screen reader speaks the banner when it appears or changes. */
 export default function Banner({
   tone = "warning",
   icon = DEFAULT_ICONS[tone],
@@ -20,10 +23,12 @@ export default function Banner({
   message,
   actionTitle,
   onAction,
+  isAnnounced = tone === "danger",
 }) {
   const { tones } = useTheme();
+  useAnnouncement(isAnnounced && joinParts([title, message]));
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
       <View style={styles.body}>
         <Icon name={icon} size={20} color={tone} />
         <View style={styles.text}>

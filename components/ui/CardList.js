@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import { useGuardedAction } from "../../hooks/useGuardedAction";
 import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
@@ -8,6 +9,12 @@ import LoadingState from "./LoadingState";
 import SectionHeader from "./SectionHeader";
 
 const NO_POSITION_ANCHOR = { disabled: true };
+// Keeps a focused input above the screen's footer, with the start of the next row in view.
+const KEYBOARD_OFFSET = 160;
+
+function KeyboardScrollView(props) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
 
 /** Marks a section's title among the rows, so that rows need no wrapper object. */
 class SectionItem {
@@ -38,6 +45,7 @@ function flattenSections(sections) {
  * A virtualized list drawn as cards, for use in `<Screen isScrollable={false}>`. Pass `rows`, or
  * `sections` of `{ title, actionTitle, onAction, rows }`; empty sections are omitted. `header` and
  * `footer` scroll with the rows. Cells are recycled, so `renderRow(row)` must keep no state.
+ * With `hasFields`, the list scrolls a focused input above the keyboard.
  */
 export default function CardList({
   rows,
@@ -48,6 +56,7 @@ export default function CardList({
   footer,
   empty,
   isLoading = false,
+  hasFields = false,
   onRefresh,
   ...listProps
 }) {
@@ -86,7 +95,8 @@ export default function CardList({
         refreshing={refresh.isRunning}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={hasFields ? "interactive" : "on-drag"}
+        renderScrollComponent={hasFields ? KeyboardScrollView : undefined}
         contentContainerStyle={styles.content}
         {...listProps}
       />

@@ -22,7 +22,12 @@ export default function ConfirmDialog({
       aria-modal
       onRequestClose={() => onAnswer(false)}
     >
-      <View role="alertdialog" aria-label={title} style={styles.backdrop}>
+      <View
+        role="alertdialog"
+        aria-label={title}
+        onAccessibilityEscape={() => onAnswer(false)}
+        style={styles.backdrop}
+      >
         <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="heading">
             {title}

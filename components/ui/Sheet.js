@@ -1,14 +1,17 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { SlideInDown } from "react-native-reanimated";
+import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_COLUMN, createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
 import AppModal from "./AppModal";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
+import SheetScrollView from "./SheetScrollView";
 
-const SLIDE_DURATION_MS = 200;
+// A slide animation ends at the position of the first layout, even if the keyboard or the modal's
+// measured size has moved the sheet since. This one changes only transform and opacity.
+const ENTERING_ANIMATION = FadeInDown.duration(200);
 
 /**
  * A bottom sheet as tall as its content, which scrolls. With `isScrollable={false}` it takes the
@@ -30,14 +33,18 @@ export default function Sheet({
   }
   return (
     <AppModal onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.backdrop}
+      >
         <Pressable
           accessible={false}
           onPress={onClose}
           style={[{ minHeight: insets.top + SPACING.sm }, isScrollable && styles.fill]}
         />
         <Animated.View
-          entering={SlideInDown.duration(SLIDE_DURATION_MS)}
+          entering={ENTERING_ANIMATION}
           style={[styles.sheet, { paddingBottom: insets.bottom }, !isScrollable && styles.fill]}
         >
           <View style={styles.header}>
@@ -46,13 +53,7 @@ export default function Sheet({
             </AppText>
             <IconButton icon="close" label="Close sheet" color="mutedText" onPress={onClose} />
           </View>
-          {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -84,11 +85,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
     borderColor: colors.border,
-  },
-  content: {
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
   },
 }));

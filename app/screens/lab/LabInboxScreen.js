@@ -85,6 +85,7 @@ export default function LabInboxScreen({ navigation }) {
             <Banner
               title="This label isn't in your inbox"
               message={UNKNOWN_LABEL_MESSAGE}
+              isAnnounced
               actionTitle="Dismiss"
               onAction={() => setIsLabelUnknown(false)}
             />

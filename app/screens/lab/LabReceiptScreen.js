@@ -74,6 +74,7 @@ function LabReceipt({ order }) {
       footer={<Button title="Confirm receipt" onPress={form.submit} />}
     >
       <CardList
+        hasFields
         rows={order.sampleLines}
         getRowKey={(line) => line.sampleId}
         renderRow={(line) => (

@@ -1,6 +1,5 @@
 import { useCallback, useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
 import ResultEntryRow from "../../../components/lab/ResultEntryRow";
 import StaleDraftBanner from "../../../components/lab/StaleDraftBanner";
@@ -17,14 +16,8 @@ import { useServices } from "../../../context/ServicesContext";
 import { useResultInputFocus } from "../../../hooks/useResultInputFocus";
 import { formatCount } from "../../../utils/format";
 
-// Keeps the focused input above the footer, with the start of the next sample in view.
-const KEYBOARD_OFFSET = 160;
 // Keeps the Next key's target mounted beyond the six stopped samples of a large area.
 const DRAW_DISTANCE = 1000;
-
-function KeyboardScrollView(props) {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
-}
 
 function DiscardDraftButton({ onDiscarded }) {
   const { order, discardDraft } = useResultDraft();
@@ -101,9 +94,8 @@ export default function ResultListScreen({ navigation }) {
     >
       <CardList
         ref={listRef}
-        keyboardDismissMode="interactive"
+        hasFields
         drawDistance={DRAW_DISTANCE}
-        renderScrollComponent={KeyboardScrollView}
         rows={evaluations}
         getRowKey={({ line }) => line.sampleId}
         header={

@@ -93,6 +93,7 @@ export default function ResultReviewScreen({ navigation }) {
       }
     >
       <CardList
+        hasFields
         ref={listRef}
         sections={sections}
         getRowKey={({ line }) => line.sampleId}

@@ -57,7 +57,13 @@ export default function SignatureScreen({ navigation, route }) {
         <AppText maxFontSizeMultiplier={1.5} numberOfLines={5}>
           {`I, ${member.displayName}, relinquish ${formatCount(sampleLines.length, "sample")} to ${lab.name}.`}
         </AppText>
-        <View style={styles.pad}>
+        <View
+          accessible
+          role="img"
+          aria-label="Signature box"
+          accessibilityHint="Double-tap and hold, then draw your signature"
+          style={styles.pad}
+        >
           <SignaturePad ref={padRef} onBegin={() => setError(null)} />
           <View style={styles.baseline} />
         </View>
