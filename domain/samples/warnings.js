@@ -96,6 +96,16 @@ function checkAreaMinimums({ homogeneousAreas, inspectionSamples }) {
   return `${formatCount(incompleteAreas.length, "area")} have too few samples: ${codeList}.`;
 }
 
+// Pumps that start before the form says "Clearance" are routine, and ordering locks the purpose.
+function checkClearancePurpose({ specialty, samples }) {
+  const purposes = new Set(samples.filter(hasPump).map((sample) => sample.purpose));
+  const hasStatedPurpose = purposes.has("clearance") || purposes.has("personal");
+  if (specialty !== "asbestos" || !purposes.has("routine") || hasStatedPurpose) {
+    return null;
+  }
+  return "Routine air samples aren't compared with a limit. For a clearance, set their purpose to Clearance.";
+}
+
 function checkClearanceVolume({ specialty, samples }) {
   const codes = samples.filter(isClearanceVolumeLow).map((sample) => sample.sampleCode);
   if (specialty !== "asbestos" || codes.length === 0) {
@@ -118,6 +128,7 @@ const CHECKS_BY_KEY = {
   outdoor_reference: checkOutdoorReference,
   mixed_shipment: checkMixedShipment,
   area_minimum: checkAreaMinimums,
+  clearance_purpose: checkClearancePurpose,
   clearance_volume: checkClearanceVolume,
   flow_drift: checkFlowDrift,
 };

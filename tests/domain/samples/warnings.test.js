@@ -29,7 +29,7 @@ describe("asbestos air", () => {
     [21, 2, ["Asbestos air samples need 3 field blanks. You have 2."]],
   ])("%d samples with %d blanks give %j", (sampleCount, blankCount, expectedMessages) => {
     const samples = [
-      ...times(sampleCount, () => buildAirSample()),
+      ...times(sampleCount, () => buildAirSample({ purpose: "personal" })),
       ...times(blankCount, () => buildFieldBlank()),
     ];
 
@@ -45,8 +45,16 @@ describe("asbestos air", () => {
     expect(getMessages("asbestos", [sample, ...TWO_BLANKS])).toEqual(expectedMessages);
   });
 
+  test("warns that routine samples are not judged as a clearance", () => {
+    expect(getMessages("asbestos", [buildAirSample(), ...TWO_BLANKS])).toEqual([
+      "Routine air samples aren't compared with a limit. For a clearance, set their purpose to Clearance.",
+    ]);
+  });
+
   test("warns when bulk samples ship with cassettes", () => {
-    const messages = getMessages("asbestos", [buildAirSample(), buildBulkSample(), ...TWO_BLANKS]);
+    const cassette = buildAirSample({ purpose: "personal" });
+
+    const messages = getMessages("asbestos", [cassette, buildBulkSample(), ...TWO_BLANKS]);
 
     expect(messages).toEqual(["Ship asbestos bulk samples apart from air cassettes."]);
   });
