@@ -56,7 +56,9 @@ const SUMMARY = `
 
 const OBSERVATIONS = `
 <h2>Field observations</h2>
-{{#observations}}<h3>{{title}}</h3>${ANSWERS}{{/observations}}`;
+{{#observations}}
+<section{{^table}} class="unbroken"{{/table}}><h3>{{title}}</h3>${ANSWERS}</section>
+{{/observations}}`;
 
 const AREAS = `
 <h2>Homogeneous areas</h2>
