@@ -122,16 +122,20 @@ test("a discarded draft does not return", async () => {
 test.each([
   ["a file that is not a PDF", () => "plain text", /isn't a PDF/],
   ["a 21 MB PDF", () => buildPdfBytes({ byteCount: 21 * 1024 * 1024 }), /larger than 20 MB/],
-])("%s is refused at the field", async (description, buildContent, message) => {
-  const { device } = await openResultEntry([FLOOR_WIPE]);
-  await typeText(FIRST_RESULT, "7.2");
-  await pressText("Review");
+])(
+  "%s is refused at the field, and the results remain",
+  async (description, buildContent, message) => {
+    const { device } = await openResultEntry([FLOOR_WIPE]);
+    await typeText(FIRST_RESULT, "7.2");
+    await pressText("Review");
 
-  await attachReport(device, buildContent());
+    await attachReport(device, buildContent());
 
-  expect(await screen.findByRole("alert")).toHaveTextContent(message);
-  expect(screen.getByText("Attach a PDF")).toBeOnTheScreen();
-});
+    expect(await screen.findByRole("alert")).toHaveTextContent(message);
+    expect(screen.getByText("Attach a PDF")).toBeOnTheScreen();
+    expect(screen.getByText("7.2 µg/ft²")).toBeOnTheScreen();
+  },
+);
 
 test("the exported starter file imports once it is filled in", async () => {
   const { device } = await openResultEntry([FLOOR_WIPE]);

@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildSite } from "../support/factories/sites";
-import { pressButton, typeText } from "../support/interactions";
+import { seedInspection } from "../support/formScreens";
+import { pressButton, pressText, typeText } from "../support/interactions";
 import { createTestOrganization, findRows, readRow, writeRows } from "../support/organization";
 import { navigateBack, renderApp } from "../support/renderApp";
 
@@ -76,7 +77,45 @@ describe("site editor", () => {
   });
 });
 
+describe("site list", () => {
+  test.each(["canal", "wharf road"])("a search for %j finds a site", async (query) => {
+    const { orgId, inspector } = await createTestOrganization({ hasLab: false });
+    const ownership = { orgId, ownerId: inspector.uid };
+    await writeRows("sites", [
+      buildSite({ ...ownership, id: randomUUID(), name: "Canal Mill", address: "12 Wharf Road" }),
+      buildSite({ ...ownership, id: randomUUID(), name: "Harbor Lofts", address: "3 Pier Lane" }),
+    ]);
+    await renderApp({ user: inspector, route: "Sites" });
+
+    await typeText("Search sites", query);
+
+    expect(await screen.findByText("Canal Mill")).toBeVisible();
+    expect(screen.queryByText("Harbor Lofts")).toBeNull();
+  });
+
+  test("opens a site with its inspection history", async () => {
+    const { inspector } = await createTestOrganization({ hasLab: false });
+    await seedInspection(inspector, { number: "270108-A301" });
+    await renderApp({ user: inspector, route: "Sites" });
+
+    await pressText("Alder Street School");
+
+    expect(await screen.findByRole("heading", { name: "Inspection history" })).toBeVisible();
+    expect(screen.getByText(/270108-A301/)).toBeVisible();
+  });
+});
+
 describe("site detail", () => {
+  test("shows the new name after an edit", async () => {
+    await openSiteDetail({ ownerRole: "inspector" });
+    await pressButton("Edit site");
+
+    await typeText("Name", "Alder Street Annex");
+    await pressButton("Save site");
+
+    expect(await screen.findByRole("heading", { name: "Alder Street Annex" })).toBeVisible();
+  });
+
   test("opens directions once for a double tap", async () => {
     const { site, device } = await openSiteDetail({ ownerRole: "inspector" });
     const button = await screen.findByRole("button", { name: "Directions" });

@@ -28,6 +28,14 @@ async function publishPermitTemplate() {
   await pressButton("Publish");
 }
 
+test("turns off autocorrection, capitalization and smart punctuation", async () => {
+  expect((await screen.findByLabelText("Template JSON")).props).toMatchObject({
+    autoCapitalize: "none",
+    autoCorrect: false,
+    keyboardType: "ascii-capable",
+  });
+});
+
 test("names the line and field of a duplicate key", async () => {
   await typeTemplate({ fields: [buildField("width"), buildField("width")] });
 
