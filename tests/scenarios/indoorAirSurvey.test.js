@@ -60,7 +60,7 @@ test("an indoor-air survey of twelve rooms completes and reports with no order",
   const reportText = await createReport(job);
   expect(reportText).toContain("Reported symptoms Headache, Fatigue");
   expect(reportText.match(/Room 1\d\d/g)).toHaveLength(12);
-  expect(reportText).toContain("Room 112 75 °F 60 % 60.2 °F 1,200 ppm 780 ppm");
+  expect(reportText).toContain("Room 112 75 °F 60% 60.2 °F 1,200 ppm 780 ppm");
   expect(reportText).toContain("Outdoor air 25%");
   expect(reportText).not.toMatch(/draft|preliminary/i);
 });
