@@ -9,7 +9,6 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { control: 10, card: 12, sheet: 20, pill: 999 };
 export const TOUCH_TARGET = 48;
 export const BUTTON_HEIGHT = 52;
-export const HEADER_HEIGHT = 60;
 
 export const FONTS = {
   regular: "Inter_400Regular",

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useSession } from "../../context/SessionContext";
 import { ROLE_LABELS } from "../../domain/accounts";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useLab } from "../../hooks/useLabs";
 import { SPACING } from "../../styles/theme";
 import { joinParts } from "../../utils/format";
@@ -12,10 +13,11 @@ import Avatar from "./Avatar";
 export default function MemberCard({ member }) {
   const { organization } = useSession();
   const { lab } = useLab(member.labId);
+  const isSideBySide = !useIsNarrowLayout();
   return (
-    <Card isBrand accessible style={styles.card}>
+    <Card isBrand accessible style={isSideBySide && styles.card}>
       <Avatar member={member} isLarge />
-      <View style={styles.text}>
+      <View style={isSideBySide && styles.text}>
         <AppText variant="heading" color="onBrand">
           {member.displayName}
         </AppText>

@@ -29,6 +29,7 @@ export default function OpenInvites() {
   if (error) {
     return (
       <Banner
+        tone="danger"
         message="Couldn't load the open invites."
         actionTitle="Retry"
         onAction={reloadInvites}

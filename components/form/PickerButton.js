@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingLeft: SPACING.md,
   },
-  text: { flex: 1, paddingVertical: SPACING.sm },
+  text: { flex: 1, marginVertical: SPACING.sm },
   icon: { marginRight: SPACING.md },
 });

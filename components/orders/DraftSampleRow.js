@@ -51,7 +51,7 @@ export default function DraftSampleRow({
         style={styles.body}
       >
         <View style={styles.text}>
-          <AppText variant="strong" color={isSelected ? "text" : "mutedText"} numberOfLines={2}>
+          <AppText variant="strong" color={isSelected ? "text" : "mutedText"} numberOfLines={3}>
             {title}
           </AppText>
           {materialText !== "" && (

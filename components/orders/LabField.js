@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { joinParts } from "../../utils/format";
 import FieldError from "../form/FieldError";
 import AppText from "../ui/AppText";
 import ListCard from "../ui/ListCard";
@@ -11,7 +10,7 @@ function buildLabOption(lab) {
   return {
     value: lab.id,
     label: lab.name,
-    description: joinParts(lab.accreditations),
+    description: lab.accreditations.join(", "),
     icon: "flask-outline",
   };
 }
@@ -26,7 +25,7 @@ export default function LabField({ lab, labs, error, onChange }) {
         <ListRow
           icon="flask-outline"
           title={lab?.name ?? "Lab"}
-          subtitle={lab ? joinParts(lab.accreditations) : "Where these samples go"}
+          subtitle={lab ? lab.accreditations.join(", ") : "Where these samples go"}
           right={
             hasChoice && (
               <AppText variant="label" color="primary">

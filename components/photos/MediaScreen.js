@@ -21,6 +21,7 @@ export default function MediaScreen({ title, subtitle, headerActions, onClose, c
             variant="strong"
             color="onMedia"
             numberOfLines={1}
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={1.5}
           >
             {title}
@@ -30,6 +31,7 @@ export default function MediaScreen({ title, subtitle, headerActions, onClose, c
               variant="caption"
               color="onMedia"
               numberOfLines={1}
+              ellipsizeMode="middle"
               maxFontSizeMultiplier={1.5}
             >
               {subtitle}

@@ -33,7 +33,7 @@ function PhotoTile({ item, sample, isOwner }) {
           <AppText variant="label" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" color="mutedText" numberOfLines={1}>
+          <AppText variant="caption" color="mutedText" numberOfLines={1} ellipsizeMode="middle">
             {detail}
           </AppText>
         </View>

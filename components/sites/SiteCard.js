@@ -7,13 +7,13 @@ import ListRow from "../ui/ListRow";
 
 export default function SiteCard({ site }) {
   const { system } = useServices();
-  const { address, lat, lng, notes } = site;
+  const { name, address, lat, lng, notes } = site;
   return (
     <ListCard>
       <ListRow
-        icon="location-outline"
-        title={address}
-        subtitle={lat === null ? "No GPS pin" : formatCoordinates(site)}
+        icon="business-outline"
+        title={name}
+        subtitle={address}
         chip={
           <Button
             title="Directions"
@@ -21,7 +21,11 @@ export default function SiteCard({ site }) {
             onPress={() => system.openDirections({ lat, lng, address })}
           />
         }
-      />
+      >
+        <AppText variant="caption" color="mutedText">
+          {lat === null ? "No GPS pin" : formatCoordinates(site)}
+        </AppText>
+      </ListRow>
       {Boolean(notes) && (
         <ListRow icon="reader-outline" tone="neutral" title="Notes">
           <AppText variant="detail" color="mutedText" selectable>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
+import { getOutlinedFill, RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
 import { joinParts } from "../../utils/format";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -28,7 +28,7 @@ export default function Banner({
   const { tones } = useTheme();
   useAnnouncement(isAnnounced && joinParts([title, message]));
   return (
-    <View style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.banner, getOutlinedFill(tones[tone])]}>
       <View style={styles.body}>
         <Icon name={icon} size={20} color={tone} />
         <View style={styles.text}>

@@ -16,6 +16,17 @@ function KeyboardScrollView(props) {
   return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
 }
 
+/** The empty last view adds a gap below `children`, and none when they render nothing. */
+function ListHeader({ children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {children}
+      <View />
+    </View>
+  );
+}
+
 /** Marks a section's title among the rows, so that rows need no wrapper object. */
 class SectionItem {
   constructor(section) {
@@ -88,7 +99,7 @@ export default function CardList({
         renderItem={renderItem}
         keyExtractor={(item) => (isRow(item) ? getRowKey(item) : item.section.title)}
         getItemType={getItemType}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListHeaderComponent={header ? <ListHeader>{header}</ListHeader> : null}
         ListFooterComponent={footer ? <View style={styles.spaceAbove}>{footer}</View> : null}
         ListEmptyComponent={isLoading ? <LoadingState /> : empty}
         onRefresh={onRefresh && (() => refresh.runAction())}
@@ -107,7 +118,7 @@ export default function CardList({
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { ...CONTENT_COLUMN, flex: 1 },
   content: { padding: SPACING.lg },
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md },
   sectionHeader: { paddingBottom: SPACING.md },
   spaceAbove: { gap: SPACING.md, paddingTop: SPACING.md },
   cell: {

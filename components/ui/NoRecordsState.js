@@ -27,11 +27,15 @@ export default function NoRecordsState({ children, ...emptyStateProps }) {
       />
     );
   }
+  const progressText =
+    downloadedRowCount > 0
+      ? `${formatCount(downloadedRowCount, "record")} so far.`
+      : "Starting now.";
   return (
     <EmptyState
       icon="cloud-download-outline"
       title="Downloading your records"
-      message={`${formatCount(downloadedRowCount, "record")} so far. Recent work comes first.`}
+      message={`${progressText} Recent work comes first.`}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HeaderAccessoryContext } from "../../context/HeaderAccessoryContext";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
-import { createThemedStyles, HEADER_HEIGHT, SPACING } from "../../styles/theme";
+import { createThemedStyles, SPACING } from "../../styles/theme";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
@@ -63,7 +63,7 @@ export default function ScreenHeader({ title, subtitle, isEditor, badge, action 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   bar: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: 60,
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: SPACING.xs,

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },
-  title: { flex: 1, paddingVertical: SPACING.sm },
+  title: { flex: 1, marginVertical: SPACING.sm },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { HEADER_HEIGHT, RADIUS, SPACING, useTheme } from "../../styles/theme";
+import { RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
-/** Appears below the header, where neither the keyboard nor the main action is. Touches pass through. */
+/** Appears over the header, where neither the keyboard nor the main action is. Touches pass through. */
 export default function Toast({ tone, message }) {
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT + SPACING.sm }]}>
+    <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
       <View accessible role="alert" style={[styles.toast, { backgroundColor: tones[tone].text }]}>
         <Icon name={tone === "success" ? "checkmark-circle" : "alert-circle"} color="onPrimary" />
         <AppText variant="label" color="onPrimary" style={styles.message}>
@@ -24,20 +24,22 @@ export default function Toast({ tone, message }) {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    left: SPACING.lg,
-    right: SPACING.lg,
+    // Leaves the Back, Close or menu button visible.
+    left: SPACING.xs + TOUCH_TARGET,
+    right: SPACING.sm,
     alignItems: "center",
     pointerEvents: "none",
   },
   toast: {
-    maxWidth: "100%",
+    width: "100%",
+    maxWidth: 480,
+    minHeight: 52,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.sm,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
-    boxShadow: "0 4px 16px rgba(0, 0, 0, 0.3)",
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 });

@@ -3,6 +3,12 @@ import { waitUntilRendered } from "./variants";
 const SIGN_IN_TIMEOUT_MS = 90_000;
 const SIGNATURE_POINT_COUNT = 60;
 
+/** Runs in the page. */
+function scrollToElement(element) {
+  element.style.scrollMarginTop = "14px";
+  element.scrollIntoView({ container: "nearest" });
+}
+
 /**
  * Returns what a scene can do on `page`. A name, label or text is an exact string or a RegExp.
  * The last visible match is used, which is the one in an open sheet or dialog.
@@ -93,8 +99,7 @@ export function createActions(page) {
     typeText: (label, text) => findByLabel(label).fill(text),
     waitForText: (text) => findByText(text).waitFor(),
     waitForButton: (name) => findByRole("button", name).waitFor(),
-    scrollToText: (text) =>
-      findByText(text).evaluate((element) => element.scrollIntoView({ container: "nearest" })),
+    scrollToText: (text) => findByText(text).evaluate(scrollToElement),
     pickDate,
     pickFile,
     drawSignature,

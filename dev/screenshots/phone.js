@@ -1,5 +1,5 @@
 import { PREVIEW_URL } from "../scripts/metro";
-import { applyVariant, PIXEL_RATIO } from "./variants";
+import { applyVariant, PIXEL_RATIO, replaceMediaQueryEvents } from "./variants";
 
 const ACTION_TIMEOUT_MS = 20_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
@@ -23,21 +23,6 @@ function collectProblems(page) {
   return problems;
 }
 
-/**
- * Runs in the page. react-native-web resubscribes to the colour scheme on every render, so a child
- * misses the change that re-renders its parent. Calling all listeners from one event prevents that.
- */
-function batchMediaQueryListeners() {
-  MediaQueryList.prototype.addListener = function (listener) {
-    this.listeners ??= new Set();
-    this.listeners.add(listener);
-    this.onchange = (event) => [...this.listeners].forEach((callback) => callback(event));
-  };
-  MediaQueryList.prototype.removeListener = function (listener) {
-    this.listeners?.delete(listener);
-  };
-}
-
 /** Opens a page with empty storage. `problems` collects the app's console errors and warnings. */
 export async function openPhone(browser, variant) {
   const context = await browser.newContext({
@@ -50,7 +35,7 @@ export async function openPhone(browser, variant) {
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Without its WebSocket, Metro cannot reload the page when a source file changes during a scene.
   await page.routeWebSocket(/./, () => {});
-  await page.addInitScript(batchMediaQueryListeners);
+  await page.addInitScript(replaceMediaQueryEvents);
 
   const phone = {
     page,

@@ -48,10 +48,26 @@ export async function waitUntilRendered(page, idleDurationMs = IDLE_DURATION_MS)
   await page.waitForFunction(areVisibleImagesLoaded);
 }
 
+/**
+ * Runs in the page. Chromium drops a media query's change event when a render reads `matches` first,
+ * which leaves a screen half dark. The listeners are called on an event from `applyVariant` instead.
+ */
+export function replaceMediaQueryEvents() {
+  const queriesByListener = new Map();
+  MediaQueryList.prototype.addListener = function (listener) {
+    queriesByListener.set(listener, this);
+  };
+  MediaQueryList.prototype.removeListener = (listener) => queriesByListener.delete(listener);
+  window.addEventListener("variantchange", () => {
+    [...queriesByListener].forEach(([listener, query]) => listener(query));
+  });
+}
+
 export async function applyVariant({ page, devTools }, { viewport, insets, colorScheme }) {
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => window.dispatchEvent(new Event("variantchange")));
 }
 
 /** Writes `<basePath>-<variant>.png` for each of `variantNames`, then restores the first variant. */

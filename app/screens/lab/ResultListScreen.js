@@ -103,7 +103,7 @@ export default function ResultListScreen({ navigation }) {
             <StaleDraftBanner draft={draft} order={order} />
             <AppText variant="detail" color="mutedText">
               {
-                "Type a number, <5, ND or trace. Tap a sample to add layers, taxa or a comment. Your work is kept as a draft."
+                "Type a number, <5, ND or trace. Tap a sample to add findings or a comment. Your work is kept as a draft."
               }
             </AppText>
           </>

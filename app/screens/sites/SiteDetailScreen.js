@@ -1,6 +1,5 @@
 import InspectionRow from "../../../components/inspections/InspectionRow";
 import SiteCard from "../../../components/sites/SiteCard";
-import SyncBadge from "../../../components/sync/SyncBadge";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
@@ -65,8 +64,7 @@ export default function SiteDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={site.name}
-      headerBadge={<SyncBadge isCompact />}
+      title="Site"
       headerAction={
         isOwner && (
           <IconButton

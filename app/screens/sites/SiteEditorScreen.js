@@ -52,6 +52,9 @@ function SiteForm({ site, initialName, isForInspection }) {
         <TextField
           label="Address"
           isRequired
+          multiline
+          submitBehavior="blurAndSubmit"
+          enterKeyHint="done"
           placeholder="Street, city, state and ZIP"
           autoCapitalize="words"
           {...form.getField("address")}

@@ -57,6 +57,10 @@ async function openDraft({ demo, navigateTo }, overrides) {
 async function captureMoldForm(scene) {
   const { capture, pressButton, pressOption, scrollToText, selectOption, typeText, waitForText } =
     scene;
+  await scene.navigateTo("Inspection", { inspectionId: scene.demo.ids.inspections.moldDraft });
+  await scrollToText("Conditions");
+  await capture("mold-draft");
+  await pressButton("Back");
   await openDraft(scene, { specialty: "mold" });
   await waitForText("Scope");
   await capture("mold-empty");

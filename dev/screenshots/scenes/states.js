@@ -101,7 +101,8 @@ async function captureOrderChanges(phone) {
   await phone.drawSignature();
   await phone.pressButton("Done");
   await phone.pressByRole("checkbox", /Boiler room/);
-  await phone.scrollToText("The order changed after you signed");
+  await phone.waitForText("The order changed after you signed");
+  await phone.scrollToText("Turnaround");
   await phone.capture("signature-outdated");
 }
 
@@ -127,6 +128,7 @@ async function captureCancellation(phone) {
   });
   await phone.setOnline(true);
   await phone.waitForText("This order wasn't cancelled");
+  await phone.waitForText("Received");
   await phone.capture("cancellation-refused");
 }
 
@@ -143,6 +145,7 @@ async function captureRefusedReceipt(phone) {
   await callAs(users.inspector, "cancelOrder", { orderId });
   await phone.setOnline(true);
   await phone.waitForText("Open Sync");
+  await phone.waitForText("Cancelled by the inspector");
   await phone.capture("receipt-refused");
 }
 
