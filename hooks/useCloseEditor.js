@@ -3,18 +3,21 @@ import { useNavigation } from "@react-navigation/native";
 import { useFeedback } from "../context/FeedbackContext";
 import { useDiscardGuard } from "./useDiscardGuard";
 
-/** Guards unsaved changes, and returns `closeEditor(successMessage)` to call after a save. */
-export function useCloseEditor(isDirty) {
+/**
+ * Guards unsaved changes, and returns `closeEditor(successMessage, navigate)` to call after a save.
+ * `navigate` defaults to `goBack`. `guardOptions` are those of `useDiscardGuard`.
+ */
+export function useCloseEditor(isDirty, guardOptions) {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
-  const { releaseGuard } = useDiscardGuard(isDirty);
+  const { releaseGuard } = useDiscardGuard(isDirty, guardOptions);
 
-  return function closeEditor(successMessage) {
+  return function closeEditor(successMessage, navigate = navigation.goBack) {
     showSuccess(successMessage);
     releaseGuard();
     // If the user left during a slow request, going back would close a different screen.
     if (navigation.isFocused()) {
-      navigation.goBack();
+      navigate();
     }
   };
 }

@@ -1,25 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
+import { useCallback } from "react";
 
-/**
- * Calls `loadValue`, which must be memoized, whenever the screen gains focus. `value` is null until
- * the first success and survives a later failure. Only the latest call's outcome is applied.
- */
+import { useLazyQuery } from "./useLazyQuery";
+
+/** A `useLazyQuery` that reloads whenever the screen gains focus. */
 export function useFocusQuery(loadValue) {
-  const [outcome, setOutcome] = useState({ value: null, error: null });
-  const latestRequestRef = useRef(null);
-
-  const reloadValue = useCallback(async () => {
-    const request = loadValue().then(
-      (value) => ({ value, error: null }),
-      (error) => ({ error }),
-    );
-    latestRequestRef.current = request;
-    const fields = await request;
-    if (latestRequestRef.current === request) {
-      setOutcome((previousOutcome) => ({ ...previousOutcome, ...fields }));
-    }
-  }, [loadValue]);
+  const { value, error, reloadValue } = useLazyQuery(loadValue);
 
   useFocusEffect(
     useCallback(() => {
@@ -27,5 +13,5 @@ export function useFocusQuery(loadValue) {
     }, [reloadValue]),
   );
 
-  return { ...outcome, reloadValue };
+  return { value, error, reloadValue };
 }

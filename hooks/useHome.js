@@ -2,19 +2,22 @@ import maxBy from "lodash/maxBy";
 import uniqBy from "lodash/uniqBy";
 import { useMemo } from "react";
 
+import { useSession } from "../context/SessionContext";
 import { getFormProgress } from "../domain/forms/progress";
 import { sortInspectionsByDate } from "../domain/inspections";
 import { isAwaitingResults } from "../domain/orders/status";
 import { useDatabase } from "./useDatabase";
+import { useLabs } from "./useLabs";
+import { useMyLicenses } from "./useLicenses";
 import { useRecentRows } from "./useRows";
 import { useTemplate } from "./useTemplates";
 
 const MAX_HOME_ROWS = 4;
 
 /** Returns the user's own rows first, so that a colleague's do not push them off Home. */
-function takeOwnFirst(rows, isOwn) {
-  const colleagueRows = rows.filter((row) => !isOwn(row));
-  return [...rows.filter(isOwn), ...colleagueRows].slice(0, MAX_HOME_ROWS);
+function selectHomeRows(rows, isOwn) {
+  const otherRows = rows.filter((row) => !isOwn(row));
+  return [...rows.filter(isOwn), ...otherRows].slice(0, MAX_HOME_ROWS);
 }
 
 export function useHome() {
@@ -37,8 +40,8 @@ export function useHome() {
   return {
     currentDraft,
     resultNotifications: uniqBy(unreadResults, "orderId").slice(0, MAX_HOME_ROWS),
-    awaitingOrders: takeOwnFirst(orders.rows.filter(isAwaitingResults), isOwn),
-    recentInspections: sortInspectionsByDate(takeOwnFirst(otherInspections, isOwn)),
+    awaitingOrders: selectHomeRows(orders.rows.filter(isAwaitingResults), isOwn),
+    recentInspections: sortInspectionsByDate(selectHomeRows(otherInspections, isOwn)),
     isEmpty: inspections.rows.length === 0,
     isLoading: inspections.isLoading || orders.isLoading,
   };
@@ -48,4 +51,21 @@ export function useHome() {
 export function useFormProgress({ specialty, templateVersion, answers }) {
   const { template } = useTemplate(specialty, templateVersion);
   return useMemo(() => template && getFormProgress(template, answers), [template, answers]);
+}
+
+/** Returns which steps of the setup checklist are complete. */
+export function useSetupProgress() {
+  const { organization } = useSession();
+  const { labs } = useLabs();
+  const { licenses } = useMyLicenses();
+  const { rows: sites } = useRecentRows("sites");
+  const { rows: members } = useRecentRows("members");
+
+  return {
+    hasLab: labs.length > 0,
+    hasSite: sites.length > 0,
+    hasLicense: licenses.length > 0,
+    hasOtherMembers: members.length > 1,
+    hasContactDetails: Boolean(organization.address || organization.contactPhone),
+  };
 }

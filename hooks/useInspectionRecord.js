@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect } from "react";
 
 import { useSession } from "../context/SessionContext";
 import { loadInspectionRecord } from "../database/inspectionRecord";
 import { useDatabase } from "./useDatabase";
+import { useLazyQuery } from "./useLazyQuery";
 import { useSyncStatus } from "./useSyncStatus";
 
 /** Returns a function that resolves to the current InspectionRecord. */
@@ -19,19 +20,11 @@ export function useInspectionRecordLoader(inspectionId) {
 export function useInspectionRecord(inspectionId) {
   const loadRecord = useInspectionRecordLoader(inspectionId);
   const { lastSyncAt } = useSyncStatus();
-  const [state, setState] = useState({ record: null, error: null });
-  const [attemptCount, setAttemptCount] = useState(0);
+  const { value, error, reloadValue } = useLazyQuery(loadRecord);
 
   useEffect(() => {
-    let isCurrent = true;
-    loadRecord().then(
-      (record) => isCurrent && setState({ record, error: null }),
-      (error) => isCurrent && setState({ record: null, error }),
-    );
-    return () => {
-      isCurrent = false;
-    };
-  }, [loadRecord, lastSyncAt, attemptCount]);
+    reloadValue();
+  }, [reloadValue, lastSyncAt]);
 
-  return { ...state, retryLoad: () => setAttemptCount(attemptCount + 1) };
+  return { record: error ? null : value, error, reloadRecord: reloadValue };
 }

@@ -3,10 +3,9 @@ import { useMemo } from "react";
 
 import { deleteLicense, saveLicense } from "../database/licenses";
 import { groupLicensesByExpiry } from "../domain/licenses";
-import { getCalendarDate } from "../utils/format";
 import { useDatabase } from "./useDatabase";
 import { useMembers } from "./useMembers";
-import { useNow } from "./useNow";
+import { useToday } from "./useNow";
 import { useRow, useRows } from "./useRows";
 
 /** Returns the licenses of `memberId`, the earliest expiry first. */
@@ -27,7 +26,7 @@ export function useMyLicenses() {
 export function useOrganizationLicenses() {
   const { rows, isLoading } = useRows("licenses");
   const { activeMembers } = useMembers();
-  const today = getCalendarDate(useNow());
+  const today = useToday();
   const groups = useMemo(() => {
     const memberIds = new Set(activeMembers.map((member) => member.id));
     const licenses = rows.filter((license) => memberIds.has(license.memberId));

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
+import { getCalendarDate } from "../utils/format";
 
 /** Returns the time in epoch milliseconds and re-renders the caller every `intervalMs`. */
 export function useNow(intervalMs = 60_000) {
@@ -13,4 +14,9 @@ export function useNow(intervalMs = 60_000) {
   }, [getTime, intervalMs]);
 
   return now;
+}
+
+/** Returns the local calendar date as YYYY-MM-DD. */
+export function useToday() {
+  return getCalendarDate(useNow());
 }

@@ -1,3 +1,4 @@
+import { subDays } from "date-fns/subDays";
 import union from "lodash/union";
 
 import { PUMP_INDEX_KEY } from "../database/samples";
@@ -6,8 +7,6 @@ import { useDatabase } from "./useDatabase";
 import { useDraft } from "./useDraft";
 import { useNow } from "./useNow";
 import { useRecentRows } from "./useRows";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
  * Returns the IDs of the inspections in which the user can have a running pump: all in which this
@@ -19,7 +18,7 @@ export function usePumpInspectionIds() {
   const { rows: inspections } = useRecentRows("inspections");
   const now = useNow();
 
-  const currentDates = [getCalendarDate(now), getCalendarDate(now - DAY_MS)];
+  const currentDates = [getCalendarDate(now), getCalendarDate(subDays(now, 1))];
   const currentIds = inspections
     .filter((inspection) => inspection.ownerId === uid && currentDates.includes(inspection.date))
     .map((inspection) => inspection.id);

@@ -1,6 +1,6 @@
 import { useFeedback } from "../../context/FeedbackContext";
 import { useSession } from "../../context/SessionContext";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useUnsentCount } from "../../hooks/useSyncStatus";
 import { formatCount } from "../../utils/format";
 import Button from "../ui/Button";
 
@@ -19,17 +19,15 @@ function describeSignOut(unsentCount, email) {
 export default function SignOutButton() {
   const { confirmAction } = useFeedback();
   const { user, signOut } = useSession();
-  const { pendingCount, failedCount } = useSyncStatus();
+  const unsentCount = useUnsentCount();
 
   async function handlePress() {
-    const description = describeSignOut(pendingCount + failedCount, user.email);
-    if (
-      await confirmAction({
-        ...description,
-        confirmTitle: "Sign out",
-        cancelTitle: "Stay signed in",
-      })
-    ) {
+    const isConfirmed = await confirmAction({
+      ...describeSignOut(unsentCount, user.email),
+      confirmTitle: "Sign out",
+      cancelTitle: "Stay signed in",
+    });
+    if (isConfirmed) {
       await signOut();
     }
   }

@@ -1,13 +1,12 @@
-import { useSession } from "../../context/SessionContext";
-import { ADMIN_ROLES } from "../../domain/roles";
+import { useIsAdmin } from "../../hooks/useIsAdmin";
 import EmptyState from "../ui/EmptyState";
 import Screen from "../ui/Screen";
 
 /** A Screen that shows its content and actions to admins only, however it was reached. */
 export default function AdminOnlyScreen(screenProps) {
-  const { member } = useSession();
+  const isAdmin = useIsAdmin();
 
-  if (ADMIN_ROLES.includes(member.role)) {
+  if (isAdmin) {
     return <Screen {...screenProps} />;
   }
   return (

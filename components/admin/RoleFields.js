@@ -4,9 +4,9 @@ import { ROLE_LABELS } from "../../domain/accounts";
 import { useLabs } from "../../hooks/useLabs";
 import { buildOptions } from "../../utils/format";
 import FieldFrame from "../form/FieldFrame";
+import SearchField from "../form/SearchField";
 import EmptyState from "../ui/EmptyState";
 import SegmentedControl from "../ui/SegmentedControl";
-import SearchField from "./SearchField";
 
 const ROLE_OPTIONS = buildOptions(ROLE_LABELS);
 

@@ -3,8 +3,8 @@ import {
   formatAreaQuantity,
   MATERIAL_CLASS_LABELS,
 } from "../../domain/homogeneousAreas";
-import ColleagueBanner from "../samples/ColleagueBanner";
-import DetailCard from "../samples/DetailCard";
+import OwnerOnlyBanner from "../inspections/OwnerOnlyBanner";
+import DetailCard from "../ui/DetailCard";
 import Screen from "../ui/Screen";
 import MinimumSamplesRow from "./MinimumSamplesRow";
 
@@ -25,7 +25,7 @@ function describeArea(area) {
 export default function AreaDetails({ inspection, siteName, area }) {
   return (
     <Screen title={area.description} subtitle={siteName} headerBadge={null}>
-      <ColleagueBanner inspection={inspection} subject="this area" />
+      <OwnerOnlyBanner inspection={inspection} subject="this area" />
       <DetailCard valuesByLabel={describeArea(area)}>
         <MinimumSamplesRow area={area} />
       </DetailCard>

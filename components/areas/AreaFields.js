@@ -5,6 +5,7 @@ import {
   QUANTITY_UNIT_LABELS,
 } from "../../domain/homogeneousAreas";
 import { buildOptions } from "../../utils/format";
+import ChoiceField from "../form/ChoiceField";
 import FieldRow from "../form/FieldRow";
 import NumberField from "../form/NumberField";
 import SelectField from "../form/SelectField";
@@ -13,7 +14,6 @@ import TextField from "../form/TextField";
 import YesNoField from "../form/YesNoField";
 import Card from "../ui/Card";
 import SectionHeader from "../ui/SectionHeader";
-import ChoiceField from "../samples/ChoiceField";
 import MinimumSamplesRow from "./MinimumSamplesRow";
 
 const CLASS_OPTIONS = buildOptions(MATERIAL_CLASS_LABELS);

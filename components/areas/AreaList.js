@@ -4,7 +4,7 @@ import { useMemo, useState } from "react";
 import { getSamplingProgress } from "../../domain/homogeneousAreas";
 import { useSyncNow } from "../../hooks/useSyncStatus";
 import { createRowSearch } from "../../utils/search";
-import ColleagueBanner from "../samples/ColleagueBanner";
+import OwnerOnlyBanner from "../inspections/OwnerOnlyBanner";
 import UnsavedRowBanners from "../samples/UnsavedRowBanners";
 import CardList from "../ui/CardList";
 import NoMatchState from "../ui/NoMatchState";
@@ -29,7 +29,7 @@ export default function AreaList({ inspection, isOwner, samples, areas, isLoadin
 
   const header = (
     <>
-      {!isOwner && <ColleagueBanner inspection={inspection} subject="these areas" />}
+      {!isOwner && <OwnerOnlyBanner inspection={inspection} subject="these areas" />}
       {(query !== "" || areas.length >= MIN_SEARCHABLE_AREA_COUNT) && (
         <SearchBar
           label="Search areas"

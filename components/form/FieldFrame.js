@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import AppText from "../ui/AppText";
-import FieldError from "./FieldError";
+import FieldMessage from "./FieldMessage";
 
 /** The label above a control, and its error or hint below. */
 export default function FieldFrame({ label, isRequired, hint, error, children }) {
@@ -9,12 +9,7 @@ export default function FieldFrame({ label, isRequired, hint, error, children })
     <View style={styles.frame}>
       <AppText variant="label">{isRequired ? `${label}\u00A0*` : label}</AppText>
       {children}
-      <FieldError message={error} />
-      {Boolean(hint) && !error && (
-        <AppText variant="caption" color="mutedText">
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { memo } from "react";
 
-import SegmentedControl from "../ui/SegmentedControl";
-import FieldFrame from "./FieldFrame";
+import ChoiceField from "./ChoiceField";
 
 const OPTIONS = [
   { value: true, label: "Yes" },
@@ -9,24 +8,13 @@ const OPTIONS = [
 ];
 
 /** `value` is true, false or null. Pressing the chosen answer of an optional field clears it. */
-function YesNoField({ value, onChange, isReadOnly, ...frameProps }) {
+function YesNoField({ value, onChange, ...fieldProps }) {
   function handleChange(answer) {
-    const shouldClear = answer === value && !frameProps.isRequired;
+    const shouldClear = answer === value && !fieldProps.isRequired;
     return onChange(shouldClear ? null : answer);
   }
 
-  return (
-    <FieldFrame {...frameProps}>
-      <SegmentedControl
-        label={frameProps.label}
-        options={OPTIONS}
-        value={value}
-        onChange={handleChange}
-        hasError={Boolean(frameProps.error)}
-        isDisabled={isReadOnly}
-      />
-    </FieldFrame>
-  );
+  return <ChoiceField {...fieldProps} options={OPTIONS} value={value} onChange={handleChange} />;
 }
 
 export default memo(YesNoField);

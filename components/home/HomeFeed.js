@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useSession } from "../../context/SessionContext";
+import { useIsAdmin } from "../../hooks/useIsAdmin";
 import { useLabs } from "../../hooks/useLabs";
 import InspectionRow from "../inspections/InspectionRow";
 import OrderRow from "../orders/OrderRow";
@@ -18,9 +18,9 @@ export default function HomeFeed({
   recentInspections,
 }) {
   const navigation = useNavigation();
-  const { member } = useSession();
+  const isAdmin = useIsAdmin();
   const { labs, isLoading: areLabsLoading } = useLabs();
-  const needsLab = member.role === "admin" && !areLabsLoading && labs.length === 0;
+  const needsLab = isAdmin && !areLabsLoading && labs.length === 0;
 
   return (
     <>

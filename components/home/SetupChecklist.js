@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useSession } from "../../context/SessionContext";
-import { useLabs } from "../../hooks/useLabs";
-import { useMyLicenses } from "../../hooks/useLicenses";
-import { useRecentRows } from "../../hooks/useRows";
+import { useSetupProgress } from "../../hooks/useHome";
+import { useIsAdmin } from "../../hooks/useIsAdmin";
 import Chip from "../ui/Chip";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
@@ -20,12 +18,8 @@ function ChecklistRow({ routeName, isDone, ...rowProps }) {
 }
 
 export default function SetupChecklist() {
-  const { member, organization } = useSession();
-  const isAdmin = member.role === "admin";
-  const { labs } = useLabs();
-  const { licenses } = useMyLicenses();
-  const { rows: sites } = useRecentRows("sites");
-  const { rows: members } = useRecentRows("members");
+  const isAdmin = useIsAdmin();
+  const progress = useSetupProgress();
 
   return (
     <ListCard>
@@ -35,7 +29,7 @@ export default function SetupChecklist() {
           title="Add a lab"
           subtitle="Where you send your samples"
           routeName="LabEditor"
-          isDone={labs.length > 0}
+          isDone={progress.hasLab}
         />
       )}
       <ChecklistRow
@@ -43,14 +37,14 @@ export default function SetupChecklist() {
         title="Create a site"
         subtitle="The building you will inspect"
         routeName="SiteEditor"
-        isDone={sites.length > 0}
+        isDone={progress.hasSite}
       />
       <ChecklistRow
         icon="ribbon-outline"
         title="Add your license"
         subtitle="Needed for lead and asbestos"
         routeName="LicenseEditor"
-        isDone={licenses.length > 0}
+        isDone={progress.hasLicense}
       />
       {isAdmin && (
         <ChecklistRow
@@ -58,7 +52,7 @@ export default function SetupChecklist() {
           title="Invite your team"
           subtitle="Inspectors and lab staff"
           routeName="InviteEditor"
-          isDone={members.length > 1}
+          isDone={progress.hasOtherMembers}
         />
       )}
       {isAdmin && (
@@ -67,7 +61,7 @@ export default function SetupChecklist() {
           title="Add contact details"
           subtitle="For labels and reports"
           routeName="OrganizationEditor"
-          isDone={Boolean(organization.address || organization.contactPhone)}
+          isDone={progress.hasContactDetails}
         />
       )}
     </ListCard>

@@ -1,8 +1,7 @@
 import { getDueDate } from "../../domain/orders/dueDate";
 import { TURNAROUND_LABELS } from "../../domain/orders/labels";
 import { formatDate, formatDateTime } from "../../utils/format";
-import Card from "../ui/Card";
-import DetailRow from "../ui/DetailRow";
+import DetailCard from "../ui/DetailCard";
 
 function joinLines(lines) {
   return lines.filter(Boolean).join("\n");
@@ -18,13 +17,5 @@ export default function LabOrderDetails({ order }) {
     "Positive stop": order.isPositiveStop && "Yes, for each area",
     Relinquished: joinLines([order.relinquishedByName, formatDateTime(order.relinquishedAt)]),
   };
-  return (
-    <Card>
-      {Object.entries(valuesByLabel)
-        .filter(([, value]) => Boolean(value))
-        .map(([label, value]) => (
-          <DetailRow key={label} label={label} value={value} />
-        ))}
-    </Card>
-  );
+  return <DetailCard valuesByLabel={valuesByLabel} />;
 }

@@ -1,9 +1,12 @@
 import { useState } from "react";
 
+import { MAX_REPORT_FILE_BYTES } from "../../domain/limits";
 import { useReportFile } from "../../hooks/useResultFiles";
 import { formatByteCount } from "../../utils/format";
 import FieldFrame from "../form/FieldFrame";
 import PickerButton from "../form/PickerButton";
+
+const EMPTY_HINT = `PDF, up to ${formatByteCount(MAX_REPORT_FILE_BYTES)}`;
 
 export default function ReportFileField({ value, onChange }) {
   const { pickReportFile, removeReportFile } = useReportFile();
@@ -27,7 +30,7 @@ export default function ReportFileField({ value, onChange }) {
   return (
     <FieldFrame
       label="Lab report"
-      hint={value ? `PDF, ${formatByteCount(value.byteCount)}` : "PDF, up to 20 MB"}
+      hint={value ? `PDF, ${formatByteCount(value.byteCount)}` : EMPTY_HINT}
       error={error}
     >
       <PickerButton

@@ -7,12 +7,13 @@ import { describeAnalysis, getAnalysisCodeKey } from "../../domain/labs";
 import { SPECIALTIES } from "../../domain/specialties";
 import { STARTER_ANALYSES } from "../../domain/starterAnalyses";
 import { SPECIALTY_ICONS } from "../../styles/specialtyIcons";
+import { waitForNextFrame } from "../../utils/waitForNextFrame";
 import FieldError from "../form/FieldError";
 import AppText from "../ui/AppText";
 import SearchSheet from "../ui/SearchSheet";
 import SectionHeader from "../ui/SectionHeader";
+import AnalysisEditorSheet from "./AnalysisEditorSheet";
 import AnalysisGroup from "./AnalysisGroup";
-import AnalysisSheet from "./AnalysisSheet";
 
 const EMPTY_ANALYSIS = {
   name: "",
@@ -55,9 +56,10 @@ function AnalysesField({ analyses, hint, error, onChange }) {
     setEditedAnalysis(null);
   }
 
-  // The picker's modal must leave the screen before the editor's is presented.
-  function handleCreate(name) {
-    requestAnimationFrame(() => setEditedAnalysis({ ...EMPTY_ANALYSIS, name }));
+  // The picker's modal must be unmounted before the editor's is presented.
+  async function handleCreate(name) {
+    await waitForNextFrame();
+    setEditedAnalysis({ ...EMPTY_ANALYSIS, name });
   }
 
   function handleAdd() {
@@ -99,7 +101,7 @@ function AnalysesField({ analyses, hint, error, onChange }) {
         onClose={() => setIsPickerOpen(false)}
       />
       {editedAnalysis && (
-        <AnalysisSheet
+        <AnalysisEditorSheet
           analysis={editedAnalysis}
           otherAnalyses={difference(analyses, [editedAnalysis])}
           onSave={saveAnalysis}

@@ -1,6 +1,6 @@
 import { INSPECTING_ROLES } from "../../domain/roles";
 import { useMembers } from "../../hooks/useMembers";
-import SearchField from "../admin/SearchField";
+import SearchField from "../form/SearchField";
 
 export default function LicenseHolderField(fieldProps) {
   const { activeMembers } = useMembers();

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useMemberLicenses } from "../../hooks/useLicenses";
-import { useNow } from "../../hooks/useNow";
-import { getCalendarDate } from "../../utils/format";
+import { useToday } from "../../hooks/useNow";
 import ListCard from "../ui/ListCard";
 import ListRow from "../ui/ListRow";
 import LoadingState from "../ui/LoadingState";
@@ -11,7 +10,7 @@ import LicenseRow from "./LicenseRow";
 
 export default function MemberLicenses({ title, memberId }) {
   const navigation = useNavigation();
-  const today = getCalendarDate(useNow());
+  const today = useToday();
   const { licenses, isLoading } = useMemberLicenses(memberId);
   return (
     <>

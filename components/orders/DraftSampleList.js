@@ -7,7 +7,7 @@ import Button from "../ui/Button";
 import CardList from "../ui/CardList";
 import ListCard from "../ui/ListCard";
 import SectionHeader from "../ui/SectionHeader";
-import AnalysisSheet from "./AnalysisSheet";
+import AnalysisPickerSheet from "./AnalysisPickerSheet";
 import DraftSampleRow from "./DraftSampleRow";
 
 const MAX_INLINE_ROW_COUNT = 8;
@@ -67,7 +67,7 @@ export default function DraftSampleList({ orderDraft, error, onShowAll }) {
         <CardList rows={items} getRowKey={getItemKey} renderRow={renderItem} header={header} />
       )}
       {sheetItems && (
-        <AnalysisSheet
+        <AnalysisPickerSheet
           items={sheetItems}
           onSelect={(analysisCode) => saveDraft(setAnalysis(draft, sheetItems, analysisCode))}
           onClose={() => setSheetItems(null)}

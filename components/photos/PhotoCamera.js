@@ -8,10 +8,10 @@ import { useWatchedFix } from "../../hooks/useWatchedFix";
 import { CONTENT_COLUMN, SPACING } from "../../styles/theme";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
-import IconButton from "../ui/IconButton";
 import GpsChip from "./GpsChip";
 import MediaScreen from "./MediaScreen";
 import ShutterBar from "./ShutterBar";
+import TorchButton from "./TorchButton";
 import Viewfinder from "./Viewfinder";
 
 /** The camera, once it is permitted. `sample` is `{ id, sampleCode }` or null. */
@@ -27,14 +27,7 @@ export default function PhotoCamera({ inspection, sample, onError }) {
   const headerActions = (
     <>
       <GpsChip fix={fix} isLocationDenied={isLocationDenied} />
-      <IconButton
-        role="switch"
-        aria-checked={isTorchOn}
-        icon={isTorchOn ? "flash" : "flash-outline"}
-        label="Flashlight"
-        color="onMedia"
-        onPress={() => setIsTorchOn(!isTorchOn)}
-      />
+      <TorchButton isOn={isTorchOn} color="onMedia" onChange={setIsTorchOn} />
     </>
   );
 

@@ -2,15 +2,12 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useServices } from "../../context/ServicesContext";
 import { MAX_PHOTO_EDGE_PIXELS } from "../../domain/limits";
+import { waitForNextFrame } from "../../utils/waitForNextFrame";
 import WatermarkedPhoto from "./WatermarkedPhoto";
 
 const INTERMEDIATE_OPTIONS = { maxEdge: MAX_PHOTO_EDGE_PIXELS, quality: 0.95 };
 const FINAL_OPTIONS = { maxEdge: MAX_PHOTO_EDGE_PIXELS, quality: 0.8 };
 const LOAD_TIMEOUT_MS = 30_000;
-
-function waitForFrame() {
-  return new Promise((resolve) => requestAnimationFrame(resolve));
-}
 
 /**
  * Draws the watermark into the pixels of one `capture`. It calls `onStamped(image)`, whose file
@@ -27,7 +24,7 @@ export default function PhotoStamper({ capture, onStamped, onError }) {
       setPhotoProps({ image, onLoad: () => resolve(), onError: handleError });
     });
     // `onLoad` fires when the image is decoded, which is before it is drawn.
-    await waitForFrame();
+    await waitForNextFrame();
   }
 
   const stampCapture = useEffectEvent(async () => {

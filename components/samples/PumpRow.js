@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-import { calculateVolume, formatVolume } from "../../domain/samples/measurements";
-import { formatElapsedTime } from "../../domain/samples/pumps";
+import { formatVolume } from "../../domain/samples/measurements";
 import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
-import { useNow } from "../../hooks/useNow";
+import { usePumpReading } from "../../hooks/usePumpReading";
 import { SPACING } from "../../styles/theme";
 import { joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
@@ -14,16 +13,14 @@ import Touchable from "../ui/Touchable";
 import StopPumpButton from "./StopPumpButton";
 
 function LiveReading({ sample }) {
-  const now = useNow(1000);
-  const volumeL = calculateVolume({ ...sample, stopAt: now }) ?? 0;
-  const isTargetReached = Boolean(sample.targetVolumeL) && volumeL >= sample.targetVolumeL;
+  const { volumeL, elapsedTimeText, isTargetReached } = usePumpReading(sample);
   return (
     <>
       <AppText variant="caption" weight="semibold" color={isTargetReached ? "danger" : "warning"}>
         {isTargetReached ? `${formatVolume(sample.targetVolumeL)} reached` : "Pump running"}
       </AppText>
       <AppText role="timer" variant="heading" isTabular>
-        {joinParts([formatElapsedTime(sample.startAt, now), formatVolume(Math.floor(volumeL))])}
+        {joinParts([elapsedTimeText, formatVolume(Math.floor(volumeL))])}
       </AppText>
     </>
   );

@@ -1,22 +1,16 @@
 import { StyleSheet, View } from "react-native";
 
-import {
-  calculateTargetTime,
-  calculateVolume,
-  formatFlow,
-  formatVolume,
-} from "../../domain/samples/measurements";
-import { formatElapsedTime } from "../../domain/samples/pumps";
-import { useNow } from "../../hooks/useNow";
+import { calculateTargetTime, formatFlow, formatVolume } from "../../domain/samples/measurements";
+import { usePumpReading } from "../../hooks/usePumpReading";
 import { SPACING } from "../../styles/theme";
 import { formatNumber, formatTime } from "../../utils/format";
 import AppText from "../ui/AppText";
 import Chip from "../ui/Chip";
 import ProgressBar from "../ui/ProgressBar";
 
-function TargetProgress({ sample, volumeL }) {
+function TargetProgress({ sample, volumeL, isTargetReached }) {
   const targetText = formatVolume(sample.targetVolumeL);
-  if (volumeL >= sample.targetVolumeL) {
+  if (isTargetReached) {
     return (
       <View style={[styles.target, styles.reached]}>
         <Chip tone="warning" icon="alarm-outline" label={`${targetText} reached`} />
@@ -33,19 +27,20 @@ function TargetProgress({ sample, volumeL }) {
   );
 }
 
-/** The only part of a running pump that re-renders each second. It derives all from `startAt`. */
+/** Separate from PumpCard, so that only the timer re-renders each second. */
 export default function PumpTimer({ sample }) {
-  const now = useNow(1000);
-  const volumeL = calculateVolume({ ...sample, stopAt: now }) ?? 0;
+  const { volumeL, elapsedTimeText, isTargetReached } = usePumpReading(sample);
   return (
     <View>
       <AppText role="timer" variant="display" color="onBrand" isTabular>
-        {formatElapsedTime(sample.startAt, now)}
+        {elapsedTimeText}
       </AppText>
       <AppText variant="detail" color="onBrandMuted" isTabular>
         {`${formatNumber(Math.floor(volumeL))} L so far at ${formatFlow(sample.flowLpm)}`}
       </AppText>
-      {Boolean(sample.targetVolumeL) && <TargetProgress sample={sample} volumeL={volumeL} />}
+      {Boolean(sample.targetVolumeL) && (
+        <TargetProgress sample={sample} volumeL={volumeL} isTargetReached={isTargetReached} />
+      )}
     </View>
   );
 }

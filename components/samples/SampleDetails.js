@@ -15,15 +15,15 @@ import {
   SURFACE_TYPE_LABELS,
 } from "../../domain/samples/types";
 import { formatDateTime } from "../../utils/format";
+import OwnerOnlyBanner from "../inspections/OwnerOnlyBanner";
 import SamplePhotos from "../photos/SamplePhotos";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import CalculatedRow from "../ui/CalculatedRow";
+import DetailCard from "../ui/DetailCard";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
-import ColleagueBanner from "./ColleagueBanner";
-import DetailCard from "./DetailCard";
 import FlowDriftRow from "./FlowDriftRow";
 import PumpResults from "./PumpResults";
 
@@ -79,7 +79,7 @@ export default function SampleDetails({ inspection, siteName, isOwner, sample, a
           message="This sample is in a lab order, so it can't be changed."
         />
       ) : (
-        <ColleagueBanner inspection={inspection} subject="this sample" />
+        <OwnerOnlyBanner inspection={inspection} subject="this sample" />
       )}
       <DetailCard valuesByLabel={describeSample(sample, area)}>
         {Boolean(sample.areaCm2) && (

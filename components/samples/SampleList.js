@@ -11,12 +11,12 @@ import {
 import { getSamplingWarnings } from "../../domain/samples/warnings";
 import { useSyncNow } from "../../hooks/useSyncStatus";
 import { createRowSearch } from "../../utils/search";
+import OwnerOnlyBanner from "../inspections/OwnerOnlyBanner";
 import Banner from "../ui/Banner";
 import CardList from "../ui/CardList";
 import NoMatchState from "../ui/NoMatchState";
 import NoRecordsState from "../ui/NoRecordsState";
 import SearchBar from "../ui/SearchBar";
-import ColleagueBanner from "./ColleagueBanner";
 import PumpCard from "./PumpCard";
 import SampleRow from "./SampleRow";
 import UnsavedRowBanners from "./UnsavedRowBanners";
@@ -87,7 +87,7 @@ export default function SampleList({ inspection, isOwner, samples, areas, isLoad
 
   const header = (
     <>
-      {!isOwner && <ColleagueBanner inspection={inspection} subject="these samples" />}
+      {!isOwner && <OwnerOnlyBanner inspection={inspection} subject="these samples" />}
       {(isSearching || samples.length >= MIN_SEARCHABLE_SAMPLE_COUNT) && (
         <SearchBar
           label="Search samples"

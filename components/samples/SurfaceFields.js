@@ -10,6 +10,7 @@ import {
 } from "../../domain/samples/types";
 import { SPACING } from "../../styles/theme";
 import { buildOptions } from "../../utils/format";
+import ChoiceField from "../form/ChoiceField";
 import FieldRow from "../form/FieldRow";
 import NumberField from "../form/NumberField";
 import CalculatedRow from "../ui/CalculatedRow";
@@ -17,7 +18,6 @@ import Card from "../ui/Card";
 import Chip from "../ui/Chip";
 import SectionHeader from "../ui/SectionHeader";
 import SegmentedControl from "../ui/SegmentedControl";
-import ChoiceField from "./ChoiceField";
 
 const UNIT_OPTIONS = buildOptions(DIMENSION_UNIT_LABELS);
 const TEMPLATE_SIZES = [

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
 import MediaScreen from "../photos/MediaScreen";
+import TorchButton from "../photos/TorchButton";
 import AppText from "../ui/AppText";
-import IconButton from "../ui/IconButton";
 
 export default function ScannerCamera({ title, hint, onScan, onError, onClose }) {
   const { camera, haptics } = useServices();
@@ -37,13 +37,10 @@ export default function ScannerCamera({ title, hint, onScan, onError, onClose })
         <AppText color="onMedia" isCentered>
           {hint}
         </AppText>
-        <IconButton
-          role="switch"
-          aria-checked={isTorchOn}
-          icon={isTorchOn ? "flash" : "flash-outline"}
-          label="Flashlight"
+        <TorchButton
+          isOn={isTorchOn}
           color={isTorchOn ? "media" : "onMedia"}
-          onPress={() => setIsTorchOn(!isTorchOn)}
+          onChange={setIsTorchOn}
           style={[styles.torch, isTorchOn && styles.torchOn]}
         />
       </View>

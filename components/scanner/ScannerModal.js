@@ -1,7 +1,4 @@
-import { useState } from "react";
-
-import { useServices } from "../../context/ServicesContext";
-import { usePermission } from "../../hooks/usePermission";
+import { useCameraStatus } from "../../hooks/useCameraStatus";
 import MediaScreen from "../photos/MediaScreen";
 import AppModal from "../ui/AppModal";
 import PermissionState from "../ui/PermissionState";
@@ -10,14 +7,12 @@ import ScannerCamera from "./ScannerCamera";
 import ScannerMessage from "./ScannerMessage";
 
 function Scanner({ title, hint, onScan, onClose }) {
-  const { camera } = useServices();
-  const permission = usePermission(camera, { shouldRequest: true });
-  const [hasCameraError, setHasCameraError] = useState(false);
+  const { status, markCameraFailed, retryCamera } = useCameraStatus();
 
-  if (permission === null) {
+  if (status === "loading") {
     return <MediaScreen title={title} onClose={onClose} />;
   }
-  if (permission !== "granted") {
+  if (status === "denied") {
     return (
       <ScannerMessage title={title} onClose={onClose}>
         <PermissionState
@@ -28,10 +23,10 @@ function Scanner({ title, hint, onScan, onClose }) {
       </ScannerMessage>
     );
   }
-  if (hasCameraError) {
+  if (status === "failed") {
     return (
       <ScannerMessage title={title} onClose={onClose}>
-        <CameraErrorState onRetry={() => setHasCameraError(false)} />
+        <CameraErrorState onRetry={retryCamera} />
       </ScannerMessage>
     );
   }
@@ -40,7 +35,7 @@ function Scanner({ title, hint, onScan, onClose }) {
       title={title}
       hint={hint}
       onScan={onScan}
-      onError={() => setHasCameraError(true)}
+      onError={markCameraFailed}
       onClose={onClose}
     />
   );

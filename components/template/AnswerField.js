@@ -10,7 +10,7 @@ import CalculatedField from "./CalculatedField";
 import NumberAnswerField from "./NumberAnswerField";
 import ReadOnlyAnswer from "./ReadOnlyAnswer";
 
-const CHOICE_FIELDS = {
+const FIELD_COMPONENTS_BY_TYPE = {
   bool: YesNoField,
   date: DateField,
   select: SelectField,
@@ -66,9 +66,9 @@ function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus }) {
       />
     );
   }
-  const ChoiceField = CHOICE_FIELDS[field.type];
+  const FieldComponent = FIELD_COMPONENTS_BY_TYPE[field.type];
   const options = field.options?.map((option) => ({ value: option, label: option }));
-  return <ChoiceField {...fieldProps} value={value} options={options} />;
+  return <FieldComponent {...fieldProps} value={value} options={options} />;
 }
 
 export default memo(AnswerField);

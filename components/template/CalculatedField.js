@@ -2,8 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAnswer, formatInlineLabel, NO_VALUE_TEXT } from "../../domain/forms/formatAnswer";
 import { joinParts } from "../../utils/format";
-import FieldError from "../form/FieldError";
-import AppText from "../ui/AppText";
+import FieldMessage from "../form/FieldMessage";
 import CalculatedRow from "../ui/CalculatedRow";
 
 function describeInputs({ value, inputs }) {
@@ -24,12 +23,7 @@ export default function CalculatedField({ state, error }) {
         value={formatAnswer(state) ?? NO_VALUE_TEXT}
         tone={error ? "danger" : "info"}
       />
-      <FieldError message={error} />
-      {Boolean(hint) && !error && (
-        <AppText variant="caption" color="mutedText">
-          {hint}
-        </AppText>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

@@ -1,17 +1,13 @@
 import { useInspectionActions } from "../../hooks/useInspections";
 import { formatDate } from "../../utils/format";
+import OwnerOnlyBanner from "../inspections/OwnerOnlyBanner";
 import Banner from "../ui/Banner";
 
 export default function ReadOnlyFormBanner({ inspection, isOwner }) {
   const { reopenInspection } = useInspectionActions();
 
   if (!isOwner) {
-    return (
-      <Banner
-        icon="lock-closed-outline"
-        message={`Only ${inspection.inspectorName} can change this inspection.`}
-      />
-    );
+    return <OwnerOnlyBanner inspection={inspection} subject="this inspection" />;
   }
   return (
     <Banner

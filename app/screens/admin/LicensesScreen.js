@@ -6,13 +6,12 @@ import NoRecordsState from "../../../components/ui/NoRecordsState";
 import { EXPIRY_WARNING_DAY_COUNT } from "../../../domain/licenses";
 import { useOrganizationLicenses } from "../../../hooks/useLicenses";
 import { useMembers } from "../../../hooks/useMembers";
-import { useNow } from "../../../hooks/useNow";
+import { useToday } from "../../../hooks/useNow";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
-import { getCalendarDate } from "../../../utils/format";
 
 export default function LicensesScreen({ navigation }) {
   const syncNow = useSyncNow();
-  const today = getCalendarDate(useNow());
+  const today = useToday();
   const { activeMembers } = useMembers();
   const { expiring, expired, valid, isLoading } = useOrganizationLicenses();
   const namesByMemberId = new Map(activeMembers.map(({ id, displayName }) => [id, displayName]));

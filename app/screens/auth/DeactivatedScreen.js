@@ -5,14 +5,13 @@ import Button from "../../../components/ui/Button";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { useSession } from "../../../context/SessionContext";
-import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { useUnsentCount } from "../../../hooks/useSyncStatus";
 import { formatCount } from "../../../utils/format";
 
 /** Sync keeps following the member's row, so a reactivation leaves this screen by itself. */
 export default function DeactivatedScreen({ navigation }) {
   const { user, member, organization, signOut } = useSession();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsentCount = pendingCount + failedCount;
+  const unsentCount = useUnsentCount();
   const organizationName = organization?.name ?? "your organization";
 
   if (member.deleted) {

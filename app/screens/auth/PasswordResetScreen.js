@@ -6,13 +6,13 @@ import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
-import { useServices } from "../../../context/ServicesContext";
 import { validatePasswordReset } from "../../../domain/accounts";
+import { useCredentialActions } from "../../../hooks/useCredentialActions";
 import { useForm } from "../../../hooks/useForm";
 import { useSubmitKey } from "../../../hooks/useSubmitKey";
 
 export default function PasswordResetScreen({ navigation, route }) {
-  const { auth } = useServices();
+  const { sendPasswordReset } = useCredentialActions();
   const [recipientEmail, setRecipientEmail] = useState(null);
   const form = useForm({
     initialValues: { email: route.params.email },
@@ -23,7 +23,7 @@ export default function PasswordResetScreen({ navigation, route }) {
 
   async function handleSubmit(values) {
     const email = values.email.trim();
-    await auth.sendPasswordReset(email);
+    await sendPasswordReset(email);
     setRecipientEmail(email);
   }
 

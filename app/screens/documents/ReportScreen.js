@@ -15,7 +15,7 @@ import { useInspectionRecord, useInspectionRecordLoader } from "../../../hooks/u
 
 export default function ReportScreen({ navigation, route }) {
   const { inspectionId } = route.params;
-  const { record, error, retryLoad } = useInspectionRecord(inspectionId);
+  const { record, error, reloadRecord } = useInspectionRecord(inspectionId);
   // Each export loads the record again, so that it includes a result that arrived a moment ago.
   const loadRecord = useInspectionRecordLoader(inspectionId);
   const { progress, runExport, shareExport, cancelExport } = useExport();
@@ -27,7 +27,7 @@ export default function ReportScreen({ navigation, route }) {
           tone="danger"
           message={getUserMessage(error)}
           actionTitle="Retry"
-          onAction={retryLoad}
+          onAction={reloadRecord}
         />
       </Screen>
     );

@@ -4,13 +4,12 @@ import RowEditor from "../../../components/template/RowEditor";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import { useAnswerRows } from "../../../hooks/useAnswers";
-import { useDraft } from "../../../hooks/useDraft";
+import { useRowDraft } from "../../../hooks/useRowEditor";
 
 export default function FormRowEditorScreen({ route }) {
   const { inspectionId, sectionKey, rowId } = route.params;
   const answerRows = useAnswerRows({ inspectionId, sectionKey });
-  // One draft per section, so an interrupted entry returns whichever row is opened next.
-  const rowDraft = useDraft(`formRow:${inspectionId}:${sectionKey}`);
+  const rowDraft = useRowDraft({ inspectionId, sectionKey });
   const { inspection, section, rows, siteName, isOwner, isEditable } = answerRows;
   const row = rows.find(({ id }) => id === rowId);
   const isLoading = answerRows.isLoading || rowDraft.isLoading;

@@ -9,11 +9,10 @@ import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useServices } from "../../../context/ServicesContext";
 import { validateInspectionSetup } from "../../../domain/inspections";
 import { isLicenseValidOn } from "../../../domain/licenses";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useInspection, useInspectionActions } from "../../../hooks/useInspections";
 import { useMyLicenses } from "../../../hooks/useLicenses";
@@ -24,7 +23,6 @@ import { getCalendarDate } from "../../../utils/format";
 function SetupForm({ inspection, site }) {
   const navigation = useNavigation();
   const { getTime } = useServices();
-  const { showSuccess } = useFeedback();
   const { createInspection, updateInspectionSetup } = useInspectionActions();
   // An attached copy stays listed after its license is deleted from the profile.
   const availableLicenses = unionBy(useMyLicenses().licenses, inspection?.licenses, "id");
@@ -45,7 +43,7 @@ function SetupForm({ inspection, site }) {
     validate: (values) => validateInspectionSetup(buildSetup(values)),
     onSubmit: inspection ? handleUpdate : handleCreate,
   });
-  const { releaseGuard } = useDiscardGuard(Boolean(inspection) && form.isDirty);
+  const closeEditor = useCloseEditor(Boolean(inspection) && form.isDirty);
   const setup = buildSetup(form.values);
 
   async function handleCreate(values) {
@@ -55,9 +53,7 @@ function SetupForm({ inspection, site }) {
 
   async function handleUpdate(values) {
     await updateInspectionSetup(inspection.id, buildSetup(values));
-    showSuccess("Inspection saved");
-    releaseGuard();
-    navigation.goBack();
+    closeEditor("Inspection saved");
   }
 
   return (
@@ -95,7 +91,7 @@ function SetupForm({ inspection, site }) {
   );
 }
 
-/** The chosen site is the route's `siteId`, so that the site editor can hand a new one back. */
+/** The chosen site is the route's `siteId`, so that the site editor can set it to a new site. */
 export default function InspectionSetupScreen({ route }) {
   const { siteId = null, inspectionId = null } = route.params ?? {};
   const { inspection, siteName, isLoading } = useInspection(inspectionId);

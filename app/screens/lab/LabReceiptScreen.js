@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import pickBy from "lodash/pickBy";
 import { useState } from "react";
 
@@ -13,11 +12,10 @@ import DetailRow from "../../../components/ui/DetailRow";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
 import { SAMPLE_CONDITION_LABELS } from "../../../domain/orders/labels";
 import { validateReceipt } from "../../../domain/results/validateReceipt";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useLabOrderActions } from "../../../hooks/useLabOrders";
 import { useNow } from "../../../hooks/useNow";
@@ -37,9 +35,7 @@ const CONDITION_OPTIONS = [
 ];
 
 function LabReceipt({ order }) {
-  const navigation = useNavigation();
   const { member } = useSession();
-  const { showSuccess } = useFeedback();
   const { markReceived } = useLabOrderActions(order.id);
   const now = useNow();
   const [selectedLine, setSelectedLine] = useState(null);
@@ -48,14 +44,12 @@ function LabReceipt({ order }) {
     validate: validateReceipt,
     onSubmit: handleSubmit,
   });
-  const { releaseGuard } = useDiscardGuard(form.isDirty);
+  const closeEditor = useCloseEditor(form.isDirty);
   const { sampleConditions } = form.values;
 
   async function handleSubmit(receipt) {
     await markReceived(receipt);
-    showSuccess("Order received");
-    releaseGuard();
-    navigation.goBack();
+    closeEditor("Order received");
   }
 
   function setCondition(condition) {

@@ -9,13 +9,12 @@ import { suggestOrderNumberPrefix, validateNewOrganization } from "../../../doma
 import { formatOrderNumber } from "../../../domain/recordNumbers";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
 import { useForm } from "../../../hooks/useForm";
-import { useNow } from "../../../hooks/useNow";
+import { useToday } from "../../../hooks/useNow";
 import { useSubmitKey } from "../../../hooks/useSubmitKey";
-import { getCalendarDate } from "../../../utils/format";
 
 export default function CreateOrganizationScreen() {
   const { createOrganization } = useSession();
-  const today = getCalendarDate(useNow());
+  const today = useToday();
   const form = useForm({
     initialValues: { displayName: "", name: "", orderNumberPrefix: "" },
     validate: validateNewOrganization,

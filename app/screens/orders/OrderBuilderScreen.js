@@ -4,15 +4,15 @@ import LoadingState from "../../../components/ui/LoadingState";
 import MissingRecordState from "../../../components/ui/MissingRecordState";
 import Screen from "../../../components/ui/Screen";
 import { useServices } from "../../../context/ServicesContext";
-import { useSession } from "../../../context/SessionContext";
 import { describeBlockedSamples } from "../../../domain/orders/orderDraft";
 import { SPECIALTY_LABELS } from "../../../domain/specialties";
 import { useGuardedAction } from "../../../hooks/useGuardedAction";
+import { useIsAdmin } from "../../../hooks/useIsAdmin";
 import { useOrderDraft } from "../../../hooks/useOrderDraft";
 
 /** Says why no order can be made for the inspection. */
 function UnavailableState({ orderDraft, navigation }) {
-  const { member } = useSession();
+  const isAdmin = useIsAdmin();
   const { inspection, isOwner, items, sampleGroups } = orderDraft;
   const backAction = {
     actionTitle: "Go back",
@@ -48,7 +48,6 @@ function UnavailableState({ orderDraft, navigation }) {
       />
     );
   }
-  const isAdmin = member.role === "admin";
   const addLabAction = {
     actionTitle: "Add a lab",
     onAction: () => navigation.navigate("LabEditor", {}),

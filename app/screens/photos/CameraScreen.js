@@ -1,42 +1,37 @@
-import { useState } from "react";
-
 import CameraDeniedState from "../../../components/photos/CameraDeniedState";
 import MediaScreen from "../../../components/photos/MediaScreen";
 import PhotoCamera from "../../../components/photos/PhotoCamera";
 import CameraErrorState from "../../../components/scanner/CameraErrorState";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
-import { useServices } from "../../../context/ServicesContext";
+import { useCameraStatus } from "../../../hooks/useCameraStatus";
 import { useInspection } from "../../../hooks/useInspections";
-import { usePermission } from "../../../hooks/usePermission";
 import { useSamplesById } from "../../../hooks/usePhotos";
 
 /** The `sampleCode` parameter names a sample that is still being edited. */
 export default function CameraScreen({ navigation, route }) {
   const { inspectionId, sampleId, sampleCode } = route.params;
-  const { camera } = useServices();
   const { inspection, isLoading } = useInspection(inspectionId);
   const savedSample = useSamplesById(inspectionId).get(sampleId);
-  const permission = usePermission(camera, { shouldRequest: true });
-  const [hasCameraError, setHasCameraError] = useState(false);
+  const { status, markCameraFailed, retryCamera } = useCameraStatus();
 
-  if (isLoading || permission === null) {
+  if (isLoading || status === "loading") {
     return <MediaScreen title="Camera" onClose={navigation.goBack} />;
   }
   if (!inspection) {
     return <RecordFallbackScreen noun="inspection" />;
   }
-  if (permission !== "granted") {
+  if (status === "denied") {
     return (
       <Screen title="Camera" isEditor>
         <CameraDeniedState />
       </Screen>
     );
   }
-  if (hasCameraError) {
+  if (status === "failed") {
     return (
       <Screen title="Camera" isEditor>
-        <CameraErrorState onRetry={() => setHasCameraError(false)} />
+        <CameraErrorState onRetry={retryCamera} />
       </Screen>
     );
   }
@@ -44,7 +39,5 @@ export default function CameraScreen({ navigation, route }) {
   const sample = sampleId
     ? { id: sampleId, sampleCode: sampleCode ?? savedSample?.sampleCode }
     : null;
-  return (
-    <PhotoCamera inspection={inspection} sample={sample} onError={() => setHasCameraError(true)} />
-  );
+  return <PhotoCamera inspection={inspection} sample={sample} onError={markCameraFailed} />;
 }

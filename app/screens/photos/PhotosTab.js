@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
+import OwnerOnlyBanner from "../../../components/inspections/OwnerOnlyBanner";
 import CameraDeniedState from "../../../components/photos/CameraDeniedState";
 import FailedCapturesBanner from "../../../components/photos/FailedCapturesBanner";
 import PhotoGrid from "../../../components/photos/PhotoGrid";
-import ColleagueBanner from "../../../components/samples/ColleagueBanner";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import LoadingState from "../../../components/ui/LoadingState";
@@ -25,7 +25,7 @@ export default function PhotosTab({ inspectionId }) {
   function renderBanner() {
     const failedCaptures = items.filter((item) => item.isFailed);
     if (inspection && !isOwner) {
-      return <ColleagueBanner inspection={inspection} subject="these photos" />;
+      return <OwnerOnlyBanner inspection={inspection} subject="these photos" />;
     }
     if (failedCaptures.length > 0) {
       return <FailedCapturesBanner captures={failedCaptures} />;

@@ -11,12 +11,11 @@ import { useSession } from "../../../context/SessionContext";
 import { validateSignIn } from "../../../domain/accounts";
 import { useForm } from "../../../hooks/useForm";
 import { useSubmitKey } from "../../../hooks/useSubmitKey";
-import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { useUnsentCount } from "../../../hooks/useSyncStatus";
 import { formatCount } from "../../../utils/format";
 
 function UnsentWorkBanner({ canSync, onOpenSync }) {
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsentCount = pendingCount + failedCount;
+  const unsentCount = useUnsentCount();
 
   if (unsentCount === 0) {
     return <OnlineOnlyBanner action="delete your account" />;

@@ -15,13 +15,12 @@ import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useLicense, useLicenseActions } from "../../../hooks/useLicenses";
 import { useMember } from "../../../hooks/useMembers";
-import { useNow } from "../../../hooks/useNow";
-import { getCalendarDate } from "../../../utils/format";
+import { useToday } from "../../../hooks/useNow";
 
 const EMPTY_LICENSE = { kind: "", number: "", issuer: "", expiresOn: null };
 
 function LicenseForm({ license, memberId }) {
-  const today = getCalendarDate(useNow());
+  const today = useToday();
   const isOwn = useSession().user.uid === memberId;
   const { member: holder } = useMember(isOwn ? null : memberId);
   const { confirmAction } = useFeedback();

@@ -8,14 +8,13 @@ import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
 import { useSession } from "../../../context/SessionContext";
 import { INSPECTING_ROLES } from "../../../domain/roles";
-import { useSyncNow, useSyncStatus } from "../../../hooks/useSyncStatus";
+import { useSyncNow, useUnsentCount } from "../../../hooks/useSyncStatus";
 import { formatCount } from "../../../utils/format";
 
 export default function ProfileScreen({ navigation }) {
   const { user, member } = useSession();
   const syncNow = useSyncNow();
-  const { pendingCount, failedCount } = useSyncStatus();
-  const unsentCount = pendingCount + failedCount;
+  const unsentCount = useUnsentCount();
 
   return (
     <Screen title="Profile" onRefresh={syncNow} footer={<SignOutButton />}>

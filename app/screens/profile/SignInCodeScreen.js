@@ -8,7 +8,7 @@ import Button from "../../../components/ui/Button";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
-import { useServices } from "../../../context/ServicesContext";
+import { useCredentialActions } from "../../../hooks/useCredentialActions";
 import { useNow } from "../../../hooks/useNow";
 import { formatTime } from "../../../utils/format";
 
@@ -16,12 +16,12 @@ const EXPIRY_CHECK_INTERVAL_MS = 5000;
 const SIGN_IN_STEPS = ["Open Labbound.", "Tap “Use a sign-in code”.", "Type the code."];
 
 export default function SignInCodeScreen() {
-  const { callFunction } = useServices();
+  const { createSignInCode } = useCredentialActions();
   const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
   const [signInCode, setSignInCode] = useState(null);
 
-  async function createCode() {
-    setSignInCode(await callFunction("createSignInCode"));
+  async function handleCreate() {
+    setSignInCode(await createSignInCode());
   }
 
   function describeValidity({ expiresAt }) {
@@ -36,7 +36,7 @@ export default function SignInCodeScreen() {
         <Button
           title={signInCode ? "Create a new code" : "Create a code"}
           variant={signInCode ? "secondary" : "primary"}
-          onPress={createCode}
+          onPress={handleCreate}
         />
       }
     >

@@ -6,15 +6,13 @@ import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { validateSite } from "../../../domain/sites";
-import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useCloseEditor } from "../../../hooks/useCloseEditor";
 import { useForm } from "../../../hooks/useForm";
 import { useSite, useSiteActions } from "../../../hooks/useSites";
 
 function SiteForm({ site, initialName, isForInspection }) {
   const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
   const { createSite, updateSite } = useSiteActions();
   const form = useForm({
     initialValues: {
@@ -27,17 +25,12 @@ function SiteForm({ site, initialName, isForInspection }) {
     validate: validateSite,
     onSubmit: handleSubmit,
   });
-  const { releaseGuard } = useDiscardGuard(form.isDirty);
+  const closeEditor = useCloseEditor(form.isDirty);
 
   async function handleSubmit(values) {
     const savedSite = await (site ? updateSite(site.id, values) : createSite(values));
-    showSuccess("Site saved");
-    releaseGuard();
-    if (isForInspection) {
-      navigation.popTo("InspectionSetup", { siteId: savedSite.id });
-    } else {
-      navigation.goBack();
-    }
+    const returnToSetup = () => navigation.popTo("InspectionSetup", { siteId: savedSite.id });
+    closeEditor("Site saved", isForInspection ? returnToSetup : navigation.goBack);
   }
 
   return (

@@ -1,10 +1,10 @@
 import { memo } from "react";
 
-import FieldFrame from "../form/FieldFrame";
 import SegmentedControl from "../ui/SegmentedControl";
+import FieldFrame from "./FieldFrame";
 
-/** A labelled choice among a few `options` that takes one tap, where a picker takes three. */
-function ChoiceField({ options, value, onChange, ...frameProps }) {
+/** A labelled SegmentedControl. Use SelectField when `options` do not fit in two rows. */
+function ChoiceField({ options, value, onChange, isReadOnly, ...frameProps }) {
   return (
     <FieldFrame {...frameProps}>
       <SegmentedControl
@@ -13,6 +13,7 @@ function ChoiceField({ options, value, onChange, ...frameProps }) {
         value={value}
         onChange={onChange}
         hasError={Boolean(frameProps.error)}
+        isDisabled={isReadOnly}
       />
     </FieldFrame>
   );

@@ -1,7 +1,7 @@
 import Banner from "../ui/Banner";
 
 /** Explains why `subject`, such as "this sample", is read-only in a colleague's inspection. */
-export default function ColleagueBanner({ inspection, subject }) {
+export default function OwnerOnlyBanner({ inspection, subject }) {
   return (
     <Banner
       icon="lock-closed-outline"

@@ -1,5 +1,5 @@
-import Card from "../ui/Card";
-import DetailRow from "../ui/DetailRow";
+import Card from "./Card";
+import DetailRow from "./DetailRow";
 
 /** A card with a read-only row for each entry of `valuesByLabel` that has a value. */
 export default function DetailCard({ valuesByLabel, children }) {

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import FieldFrame from "../form/FieldFrame";
-import PickerButton from "../form/PickerButton";
 import SearchSheet from "../ui/SearchSheet";
+import FieldFrame from "./FieldFrame";
+import PickerButton from "./PickerButton";
 
 /** A required field whose `value` is picked in a SearchSheet, which takes the remaining props. */
 export default function SearchField({ label, options, value, error, onChange, ...sheetProps }) {

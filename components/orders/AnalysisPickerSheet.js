@@ -16,7 +16,7 @@ function buildAnalysisOptions(items) {
 }
 
 /** Picks an analysis for one or more draft `items`. It is open while mounted. */
-export default function AnalysisSheet({ items, onSelect, onClose }) {
+export default function AnalysisPickerSheet({ items, onSelect, onClose }) {
   const currentCodes = uniq(items.map((item) => item.analysis?.code));
   const subject = items.length === 1 ? items[0].sample.sampleCode : "all samples";
 

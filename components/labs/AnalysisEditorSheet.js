@@ -26,7 +26,13 @@ const DISCARD_CONFIRMATION = {
 };
 
 /** Edits one analysis of an unsaved lab. It is open while mounted; a new one has no `onRemove`. */
-export default function AnalysisSheet({ analysis, otherAnalyses, onSave, onRemove, onClose }) {
+export default function AnalysisEditorSheet({
+  analysis,
+  otherAnalyses,
+  onSave,
+  onRemove,
+  onClose,
+}) {
   const { confirmAction } = useFeedback();
   const form = useForm({
     initialValues: analysis,

@@ -1,0 +1,27 @@
+import { useState } from "react";
+
+import { useServices } from "../context/ServicesContext";
+import { usePermission } from "./usePermission";
+
+function getCameraStatus(permission, hasFailed) {
+  if (permission === null) {
+    return "loading";
+  }
+  if (permission !== "granted") {
+    return "denied";
+  }
+  return hasFailed ? "failed" : "ready";
+}
+
+/** Requests the camera permission on mount. `status` is loading, denied, failed or ready. */
+export function useCameraStatus() {
+  const { camera } = useServices();
+  const permission = usePermission(camera, { shouldRequest: true });
+  const [hasFailed, setHasFailed] = useState(false);
+
+  return {
+    status: getCameraStatus(permission, hasFailed),
+    markCameraFailed: () => setHasFailed(true),
+    retryCamera: () => setHasFailed(false),
+  };
+}
