@@ -4,6 +4,7 @@ import { boolean, number, object, string } from "yup";
 
 import { formatCount, formatNumber, joinParts } from "../utils/format";
 import { findNextCode, getCodeSortKey, normalizeSampleCode } from "./samples/codes";
+import { isFieldBlank } from "./samples/types";
 import { getSchemaErrors, notesSchema, shortTextSchema } from "./validation";
 
 export const MATERIAL_CLASS_LABELS = {
@@ -71,7 +72,7 @@ function sortByAreaCode(areas) {
 
 /** Returns whether `sample` counts toward a minimum. A duplicate repeats another sample. */
 function isCountedSample(sample) {
-  return sample.purpose !== "duplicate" && sample.purpose !== "field_blank";
+  return sample.purpose !== "duplicate" && !isFieldBlank(sample);
 }
 
 /** Returns `{ area, sampleCount, minimumCount, isComplete }` for each area, in code order. */

@@ -89,7 +89,7 @@ export function validateAnalysis(analysis, otherAnalyses) {
   return duplicate ? { ...errors, code: `${duplicate.name} already has this code` } : errors;
 }
 
-/** Reports the first problem in the list as the error of the `analyses` field. */
+/** Reports the first error in `analyses` as the error of the `analyses` field. */
 export function validateLabAnalyses(analyses) {
   if (!Array.isArray(analyses) || analyses.length === 0) {
     return { analyses: "Add at least one analysis" };

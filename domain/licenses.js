@@ -1,21 +1,16 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import sortBy from "lodash/sortBy";
 import trim from "lodash/trim";
 import { object, string } from "yup";
 
 import { formatCount } from "../utils/format";
+import { isCalendarDate } from "./calendarDates";
 import { getSchemaErrors, shortTextSchema } from "./validation";
 
 export const EXPIRY_WARNING_DAY_COUNT = 60;
 
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const EXPIRY_DATE_MESSAGE = "Choose the expiration date";
-
-function isCalendarDate(text) {
-  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
-}
 
 const licenseSchema = object({
   memberId: shortTextSchema.required("Choose whose license this is"),

@@ -1,3 +1,5 @@
+import { isCalendarDate } from "./calendarDates";
+
 export const CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 
 const RADIX = CROCKFORD_ALPHABET.length;
@@ -11,7 +13,7 @@ export function formatNumberSuffix(installationCode, counter) {
 
 /** Returns "270108-A301" for the calendar date "2027-01-08" and the suffix "A301". */
 export function formatInspectionNumber(date, suffix) {
-  if (!/^\d{4}-\d{2}-\d{2}$/.test(date)) {
+  if (!isCalendarDate(date)) {
     throw new RangeError(`date must have the form YYYY-MM-DD, received ${date}`);
   }
   return `${date.slice(2).replace(/-/g, "")}-${suffix}`;

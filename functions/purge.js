@@ -25,7 +25,7 @@ async function purgeChildRows(table, inspection, purgeRow) {
 }
 
 // The row first becomes a tombstone, which releases its file. It is deleted last, so a retry of an
-// interrupted purge still finds the key.
+// interrupted purge can read its remoteKey.
 async function purgePhotoRow(reference, { remoteKey }) {
   if (remoteKey) {
     await reference.set({ deleted: true }, { merge: true });

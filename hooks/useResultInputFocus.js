@@ -2,7 +2,7 @@ import findIndex from "lodash/findIndex";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { isTypedInList } from "../domain/results/resultDraft";
+import { hasSingleValue } from "../domain/results/resultDraft";
 
 /**
  * Moves focus between the result inputs of a CardList, whose recycled cells are neither all mounted
@@ -27,7 +27,7 @@ export function useResultInputFocus(listRef, evaluations) {
     async (sampleId) => {
       const rows = evaluationsRef.current;
       const rowIndex = rows.findIndex(({ line }) => line.sampleId === sampleId);
-      const nextIndex = findIndex(rows, isTypedInList, rowIndex + 1);
+      const nextIndex = findIndex(rows, hasSingleValue, rowIndex + 1);
       if (nextIndex === -1) {
         Keyboard.dismiss();
         return;

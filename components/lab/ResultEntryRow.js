@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { NUMERIC_QUALIFIERS } from "../../domain/results/findings";
 import { formatFindingName, formatResultLines } from "../../domain/results/formatFinding";
 import { formatLineDetails, formatLineTitle } from "../../domain/results/formatSampleLine";
-import { isTypedInList } from "../../domain/results/resultDraft";
+import { hasSingleValue } from "../../domain/results/resultDraft";
 import { SPACING } from "../../styles/theme";
 import FieldError from "../form/FieldError";
 import AppText from "../ui/AppText";
@@ -38,7 +38,7 @@ function ResultEntryRow({
   const { sampleId, sampleCode } = line;
   const [isFocused, setIsFocused] = useState(false);
   const visibleError = isSubmitted || (!isFocused && !isBlank) ? error : null;
-  const hasInputs = isTypedInList(evaluation) || (isFocused && isBlank);
+  const hasInputs = hasSingleValue(evaluation) || (isFocused && isBlank);
   const resultText = result && describeResult(result);
   return (
     <View>

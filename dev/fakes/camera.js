@@ -1,7 +1,7 @@
 import { createEmitter } from "../../utils/emitter";
 import { createFakePermission } from "./permission";
 
-/** The camera without its view. `showBarcode` holds a barcode in front of the mounted view. */
+/** The camera without its view. `showBarcode` emits a barcode event to the mounted view. */
 export function createFakeCamera() {
   const barcodes = createEmitter();
   return {

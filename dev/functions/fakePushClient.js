@@ -9,13 +9,13 @@ const UNREGISTERED_DEVICE_RESPONSE = {
 /**
  * Implements the part of expo-server-sdk's client that the functions use. Each message is stored in
  * the recordedPushMessages collection, where a test in another process can read it. A token that
- * contains "dead-ticket" or "dead-receipt" gets DeviceNotRegistered at that stage.
+ * contains "unregistered-ticket" or "unregistered-receipt" gets DeviceNotRegistered at that stage.
  */
 export function createFakePushClient() {
   const recordedMessages = firestore.collection("recordedPushMessages");
 
   async function recordMessage(message) {
-    if (message.to.includes("dead-ticket")) {
+    if (message.to.includes("unregistered-ticket")) {
       return UNREGISTERED_DEVICE_RESPONSE;
     }
     const { id } = await recordedMessages.add(message);
@@ -24,8 +24,8 @@ export function createFakePushClient() {
 
   async function getReceiptEntry(ticketId) {
     const snapshot = await recordedMessages.doc(ticketId).get();
-    const isDead = snapshot.get("to").includes("dead-receipt");
-    return [ticketId, isDead ? UNREGISTERED_DEVICE_RESPONSE : { status: "ok" }];
+    const isUnregistered = snapshot.get("to").includes("unregistered-receipt");
+    return [ticketId, isUnregistered ? UNREGISTERED_DEVICE_RESPONSE : { status: "ok" }];
   }
 
   return {

@@ -6,7 +6,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_WINDOW_WIDTH = 1100;
 const PERMISSION_NAMES = ["camera", "location", "notifications"];
 
-/** A panel beside the app for what a phone's surroundings decide: signal, permissions, barcodes. */
+/** A panel beside the app that controls the fake network, permissions and barcode scanner. */
 export default function DeviceControls({ services }) {
   const { appState, camera, network } = services;
   const { width } = useWindowDimensions();

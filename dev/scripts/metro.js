@@ -7,7 +7,7 @@ export const PHONE_METRO_PORT = 8081;
 export const PREVIEW_PORT = 8082;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
-// Nothing that these scripts ask of the Expo CLI needs Expo's servers.
+// No Expo CLI command in these scripts requires Expo's servers.
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 const PREVIEW_LOG_PATH = "preview.log";

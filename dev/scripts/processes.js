@@ -42,13 +42,13 @@ async function exitScript(exitCode) {
   }
 }
 
-/** Runs `main`. When it settles or a stop signal arrives, stops every child process and exits. */
-export async function runScript(main) {
+/** Runs `runTask`. When it settles or a stop signal arrives, stops each child process and exits. */
+export async function runScript(runTask) {
   for (const signal of STOP_SIGNALS) {
     process.on(signal, () => exitScript(SIGNAL_EXIT_CODE_BASE + constants.signals[signal]));
   }
   try {
-    await main();
+    await runTask();
     await exitScript(0);
   } catch (error) {
     if (!isExiting) {

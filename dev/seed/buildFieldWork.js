@@ -2,13 +2,12 @@ import { addMinutes } from "date-fns/addMinutes";
 import { set as setDateFields } from "date-fns/set";
 import { subBusinessDays } from "date-fns/subBusinessDays";
 import pick from "lodash/pick";
-import { randomUUID } from "node:crypto";
 
-import { buildMediaKey } from "../../domain/media";
+import { buildLicenseFields } from "../../domain/inspections";
 import { formatInspectionNumber } from "../../domain/recordNumbers";
 import { calculateArea, calculateVolume } from "../../domain/samples/measurements";
 import { getCalendarDate } from "../../utils/format";
-import { buildOwnedRow } from "./ownedRows";
+import { buildOwnedRow, createMediaKey } from "./ownedRows";
 import { PHOTO_SIZE } from "./photoFiles";
 
 const MINUTES_BETWEEN_SAMPLES = 11;
@@ -48,15 +47,13 @@ function getStartTime(job, now) {
   return setDateFields(day, { hours: 9, minutes: 0, seconds: 0, milliseconds: 0 });
 }
 
-function buildInspection(job, { firm, now, issueSuffix }) {
-  const { member } = firm.users[job.user];
-  const site = firm.sites[job.site];
+function buildInspection(job, { team, now, issueSuffix }) {
+  const { member } = team.users[job.user];
+  const site = team.sites[job.site];
   const startTime = getStartTime(job, now);
   const date = getCalendarDate(startTime);
   const { status = "completed", licenses: licenseNames = [] } = job;
-  const licenses = licenseNames.map((name) =>
-    pick(firm.licenses[name], ["id", "kind", "number", "issuer", "expiresOn"]),
-  );
+  const licenses = licenseNames.map((name) => team.licenses[name]);
   const endTime = addMinutes(startTime, JOB_DURATION_MINUTES);
   return buildOwnedRow(member, startTime, {
     siteId: site.id,
@@ -71,8 +68,7 @@ function buildInspection(job, { firm, now, issueSuffix }) {
     status,
     completedAt: status === "completed" ? endTime.toISOString() : null,
     answers: job.answers,
-    licenseIds: licenses.map(({ id }) => id),
-    licenses,
+    ...buildLicenseFields(licenses),
   });
 }
 
@@ -96,11 +92,10 @@ function buildSample({ member, inspection, areas }, description, index) {
 function buildPhoto({ member, inspection, site, samples }, { caption, sampleIndex }) {
   const sample = samples[sampleIndex];
   const takenTime = addMinutes((sample ?? inspection).createdAt, 1);
-  const keyParts = { orgId: member.orgId, kind: "photo", uid: member.id, id: randomUUID() };
   return buildOwnedRow(member, takenTime, {
     inspectionId: inspection.id,
     sampleId: sample?.id ?? null,
-    remoteKey: buildMediaKey(keyParts),
+    remoteKey: createMediaKey(member, "photo"),
     takenAt: takenTime.toISOString(),
     lat: site.lat,
     lng: site.lng,
@@ -111,8 +106,8 @@ function buildPhoto({ member, inspection, site, samples }, { caption, sampleInde
 
 /** Returns `{ inspection, areas, samples, photos }`, with the arrays in the job's order. */
 export function buildFieldWork(job, context) {
-  const { member } = context.firm.users[job.user];
-  const site = context.firm.sites[job.site];
+  const { member } = context.team.users[job.user];
+  const site = context.team.sites[job.site];
   const inspection = buildInspection(job, context);
   const areas = (job.areas ?? []).map((fields) => {
     const area = { ...AREA_DEFAULTS, ...fields, inspectionId: inspection.id };

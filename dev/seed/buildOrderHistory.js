@@ -4,25 +4,21 @@ import { parseISO } from "date-fns/parseISO";
 import { set as setDateFields } from "date-fns/set";
 import { randomUUID } from "node:crypto";
 
-import { buildMediaKey } from "../../domain/media";
 import { buildOrder, buildSampleLine } from "../../domain/orders/buildOrder";
 import { getDueDate } from "../../domain/orders/dueDate";
 import { applyOrderCommand } from "../../domain/orders/transitions";
 import { formatOrderNumber } from "../../domain/recordNumbers";
 import { drawLabReport } from "./drawLabReport";
 import { drawSignature } from "./drawSignature";
+import { createMediaKey } from "./ownedRows";
 
 const MINUTES_UNTIL_SIGNING = 372;
 const MINUTES_BETWEEN_ORDERS = 36;
 
-function createMediaKey({ orgId, id: uid }, kind) {
-  return buildMediaKey({ orgId, kind, uid, id: randomUUID() });
-}
-
-function buildQueuedOrder({ job, fieldWork, lab, description, index }, { firm, issueSuffix }) {
+function buildQueuedOrder({ job, fieldWork, lab, description, index }, { team, issueSuffix }) {
   const { inspection, areas, samples } = fieldWork;
-  const { organization } = firm;
-  const { member } = firm.users[job.user];
+  const { organization } = team;
+  const { member } = team.users[job.user];
   const sampleLines = samples.map((sample, sampleIndex) =>
     buildSampleLine({
       sample,
@@ -129,7 +125,7 @@ const STEPS_BY_STATUS = {
  * Resolves to `{ order, statusEvents, results, files }`.
  */
 export async function buildOrderHistory({ job, fieldWork, description, index }, context) {
-  const { labs, users } = context.firm;
+  const { labs, users } = context.team;
   const lab = labs[description.lab ?? "brookfield"];
   const labMember = Object.values(users).find(({ member }) => member.labId === lab.id).member;
   const inspector = users[job.user].member;

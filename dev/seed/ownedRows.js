@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { buildMediaKey } from "../../domain/media";
+
 /** Returns a row as `member`'s device would have created it at `time`. */
 export function buildOwnedRow(member, time, fields) {
   const createdAt = new Date(time).getTime();
@@ -12,4 +14,9 @@ export function buildOwnedRow(member, time, fields) {
     deleted: false,
     ...fields,
   };
+}
+
+/** Returns a new key for a file of `kind` that `member` uploads. */
+export function createMediaKey(member, kind) {
+  return buildMediaKey({ orgId: member.orgId, kind, uid: member.id, id: randomUUID() });
 }

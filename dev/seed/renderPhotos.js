@@ -16,7 +16,7 @@ async function renderScene(page, fileName) {
   await page.screenshot({ path: getPhotoPath(path.parse(fileName).name), quality: JPEG_QUALITY });
 }
 
-async function main() {
+async function renderPhotos() {
   const fileNames = await readdir(PHOTO_DIRECTORY);
   const browser = await launchChromium();
   try {
@@ -30,4 +30,4 @@ async function main() {
   }
 }
 
-main();
+renderPhotos();

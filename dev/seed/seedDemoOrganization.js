@@ -7,7 +7,7 @@ import { parseMediaKey } from "../../domain/media";
 import { formatNumberSuffix } from "../../domain/recordNumbers";
 import { requestMediaAs, writeRows } from "../emulatorAdmin";
 import { buildJobRecords } from "./buildJobRecords";
-import { createFirm } from "./createFirm";
+import { createTeam } from "./createTeam";
 import { ASBESTOS_JOBS } from "./jobs/asbestos";
 import { HYGIENE_JOBS } from "./jobs/hygiene";
 import { LEAD_JOBS } from "./jobs/lead";
@@ -37,8 +37,8 @@ function createSuffixIssuer() {
   };
 }
 
-async function buildAllJobRecords(firm, now) {
-  const context = { firm, now, issueSuffix: createSuffixIssuer() };
+async function buildAllJobRecords(team, now) {
+  const context = { team, now, issueSuffix: createSuffixIssuer() };
   const jobNames = orderBy(Object.keys(JOBS), (name) => JOBS[name].businessDaysAgo, "desc");
   const recordsByJob = {};
   for (const name of jobNames) {
@@ -65,13 +65,13 @@ async function uploadFile(users, { mediaKey, bytes }) {
   }
 }
 
-async function writeRecords(firm, jobRecords) {
+async function writeRecords(team, jobRecords) {
   for (const file of jobRecords.flatMap(({ files }) => files)) {
-    await uploadFile(firm.users, file);
+    await uploadFile(team.users, file);
   }
-  await writeRows("organizations", [firm.organization]);
+  await writeRows("organizations", [team.organization]);
   for (const table of ["labs", "licenses", "sites"]) {
-    await writeRows(table, Object.values(firm[table]));
+    await writeRows(table, Object.values(team[table]));
   }
   for (const table of JOB_TABLES) {
     const rows = jobRecords.flatMap(({ rowsByTable }) => rowsByTable[table]);
@@ -79,13 +79,13 @@ async function writeRecords(firm, jobRecords) {
   }
 }
 
-function collectIds(firm, recordsByJob) {
+function collectIds(team, recordsByJob) {
   const getIdsByJob = (table) =>
     mapValues(recordsByJob, ({ rowsByTable }) => rowsByTable[table].map(({ id }) => id));
   return {
-    labs: mapValues(firm.labs, "id"),
-    licenses: mapValues(firm.licenses, "id"),
-    sites: mapValues(firm.sites, "id"),
+    labs: mapValues(team.labs, "id"),
+    licenses: mapValues(team.licenses, "id"),
+    sites: mapValues(team.sites, "id"),
     inspections: mapValues(getIdsByJob("inspections"), ([id]) => id),
     samples: getIdsByJob("samples"),
     homogeneousAreas: getIdsByJob("homogeneousAreas"),
@@ -102,8 +102,8 @@ export async function seedDemoOrganization({
   emailDomain = `northgate-${randomUUID().slice(0, 6)}.example`,
 } = {}) {
   const now = new Date();
-  const firm = await createFirm({ emailDomain, now });
-  const recordsByJob = await buildAllJobRecords(firm, now);
-  await writeRecords(firm, Object.values(recordsByJob));
-  return { orgId: firm.organization.id, users: firm.users, ids: collectIds(firm, recordsByJob) };
+  const team = await createTeam({ emailDomain, now });
+  const recordsByJob = await buildAllJobRecords(team, now);
+  await writeRecords(team, Object.values(recordsByJob));
+  return { orgId: team.organization.id, users: team.users, ids: collectIds(team, recordsByJob) };
 }

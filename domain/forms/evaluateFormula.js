@@ -5,7 +5,7 @@ const RELATIVE_TOLERANCE = 1e-14;
 const DIVISION_BY_ZERO_MESSAGE = "Can't divide by zero. Check the values this is calculated from.";
 const NO_RESULT_MESSAGE = "There is no result for these values. Check them.";
 
-// 0.1 + 0.2 - 0.3 must be exactly 0, or a division by it would give a huge number and no error.
+// 0.1 + 0.2 - 0.3 must be exactly 0, or a division by it would return about 1e16 with no error.
 function addNumbers(left, right) {
   const sum = left + right;
   return Math.abs(sum) < Math.abs(left) * RELATIVE_TOLERANCE ? 0 : sum;

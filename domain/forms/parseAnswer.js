@@ -1,6 +1,4 @@
-import { isValid } from "date-fns/isValid";
-import { parseISO } from "date-fns/parseISO";
-
+import { isCalendarDate } from "../calendarDates";
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from "../limits";
 import { parseDecimal } from "../numbers";
 import { getLengthMessage } from "../validation";
@@ -61,9 +59,7 @@ export function isFieldValue(field, value) {
     case "multiselect":
       return field.options.includes(value);
     case "date":
-      return (
-        typeof value === "string" && /^\d{4}-\d\d-\d\d$/.test(value) && isValid(parseISO(value))
-      );
+      return isCalendarDate(value);
     default:
       return typeof value === "string";
   }
@@ -86,7 +82,7 @@ function getAnswerError(field, answer) {
 
 /**
  * Returns `{ value, error }` for a stored `answer`; `value` is null when it is blank or invalid.
- * A number field stores text that does not parse ("-", "15abc") as typed, so it is never lost.
+ * A number field stores text that does not parse ("-", "15abc") as typed, to preserve it.
  */
 export function parseAnswer(field, answer) {
   if (isBlankAnswer(answer)) {

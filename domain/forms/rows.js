@@ -17,7 +17,7 @@ export function buildNextRow(section, previousAnswers, rowId) {
 
 function assertBelowRowLimit(rows) {
   if (rows.length >= MAX_REPEATING_ROWS) {
-    throw new AppError(`Row count ${rows.length} is at the limit`, {
+    throw new AppError(`rows.length must be below ${MAX_REPEATING_ROWS}, received ${rows.length}`, {
       code: "resource-exhausted",
       reason: "too_many_rows",
       userMessage: `${ROW_LIMIT_MESSAGE}. Start another inspection for the rest.`,
@@ -25,7 +25,7 @@ function assertBelowRowLimit(rows) {
   }
 }
 
-/** Returns the stored `rows` with `row` appended, or in place of the one that has its `rowId`. */
+/** Returns the stored `rows` with `row` appended, or replacing the one with the same `rowId`. */
 export function upsertRow(rows, row) {
   if (rows.some(({ rowId }) => rowId === row.rowId)) {
     return rows.map((storedRow) => (storedRow.rowId === row.rowId ? row : storedRow));
@@ -44,8 +44,8 @@ function isEnteredNumber(field) {
   return field.type === "number" && !field.formula;
 }
 
-// Text and options describe themselves, and so does a number whose unit no other field shares.
-// A label as short as "PM2.5" takes little room, so it is always shown.
+// Text, options and a number whose unit is unique in its section need no label.
+// A number's label of up to MAX_SHORT_LABEL_LENGTH characters, such as "PM2.5", is always shown.
 function formatDetail(section, state) {
   const { field } = state;
   const isUnitAmbiguous =

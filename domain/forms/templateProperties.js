@@ -89,7 +89,7 @@ function getPropertyMessage(definition, name, rule) {
   const value = definition[name] ?? null;
   if (rule.types && !rule.types.includes(definition.type)) {
     const isUnused = value === null || (name === "options" && isEqual(value, []));
-    // An invalid type has its own message, and says nothing about the other properties.
+    // An invalid type has its own message, so type-specific properties are not checked.
     return isUnused || !FIELD_TYPES.includes(definition.type)
       ? null
       : `"${name}" applies only to ${rule.types.join(" and ")} fields`;

@@ -14,7 +14,7 @@ const FROZEN_SAMPLE_FIELDS = [
   "homogeneousAreaId",
 ];
 
-/** Returns the order's own copy of `sample`, which is all that the lab sees of it. */
+/** Returns the order's own copy of `sample`, the only sample data that the lab can read. */
 export function buildSampleLine({ sample, analysis, homogeneousArea = null }) {
   const sampleLine = {
     sampleId: sample.id,
@@ -43,6 +43,18 @@ export function findChangedSampleCodes(sampleLines, samples) {
   return sampleLines
     .filter((sampleLine) => !isLineCurrent(sampleLine, samplesById.get(sampleLine.sampleId)))
     .map((sampleLine) => sampleLine.sampleCode);
+}
+
+/** Returns the fields that the lab's commands set, with their values before receipt. */
+export function buildInitialLabFields() {
+  return {
+    receivedAt: null,
+    receivedByName: null,
+    receivedNote: null,
+    sampleConditions: {},
+    revision: 0,
+    reports: [],
+  };
 }
 
 /**
@@ -94,11 +106,6 @@ export function buildOrder({
     createdAt,
     sampleLines,
     submittedAt: null,
-    receivedAt: null,
-    receivedByName: null,
-    receivedNote: null,
-    sampleConditions: {},
-    revision: 0,
-    reports: [],
+    ...buildInitialLabFields(),
   };
 }

@@ -19,7 +19,7 @@ export function formatAddressInline(address) {
 
 /**
  * Returns the texts of an order's label, for the screen and for print. A carrier needs the whole
- * address, so long text sets `isCompact`, which selects a smaller type size, and is never cut.
+ * address, so long text sets `isCompact`, which selects a smaller font, and is never truncated.
  */
 export function describeShippingLabel(order) {
   const addressLines = splitAddress(order.labAddress);

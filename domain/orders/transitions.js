@@ -2,7 +2,9 @@ import clamp from "lodash/clamp";
 import isEqual from "lodash/isEqual";
 
 import { AppError } from "../errors";
+import { createFinding } from "../results/findings";
 import { trimToNull } from "../validation";
+import { buildInitialLabFields } from "./buildOrder";
 
 const REJECTION_MESSAGES_BY_STATUS = {
   queued: "This order hasn't been submitted yet.",
@@ -37,12 +39,7 @@ function planSubmission(order, { at }) {
   const changes = {
     status: "submitted",
     submittedAt: at,
-    receivedAt: null,
-    receivedByName: null,
-    receivedNote: null,
-    sampleConditions: {},
-    revision: 0,
-    reports: [],
+    ...buildInitialLabFields(),
   };
   return { changes };
 }
@@ -104,18 +101,6 @@ function planAnalysis(order) {
   return { changes: { status: "in_analysis" } };
 }
 
-function buildStoredFinding(finding) {
-  return {
-    value: finding.value ?? null,
-    unit: finding.unit ?? null,
-    belowDetection: finding.belowDetection === true,
-    qualifier: finding.qualifier,
-    analyte: finding.analyte ?? null,
-    layer: finding.layer ?? null,
-    rating: finding.rating ?? null,
-  };
-}
-
 function buildResultRow(order, report, result) {
   return {
     id: `${order.id}_${report.revision}_${result.sampleId}`,
@@ -128,7 +113,7 @@ function buildResultRow(order, report, result) {
     resultFileKey: report.resultFileKey,
     disposition: result.disposition,
     comment: trimToNull(result.comment),
-    findings: result.findings.map(buildStoredFinding),
+    findings: result.findings.map(createFinding),
   };
 }
 
@@ -137,7 +122,7 @@ export function isReportPosted(order, commandId) {
   return order.reports.some((report) => report.commandId === commandId);
 }
 
-/** Throws unless `order` can take a report that was prepared against `expectedRevision`. */
+/** Throws unless `order` accepts a report that was prepared against `expectedRevision`. */
 export function assertAcceptsReport(order, expectedRevision) {
   assertStatus(order, ["in_analysis", "results_posted"]);
   if (expectedRevision !== order.revision) {

@@ -1,3 +1,5 @@
+import pickBy from "lodash/pickBy";
+
 import { formatCount } from "../../utils/format";
 import { MAX_NOTES_LENGTH, MAX_SAMPLES_PER_ORDER } from "../limits";
 import { getLengthMessage } from "../validation";
@@ -54,5 +56,5 @@ export function validateOrder(order, lab) {
     signatureImageKey: order.signatureImageKey ? null : "Sign to relinquish the samples",
     notes: order.notes?.length > MAX_NOTES_LENGTH ? getLengthMessage(MAX_NOTES_LENGTH) : null,
   };
-  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message !== null));
+  return pickBy(errors);
 }

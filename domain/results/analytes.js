@@ -62,10 +62,10 @@ export function classifyAnalyte(analyte, substance) {
   if (substance === "lead") {
     return LEAD_PATTERN.test(analyte) ? "regulated" : "unknown";
   }
-  const namesAsbestos = ASBESTOS_PATTERN.test(analyte.replace(/non[- ]?asbestos/i, ""));
-  const namesOtherMaterial = NON_ASBESTOS_PATTERN.test(analyte);
-  if (namesAsbestos === namesOtherMaterial) {
+  const matchesAsbestos = ASBESTOS_PATTERN.test(analyte.replace(/non[- ]?asbestos/i, ""));
+  const matchesOtherMaterial = NON_ASBESTOS_PATTERN.test(analyte);
+  if (matchesAsbestos === matchesOtherMaterial) {
     return "unknown";
   }
-  return namesAsbestos ? "regulated" : "unrelated";
+  return matchesAsbestos ? "regulated" : "unrelated";
 }

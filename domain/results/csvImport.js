@@ -50,6 +50,16 @@ function createLineFinder(sampleLines) {
     linesBySpreadsheetCode.get(getSpreadsheetCode(code));
 }
 
+function groupRowsByLine(rows, order, findLine) {
+  const rowsByLine = new Map(order.sampleLines.map((line) => [line, []]));
+  const unmatchedRows = [];
+  for (const row of rows) {
+    const targetRows = rowsByLine.get(findLine(row.sampleCode)) ?? unmatchedRows;
+    targetRows.push(row);
+  }
+  return { rowsByLine, unmatchedRows };
+}
+
 function combineRows(line, rows) {
   const parsedResults = rows.map((row) => ({
     disposition: row.disposition,
@@ -61,7 +71,7 @@ function combineRows(line, rows) {
 
 /**
  * Matches the output of `parseResultsCsv` to the lines of `order`. A sample with any invalid row
- * is left out whole, because its remaining layers alone could read as negative.
+ * is omitted entirely, because its remaining layers alone could be interpreted as negative.
  *
  * @returns {{ matches: { line: object, result: object }[], errors: object[],
  *   unmatchedRows: object[], missingLines: object[] }} `missingLines` have no result in the file.
@@ -70,12 +80,7 @@ export function matchCsvRows(parsedCsv, order) {
   const findLine = createLineFinder(order.sampleLines);
   const errors = parsedCsv.errors.filter((error) => !(error.isBlank && findLine(error.sampleCode)));
   const invalidLines = new Set(errors.map((error) => findLine(error.sampleCode ?? "")));
-  const rowsByLine = new Map(order.sampleLines.map((line) => [line, []]));
-  const unmatchedRows = [];
-  for (const row of parsedCsv.rows) {
-    const targetRows = rowsByLine.get(findLine(row.sampleCode)) ?? unmatchedRows;
-    targetRows.push(row);
-  }
+  const { rowsByLine, unmatchedRows } = groupRowsByLine(parsedCsv.rows, order, findLine);
 
   const matches = [];
   const missingLines = [];

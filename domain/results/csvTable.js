@@ -100,7 +100,7 @@ function isRepeatedHeader({ sampleCode, text }) {
 
 /**
  * Splits CSV text into records of trimmed text keyed by field, skipping title rows, empty rows and
- * repeated headers. Returns `{ delimiter, records }`, or `{ error }` when no row can be trusted.
+ * repeated headers. Returns `{ delimiter, records }`, or `{ error }` when the file is invalid.
  */
 export function readCsvTable(csvText) {
   // UTF-16 text and spreadsheet workbooks contain NUL characters when they are read as UTF-8.

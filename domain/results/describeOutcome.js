@@ -1,8 +1,6 @@
+import { isFieldBlank } from "../samples/types";
 import { isMoldMethod } from "./analytes";
 import { BULK_ASBESTOS_LIMIT } from "./referenceLimits";
-
-export const POINT_COUNT_NOTE =
-  "Trace is a detection. A point count may be required (40 CFR 61.141).";
 
 const INDETERMINATE = { outcomeLabel: "Indeterminate", tone: "warning" };
 
@@ -32,7 +30,7 @@ function getUncomparedLabel({ line, result }) {
   if (result.disposition !== "analyzed") {
     return "Not analyzed";
   }
-  if (line.purpose === "field_blank") {
+  if (isFieldBlank(line)) {
     return "Not compared";
   }
   return isMoldMethod(line.method) ? "No federal limit" : "No reference limit";

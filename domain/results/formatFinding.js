@@ -2,10 +2,10 @@ import { formatNumber } from "../../utils/format";
 import { formatUnitSuffix } from "../numbers";
 import { DISPOSITION_LABELS } from "./findings";
 
-// A reported value is never rounded: 0.0104 f/cc must not read as the limit of 0.01.
+// A reported value is never rounded: 0.0104 f/cc must not be displayed as the limit of 0.01.
 const MAX_FRACTION_DIGITS = 20;
 
-const WORDS_BY_QUALIFIER = { none_detected: "None detected", trace: "Trace" };
+const LABELS_BY_QUALIFIER = { none_detected: "None detected", trace: "Trace" };
 const SIGNS_BY_QUALIFIER = { measured: "", below_detection_limit: "<", greater_than: ">" };
 
 /** Returns `{ valueText, unitText }`: "<2.5" and "µg/ft²", "Trace" and "(<1%)", "High" and null. */
@@ -14,9 +14,12 @@ export function getFindingParts({ qualifier, value, unit, rating }) {
     return { valueText: rating, unitText: null };
   }
   const numberText = value === null ? null : formatNumber(value, MAX_FRACTION_DIGITS);
-  const word = WORDS_BY_QUALIFIER[qualifier];
-  if (word) {
-    return { valueText: word, unitText: numberText && `(<${numberText}${formatUnitSuffix(unit)})` };
+  const qualifierLabel = LABELS_BY_QUALIFIER[qualifier];
+  if (qualifierLabel) {
+    return {
+      valueText: qualifierLabel,
+      unitText: numberText && `(<${numberText}${formatUnitSuffix(unit)})`,
+    };
   }
   return { valueText: `${SIGNS_BY_QUALIFIER[qualifier]}${numberText}`, unitText: unit };
 }
@@ -32,7 +35,7 @@ export function formatFindingName({ layer, analyte }) {
   return [layer, analyte].filter(Boolean).join(", ");
 }
 
-/** "Mastic, Chrysotile: 4%", or only the value in the plain case. */
+/** "Mastic, Chrysotile: 4%", or only the value for a finding without a name. */
 export function formatFinding(finding) {
   const name = formatFindingName(finding);
   return name ? `${name}: ${formatFindingValue(finding)}` : formatFindingValue(finding);

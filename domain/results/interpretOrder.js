@@ -4,7 +4,7 @@ import { formatNumber, getCalendarDate } from "../../utils/format";
 import { calculatePcmDetectionLimit } from "../samples/measurements";
 import { isFieldBlank } from "../samples/types";
 import { classifyAnalyte } from "./analytes";
-import { describeOutcome, POINT_COUNT_NOTE } from "./describeOutcome";
+import { describeOutcome } from "./describeOutcome";
 import { applyTraceConvention, isDetection } from "./findings";
 import { getIntervalOutcome, getMeanInterval, getSampleInterval } from "./intervals";
 import { BULK_ASBESTOS_LIMIT, findReferenceLimit } from "./referenceLimits";
@@ -22,6 +22,7 @@ import { summarizeSamples } from "./summarizeSamples";
  * @property {string|null} note A sentence that qualifies the outcome.
  */
 
+const POINT_COUNT_NOTE = "Trace is a detection. A point count may be required (40 CFR 61.141).";
 const LOW_VOLUME_NOTE = "Too little air was sampled to detect fibers at the limit.";
 const UNCOMPARABLE_NOTE =
   "No value or detection limit can be compared. Check the analyte, unit and layers.";
@@ -60,7 +61,7 @@ function compareFindings(findings, limit, line) {
   return { outcome, isReportable: note !== null, note };
 }
 
-/** A duplicate among clearance samples is held to the clearance limit too. */
+/** A duplicate among clearance samples is also compared with the clearance limit. */
 function findLineLimit(line, order) {
   const isClearanceDuplicate =
     line.purpose === "duplicate" &&
@@ -128,7 +129,7 @@ function applyMeanLimits(samples) {
   );
 }
 
-/** One positive decides a homogeneous area, so its other samples must not read as a pass. */
+/** One positive classifies a whole homogeneous area, so its other samples get the warning tone. */
 function markPositiveAreas(samples) {
   const positiveAreaIds = new Set(
     samples

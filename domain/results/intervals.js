@@ -2,6 +2,7 @@ import groupBy from "lodash/groupBy";
 import sumBy from "lodash/sumBy";
 
 import { removeFloatingPointError } from "../numbers";
+import { isFieldBlank } from "../samples/types";
 import { classifyAnalyte, getNameKey, isTotalAnalyte } from "./analytes";
 import { isBulkAsbestosMethod } from "./findings";
 import { BULK_ASBESTOS_LIMIT } from "./referenceLimits";
@@ -81,7 +82,7 @@ function groupFindings(findings, field) {
   return Object.values(groupBy(findings, (finding) => getNameKey(finding[field])));
 }
 
-/** `findings` report one analyte, possibly in several units; the convertible ones decide. */
+/** `findings` report one analyte, possibly in several units; only the convertible ones count. */
 function getAnalyteInterval(findings, limit, line) {
   const intervals = findings.map((finding) => getFindingInterval(finding, limit, line));
   const interval = getMaximumInterval(intervals.filter(Boolean));
@@ -133,7 +134,7 @@ export function getIntervalOutcome({ min, max, isMinOpen, isMaxOpen }, { isInclu
 }
 
 export function isAsbestosPositive(findings, line) {
-  if (!isBulkAsbestosMethod(line.method) || line.purpose === "field_blank") {
+  if (!isBulkAsbestosMethod(line.method) || isFieldBlank(line)) {
     return false;
   }
   const interval = getSampleInterval(findings, BULK_ASBESTOS_LIMIT, line);

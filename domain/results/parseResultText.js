@@ -35,7 +35,7 @@ const INPUT_PREFIXES = {
 
 // The upper bound after "ND" or "trace": "<5" or "(<1 %)".
 const UPPER_BOUND_PATTERN = /^\(?\s*<([^)]*)\)?$/;
-// A number, then whatever follows it, which must be a unit.
+// A number, then the remaining text, which must be a unit.
 const QUANTITY_PATTERN = /^([+\-−]?[\d.,\s]*\d(?:e[+-]?\d+)?)(.*)$/i;
 
 function findMatchingKey(patternsByKey, text) {
@@ -64,15 +64,17 @@ function parseQuantity(text, unit, decimalSeparator) {
 function parseQualifiedValue(text, unit, decimalSeparator) {
   const qualifier = findMatchingKey(QUALIFIER_PATTERNS, text);
   const remainder = qualifier ? text.replace(QUALIFIER_PATTERNS[qualifier], "").trim() : text;
-  const isWord = qualifier === "none_detected" || qualifier === "trace";
-  if (isWord && remainder === "") {
+  const isTextQualifier = qualifier === "none_detected" || qualifier === "trace";
+  if (isTextQualifier && remainder === "") {
     return { qualifier, unit };
   }
   // Rating scales differ between labs, so "3", "2+" and "High" all stay text.
   if (unit === RATING_UNIT) {
     return { qualifier: "rating", rating: text, unit };
   }
-  const quantityText = isWord ? (UPPER_BOUND_PATTERN.exec(remainder)?.[1] ?? "") : remainder;
+  const quantityText = isTextQualifier
+    ? (UPPER_BOUND_PATTERN.exec(remainder)?.[1] ?? "")
+    : remainder;
   return {
     qualifier: qualifier ?? "measured",
     ...parseQuantity(quantityText, unit, decimalSeparator),

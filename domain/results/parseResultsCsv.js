@@ -93,6 +93,10 @@ function parseRecord(record, decimalSeparator) {
   return { row: { rowNumber, sampleCode, disposition, ...finding, comment: comment || null } };
 }
 
+function isRecordBlank({ text, analyte, layer, comment, isMisaligned }) {
+  return !isMisaligned && [text, analyte, layer, comment].every((cell) => cell === "");
+}
+
 function buildFileFailure({ rowNumber = null, message }) {
   return { rows: [], errors: [{ rowNumber, sampleCode: null, message, isBlank: false }] };
 }
@@ -129,13 +133,7 @@ export function parseResultsCsv(text) {
     if (row) {
       rows.push(row);
     } else {
-      const isBlank = !(
-        record.text ||
-        record.analyte ||
-        record.layer ||
-        record.comment ||
-        record.isMisaligned
-      );
+      const isBlank = isRecordBlank(record);
       errors.push({ rowNumber: record.rowNumber, sampleCode, message, isBlank });
     }
   }

@@ -1,3 +1,5 @@
+import { isFieldBlank } from "../samples/types";
+
 const DUST_RULE_DATE = "2026-01-12";
 const WATER_RULE_DATE = "2027-11-01";
 
@@ -10,7 +12,7 @@ const WATER_RULE_DATE = "2027-11-01";
  * @property {boolean} [isInclusive] A result equal to the threshold exceeds it.
  * @property {number} [minimumMeanCount] Set when the mean of this many samples or more is compared.
  * @property {boolean} [needsDetectionLimit] Common reporting limits lie above the threshold, so
- *   "None detected" without one cannot be judged.
+ *   "None detected" without one is indeterminate.
  * @property {string} [detectionNote] Applies to any detection that does not exceed.
  * @property {string} [exceedanceNote]
  */
@@ -127,7 +129,7 @@ const LIMIT_RULES = [
  * when none applies. Lines under one limit get the same object.
  */
 export function findReferenceLimit(line, collectionDate) {
-  if (line.purpose === "field_blank") {
+  if (isFieldBlank(line)) {
     return null;
   }
   const matchingRule = LIMIT_RULES.find(

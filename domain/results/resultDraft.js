@@ -66,8 +66,8 @@ export function isDraftStale(draft, order) {
   return order.revision > 0 && !knownCommandIds.includes(order.reports.at(-1).commandId);
 }
 
-/** Returns whether an evaluation is the plain case of one value, rather than layers or a stop. */
-export function isTypedInList({ entry, result, isBlank }) {
+/** Returns whether an evaluation has one value, rather than several findings or a positive stop. */
+export function hasSingleValue({ entry, result, isBlank }) {
   const isFilledStop = isBlank && result !== null;
   return entry.disposition === "analyzed" && entry.inputs.length === 1 && !isFilledStop;
 }
@@ -123,7 +123,7 @@ function fillPositiveStop({ line, entry }) {
 
 /**
  * Parses every entry. On a positive-stop order, a blank entry that follows a positive in its
- * homogeneous area counts as a positive stop for as long as that positive stands.
+ * homogeneous area counts as a positive stop while that entry is positive.
  *
  * @returns {{ line: object, entry: ResultEntry, result: object|null, error: string|null,
  *   inputErrors: (string|null)[], isBlank: boolean }[]} One evaluation per sample line.

@@ -61,18 +61,18 @@ function describeReportableSamples(samples) {
   return buildSentence(reportableSamples.length, getPredicates(reportableSamples).reportable);
 }
 
-function describeShortPcmClearance(samples) {
+function describeIncompletePcmClearance(samples) {
   const clearanceCount = samples.filter(
     ({ line }) => line.method === "pcm" && line.purpose === "clearance",
   ).length;
-  const isShort = clearanceCount > 0 && clearanceCount < PCM_CLEARANCE_SAMPLE_COUNT;
-  return isShort ? `An AHERA clearance needs ${PCM_CLEARANCE_SAMPLE_COUNT} samples.` : null;
+  const isIncomplete = clearanceCount > 0 && clearanceCount < PCM_CLEARANCE_SAMPLE_COUNT;
+  return isIncomplete ? `An AHERA clearance needs ${PCM_CLEARANCE_SAMPLE_COUNT} samples.` : null;
 }
 
 function summarizeSamplesWithinLimits(samples, comparedSamples) {
   const predicates = getPredicates(comparedSamples);
   const noLimitCount = samples.filter(({ limit, line }) => !limit && !isFieldBlank(line)).length;
-  const warnings = [describeReportableSamples(samples), describeShortPcmClearance(samples)];
+  const warnings = [describeReportableSamples(samples), describeIncompletePcmClearance(samples)];
   const sentences = [
     `No sample ${predicates.exceeds[0]}.`,
     ...warnings,
@@ -81,7 +81,7 @@ function summarizeSamplesWithinLimits(samples, comparedSamples) {
   if (warnings.some(Boolean)) {
     return buildSummary("warning", sentences);
   }
-  // Negative bulk samples are no pass: an area can still be assumed or have too few samples.
+  // Negative bulk samples never get the success tone: an area can be assumed or undersampled.
   const isPass = noLimitCount === 0 && predicates !== ASBESTOS_PREDICATES;
   return buildSummary(isPass ? "success" : "info", sentences);
 }

@@ -1,4 +1,4 @@
-import { convertToSquareFeet } from "../samples/measurements";
+import { convertToSquareFeet, SQUARE_CENTIMETERS_PER_SQUARE_FOOT } from "../samples/measurements";
 import { isFieldBlank } from "../samples/types";
 
 export const RATING_UNIT = "rating";
@@ -36,8 +36,6 @@ const BLANK_UNITS_BY_UNIT = new Map([
   ["µg/ft²", "µg"],
   ["f/cc", "f/mm²"],
 ]);
-
-const SQUARE_CENTIMETERS_PER_SQUARE_FOOT = 929.0304;
 
 // Target unit → source unit → multiplier. The target fixes the matrix: "ppm" is mg/kg in a solid
 // and mg/L in water.

@@ -1,6 +1,7 @@
 import sortBy from "lodash/sortBy";
 
 const SORT_KEY_DIGIT_COUNT = 20;
+const DEFAULT_LISTED_CODE_COUNT = 3;
 // "01A" or "HA-3-b": a group that ends in a digit, an optional separator and one letter.
 const LETTERED_CODE_PATTERN = /^(.*\d)([-_. ]?)([a-z])$/i;
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
@@ -43,6 +44,13 @@ export function findDuplicateSampleIds(samples) {
 export function getShortSampleCode(code, inspectionNumber) {
   const prefix = `${inspectionNumber}-`;
   return code.startsWith(prefix) && code !== prefix ? code.slice(prefix.length) : code;
+}
+
+/** Returns "01, 02, 03 and 2 more" for five `codes` and a `maxCount` of 3. */
+export function formatCodeList(codes, maxCount = DEFAULT_LISTED_CODE_COUNT) {
+  const listedCodes = codes.slice(0, maxCount).join(", ");
+  const remainingCount = codes.length - maxCount;
+  return remainingCount > 0 ? `${listedCodes} and ${remainingCount} more` : listedCodes;
 }
 
 function incrementDigits(digits) {

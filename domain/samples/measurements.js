@@ -5,10 +5,10 @@ export const MIN_FLOW_LPM = 0.1;
 export const MAX_FLOW_LPM = 30;
 export const MAX_FLOW_DRIFT_PERCENT = 5;
 export const MAX_TARGET_VOLUME_LITERS = 100_000;
+export const SQUARE_CENTIMETERS_PER_SQUARE_FOOT = 929.0304;
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const SQUARE_CENTIMETERS_PER_SQUARE_INCH = 6.4516;
-const SQUARE_CENTIMETERS_PER_SQUARE_FOOT = 929.0304;
 // 7 fibers/mm² × 385 mm² of filter ÷ 1,000 cc per liter
 const PCM_DETECTION_FACTOR = 2.695;
 
@@ -21,12 +21,12 @@ export function isFlowInRange(flowLpm) {
 }
 
 /** Subtracts instants (ISO strings or epoch milliseconds), so the time zone has no effect. */
-export function calculateDurationMinutes(startAt, stopAt) {
+function calculateDurationMinutes(startAt, stopAt) {
   return (new Date(stopAt) - new Date(startAt)) / MILLISECONDS_PER_MINUTE;
 }
 
 /** Returns the flow that the volume uses: the mean of both calibrations when there are two. */
-export function calculateMeanFlow({ flowLpm, postCalibrationFlowLpm }) {
+function calculateMeanFlow({ flowLpm, postCalibrationFlowLpm }) {
   if (!postCalibrationFlowLpm) {
     return flowLpm;
   }

@@ -39,7 +39,7 @@ export function buildSampleValues(sample, decimalSeparator) {
   };
 }
 
-// A field that the sample's type or purpose hides is read as empty, whatever text it still holds.
+// A field that the sample's type or purpose hides is read as empty, regardless of its text.
 function parseNumberFields(values, decimalSeparator) {
   function parseField(text, isVisible, parseText) {
     return isVisible && text.trim() !== "" ? parseText(text, decimalSeparator) : {};

@@ -2,6 +2,7 @@ import partition from "lodash/partition";
 
 import { formatCount } from "../../utils/format";
 import { formatSamplingProgress, getSamplingProgress } from "../homogeneousAreas";
+import { formatCodeList } from "./codes";
 import {
   calculateFlowDrift,
   calculatePcmDetectionLimit,
@@ -14,13 +15,6 @@ export const LOW_VOLUME_MESSAGE = "PCM clearance needs at least 270 L of air.";
 const MIN_ASBESTOS_BLANK_COUNT = 2;
 const AIR_SAMPLES_PER_BLANK = 10;
 const PCM_CLEARANCE_FIBERS_PER_CC = 0.01;
-const MAX_LISTED_CODE_COUNT = 3;
-
-function formatCodeList(codes) {
-  const listedCodes = codes.slice(0, MAX_LISTED_CODE_COUNT).join(", ");
-  const remainingCount = codes.length - MAX_LISTED_CODE_COUNT;
-  return remainingCount > 0 ? `${listedCodes} and ${remainingCount} more` : listedCodes;
-}
 
 /** Returns `[fieldBlanks, otherSamples]` among the `samples` of `type`. */
 function partitionBlanks(samples, type) {
@@ -96,7 +90,7 @@ function checkAreaMinimums({ homogeneousAreas, inspectionSamples }) {
   return `${formatCount(incompleteAreas.length, "area")} have too few samples: ${codeList}.`;
 }
 
-// Pumps that start before the form says "Clearance" are routine, and ordering locks the purpose.
+// A sample created before surveyType is "Clearance" is routine, and ordering locks its purpose.
 function checkClearancePurpose({ specialty, samples }) {
   const purposes = new Set(samples.filter(hasPump).map((sample) => sample.purpose));
   const hasStatedPurpose = purposes.has("clearance") || purposes.has("personal");

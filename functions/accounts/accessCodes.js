@@ -58,8 +58,8 @@ function assertAttemptAllowed({ failedCount, expiresAt }) {
 }
 
 /**
- * Resolves to the row of `table` that `code` belongs to, or null. A miss counts against `subject`,
- * a uid or an IP address. One transaction checks and raises the count before the outcome is
+ * Resolves to the row of `table` that matches `code`, or null. A failure counts against `subject`,
+ * a uid or an IP address. One transaction checks and increments the count before the outcome is
  * returned, so concurrent requests cannot exceed the limit.
  */
 export async function findRowByCode(table, code, subject) {

@@ -105,7 +105,7 @@ export async function updateMember(payload, caller) {
   });
 }
 
-async function assertCanLeave(member, transaction) {
+async function assertMemberRemovable(member, transaction) {
   if (!isActiveAdmin(member)) {
     return;
   }
@@ -115,14 +115,14 @@ async function assertCanLeave(member, transaction) {
   }
 }
 
-// The member and their licenses become tombstones, which is how other devices learn of the
-// deletion. Inspections and orders stay, with their own copies of the name and licenses.
+// The member and their licenses become tombstones, which propagate the deletion to
+// other devices. Inspections and orders stay, with their own copies of the name and licenses.
 async function removeMember(uid, transaction) {
   const member = await readRow("members", uid, transaction);
   if (!member || member.deleted) {
     return;
   }
-  await assertCanLeave(member, transaction);
+  await assertMemberRemovable(member, transaction);
   const licenses = await readRows(buildQuery("licenses", { ownerId: uid }), transaction);
   await revokeInvitesCreatedBy(uid, transaction);
   for (const license of licenses) {

@@ -3,7 +3,7 @@ import { HttpsError, onCall } from "firebase-functions/https";
 import { AppError } from "../../domain/errors";
 
 // Google's front end appends the peer's address to X-Forwarded-For. Earlier entries, which Express
-// uses for `request.ip`, are whatever the client sent.
+// uses for `request.ip`, are client-supplied.
 function getIpAddress(httpRequest) {
   const forwardedAddresses = httpRequest.get("X-Forwarded-For")?.split(",");
   return forwardedAddresses?.at(-1).trim() ?? httpRequest.ip ?? "unknown";

@@ -13,7 +13,7 @@ export function buildPermissionError(message, userMessage) {
   return new AppError(message, { code: "permission-denied", reason: "not_allowed", userMessage });
 }
 
-/** Also used for a row that the caller may not read, which must look the same as an absent one. */
+/** Also used for a row without read access, which must be indistinguishable from an absent one. */
 export function buildNotFoundError(table, id) {
   return new AppError(`${table}/${id} was not found`, { code: "not-found", reason: "not_found" });
 }

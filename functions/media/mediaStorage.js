@@ -26,7 +26,7 @@ function getChunkReferences(mediaKey, { uploadId, chunkCount }) {
 }
 
 // This record exists before a file's first chunk is written or deleted, so that the daily cleanup
-// finds the chunks of an interrupted request, and a file that no record came to use.
+// finds the chunks of an interrupted request, and a file that no record references.
 function getUploadReference({ uploadId }) {
   return firestore.collection("mediaUploads").doc(uploadId);
 }

@@ -1,9 +1,9 @@
 import { AppError } from "../../domain/errors";
 import { buildSampleLine, findChangedSampleCodes } from "../../domain/orders/buildOrder";
-import { findDuplicateSampleIds } from "../../domain/samples/codes";
+import { findDuplicateSampleIds, formatCodeList } from "../../domain/samples/codes";
 import { isPumpRunning } from "../../domain/samples/measurements";
 
-const MAX_NAMED_SAMPLE_COUNT = 10;
+const MAX_LISTED_CODE_COUNT = 10;
 
 const DESCRIPTIONS_BY_REASON = {
   samples_already_ordered: "Already in another order",
@@ -12,17 +12,11 @@ const DESCRIPTIONS_BY_REASON = {
   pump_running: "The pump is still running",
 };
 
-function formatSampleCodes(sampleCodes) {
-  const namedCodes = sampleCodes.slice(0, MAX_NAMED_SAMPLE_COUNT).join(", ");
-  const remainingCount = sampleCodes.length - MAX_NAMED_SAMPLE_COUNT;
-  return remainingCount > 0 ? `${namedCodes} and ${remainingCount} more` : namedCodes;
-}
-
 function assertNoRejectedSamples(reason, sampleCodes) {
   if (sampleCodes.length === 0) {
     return;
   }
-  const codesText = formatSampleCodes(sampleCodes);
+  const codesText = formatCodeList(sampleCodes, MAX_LISTED_CODE_COUNT);
   throw new AppError(`sampleLines were rejected with ${reason}: ${codesText}`, {
     reason,
     userMessage: `${DESCRIPTIONS_BY_REASON[reason]}: ${codesText}.`,
@@ -42,7 +36,7 @@ function rebuildSampleLine(line, sample) {
 
 /**
  * Compares signed `sampleLines` with all live `samples` of the inspection. Returns the lines to
- * store, or throws an AppError that names the offending sample codes.
+ * store, or throws an AppError that names the rejected sample codes.
  */
 export function verifySampleLines(sampleLines, samples) {
   const samplesById = new Map(samples.map((sample) => [sample.id, sample]));

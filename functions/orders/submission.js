@@ -77,7 +77,7 @@ async function verifyOrder(member, fields, transaction) {
   return { ...order, sampleLines: verifySampleLines(order.sampleLines, samples) };
 }
 
-/** A repeated order ID succeeds and changes nothing, whatever the order's status is by then. */
+/** A repeated order ID succeeds and changes nothing, regardless of the order's current status. */
 export async function submitOrder(payload, caller) {
   const member = await requireMember(caller, INSPECTING_ROLES);
   const fields = parseOrderPayload(payload.order);

@@ -176,7 +176,7 @@ describe("sendOrderPush", () => {
   test("removes a token whose ticket is DeviceNotRegistered", async () => {
     const token = randomUUID();
     const { uid, event } = await createSubmissionEvent({
-      pushTokens: [`dead-ticket-${token}`, token],
+      pushTokens: [`unregistered-ticket-${token}`, token],
     });
 
     await sendStatusEventPush(pushClient, event);
@@ -187,7 +187,7 @@ describe("sendOrderPush", () => {
   test("removes a token whose receipt is DeviceNotRegistered", async () => {
     const token = randomUUID();
     const { uid, event } = await createSubmissionEvent({
-      pushTokens: [`dead-receipt-${token}`, token],
+      pushTokens: [`unregistered-receipt-${token}`, token],
     });
     await sendStatusEventPush(pushClient, event);
 

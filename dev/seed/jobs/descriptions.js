@@ -1,8 +1,10 @@
+import zipObject from "lodash/zipObject";
+
 import { createFinding } from "../../../domain/results/findings";
 
 // A job describes one inspection. Each of its samples has the fields of a sample row and these:
 //   analysisCode       the analysis that the job's orders request
-//   durationMinutes    how long the pump ran; without it, a sample with a flow is still running
+//   durationMinutes    how long the pump ran; without it, a sample with a flow has a running pump
 //   areaCode           the code of its homogeneous area
 //   findings, disposition, amendedFindings, condition    what the lab reports
 
@@ -32,6 +34,6 @@ export function buildDetectionLimit(value, unit) {
 export function buildRepeatingRows(keys, valueRows) {
   return valueRows.map((values, index) => ({
     rowId: `row-${index + 1}`,
-    ...Object.fromEntries(keys.map((key, keyIndex) => [key, values[keyIndex]])),
+    ...zipObject(keys, values),
   }));
 }

@@ -5,10 +5,10 @@ import { randomUUID } from "node:crypto";
 import { STARTER_ANALYSES } from "../../domain/starterAnalyses";
 import { getCalendarDate } from "../../utils/format";
 import { createMemberAccount } from "../emulatorAdmin";
-import { DEMO_PASSWORD, LABS, LICENSES, ORGANIZATION, SITES, USERS } from "./firm";
+import { DEMO_PASSWORD, LABS, LICENSES, ORGANIZATION, SITES, USERS } from "./team";
 import { buildOwnedRow } from "./ownedRows";
 
-const FIRM_AGE_DAYS = 35;
+const ORGANIZATION_AGE_DAYS = 35;
 
 function buildLabs({ orgId, createdAt }) {
   return mapValues(LABS, ({ specialties, ...fields }) => ({
@@ -38,9 +38,9 @@ async function createUsers({ orgId, createdAt }, labs, emailDomain) {
 }
 
 /** Creates the accounts, and builds the other rows that jobs refer to, each keyed by name. */
-export async function createFirm({ emailDomain, now }) {
+export async function createTeam({ emailDomain, now }) {
   const orgId = randomUUID();
-  const createdAt = addDays(now, -FIRM_AGE_DAYS).getTime();
+  const createdAt = addDays(now, -ORGANIZATION_AGE_DAYS).getTime();
   const organization = { ...ORGANIZATION, id: orgId, orgId, createdAt };
   const labs = buildLabs(organization);
   const users = await createUsers(organization, labs, emailDomain);

@@ -1,4 +1,4 @@
-// Every name, address and number in the demo data is invented.
+// Every name, address and number in the demo data is fictional.
 
 export const DEMO_PASSWORD = "labbound-demo";
 
