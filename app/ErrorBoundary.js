@@ -3,7 +3,7 @@ import { Component } from "react";
 import { ServicesContext } from "../context/ServicesContext";
 import RecoveryScreen from "./screens/RecoveryScreen";
 
-/** Catches render errors. It sits inside the session, so the store stays open and sync goes on. */
+/** Catches render errors. It is a child of SessionProvider, so the store and sync keep running. */
 export default class ErrorBoundary extends Component {
   static contextType = ServicesContext;
 

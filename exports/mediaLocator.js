@@ -4,7 +4,7 @@ const OFFLINE_ERROR_CODES = ["unavailable", "deadline-exceeded", "unauthenticate
 
 /**
  * Returns `findMediaUri(mediaKey)`, which resolves to a local file, downloaded if necessary, or to
- * null when the file cannot be had. After one connection failure it tries no further download, so
+ * null when the file is unavailable. After one connection failure it tries no further download, so
  * that an offline export does not wait for a timeout on every photo.
  */
 export function createMediaLocator({ files, mediaStore, uid }) {

@@ -67,7 +67,7 @@ export function useAnswers(inspection, template) {
     };
   }, [appState, autosave]);
 
-  // One mistaken tap can hide a day of readings, which completing would then clear.
+  // Completing clears the rows of every hidden section, and one changed answer can hide a section.
   async function confirmHiddenRowRemoval() {
     const hiddenRowsText = describeHiddenRows(store.getStates());
     if (hiddenRowsText === null) {

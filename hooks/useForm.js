@@ -6,48 +6,13 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from "react";
 import { useServices } from "../context/ServicesContext";
 import { hasErrors } from "../domain/validation";
 
-/**
- * Form state for an editor. `validate(values)` returns `{ fieldName: message }` synchronously.
- * A field shows its error once the user has left it with a value, and all do after a submit.
- * `fieldErrors` of an error that `onSubmit` throws appear at their fields; `submit` rethrows any
- * other error. `onChange(values)` runs after each edit, but not after `resetValues`.
- */
-export function useForm({ initialValues, validate, onSubmit, onChange }) {
-  const { haptics } = useServices();
-  const submitOptionsRef = useRef(undefined);
+/** Returns the `fieldErrors` of `error` whose fields exist in `values`. */
+function pickFieldErrors(error, values) {
+  return pickBy(error.fieldErrors, (message, name) => getIn(values, name) !== undefined);
+}
 
-  async function handleSubmit(submittedValues, { setStatus }) {
-    try {
-      await onSubmit(submittedValues, submitOptionsRef.current);
-    } catch (error) {
-      const fieldErrors = pickBy(
-        error.fieldErrors,
-        (message, name) => getIn(submittedValues, name) !== undefined,
-      );
-      if (!hasErrors(fieldErrors)) {
-        throw error;
-      }
-      haptics.notifyError();
-      setStatus(fieldErrors);
-    }
-  }
-
-  const formik = useFormik({
-    initialValues,
-    validate,
-    onSubmit: handleSubmit,
-    validateOnChange: false,
-    validateOnBlur: false,
-  });
-  const {
-    values,
-    touched,
-    status: submitErrors,
-    setStatus,
-    setFieldValue,
-    setFieldTouched,
-  } = formik;
-
+/** Calls `onChange(values)` for each new `values`, except one passed to the returned function. */
+function useChangeEvent(values, onChange) {
   const reportedValuesRef = useRef(values);
   const reportEdit = useEffectEvent((editedValues) => onChange?.(editedValues));
   useEffect(() => {
@@ -57,16 +22,12 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
     }
   }, [values]);
 
-  function isErrorVisible(name) {
-    return formik.submitCount > 0 || Boolean(getIn(touched, name) && getIn(values, name));
-  }
-
-  const validationErrors = validate(values);
-  const errors = {
-    ...submitErrors,
-    ...pickBy(validationErrors, (message, name) => isErrorVisible(name)),
+  return function skipChangeEvent(nextValues) {
+    reportedValuesRef.current = nextValues;
   };
+}
 
+function useFieldSetters({ setStatus, setFieldValue, setFieldTouched }) {
   const setValue = useCallback(
     (name, value) => {
       setStatus(undefined);
@@ -90,6 +51,54 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
     [setValue, setFieldTouched],
   );
 
+  return { setValue, setValues, getFieldHandlers };
+}
+
+/**
+ * Form state for an editor. `validate(values)` returns `{ fieldName: message }` synchronously.
+ * A field shows its error once the user has left it with a value, and all do after a submit.
+ * `fieldErrors` of an error that `onSubmit` throws appear at their fields; `submit` rethrows any
+ * other error. `onChange(values)` runs after each edit, but not after `resetValues`.
+ */
+export function useForm({ initialValues, validate, onSubmit, onChange }) {
+  const { haptics } = useServices();
+  const submitOptionsRef = useRef(undefined);
+
+  async function handleSubmit(submittedValues, { setStatus }) {
+    try {
+      await onSubmit(submittedValues, submitOptionsRef.current);
+    } catch (error) {
+      const fieldErrors = pickFieldErrors(error, submittedValues);
+      if (!hasErrors(fieldErrors)) {
+        throw error;
+      }
+      haptics.notifyError();
+      setStatus(fieldErrors);
+    }
+  }
+
+  const formik = useFormik({
+    initialValues,
+    validate,
+    onSubmit: handleSubmit,
+    validateOnChange: false,
+    validateOnBlur: false,
+  });
+  const { values, touched, status: submitErrors } = formik;
+  const { setValue, setValues, getFieldHandlers } = useFieldSetters(formik);
+
+  const skipChangeEvent = useChangeEvent(values, onChange);
+
+  function isErrorVisible(name) {
+    return formik.submitCount > 0 || Boolean(getIn(touched, name) && getIn(values, name));
+  }
+
+  const validationErrors = validate(values);
+  const errors = {
+    ...submitErrors,
+    ...pickBy(validationErrors, (message, name) => isErrorVisible(name)),
+  };
+
   return {
     values,
     errors,
@@ -101,16 +110,12 @@ export function useForm({ initialValues, validate, onSubmit, onChange }) {
     /** Merges `changes` into the values. */
     setValues,
     resetValues(nextValues) {
-      reportedValuesRef.current = nextValues;
+      skipChangeEvent(nextValues);
       formik.resetForm({ values: nextValues });
     },
     /** Returns the `value`, `error`, `onChange` and `onBlur` props of the field called `name`. */
     getField(name) {
-      return {
-        value: getIn(values, name),
-        error: errors[name],
-        ...getFieldHandlers(name),
-      };
+      return { value: getIn(values, name), error: errors[name], ...getFieldHandlers(name) };
     },
     /** Validates, then calls `onSubmit(values, submitOptions)`. */
     async submit(submitOptions) {

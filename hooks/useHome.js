@@ -14,7 +14,7 @@ import { useTemplate } from "./useTemplates";
 
 const MAX_HOME_ROWS = 4;
 
-/** Returns the user's own rows first, so that a colleague's do not push them off Home. */
+/** Returns the user's own rows first, so that MAX_HOME_ROWS truncates other members' rows. */
 function selectHomeRows(rows, isOwn) {
   const otherRows = rows.filter((row) => !isOwn(row));
   return [...rows.filter(isOwn), ...otherRows].slice(0, MAX_HOME_ROWS);

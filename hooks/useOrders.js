@@ -34,8 +34,8 @@ export function useOrderTimeline(order) {
 }
 
 /**
- * `failure` is the server's refusal of this device's command on `order`, or null. `isRejected`
- * means that the refused command was the submission itself.
+ * `failure` is the server's rejection of this device's command on `order`, or null. `isRejected`
+ * means that the rejected command was the submission itself.
  */
 export function useOrderCommand(order) {
   const { item, discardItem } = useOutboxItem("orders", order.id);

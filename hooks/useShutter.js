@@ -25,17 +25,17 @@ async function readPicture(cameraView) {
 export function useShutter({ cameraRef, inspection, sample, fix, photoCount }) {
   const navigation = useNavigation();
   const { createId, getTime, haptics } = useServices();
-  const { captures, addCapture, holdCapture, discardCapture } = useCaptureQueue();
+  const { captures, addCapture, deferCapture, discardCapture } = useCaptureQueue();
   const [captureId, setCaptureId] = useState(null);
-  const pendingShotRef = useRef(null);
+  const pendingCaptureRef = useRef(null);
   const reviewedCapture = captures.find((capture) => capture.id === captureId) ?? null;
   const isBusy = captureId !== null && !reviewedCapture;
 
-  useEffect(() => holdCapture(captureId), [holdCapture, captureId]);
+  useEffect(() => deferCapture(captureId), [deferCapture, captureId]);
 
   // Unmounting the camera would cancel the exposure.
   usePreventRemove(isBusy, async ({ data }) => {
-    await Promise.allSettled([pendingShotRef.current]);
+    await Promise.allSettled([pendingCaptureRef.current]);
     navigation.dispatch(data.action);
   });
 
@@ -54,8 +54,8 @@ export function useShutter({ cameraRef, inspection, sample, fix, photoCount }) {
     haptics.notifySelection();
     const capture = buildCapture({ id: createId(), time: getTime(), fix, inspection, sample });
     setCaptureId(capture.id);
-    pendingShotRef.current = storePicture(capture);
-    return pendingShotRef.current;
+    pendingCaptureRef.current = storePicture(capture);
+    return pendingCaptureRef.current;
   }
 
   async function retakePhoto() {

@@ -2,23 +2,26 @@ import { useEffect, useMemo, useState } from "react";
 
 import { parseTemplateSource } from "../domain/forms/templateSource";
 
-const TYPING_PAUSE_MS = 300;
+const PARSE_DEBOUNCE_MS = 300;
 
 /**
- * Returns `parseTemplateSource` of `source` as of the last pause in typing, because a large template
- * takes longer than a keystroke to validate. `parseCurrentSource()` catches up and returns the result.
+ * Returns `parseTemplateSource` of the debounced `source`, because a large template takes longer
+ * than a keystroke to validate. `parseCurrentSource()` flushes the debounce and returns the result.
  */
 export function useTemplateSource(source) {
-  const [settledSource, setSettledSource] = useState(source);
-  const { template, errors } = useMemo(() => parseTemplateSource(settledSource), [settledSource]);
+  const [debouncedSource, setDebouncedSource] = useState(source);
+  const { template, errors } = useMemo(
+    () => parseTemplateSource(debouncedSource),
+    [debouncedSource],
+  );
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledSource(source), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedSource(source), PARSE_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [source]);
 
   function parseCurrentSource() {
-    setSettledSource(source);
+    setDebouncedSource(source);
     return parseTemplateSource(source);
   }
 

@@ -26,7 +26,7 @@ const SYNC_BADGE = <SyncBadge />;
 export default function RootNavigator({ navigationRef }) {
   const { status, member } = useSession();
 
-  // The splash screen stays up until a navigator is ready.
+  // The splash screen remains visible until a navigator is ready.
   if (status === "loading") {
     return null;
   }

@@ -3,7 +3,7 @@ import { useSyncStatus } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 import SignInBanner from "./SignInBanner";
 
-/** Explains why the server cannot answer now. `action` completes a sentence: "invite a member". */
+/** Renders while offline or unauthenticated. `action` completes a sentence: "invite a member". */
 export default function OnlineOnlyBanner({ action }) {
   const { needsSignIn } = useSession();
   const { isOnline } = useSyncStatus();

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSession } from "../../context/SessionContext";
 import Banner from "../ui/Banner";
 
-/** Renders only while Auth has dropped the session's user. */
+/** Renders only while the session has `needsSignIn` set. */
 export default function SignInBanner({
   message = "Your work is saved here and syncs once you sign in.",
 }) {

@@ -25,7 +25,7 @@ function buildAreaOption(progress) {
   };
 }
 
-/** Picks a sample's homogeneous area. Once that has enough samples, the next area is one tap. */
+/** Picks a sample's homogeneous area. Suggests the next one at the minimum sample count. */
 export default function AreaPicker({
   inspectionId,
   areas,
@@ -41,7 +41,7 @@ export default function AreaPicker({
   const options = useMemo(() => progressList.map(buildAreaOption), [progressList]);
   const progress = progressList.find(({ area }) => area.id === areaId);
   const nextArea = progressList.find(({ isComplete }) => !isComplete)?.area;
-  const shouldMoveOn = isNewSample && progress?.isComplete;
+  const shouldSuggestNextArea = isNewSample && progress?.isComplete;
 
   function openAreaEditor() {
     navigation.navigate("AreaEditor", { inspectionId });
@@ -58,7 +58,7 @@ export default function AreaPicker({
       {progress && (
         <View style={styles.chips}>
           <AreaProgressChip progress={progress} />
-          {shouldMoveOn && nextArea && (
+          {shouldSuggestNextArea && nextArea && (
             <Chip
               tone="info"
               icon="arrow-forward"
@@ -66,7 +66,7 @@ export default function AreaPicker({
               onPress={() => onSelect(nextArea)}
             />
           )}
-          {shouldMoveOn && !nextArea && (
+          {shouldSuggestNextArea && !nextArea && (
             <Chip tone="info" icon="add" label="New area" onPress={openAreaEditor} />
           )}
         </View>
@@ -90,7 +90,7 @@ export default function AreaPicker({
 }
 
 const styles = StyleSheet.create({
-  // The height is the same with or without a button, so the fields below never move under a thumb.
+  // The height is the same with or without a button, which prevents a layout shift.
   chips: {
     minHeight: TOUCH_TARGET,
     marginTop: -SPACING.sm,

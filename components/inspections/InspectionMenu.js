@@ -22,15 +22,13 @@ function describeContents({ sampleCount, photoCount }) {
   return parts.length > 0 ? `${parts.join(", ")} and ${lastPart}` : lastPart;
 }
 
-export default function InspectionMenu({ inspection }) {
+/** Returns the ActionSheet actions that only the owner of `inspection` has. */
+function useOwnerActions(inspection, siteName) {
   const inspectionId = inspection.id;
   const navigation = useNavigation();
-  const { site, siteName, isOwner } = useInspection(inspectionId);
   const { sampleCount, photoCount } = useInspectionCounts(inspectionId);
   const { reopenInspection, assertInspectionDeletable, deleteInspection } = useInspectionActions();
   const { confirmAction, showSuccess } = useFeedback();
-  const [isOpen, setIsOpen] = useState(false);
-  const isDraft = inspection.status === "draft";
 
   async function handleReopen() {
     await reopenInspection(inspectionId);
@@ -53,20 +51,6 @@ export default function InspectionMenu({ inspection }) {
     }
   }
 
-  const readerActions = [
-    {
-      title: "Report and export",
-      subtitle: "PDF for your client, CSV and ZIP",
-      icon: "reader-outline",
-      onPress: () => navigation.navigate("Report", { inspectionId }),
-    },
-    site && {
-      title: "Site details",
-      subtitle: "Notes, directions and history",
-      icon: "business-outline",
-      onPress: () => navigation.navigate("SiteDetail", { siteId: site.id }),
-    },
-  ];
   const draftActions = [
     {
       title: "Date and licenses",
@@ -92,7 +76,30 @@ export default function InspectionMenu({ inspection }) {
       onPress: handleReopen,
     },
   ];
-  const ownerActions = isDraft ? draftActions : completedActions;
+  return inspection.status === "draft" ? draftActions : completedActions;
+}
+
+export default function InspectionMenu({ inspection }) {
+  const inspectionId = inspection.id;
+  const navigation = useNavigation();
+  const { site, siteName, isOwner } = useInspection(inspectionId);
+  const ownerActions = useOwnerActions(inspection, siteName);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const readerActions = [
+    {
+      title: "Report and export",
+      subtitle: "PDF for your client, CSV and ZIP",
+      icon: "reader-outline",
+      onPress: () => navigation.navigate("Report", { inspectionId }),
+    },
+    site && {
+      title: "Site details",
+      subtitle: "Notes, directions and history",
+      icon: "business-outline",
+      onPress: () => navigation.navigate("SiteDetail", { siteId: site.id }),
+    },
+  ];
 
   return (
     <>

@@ -5,7 +5,7 @@ import { useUnpostedDraft } from "../../hooks/useResultDraftState";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 
-/** Reports a lab action on `order` that is queued offline or that the server refused. */
+/** Reports a lab action on `order` that is queued offline or that the server rejected. */
 export default function UnsentActionBanner({ order }) {
   const navigation = useNavigation();
   const { isOnline } = useSyncStatus();

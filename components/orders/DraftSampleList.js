@@ -15,7 +15,7 @@ const COLLAPSED_ROW_COUNT = 3;
 
 /**
  * The samples of an order draft. With `onShowAll` it is a card that collapses a long list, so that
- * the signature stays in reach. Without it, it is the full, virtualized list.
+ * the signature needs little scrolling. Without it, it is a virtualized list.
  */
 export default function DraftSampleList({ orderDraft, error, onShowAll }) {
   const { draft, saveDraft, items, inspection } = orderDraft;

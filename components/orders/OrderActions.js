@@ -63,7 +63,7 @@ function UnsentOrderButtons({ order }) {
   );
 }
 
-/** What the owner can still do: discard an unsent order, or cancel one that is not yet received. */
+/** The owner's actions: discard a queued `order`, or cancel a submitted one. */
 export default function OrderActions({ order }) {
   if (order.status === "queued") {
     return <UnsentOrderButtons order={order} />;

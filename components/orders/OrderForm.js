@@ -25,10 +25,10 @@ const TURNAROUND_OPTIONS = buildOptions(TURNAROUND_LABELS);
 const SIGNED_FIELDS = ["labId", "sampleLines"];
 const ALL_FIELDS = [...SIGNED_FIELDS, "signatureImageKey", "notes"];
 
-/** `checkFields(names)` reveals the errors of those fields and returns whether they have none. */
+/** `validateFields(names)` shows those fields' errors and returns whether they are valid. */
 function useOrderErrors({ draft, inspection, lab, sampleLines, signature }) {
   const { haptics } = useServices();
-  const [check, setCheck] = useState({ count: 0, fieldNames: [] });
+  const [validation, setValidation] = useState({ attemptCount: 0, fieldNames: [] });
   const allErrors = validateOrder(
     {
       ...draft,
@@ -39,8 +39,8 @@ function useOrderErrors({ draft, inspection, lab, sampleLines, signature }) {
     lab,
   );
 
-  function checkFields(fieldNames) {
-    setCheck({ count: check.count + 1, fieldNames });
+  function validateFields(fieldNames) {
+    setValidation({ attemptCount: validation.attemptCount + 1, fieldNames });
     const isValid = !hasErrors(pick(allErrors, fieldNames));
     if (!isValid) {
       haptics.notifyError();
@@ -48,13 +48,17 @@ function useOrderErrors({ draft, inspection, lab, sampleLines, signature }) {
     return isValid;
   }
 
-  return { errors: pick(allErrors, check.fieldNames), checkCount: check.count, checkFields };
+  return {
+    errors: pick(allErrors, validation.fieldNames),
+    submitCount: validation.attemptCount,
+    validateFields,
+  };
 }
 
 export default function OrderForm({ orderDraft, onSubmit }) {
   const navigation = useNavigation();
   const { draft, saveDraft, lab, sampleLines } = orderDraft;
-  const { errors, checkCount, checkFields } = useOrderErrors(orderDraft);
+  const { errors, submitCount, validateFields } = useOrderErrors(orderDraft);
   const routeParams = { inspectionId: orderDraft.inspection.id };
   const submitTitle =
     sampleLines.length > 0 ? `Submit ${formatCount(sampleLines.length, "sample")}` : "Submit";
@@ -64,13 +68,13 @@ export default function OrderForm({ orderDraft, onSubmit }) {
   }
 
   function handleSign() {
-    if (checkFields(SIGNED_FIELDS)) {
+    if (validateFields(SIGNED_FIELDS)) {
       navigation.navigate("Signature", routeParams);
     }
   }
 
   async function handleSubmit() {
-    if (checkFields(ALL_FIELDS)) {
+    if (validateFields(ALL_FIELDS)) {
       await onSubmit();
     }
   }
@@ -80,7 +84,7 @@ export default function OrderForm({ orderDraft, onSubmit }) {
       isEditor
       title="New order"
       subtitle={orderDraft.siteName}
-      submitCount={checkCount}
+      submitCount={submitCount}
       footer={<Button title={submitTitle} onPress={handleSubmit} />}
     >
       <LabField

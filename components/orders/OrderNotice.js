@@ -2,7 +2,7 @@ import { useOrderCommand } from "../../hooks/useOrders";
 import { useSyncStatus } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 
-/** Says where an order stands until the lab receives it, and why the server refused a command. */
+/** A banner for the status of `order` before receipt, or for the server's rejection of a command. */
 export default function OrderNotice({ order }) {
   const { isOnline } = useSyncStatus();
   const { failure, isPending, isRejected, discardCommand } = useOrderCommand(order);

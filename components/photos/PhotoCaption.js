@@ -10,14 +10,14 @@ import CaptionSheet from "./CaptionSheet";
 /** The caption in the viewer. The photo's owner presses it to edit it. */
 export default function PhotoCaption({ photo, isOwner }) {
   const [isEditing, setIsEditing] = useState(false);
-  const text = (
+  const captionText = (
     <AppText color="onMedia" numberOfLines={6} style={styles.text}>
       {photo.caption ?? (isOwner ? "Add a caption" : "No caption")}
     </AppText>
   );
 
   if (!isOwner) {
-    return <View style={styles.row}>{text}</View>;
+    return <View style={styles.row}>{captionText}</View>;
   }
   return (
     <>
@@ -26,7 +26,7 @@ export default function PhotoCaption({ photo, isOwner }) {
         onPress={() => setIsEditing(true)}
         style={styles.row}
       >
-        {text}
+        {captionText}
         <Icon name="create-outline" color="brandAccent" />
       </Touchable>
       {isEditing && <CaptionSheet photo={photo} onClose={() => setIsEditing(false)} />}

@@ -9,23 +9,25 @@ import PhotoStamper from "./PhotoStamper";
 
 const FAILURE_MESSAGE = "A photo couldn't be stamped. It's kept in Photos, where you can retry.";
 
-/** Turns captures into photos, one at a time. It sits above the navigator to outlive the camera. */
+/** Converts captures to photos serially. It is mounted above the navigator to outlive the camera. */
 export default function PhotoProcessor({ children }) {
   const { showError } = useFeedback();
   const { reportError } = useServices();
   const { captures, actions } = useStoredCaptures();
-  const [heldCaptureId, setHeldCaptureId] = useState(null);
-  const nextCapture = captures.find((capture) => !capture.isFailed && capture.id !== heldCaptureId);
+  const [deferredCaptureId, setDeferredCaptureId] = useState(null);
+  const nextCapture = captures.find(
+    (capture) => !capture.isFailed && capture.id !== deferredCaptureId,
+  );
 
   /** Postpones the processing of a capture until the returned function is called. */
-  const holdCapture = useCallback((captureId) => {
-    setHeldCaptureId(captureId);
-    return () => setHeldCaptureId(null);
+  const deferCapture = useCallback((captureId) => {
+    setDeferredCaptureId(captureId);
+    return () => setDeferredCaptureId(null);
   }, []);
 
   const queue = useMemo(
-    () => ({ ...actions, captures, holdCapture }),
-    [actions, captures, holdCapture],
+    () => ({ ...actions, captures, deferCapture }),
+    [actions, captures, deferCapture],
   );
 
   function handleError(error) {
@@ -37,7 +39,10 @@ export default function PhotoProcessor({ children }) {
     if (!(error instanceof AppError)) {
       reportError(error);
     }
-    showError(new AppError(error.message, { userMessage: error.userMessage ?? FAILURE_MESSAGE }));
+    const userMessage = error.userMessage ?? FAILURE_MESSAGE;
+    showError(
+      new AppError(`Stamping capture ${nextCapture.id} failed`, { userMessage, cause: error }),
+    );
   }
 
   return (

@@ -46,7 +46,7 @@ function CaptureStatus({ capture }) {
   return <StatusLine icon="hourglass-outline" color="mutedText" text="Stamping" />;
 }
 
-/** How far one of the user's own photos or captures is on its way to the server. */
+/** The processing state of a capture, or the upload state of a photo that the user owns. */
 export default function PhotoStatus({ item }) {
   return item.remoteKey ? <UploadStatus photo={item} /> : <CaptureStatus capture={item} />;
 }

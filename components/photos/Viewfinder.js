@@ -19,18 +19,18 @@ function LiveWatermark({ watermark, shortEdge }) {
 
 /**
  * The live picture with the watermark that it would get, or `reviewedCapture` above it. The camera
- * stays mounted during the review so that it is ready for the next shot.
+ * stays mounted during the review so that it is ready for the next capture.
  */
 export default function Viewfinder({ watermark, reviewedCapture, ...cameraProps }) {
   const { CameraView } = useServices().camera;
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const [area, setArea] = useState(window);
+  const windowSize = useWindowDimensions();
+  const [containerSize, setContainerSize] = useState(windowSize);
   const [zoomPercent, setZoomPercent] = useState(0);
-  const width = Math.min(area.width, area.height * ASPECT_RATIO);
+  const width = Math.min(containerSize.width, containerSize.height * ASPECT_RATIO);
 
   return (
-    <View style={styles.area} onLayout={(event) => setArea(event.nativeEvent.layout)}>
+    <View style={styles.container} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
       <View style={{ width, aspectRatio: ASPECT_RATIO }}>
         <CameraView {...cameraProps} zoom={zoomPercent / 100} style={StyleSheet.absoluteFill} />
         {reviewedCapture ? (
@@ -58,6 +58,6 @@ export default function Viewfinder({ watermark, reviewedCapture, ...cameraProps 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  area: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  container: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden" },
   review: { backgroundColor: colors.media },
 }));

@@ -1,7 +1,7 @@
 import Banner from "../ui/Banner";
 import FilterChips from "../ui/FilterChips";
 
-/** Selects a revision of an amended order, and says why it was amended or superseded. */
+/** Selects a revision of an amended order, and shows the related `amendmentReason`. */
 export default function RevisionPicker({ order, revision, onChange }) {
   const options = order.reports
     .map((report) => ({

@@ -5,7 +5,7 @@ import { usePermission } from "../../hooks/usePermission";
 import { formatTime } from "../../utils/format";
 import Banner from "../ui/Banner";
 
-/** Says when a running pump reaches its target volume, and whether a reminder can appear. */
+/** A banner with the time at which `sample` reaches `targetVolumeL`, and its reminder status. */
 export default function PumpReminderNote({ sample, isSaved }) {
   const { notifications, system } = useServices();
   const permission = usePermission(notifications);

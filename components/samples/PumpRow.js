@@ -26,7 +26,7 @@ function LiveReading({ sample }) {
   );
 }
 
-/** A running pump outside its inspection, where PumpCard would outweigh the rest of the screen. */
+/** The compact form of PumpCard, for a running pump shown outside its inspection. */
 export default function PumpRow({ sample, siteName }) {
   const navigation = useNavigation();
   const isNarrowLayout = useIsNarrowLayout();

@@ -10,7 +10,7 @@ import Card from "../ui/Card";
 import IconTile from "../ui/IconTile";
 import { describeSyncStatus } from "./describeSyncStatus";
 
-function Count({ label, count, color }) {
+function QueueCounter({ label, count, color }) {
   const styles = useStyles();
   return (
     <View accessible aria-label={`${label}: ${count}`} style={styles.count}>
@@ -67,9 +67,9 @@ export default function SyncSummary({ changeCount, uploadCount }) {
         />
       )}
       <View style={[styles.row, styles.divided]}>
-        <Count label="To send" count={changeCount} color="text" />
-        <Count label="To upload" count={uploadCount} color="text" />
-        <Count label="Failed" count={status.failedCount} color="danger" />
+        <QueueCounter label="To send" count={changeCount} color="text" />
+        <QueueCounter label="To upload" count={uploadCount} color="text" />
+        <QueueCounter label="Failed" count={status.failedCount} color="danger" />
       </View>
     </Card>
   );

@@ -19,7 +19,7 @@ function getSaveLabel({ hasUnsavedChanges, error }) {
 
 /**
  * Progress and save status beside the form's `action` button. As the only subscriber to the save
- * status, it also holds the screen open until unsaved answers are written or discarded.
+ * status, it also blocks navigation until unsaved answers are written or discarded.
  */
 export default function FormToolbar({ store, autosave, isReadOnly, action }) {
   const states = useSyncExternalStore(store.subscribe, store.getStates);

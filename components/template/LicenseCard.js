@@ -9,7 +9,7 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import SectionHeader from "../ui/SectionHeader";
 
-/** Leads the form of an inspection that cannot be completed until a license is attached. */
+/** The first card of a form that cannot be completed until a license is attached. */
 export default function LicenseCard({ inspection, isSubmitted }) {
   const navigation = useNavigation();
   const explanation =

@@ -14,7 +14,7 @@ function formatNumberAnswer(answer, decimalSeparator) {
 
 /**
  * `value` is the stored answer: a number, null, or text that does not parse. `error` is withheld
- * while a number is being typed, since "7" is out of range only on its way to "75".
+ * while a number is being typed, since "7" may be out of range as a prefix of "75".
  */
 export default function NumberAnswerField({ value, onChange, error, isSubmitted, ...fieldProps }) {
   const { decimalSeparator } = useServices();

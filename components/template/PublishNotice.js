@@ -1,7 +1,7 @@
 import OnlineOnlyBanner from "../account/OnlineOnlyBanner";
 import Banner from "../ui/Banner";
 
-/** Warns of what would affect publishing a draft that started from `baseVersion`. */
+/** Warns when the device is offline or a version after `baseVersion` has been published. */
 export default function PublishNotice({ latestTemplate, baseVersion }) {
   const { version, publishedByName } = latestTemplate;
   return (

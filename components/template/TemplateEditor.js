@@ -17,6 +17,19 @@ import TemplateSourceEditor from "./TemplateSourceEditor";
 
 const VIEW_OPTIONS = buildOptions({ source: "JSON", preview: "Preview" });
 
+function describeVersion({ hasDraft, baseVersion }) {
+  return hasDraft ? `Draft from version ${baseVersion}` : `Version ${baseVersion}`;
+}
+
+function renderHeaderAction({ hasDraft, discardDraft }, isTypingSource) {
+  if (isTypingSource) {
+    return <IconButton icon="checkmark" label="Done" color="primary" onPress={Keyboard.dismiss} />;
+  }
+  return (
+    hasDraft && <IconButton icon="trash-outline" label="Discard draft" onPress={discardDraft} />
+  );
+}
+
 export default function TemplateEditor({ latestTemplate }) {
   const editor = useTemplateEditor(latestTemplate);
   const { template, errors, parseCurrentSource } = useTemplateSource(editor.source);
@@ -39,12 +52,6 @@ export default function TemplateEditor({ latestTemplate }) {
     setCaret({ offset, isRequested: true });
   }
 
-  const doneButton = (
-    <IconButton icon="checkmark" label="Done" color="primary" onPress={Keyboard.dismiss} />
-  );
-  const discardButton = editor.hasDraft && (
-    <IconButton icon="trash-outline" label="Discard draft" onPress={editor.discardDraft} />
-  );
   const viewSwitch = (
     <SegmentedControl
       label="View"
@@ -63,13 +70,9 @@ export default function TemplateEditor({ latestTemplate }) {
   return (
     <AdminOnlyScreen
       title={`${SPECIALTY_LABELS[latestTemplate.specialty]} template`}
-      subtitle={
-        editor.hasDraft
-          ? `Draft from version ${editor.baseVersion}`
-          : `Version ${editor.baseVersion}`
-      }
+      subtitle={describeVersion(editor)}
       headerBadge={null}
-      headerAction={isTypingSource ? doneButton : discardButton}
+      headerAction={renderHeaderAction(editor, isTypingSource)}
       toolbar={!isTypingSource && viewSwitch}
       footer={!isTypingSource && publishButton}
       isScrollable={view === "preview"}

@@ -12,13 +12,13 @@ import TemplateForm from "./TemplateForm";
 /** The inspector's form for `template`, with answers that exist only in memory. */
 export default function TemplatePreview({ template, isSubmitted, onSubmit }) {
   const { showSuccess } = useFeedback();
-  const [openRow, setOpenRow] = useState(null);
+  const [editedRow, setEditedRow] = useState(null);
   const store = useMemo(
     () => createFormStore({ fields: compileTemplate(template).fields, initialAnswers: {} }),
     [template],
   );
 
-  function handleCheck() {
+  function handleValidate() {
     onSubmit();
     if (getInvalidStates(store.getStates()).length === 0) {
       showSuccess("These answers would complete the form");
@@ -35,10 +35,12 @@ export default function TemplatePreview({ template, isSubmitted, onSubmit }) {
         template={template}
         store={store}
         isSubmitted={isSubmitted}
-        onOpenRow={(sectionKey, rowId) => setOpenRow({ sectionKey, rowId })}
+        onOpenRow={(sectionKey, rowId) => setEditedRow({ sectionKey, rowId })}
       />
-      <Button title="Check answers" variant="secondary" onPress={handleCheck} />
-      {openRow && <PreviewRowSheet store={store} {...openRow} onClose={() => setOpenRow(null)} />}
+      <Button title="Check answers" variant="secondary" onPress={handleValidate} />
+      {editedRow && (
+        <PreviewRowSheet store={store} {...editedRow} onClose={() => setEditedRow(null)} />
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles/theme";
@@ -15,6 +15,62 @@ import Sheet from "./Sheet";
 const MIN_SEARCHABLE_OPTION_COUNT = 7;
 
 const searchOptions = createRowSearch((option) => [option.label, option.description]);
+
+function getOptionKey(option) {
+  return String(option.value);
+}
+
+function OptionRow({ option, selectedValue, onSelect }) {
+  const isSelected = option.value === selectedValue;
+
+  return (
+    <ListRow
+      aria-selected={isSelected}
+      icon={option.icon}
+      tone={option.tone}
+      title={option.label}
+      subtitle={option.description}
+      right={isSelected ? <Icon name="checkmark-circle" color="primary" /> : null}
+      onPress={() => onSelect(option)}
+    />
+  );
+}
+
+function ShortList({ options, empty, ...rowProps }) {
+  if (options.length === 0) {
+    return empty;
+  }
+  return (
+    <ListCard>
+      {options.map((option) => (
+        <OptionRow key={getOptionKey(option)} option={option} {...rowProps} />
+      ))}
+    </ListCard>
+  );
+}
+
+function SearchableList({ options, empty, noun, query, onQueryChange, ...rowProps }) {
+  const searchLabel = `Search ${noun}`;
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchBar
+          label={searchLabel}
+          placeholder={searchLabel}
+          value={query}
+          onChange={onQueryChange}
+        />
+      </View>
+      <CardList
+        rows={searchOptions(options, query)}
+        getRowKey={getOptionKey}
+        renderRow={(option) => <OptionRow option={option} {...rowProps} />}
+        empty={options.length === 0 ? empty : <NoMatchState noun={noun} />}
+      />
+    </>
+  );
+}
 
 /**
  * Picks one of `options`, each `{ value, label, description, icon, tone }`, and closes.
@@ -52,55 +108,7 @@ export default function SearchSheet({
     onCreate(query.trim());
   }
 
-  function renderOption(option) {
-    const isSelected = option.value === value;
-    return (
-      <ListRow
-        aria-selected={isSelected}
-        icon={option.icon}
-        tone={option.tone}
-        title={option.label}
-        subtitle={option.description}
-        right={isSelected ? <Icon name="checkmark-circle" color="primary" /> : null}
-        onPress={() => handleSelect(option)}
-      />
-    );
-  }
-
-  function renderShortList() {
-    if (options.length === 0) {
-      return empty;
-    }
-    return (
-      <ListCard>
-        {options.map((option) => (
-          <Fragment key={getOptionKey(option)}>{renderOption(option)}</Fragment>
-        ))}
-      </ListCard>
-    );
-  }
-
-  function renderSearchableList() {
-    const searchLabel = `Search ${noun}`;
-    return (
-      <>
-        <View style={styles.search}>
-          <SearchBar
-            label={searchLabel}
-            placeholder={searchLabel}
-            value={query}
-            onChange={setQuery}
-          />
-        </View>
-        <CardList
-          rows={searchOptions(options, query)}
-          getRowKey={getOptionKey}
-          renderRow={renderOption}
-          empty={options.length === 0 ? empty : <NoMatchState noun={noun} />}
-        />
-      </>
-    );
-  }
+  const listProps = { options, empty, selectedValue: value, onSelect: handleSelect };
 
   return (
     <Sheet
@@ -114,13 +122,13 @@ export default function SearchSheet({
         )
       }
     >
-      {isSearchable ? renderSearchableList() : renderShortList()}
+      {isSearchable ? (
+        <SearchableList {...listProps} noun={noun} query={query} onQueryChange={setQuery} />
+      ) : (
+        <ShortList {...listProps} />
+      )}
     </Sheet>
   );
-}
-
-function getOptionKey(option) {
-  return String(option.value);
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import sum from "lodash/sum";
 import sumBy from "lodash/sumBy";
 
 // iOS does not repeat a table's header on later pages, so the document is split into pages here.
-// All sizes are CSS pixels and mirror template.js. Estimates err high, which leaves white space.
+// All sizes are CSS pixels and mirror template.js. Estimates are upper bounds.
 const PAGE_HEIGHT = 935;
 const LINE_HEIGHT = 13;
 const NARROW_CHARACTER_WIDTH = 5.6;
@@ -51,7 +51,7 @@ function estimateLetterheadHeight({ organizationName, organizationContact }) {
   return nameHeight * FIRM_NAME_SCALE + Math.max(contactHeight, LINE_HEIGHT) + CELL_PADDING;
 }
 
-/** Returns the height of boxes that stand side by side, each `{ name, lines }` under a caption. */
+/** Returns the height of a row of `boxes`, each `{ name, lines }` under a caption. */
 function estimateBoxRowHeight(boxes, textWidth) {
   const textHeights = boxes.map(({ name, lines }) =>
     estimateTextHeight([name, ...lines], textWidth),

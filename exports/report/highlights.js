@@ -70,7 +70,7 @@ function describeSampleHighlight({ sample, interpretation }) {
 }
 
 /**
- * Returns a sentence for everything that keeps the report from reading as a pass: adverse answers,
+ * Returns a sentence for each item that the summary must list: adverse answers,
  * areas that are not plainly negative, and notable results of samples outside any area.
  */
 export function listHighlights({ template, answers, areas, entries }) {

@@ -19,7 +19,7 @@ export default function SignaturePad({ ref, onBegin, style }) {
   }
 
   async function readSignature() {
-    // A web view that is still loading would never answer.
+    // A web view that is still loading would never respond.
     if (!hasStrokeRef.current) {
       return null;
     }

@@ -8,12 +8,12 @@ const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
 /** Aborts a transfer that makes no progress for STALL_TIMEOUT_MS. A slow one may take any time. */
 async function runTransfer(startTransfer) {
   const controller = new AbortController();
-  const postponeAbort = debounce(() => controller.abort(), STALL_TIMEOUT_MS);
-  postponeAbort();
+  const resetStallTimer = debounce(() => controller.abort(), STALL_TIMEOUT_MS);
+  resetStallTimer();
   try {
-    return await startTransfer({ signal: controller.signal, onProgress: postponeAbort });
+    return await startTransfer({ signal: controller.signal, onProgress: resetStallTimer });
   } finally {
-    postponeAbort.cancel();
+    resetStallTimer.cancel();
   }
 }
 

@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 
 // `isInternetReachable` is ignored: iOS copies it from `isConnected`, and Android reports false on
-// networks that block its own probe. The outcome of a request decides whether the server is there.
+// networks that block its own probe. The outcome of a request decides reachability.
 export const network = {
   getIsOnline: async () => (await getNetworkStateAsync()).isConnected,
 

@@ -8,7 +8,7 @@ import { useSession } from "../../../context/SessionContext";
 import { useUnsentCount } from "../../../hooks/useSyncStatus";
 import { formatCount } from "../../../utils/format";
 
-/** Sync keeps following the member's row, so a reactivation leaves this screen by itself. */
+/** Sync stays subscribed to the member's row, so a reactivation replaces this screen. */
 export default function DeactivatedScreen({ navigation }) {
   const { user, member, organization, signOut } = useSession();
   const unsentCount = useUnsentCount();

@@ -18,6 +18,8 @@ import { formatCount } from "../../../utils/format";
 
 // Keeps the Next key's target mounted beyond the six stopped samples of a large area.
 const DRAW_DISTANCE = 1000;
+const ENTRY_HINT =
+  "Type a number, <5, ND or trace. Tap a sample to add findings or a comment. Your work is kept as a draft.";
 
 function DiscardDraftButton({ onDiscarded }) {
   const { order, discardDraft } = useResultDraft();
@@ -39,13 +41,25 @@ function DiscardDraftButton({ onDiscarded }) {
   return <IconButton icon="trash-outline" label="Discard draft" size={22} onPress={handlePress} />;
 }
 
+function EntryProgress({ evaluations }) {
+  const enteredCount = evaluations.filter(({ result }) => result !== null).length;
+
+  return (
+    <>
+      <AppText variant="detail" color="mutedText" isTabular>
+        {`${enteredCount} of ${formatCount(evaluations.length, "sample")} entered`}
+      </AppText>
+      <ProgressBar label="Samples entered" progress={enteredCount / evaluations.length} />
+    </>
+  );
+}
+
 export default function ResultListScreen({ navigation }) {
   const { order, draft, evaluations, updateInput } = useResultDraft();
   const { haptics } = useServices();
   const listRef = useRef(null);
   const { registerInput, focusNextInput } = useResultInputFocus(listRef, evaluations);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const enteredCount = evaluations.filter(({ result }) => result !== null).length;
   const openSample = useCallback(
     (sampleId) => {
       Keyboard.dismiss();
@@ -73,14 +87,7 @@ export default function ResultListScreen({ navigation }) {
       headerBadge={null}
       headerAction={<DiscardDraftButton onDiscarded={navigation.goBack} />}
       isScrollable={false}
-      toolbar={
-        <>
-          <AppText variant="detail" color="mutedText" isTabular>
-            {`${enteredCount} of ${formatCount(evaluations.length, "sample")} entered`}
-          </AppText>
-          <ProgressBar label="Samples entered" progress={enteredCount / evaluations.length} />
-        </>
-      }
+      toolbar={<EntryProgress evaluations={evaluations} />}
       footer={
         <ButtonRow>
           <Button
@@ -102,9 +109,7 @@ export default function ResultListScreen({ navigation }) {
           <>
             <StaleDraftBanner draft={draft} order={order} />
             <AppText variant="detail" color="mutedText">
-              {
-                "Type a number, <5, ND or trace. Tap a sample to add findings or a comment. Your work is kept as a draft."
-              }
+              {ENTRY_HINT}
             </AppText>
           </>
         }

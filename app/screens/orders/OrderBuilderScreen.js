@@ -10,7 +10,7 @@ import { useGuardedAction } from "../../../hooks/useGuardedAction";
 import { useIsAdmin } from "../../../hooks/useIsAdmin";
 import { useOrderDraft } from "../../../hooks/useOrderDraft";
 
-/** Says why no order can be made for the inspection. */
+/** The empty state for each condition that prevents an order. */
 function UnavailableState({ orderDraft, navigation }) {
   const isAdmin = useIsAdmin();
   const { inspection, isOwner, items, sampleGroups } = orderDraft;

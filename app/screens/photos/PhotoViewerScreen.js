@@ -33,7 +33,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
     }
   }
 
-  function leavePhoto() {
+  function handleBeforeDelete() {
     if (photos.length === 1) {
       navigation.goBack();
     } else {
@@ -52,7 +52,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
           uri={uri}
           inspection={inspection}
           isOwner={isOwner}
-          onBeforeDelete={leavePhoto}
+          onBeforeDelete={handleBeforeDelete}
         />
       }
     >

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import InspectionRow from "../../../components/inspections/InspectionRow";
 import SiteCard from "../../../components/sites/SiteCard";
 import Banner from "../../../components/ui/Banner";
@@ -12,17 +14,10 @@ import { useSiteInspections } from "../../../hooks/useInspections";
 import { useSite, useSiteActions } from "../../../hooks/useSites";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
 
-export default function SiteDetailScreen({ navigation, route }) {
-  const { siteId } = route.params;
-  const { site, isOwner, isLoading } = useSite(siteId);
-  const history = useSiteInspections(siteId);
+function DeleteSiteButton({ site }) {
+  const navigation = useNavigation();
   const { deleteSite } = useSiteActions();
   const { confirmAction, showSuccess } = useFeedback();
-  const syncNow = useSyncNow();
-
-  if (!site) {
-    return <RecordFallbackScreen noun="site" isLoading={isLoading} />;
-  }
 
   async function handleDelete() {
     const isConfirmed = await confirmAction({
@@ -32,10 +27,25 @@ export default function SiteDetailScreen({ navigation, route }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteSite(siteId);
+      await deleteSite(site.id);
       showSuccess("Site deleted");
       navigation.goBack();
     }
+  }
+
+  return (
+    <Button title="Delete site" variant="danger" icon="trash-outline" onPress={handleDelete} />
+  );
+}
+
+export default function SiteDetailScreen({ navigation, route }) {
+  const { siteId } = route.params;
+  const { site, isOwner, isLoading } = useSite(siteId);
+  const history = useSiteInspections(siteId);
+  const syncNow = useSyncNow();
+
+  if (!site) {
+    return <RecordFallbackScreen noun="site" isLoading={isLoading} />;
   }
 
   const header = (
@@ -56,9 +66,7 @@ export default function SiteDetailScreen({ navigation, route }) {
       title="No inspections yet"
       message="Every inspection of this site will be listed here."
     >
-      {isOwner && (
-        <Button title="Delete site" variant="danger" icon="trash-outline" onPress={handleDelete} />
-      )}
+      {isOwner && <DeleteSiteButton site={site} />}
     </NoRecordsState>
   );
 
