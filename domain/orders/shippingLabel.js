@@ -14,7 +14,9 @@ function splitAddress(address) {
 }
 
 export function formatAddressInline(address) {
-  return splitAddress(address).join(", ");
+  return splitAddress(address)
+    .map((line) => line.replace(/,$/, ""))
+    .join(", ");
 }
 
 /**

@@ -26,7 +26,7 @@ import { getPositiveStopError } from "./validateResults";
 const NO_REPORT_FILE = { resultFileKey: null, fileName: null, byteCount: null };
 
 /** Returns the ResultEntry that reads back as `result`. */
-export function createEntry(line, { disposition, comment, findings }, decimalSeparator) {
+function createEntry(line, { disposition, comment, findings }, decimalSeparator) {
   const defaultUnit = getSuggestedUnit(line) ?? "";
   const inputs = findings.map((finding) => ({
     text: formatResultText(finding, decimalSeparator),
@@ -160,4 +160,17 @@ export function buildPostPayload(draft, order) {
     ...(draft.reportFile ?? NO_REPORT_FILE),
     results: evaluateDraft(draft, order).flatMap(({ result }) => result ?? []),
   };
+}
+
+/**
+ * Returns the entries of `draft` with those of `matches`, from `matchCsvRows`, replaced. An entry
+ * keeps its comment when the imported result has none.
+ */
+export function mergeImportedResults(draft, matches) {
+  const entries = { ...draft.entries };
+  for (const { line, result } of matches) {
+    const comment = result.comment ?? entries[line.sampleId].comment;
+    entries[line.sampleId] = createEntry(line, { ...result, comment }, draft.decimalSeparator);
+  }
+  return entries;
 }

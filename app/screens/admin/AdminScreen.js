@@ -7,6 +7,7 @@ import ListCard from "../../../components/ui/ListCard";
 import ListRow from "../../../components/ui/ListRow";
 import SectionHeader from "../../../components/ui/SectionHeader";
 import { useSession } from "../../../context/SessionContext";
+import { formatAddressInline } from "../../../domain/orders/shippingLabel";
 import { useLabs } from "../../../hooks/useLabs";
 import { useOrganizationLicenses } from "../../../hooks/useLicenses";
 import { useMembers } from "../../../hooks/useMembers";
@@ -15,9 +16,7 @@ import { formatCount, joinParts } from "../../../utils/format";
 
 function OrganizationCard() {
   const { name, address, contactPhone, contactEmail } = useSession().organization;
-  const contactLines = [address?.replace(/,?\s*\n\s*/g, ", "), contactPhone, contactEmail].filter(
-    Boolean,
-  );
+  const contactLines = [formatAddressInline(address), contactPhone, contactEmail].filter(Boolean);
   return (
     <Card isBrand>
       <AppText variant="title" color="onBrand">

@@ -2,21 +2,18 @@ import { useMemo, useState } from "react";
 
 import FieldFrame from "../../../components/form/FieldFrame";
 import PickerButton from "../../../components/form/PickerButton";
-import ResultRow from "../../../components/results/ResultRow";
+import ImportPreviewRow from "../../../components/lab/ImportPreviewRow";
 import AppText from "../../../components/ui/AppText";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import CardList from "../../../components/ui/CardList";
-import Chip from "../../../components/ui/Chip";
-import ListRow from "../../../components/ui/ListRow";
 import Screen from "../../../components/ui/Screen";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useResultDraft } from "../../../context/ResultDraftContext";
-import { formatLineTitle } from "../../../domain/results/formatSampleLine";
-import { createEntry } from "../../../domain/results/resultDraft";
+import { mergeImportedResults } from "../../../domain/results/resultDraft";
 import { useResultsCsv } from "../../../hooks/useResultFiles";
-import { formatCount, joinParts } from "../../../utils/format";
+import { formatCount } from "../../../utils/format";
 
 const UNMATCHED_MESSAGE = "No sample in this order has this ID";
 
@@ -50,6 +47,27 @@ function PreviewSummary({
   );
 }
 
+function CsvFileCard({ fileName, error, onPick }) {
+  return (
+    <Card>
+      <FieldFrame
+        label="CSV file"
+        hint="Columns: Sample ID, Result and Unit. Analyte, Layer and Comment are optional."
+        error={error}
+      >
+        <PickerButton
+          label="CSV file"
+          text={fileName}
+          placeholder="No file chosen"
+          icon="folder-open-outline"
+          hasError={Boolean(error)}
+          onPress={onPick}
+        />
+      </FieldFrame>
+    </Card>
+  );
+}
+
 function StarterFileCard({ onShare }) {
   return (
     <Card>
@@ -70,7 +88,7 @@ function StarterFileCard({ onShare }) {
 }
 
 export default function ResultImportScreen({ navigation }) {
-  const { order, draft, evaluations, updateDraft } = useResultDraft();
+  const { order, evaluations, updateDraft } = useResultDraft();
   const { shareStarterFile, pickCsvFile } = useResultsCsv(order);
   const { showSuccess } = useFeedback();
   const [selection, setSelection] = useState({});
@@ -86,40 +104,9 @@ export default function ResultImportScreen({ navigation }) {
   }
 
   function handleImport() {
-    const entries = { ...draft.entries };
-    for (const { line, result } of preview.matches) {
-      const comment = result.comment ?? entries[line.sampleId].comment;
-      entries[line.sampleId] = createEntry(line, { ...result, comment }, draft.decimalSeparator);
-    }
-    updateDraft(() => ({ entries }));
+    updateDraft((draft) => ({ entries: mergeImportedResults(draft, preview.matches) }));
     showSuccess(`Imported ${formatCount(matchCount, "sample")}`);
     navigation.goBack();
-  }
-
-  function renderRow({ line, result, rowNumber, sampleCode, message, tone = "danger" }) {
-    if (!line) {
-      return (
-        <ListRow
-          icon="alert-circle-outline"
-          tone={tone}
-          title={joinParts([`Row ${rowNumber}`, sampleCode])}
-        >
-          <AppText variant="detail" color="mutedText">
-            {message}
-          </AppText>
-        </ListRow>
-      );
-    }
-    return (
-      <ResultRow
-        title={formatLineTitle(line, order.inspectionNumber)}
-        subtitle={line.analysisName}
-        result={result}
-        chip={
-          enteredSampleIds.has(line.sampleId) && <Chip label="Replaces your entry" tone="warning" />
-        }
-      />
-    );
   }
 
   return (
@@ -139,25 +126,16 @@ export default function ResultImportScreen({ navigation }) {
       <CardList
         sections={sections}
         getRowKey={({ line, rowNumber }) => line?.sampleId ?? `row-${rowNumber}`}
-        renderRow={renderRow}
+        renderRow={(row) => (
+          <ImportPreviewRow
+            row={row}
+            inspectionNumber={order.inspectionNumber}
+            enteredSampleIds={enteredSampleIds}
+          />
+        )}
         header={
           <>
-            <Card>
-              <FieldFrame
-                label="CSV file"
-                hint="Columns: Sample ID, Result and Unit. Analyte, Layer and Comment are optional."
-                error={error}
-              >
-                <PickerButton
-                  label="CSV file"
-                  text={fileName}
-                  placeholder="No file chosen"
-                  icon="folder-open-outline"
-                  hasError={Boolean(error)}
-                  onPress={handlePick}
-                />
-              </FieldFrame>
-            </Card>
+            <CsvFileCard fileName={fileName} error={error} onPick={handlePick} />
             {preview ? (
               <PreviewSummary preview={preview} sampleCount={order.sampleLines.length} />
             ) : (

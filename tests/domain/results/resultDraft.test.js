@@ -4,6 +4,7 @@ import {
   createResultDraft,
   evaluateDraft,
   isDraftStale,
+  mergeImportedResults,
 } from "../../../domain/results/resultDraft";
 import { buildOrderOfLines, BULK_ASBESTOS, parseTypedResult } from "../../support/resultFixtures";
 
@@ -102,4 +103,19 @@ test("a draft becomes stale when another report is posted", () => {
 
   expect(isDraftStale(createDraft(order), postedOrder)).toBe(true);
   expect(isDraftStale(createDraft(postedOrder), postedOrder)).toBe(false);
+});
+
+test.each([
+  [null, "Typed"],
+  ["Imported", "Imported"],
+])("importing a result with comment %p gives the entry comment %p", (comment, expectedComment) => {
+  const order = buildOrderOfLines([BULK_ASBESTOS]);
+  const [line] = order.sampleLines;
+  const draft = createDraft(order);
+  draft.entries["sample-1"].comment = "Typed";
+  const result = { ...parseTypedResult(line, "ND"), comment };
+
+  const entries = mergeImportedResults(draft, [{ line, result }]);
+
+  expect(entries["sample-1"].comment).toBe(expectedComment);
 });
