@@ -4,7 +4,7 @@ const APP_TEST_DIRECTORIES = [
   "hooks",
   "scenarios",
   "screens",
-  "services",
+  "services/device",
 ];
 
 const ES_MODULE_PACKAGE_PREFIXES = [

@@ -14,6 +14,7 @@ import {
   postResultsWithPdf,
   readLabReport,
   setOnline,
+  submitInviteCode,
 } from "../support/userFlows";
 
 async function addLab() {
@@ -34,10 +35,7 @@ async function createInviteCode(inviteeName, roleLabel) {
 }
 
 async function joinOrganization(displayName, inviteCode) {
-  await pressButton(/Enter an invite code/);
-  await typeText("Your name", displayName);
-  await typeText("Invite code", inviteCode);
-  await pressButton("Join organization");
+  await submitInviteCode(displayName, inviteCode);
   await waitUntilSynced();
 }
 

@@ -54,7 +54,7 @@ describe.each([
     expect(Math.max(photo.width, photo.height)).toBe(2048);
   });
 
-  test("keeps its shape", () => {
+  test("preserves its aspect ratio", () => {
     expect(photo.width / photo.height).toBeCloseTo(size.width / size.height, 2);
   });
 

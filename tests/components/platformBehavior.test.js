@@ -78,7 +78,7 @@ describe("on Android", () => {
     await waitFor(() => expect(handleChange).toHaveBeenCalledWith("2026-11-01T06:30:00.000Z"));
   });
 
-  test("a refused permission is not requested again when its prompt closes", async () => {
+  test("a denied permission is not requested again when its prompt closes", async () => {
     const camera = {
       getPermission: async () => "undetermined",
       requestPermission: jest.fn(async () => "denied"),

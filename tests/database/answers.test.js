@@ -1,23 +1,17 @@
-import { randomUUID } from "node:crypto";
-
 import { completeInspection, saveAnswerRow, saveAnswers } from "../../database/answers";
-import { openLocalStore } from "../../database/core/localStore";
 import { findTemplate } from "../../domain/forms/templates";
 import { MAX_ANSWERS_BYTES } from "../../domain/limits";
 import { getJsonByteCount } from "../../domain/validation";
 import { buildAnswers, buildXrfAnswers } from "../support/factories/answers";
 import { buildInspection } from "../support/factories/inspections";
 import { buildLicense } from "../support/factories/licenses";
-import { createFakeStorage } from "../support/fakeStorage";
+import { openOfflineStore } from "../support/sync/offlineStore";
 
 const INSPECTION_ID = "inspection-1";
 const XRF_SECTION = { inspectionId: INSPECTION_ID, sectionKey: "xrfReadings" };
 
 async function openDatabaseWithInspection(overrides) {
-  const { database } = await openLocalStore({
-    services: { storage: createFakeStorage(), getTime: Date.now, createId: randomUUID },
-    member: { id: "inspector-1", orgId: "org-1", role: "inspector", isActive: true },
-  });
+  const { database } = await openOfflineStore();
   await database.createRow("inspections", buildInspection({ id: INSPECTION_ID, ...overrides }));
   return database;
 }

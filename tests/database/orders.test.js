@@ -65,7 +65,7 @@ describe("submitOrder", () => {
     expect(await store.device.files.hasFile(fileKey)).toBe(true);
   });
 
-  test("queues one order when a signature is submitted twice at once", async () => {
+  test("queues one order when a signature is submitted twice concurrently", async () => {
     const signature = signOrder();
 
     await Promise.all([submitSignedOrder(signature), submitSignedOrder(signature)]);

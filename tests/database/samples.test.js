@@ -1,28 +1,26 @@
 import { randomUUID } from "node:crypto";
+import { addMinutes } from "date-fns/addMinutes";
+import times from "lodash/times";
 
-import { openLocalStore } from "../../database/core/localStore";
 import { deleteHomogeneousArea, saveHomogeneousArea } from "../../database/homogeneousAreas";
 import { PUMP_INDEX_KEY, saveSample, stopPump } from "../../database/samples";
-import { createTestDevice } from "../support/device";
 import {
   buildAirSample,
   buildBulkSample,
   buildHomogeneousArea,
   buildRunningSample,
 } from "../support/factories/samples";
-import { addInspection, addSample } from "../support/sync/fieldWork";
+import { addInspection } from "../support/sync/fieldWork";
+import { openOfflineStore, STORE_TIME } from "../support/sync/offlineStore";
 
-const NOW = "2027-01-08T10:20:00.000Z";
-const MEMBER = { id: "inspector-1", orgId: "org-1", role: "inspector" };
+const NOW = new Date(STORE_TIME).toISOString();
 
 let database;
-let inspection;
+let journal;
 
 beforeEach(async () => {
-  const device = await createTestDevice();
-  const services = { ...device.services, getTime: () => Date.parse(NOW) };
-  ({ database } = await openLocalStore({ services, member: MEMBER }));
-  inspection = await addInspection({ database }, { id: "inspection-1" });
+  ({ database, journal } = await openOfflineStore());
+  await addInspection({ database }, { id: "inspection-1" });
 });
 
 describe("saveSample", () => {
@@ -39,17 +37,36 @@ describe("saveSample", () => {
 
     await expect(result).rejects.toHaveProperty("fieldErrors.sampleCode");
   });
+});
 
-  test("accepts the 1,000th sample and an edit of it, and rejects the 1,001st", async () => {
-    for (let index = 1; index < 1000; index++) {
-      await addSample({ database }, inspection, { sampleCode: `${index}` });
-    }
-    const lastSample = await saveSample(database, buildBulkSample({ sampleCode: "1000" }));
-    await saveSample(database, { ...lastSample, notes: "Edited" });
+describe("the sample limit", () => {
+  function storeSamples(sampleCount) {
+    const samples = times(sampleCount, (index) =>
+      buildBulkSample({ id: `stored-${index}`, sampleCode: `${index}` }),
+    );
+    return journal.storeServerRows("samples", samples);
+  }
 
-    const result = saveSample(database, buildBulkSample({ id: randomUUID(), sampleCode: "1001" }));
+  test("accepts the 1,000th sample", async () => {
+    await storeSamples(999);
 
-    await expect(result).rejects.toMatchObject({
+    await saveSample(database, buildBulkSample());
+
+    expect(await database.loadChildRows("samples", "inspection-1")).toHaveLength(1000);
+  });
+
+  test("accepts an edit of one of 1,000 samples", async () => {
+    await storeSamples(1000);
+
+    const sample = await saveSample(database, buildBulkSample({ id: "stored-0", notes: "Edited" }));
+
+    expect(sample.notes).toBe("Edited");
+  });
+
+  test("rejects the 1,001st sample", async () => {
+    await storeSamples(1000);
+
+    await expect(saveSample(database, buildBulkSample())).rejects.toMatchObject({
       userMessage: expect.stringContaining("at most 1,000 samples"),
     });
   });
@@ -59,7 +76,7 @@ describe("stopPump", () => {
   test("stores the current time and the volume", async () => {
     const { id } = await saveSample(
       database,
-      buildRunningSample({ flowLpm: 15, startAt: "2027-01-08T10:00:00.000Z" }),
+      buildRunningSample({ flowLpm: 15, startAt: addMinutes(NOW, -20).toISOString() }),
     );
 
     expect(await stopPump(database, id)).toMatchObject({ stopAt: NOW, volumeL: 300 });
@@ -74,7 +91,7 @@ describe("stopPump", () => {
   test("rejects a pump whose start is in the future", async () => {
     const { id } = await saveSample(
       database,
-      buildRunningSample({ startAt: "2027-01-08T11:00:00.000Z" }),
+      buildRunningSample({ startAt: addMinutes(NOW, 40).toISOString() }),
     );
 
     await expect(stopPump(database, id)).rejects.toMatchObject({

@@ -38,7 +38,7 @@ test.each([
   [20 * MEGABYTE, null],
   [20 * MEGABYTE + 1, "This file is larger than 20 MB. Choose a smaller PDF."],
   [0, "This file is empty. Choose another PDF."],
-])("validateMediaFile answers a report of %i bytes with %j", (byteCount, expectedMessage) => {
+])("validateMediaFile for a report of %i bytes returns %j", (byteCount, expectedMessage) => {
   const file = { kind: "report", byteCount, headerBytes: buildPdfBytes() };
 
   expect(validateMediaFile(file)).toBe(expectedMessage);

@@ -30,7 +30,7 @@ test("uses the daylight saving offset in summer", () => {
   );
 });
 
-test("says GPS unavailable without a fix", () => {
+test("prints GPS unavailable without a fix", () => {
   expect(buildLines({ fix: null })).toContain("GPS unavailable");
 });
 
@@ -38,7 +38,7 @@ test("uses a fix that is exactly 2 minutes old", () => {
   expect(buildLines({ time: TIME + 120_000 })).toContain("40.71280, -74.00600 ±4 m");
 });
 
-test("says GPS unavailable for a fix that is more than 2 minutes old", () => {
+test("prints GPS unavailable for a fix that is more than 2 minutes old", () => {
   expect(buildLines({ time: TIME + 120_001 })).toContain("GPS unavailable");
 });
 

@@ -27,7 +27,7 @@ function getReportText(record) {
 }
 
 describe("the stage of a report", () => {
-  test("is not marked once the inspection is completed and every result is in", () => {
+  test("is not marked once the inspection is completed and every result is posted", () => {
     expect(getReportText(buildPcmRecord())).not.toMatch(/Draft|Preliminary|so far/);
   });
 
@@ -63,7 +63,7 @@ test("counts the sample of a cancelled order as not sent", () => {
   expect(getReportText(record)).toContain("1 sample was not sent to a lab.");
 });
 
-test("says when the form's template is not downloaded", () => {
+test("reports that the form's template is not downloaded", () => {
   expect(getReportText(buildMoldRecord({ template: null }))).toContain(
     "The field observations are missing",
   );
@@ -92,7 +92,7 @@ test("states the assumption of a calculated answer", () => {
   expect(text).toContain("Unsampled time counts as zero exposure");
 });
 
-test("leads with the inspector's findings", () => {
+test("prints the findings before the field observations", () => {
   expect(getReportText(buildMoldRecord())).toMatch(/Findings Staining below.*Field observations/);
 });
 
@@ -108,7 +108,7 @@ test("prints each result beside its limit, citation and outcome", () => {
   );
 });
 
-test("calls a clearance a clearance, not an inspection", () => {
+test("titles a clearance as a clearance report", () => {
   expect(getReportText(buildLeadRecord())).toContain("Lead clearance report");
 });
 
@@ -122,7 +122,7 @@ test("prints the layer, mineral and percentage that make an area asbestos-contai
   );
 });
 
-test("says beside a result that its sample arrived damaged", () => {
+test("notes beside a result that its sample arrived damaged", () => {
   const record = buildLeadRecord();
   record.orders[0].sampleConditions = { "sample-1": "damaged" };
 
@@ -135,7 +135,7 @@ test("prints the flow and duration behind an air volume", () => {
   expect(getReportText(record)).toContain("Air · 150 L 15 L/min × 10 min");
 });
 
-test("says beside a result that its pump drifted more than 5%", () => {
+test("notes beside a result that its pump drifted more than 5%", () => {
   const record = buildPcmRecord();
   Object.assign(record.samples[1], { flowLpm: 10, postCalibrationFlowLpm: 9.3 });
 
@@ -214,7 +214,7 @@ describe("photos", () => {
     expect(context.reportError).toHaveBeenCalledWith(decodingError);
   });
 
-  test("cause one download attempt in all while offline", async () => {
+  test("cause one download attempt in total while offline", async () => {
     const { context } = await createReport({ photoCount: 20, storedCount: 0 });
 
     expect(context.files.downloadFile).toHaveBeenCalledTimes(1);

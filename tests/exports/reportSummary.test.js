@@ -36,7 +36,7 @@ test("lists a spore trap that was not analyzed", () => {
   );
 });
 
-test("says that the visual check failed although no sample exceeds", () => {
+test("reports that the visual check failed although no sample exceeds", () => {
   const record = buildPcmRecord();
   record.inspection.answers.visualCheckPassed = false;
 
@@ -55,6 +55,6 @@ test("ignores hidden XRF readings", () => {
   expect(getSummaryText(record)).not.toContain("XRF");
 });
 
-test("says how many of the samples are field blanks", () => {
+test("counts the field blanks", () => {
   expect(getSummaryText(buildPcmRecord())).toContain("6 samples, including 1 field blank.");
 });

@@ -32,7 +32,7 @@ test("writes a result beside its sample, limit and outcome", async () => {
   });
 });
 
-test("says that reportable lead below the action level is a hazard", async () => {
+test("reports that reportable lead below the action level is a hazard", async () => {
   const [row] = await exportRows(buildLeadRecord());
 
   expect(row["Outcome note"]).toMatch(/is a dust-lead hazard/);

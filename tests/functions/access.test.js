@@ -5,10 +5,17 @@ import { buildLicense } from "../support/factories/licenses";
 import { buildResultsPayload } from "../support/factories/results";
 import { buildFields } from "../support/factories/templates";
 import { addLab, addMember, callAs } from "../support/organization";
-import { ACTORS, createActors, getOtherActors, MEMBER_ACTORS } from "../support/server/actors";
+import {
+  ACTORS,
+  createActors,
+  findAllowedActors,
+  getOtherActors,
+  isRequestAllowed,
+  MEMBER_ACTORS,
+} from "../support/server/actors";
 import { addOwnedRow, createOrder, prepareOrder } from "../support/server/records";
 
-const REJECTION_CODES = ["unauthenticated", "permission-denied", "not-found"];
+const DENIAL_CODES = ["unauthenticated", "permission-denied", "not-found"];
 const EVERY_ADMIN = ["admin", "otherOrganization"];
 const EVERY_ACTIVE_MEMBER = [...MEMBER_ACTORS, "otherOrganization", "otherOrganizationLab"];
 
@@ -74,25 +81,12 @@ const CALLABLES = [
   ],
 ];
 
-async function isAllowed(call) {
-  try {
-    await call;
-    return true;
-  } catch (error) {
-    expect(REJECTION_CODES).toContain(error.code);
-    return false;
-  }
-}
-
 test.each(CALLABLES)("%s is allowed to exactly %j", async (name, expectedActors, createPayload) => {
   const payload = await createPayload();
 
-  const allowedActors = new Set();
-  for (const actor of ACTORS) {
-    if (await isAllowed(callAs(team.users[actor], name, payload))) {
-      allowedActors.add(actor);
-    }
-  }
+  const allowedActors = await findAllowedActors((actor) =>
+    isRequestAllowed(callAs(team.users[actor], name, payload), DENIAL_CODES),
+  );
 
   expect(allowedActors).toEqual(new Set(expectedActors));
 });

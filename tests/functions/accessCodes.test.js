@@ -123,7 +123,7 @@ describe("invites", () => {
     await expect(redeemInvite(code, user)).rejects.toMatchObject({ reason: "already_member" });
   });
 
-  test("ten wrong codes lock out that user only", async () => {
+  test("ten invalid codes lock out that user only", async () => {
     const { code } = await createInvite();
     const user = await createTestUser();
 
@@ -172,7 +172,7 @@ describe("sign-in codes", () => {
     await expect(issueCustomToken(code)).rejects.toMatchObject({ reason });
   });
 
-  test("ten wrong codes lock out that address, whatever the client prepends to it", async () => {
+  test("ten invalid codes lock out that address, regardless of the addresses that the client prepends", async () => {
     const { code } = await callAs(team.inspector, "createSignInCode");
     const ipAddress = createIpAddress();
     const submitCode = (text) => issueCustomToken(text, `${createIpAddress()}, ${ipAddress}`);

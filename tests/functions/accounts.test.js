@@ -89,7 +89,7 @@ describe("updateMember", () => {
     },
   );
 
-  test("lets an admin step down once there is another", async () => {
+  test("lets an admin change their own role when another admin exists", async () => {
     await updateMember(team.inspector, { role: "admin" });
 
     await updateMember(team.admin, { role: "inspector" });

@@ -40,7 +40,7 @@ describe("saveLab", () => {
     expect(lab).toMatchObject({ isArchived: true, createdAt });
   });
 
-  test("takes a name of 200 characters and no more", async () => {
+  test("accepts a name of at most 200 characters", async () => {
     const name = "a".repeat(MAX_SHORT_TEXT_LENGTH);
 
     await expect(saveLab({ name })).resolves.toMatchObject({ name });
@@ -143,7 +143,7 @@ describe("publishTemplate", () => {
     await expect(call).rejects.toMatchObject({ userMessage: expect.stringContaining('"area"') });
   });
 
-  test("takes 500 fields and no more", async () => {
+  test("accepts at most 500 fields", async () => {
     const publishFields = (fieldCount) => publishTemplate({ fields: buildFields(fieldCount) });
 
     await expect(publishFields(MAX_TEMPLATE_FIELDS + 1)).rejects.toMatchObject({

@@ -71,7 +71,7 @@ test.concurrent("one of two users redeems an invite", async () => {
   expect(outcomes.sort()).toEqual(["accepted", "used_code"]);
 });
 
-test.concurrent("one of the last two admins steps down", async () => {
+test.concurrent("one of the last two admins can change their role", async () => {
   const team = await createTestOrganization();
   const admins = [team.admin, await addMember(team.orgId, { role: "admin" })];
 

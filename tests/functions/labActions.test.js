@@ -49,7 +49,7 @@ describe("markOrderReceived", () => {
   });
 
   test.each([
-    ["a sample of no line", () => ({ sampleConditions: { constructor: "damaged" } })],
+    ["a sample outside the order", () => ({ sampleConditions: { constructor: "damaged" } })],
     ["an unknown condition", ({ id }) => ({ sampleConditions: { [id]: "lost" } })],
     ["a receivedAt that is no instant", () => ({ receivedAt: "yesterday" })],
     ["a note that is not text", () => ({ receivedNote: 5 })],
@@ -61,7 +61,7 @@ describe("markOrderReceived", () => {
     await expect(call).rejects.toMatchObject({ reason: "invalid_request" });
   });
 
-  test("takes a note of 5,000 characters and no more", async () => {
+  test("accepts a note of at most 5,000 characters", async () => {
     const { order } = await createOrder(team, "submitted");
     const markWithNote = (length) => markReceived(order, { receivedNote: "a".repeat(length) });
 
@@ -71,7 +71,7 @@ describe("markOrderReceived", () => {
     await expect(markWithNote(MAX_NOTES_LENGTH)).resolves.toEqual({});
   });
 
-  test("answers for another lab's order as for an absent one", async () => {
+  test("responds for another lab's order as for an absent one", async () => {
     const { order } = await createOrder(team, "submitted");
     const { id: labId } = await addLab(team.orgId);
     const otherLabStaff = await addMember(team.orgId, { role: "lab", labId });
@@ -146,7 +146,7 @@ describe("postOrderResults", () => {
       ["no commandId", "invalid_request", () => ({ commandId: null })],
       ["no reason", "invalid_input", () => ({ amendmentReason: " " })],
       ["a missing result", "invalid_input", () => ({ results: [] })],
-      ["a sample of no line", "invalid_input", () => changeResult({ sampleId: "another" })],
+      ["a sample outside the order", "invalid_input", () => changeResult({ sampleId: "another" })],
       [
         "a negative value",
         "invalid_input",
@@ -188,7 +188,7 @@ describe("postOrderResults", () => {
       return expect(call).rejects.toMatchObject({ userMessage: expect.stringContaining(text) });
     }
 
-    test("takes 100 findings for a sample and no more", async () => {
+    test("accepts at most 100 findings for a sample", async () => {
       const { order } = await createOrder(team, "in_analysis", { sampleCount: 1 });
 
       await expectRejection(
@@ -198,7 +198,7 @@ describe("postOrderResults", () => {
       await expect(postResults(order, { results: buildResults(order, 100) })).resolves.toEqual({});
     });
 
-    test("takes 5,000 findings in a report and no more", async () => {
+    test("accepts at most 5,000 findings in a report", async () => {
       const { order } = await createOrder(team, "in_analysis", { sampleCount: 100 });
       const excessResults = buildResults(order, 50);
       excessResults[0].findings.push(buildFinding());
@@ -207,7 +207,7 @@ describe("postOrderResults", () => {
       await expect(postResults(order, { results: buildResults(order, 50) })).resolves.toEqual({});
     });
 
-    test("takes 900 KB of results for 200 samples and no more", async () => {
+    test("accepts at most 900 KB of results for 200 samples", async () => {
       const { order } = await createOrder(team, "in_analysis", { sampleCount: 200 });
       const results = buildResults(order, 1);
       let remainingByteCount = MAX_RESULTS_BYTES - getJsonByteCount(results);

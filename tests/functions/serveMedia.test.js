@@ -4,7 +4,12 @@ import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { MAX_PHOTO_BYTES, MAX_REPORT_FILE_BYTES, MAX_SIGNATURE_BYTES } from "../../domain/limits";
 import { buildResultsPayload } from "../support/factories/results";
 import { callAs } from "../support/organization";
-import { ACTORS, createActors, FIELD_ACTORS, LAB_ACTORS } from "../support/server/actors";
+import {
+  createActors,
+  FIELD_ACTORS,
+  findAllowedActors,
+  LAB_ACTORS,
+} from "../support/server/actors";
 import {
   addOwnedRow,
   BYTES_BY_KIND,
@@ -61,16 +66,10 @@ async function getStatus(actor, method, mediaKey, bytes) {
   return response.status;
 }
 
-async function findAllowedActors(getActorStatus) {
-  const allowedActors = new Set();
-  for (const actor of ACTORS) {
-    const status = await getActorStatus(actor);
-    expect([200, 204, 401, 403]).toContain(status);
-    if (status < 300) {
-      allowedActors.add(actor);
-    }
-  }
-  return allowedActors;
+async function isAllowed(actor, method, mediaKey, bytes) {
+  const status = await getStatus(actor, method, mediaKey, bytes);
+  expect([200, 204, 401, 403]).toContain(status);
+  return status < 300;
 }
 
 describe.each(KINDS)("a $kind", ({ kind, mimeType, maxByteCount, uploader, writers, readers }) => {
@@ -79,7 +78,7 @@ describe.each(KINDS)("a $kind", ({ kind, mimeType, maxByteCount, uploader, write
 
   test(`is readable by exactly ${readers}`, async () => {
     const actors = await findAllowedActors((actor) =>
-      getStatus(actor, "GET", referencedKeys[kind]),
+      isAllowed(actor, "GET", referencedKeys[kind]),
     );
 
     expect(actors).toEqual(new Set(readers));
@@ -89,17 +88,17 @@ describe.each(KINDS)("a $kind", ({ kind, mimeType, maxByteCount, uploader, write
     const actors = await findAllowedActors((actor) => {
       const uid = team.users[actor]?.uid ?? "signed-out";
       const mediaKey = createMediaKey({ uid, member: { orgId: team.orgId } }, kind);
-      return getStatus(actor, "PUT", mediaKey, validBytes);
+      return isAllowed(actor, "PUT", mediaKey, validBytes);
     });
 
     expect(actors).toEqual(new Set(writers));
   });
 
-  test.each(["PUT", "DELETE"])("takes a %s only from the uploader in its key", async (method) => {
+  test.each(["PUT", "DELETE"])("accepts a %s only from the uploader in its key", async (method) => {
     const mediaKey = createUploaderKey();
 
     const actors = await findAllowedActors((actor) =>
-      getStatus(actor, method, mediaKey, validBytes),
+      isAllowed(actor, method, mediaKey, validBytes),
     );
 
     expect(actors).toEqual(new Set([uploader]));

@@ -182,7 +182,7 @@ describe("submitOrder", () => {
     await expect(call).rejects.toMatchObject({ reason: "invalid_request" });
   });
 
-  test("takes 200 samples and no more", async () => {
+  test("accepts at most 200 samples", async () => {
     const { order } = await prepareOrder(team, { sampleCount: MAX_SAMPLES_PER_ORDER + 1 });
 
     await expect(submitOrder(order)).rejects.toMatchObject({
@@ -192,7 +192,7 @@ describe("submitOrder", () => {
     expect(await findRows("samples", { orderId: order.id })).toHaveLength(200);
   });
 
-  test("takes notes of 5,000 characters and no more", async () => {
+  test("accepts notes of at most 5,000 characters", async () => {
     const { order } = await prepareOrder(team);
     const notes = "a".repeat(MAX_NOTES_LENGTH);
 

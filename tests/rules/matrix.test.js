@@ -5,10 +5,11 @@ import { createRemoteDatabase } from "../../services/firebase/remoteDatabase";
 import { getPullQueries } from "../../sync/pullQueries";
 import { findRows, writeRows } from "../support/organization";
 import {
-  ACTORS,
   createActors,
   FIELD_ACTORS,
+  findAllowedActors,
   getOtherActors,
+  isRequestAllowed,
   MEMBER_ACTORS,
 } from "../support/server/actors";
 import { addOwnedRow, createOrder, OWNED_TABLES } from "../support/server/records";
@@ -97,26 +98,14 @@ const OPERATIONS = {
   delete: (user, table, { id }) => deleteRowAs(user, table, id),
 };
 
-async function isAllowed(request) {
-  try {
-    await request;
-    return true;
-  } catch (error) {
-    expect(error.code).toBe("permission-denied");
-    return false;
-  }
-}
-
 describe.each(Object.keys(ALLOWED_ACTORS))("%s", (table) => {
   const cases = Object.keys(OPERATIONS).map((name) => [name, ALLOWED_ACTORS[table][name] ?? []]);
 
   test.each(cases)("allows %s to exactly %j", async (operation, expectedActors) => {
-    const allowedActors = new Set();
-    for (const actor of ACTORS) {
-      if (await isAllowed(OPERATIONS[operation](team.users[actor], table, rowsByTable[table]))) {
-        allowedActors.add(actor);
-      }
-    }
+    const allowedActors = await findAllowedActors((actor) => {
+      const request = OPERATIONS[operation](team.users[actor], table, rowsByTable[table]);
+      return isRequestAllowed(request, ["permission-denied"]);
+    });
 
     expect(allowedActors).toEqual(new Set(expectedActors));
   });

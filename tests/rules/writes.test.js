@@ -62,7 +62,7 @@ describe.each(OWNED_TABLES)("%s", (table) => {
   test("denies a forged orgId", () =>
     assertFails(createAsOwner(table, { orgId: users.otherOrganization.member.orgId })));
 
-  test("denies taking over a colleague's row", async () => {
+  test("denies overwriting a colleague's row", async () => {
     const { id } = await addOwnedRow(table, inspection, { ownerId: users.colleague.uid });
 
     await assertFails(createAsOwner(table, { id }));
@@ -128,12 +128,12 @@ describe("field values", () => {
     ["samples", "notes", MAX_NOTES_LENGTH],
     ["homogeneousAreas", "description", MAX_SHORT_TEXT_LENGTH],
     ["photos", "caption", MAX_SHORT_TEXT_LENGTH],
-  ])("%s.%s takes %i characters and no more", async (table, field, maxLength) => {
+  ])("%s.%s accepts at most %i characters", async (table, field, maxLength) => {
     await assertSucceeds(createAsOwner(table, { [field]: "é".repeat(maxLength) }));
     await assertFails(createAsOwner(table, { [field]: "é".repeat(maxLength + 1) }));
   });
 
-  test("an inspection takes one answer for each template field and no more", async () => {
+  test("an inspection accepts at most one answer for each template field", async () => {
     const buildAnswers = (count) => ({ ...Array(count).fill(true) });
 
     await assertSucceeds(

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 
@@ -10,6 +10,7 @@ import { seedJob } from "../support/orderScreens";
 import { writeRows } from "../support/organization";
 import { navigateTo, renderApp } from "../support/renderApp";
 import { FLOOR_WIPE } from "../support/resultFixtures";
+import { setOnline } from "../support/userFlows";
 
 const { announceForAccessibility } = AccessibilityInfo;
 
@@ -114,9 +115,9 @@ test("announces the loss and the return of the connection", async () => {
   const { device } = await renderApp({ user: job.labStaff });
   announceForAccessibility.mockClear();
 
-  await act(async () => device.setOnline(false));
+  await setOnline(device, false);
   await waitFor(() => expect(announceForAccessibility).toHaveBeenLastCalledWith("You're offline"));
-  await act(async () => device.setOnline(true));
+  await setOnline(device, true);
 
   await waitFor(() => expect(announceForAccessibility).toHaveBeenLastCalledWith("Back online"));
 });

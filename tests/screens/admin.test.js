@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { extractAccessCode } from "../../domain/accounts";
@@ -18,37 +18,34 @@ import {
   createTestOrganization,
   createTestUser,
   findRows,
-  readRow,
   writeRows,
 } from "../support/organization";
 import { navigateBack, navigateTo, renderApp } from "../support/renderApp";
+import { waitForServerRow } from "../support/serverRows";
+import { setOnline } from "../support/userFlows";
 
-let organization;
+let team;
 
 beforeEach(async () => {
-  organization = await createTestOrganization();
+  team = await createTestOrganization();
 });
 
 function renderAsAdmin(route, params) {
-  return renderApp({ user: organization.admin, route, params });
-}
-
-function waitForRow(table, id, expectedFields) {
-  return waitFor(async () => expect(await readRow(table, id)).toMatchObject(expectedFields));
+  return renderApp({ user: team.admin, route, params });
 }
 
 function waitForNewRow(table, valuesByField) {
   return waitFor(async () => {
-    const rows = await findRows(table, { orgId: organization.orgId, ...valuesByField });
+    const rows = await findRows(table, { orgId: team.orgId, ...valuesByField });
     expect(rows).toHaveLength(1);
     return rows[0];
   });
 }
 
 describe("labs", () => {
-  test("lists a lab added offline at once, and sends it with the starter analyses", async () => {
+  test("lists a lab added offline immediately, and sends it with the starter analyses", async () => {
     const { device } = await renderAsAdmin("Labs");
-    await act(async () => device.setOnline(false));
+    await setOnline(device, false);
 
     await pressButton("Add a lab");
     await typeText("Lab name", "Tidewater Labs");
@@ -56,25 +53,31 @@ describe("labs", () => {
     await typeText("Accreditations", "NVLAP, NY ELAP");
     await pressButton("Save lab");
     expect(await screen.findByText("19 analyses NVLAP, NY ELAP")).toBeOnTheScreen();
-    await act(async () => device.setOnline(true));
+    await setOnline(device, true);
 
     const lab = await waitForNewRow("labs", { name: "Tidewater Labs" });
     expect(lab.analyses).toEqual(STARTER_ANALYSES);
   });
 
-  test("marks a missing address and asks before discarding the name", async () => {
+  test("marks a missing address", async () => {
     await renderAsAdmin("LabEditor", {});
     await typeText("Lab name", "Tidewater Labs");
 
     await pressButton("Save lab");
     expect(await screen.findByText("Enter the address that samples ship to")).toBeOnTheScreen();
+  });
+
+  test("asks before discarding a typed name", async () => {
+    await renderAsAdmin("LabEditor", {});
+    await typeText("Lab name", "Tidewater Labs");
+
     await navigateBack();
 
     expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
   });
 
   test("adds a custom analysis once its code is unique", async () => {
-    const { lab } = organization;
+    const { lab } = team;
     await renderAsAdmin("LabEditor", { labId: lab.id });
     await pressButton("Add analysis");
     await typeText("Analysis name", "Radon");
@@ -87,13 +90,13 @@ describe("labs", () => {
     await pressButton("Add to lab");
     await pressButton("Save lab");
 
-    await waitForRow("labs", lab.id, {
+    await waitForServerRow("labs", lab.id, {
       analyses: [...lab.analyses, { code: "RN", name: "Radon" }],
     });
   });
 
   test("removes all analyses of a specialty", async () => {
-    const { lab } = organization;
+    const { lab } = team;
     await renderAsAdmin("LabEditor", { labId: lab.id });
 
     await pressText("Mold");
@@ -101,7 +104,7 @@ describe("labs", () => {
     await pressButton("Save lab");
 
     const analyses = lab.analyses.filter((analysis) => analysis.specialty !== "mold");
-    await waitForRow("labs", lab.id, { analyses });
+    await waitForServerRow("labs", lab.id, { analyses });
   });
 
   test("archives a lab", async () => {
@@ -112,7 +115,7 @@ describe("labs", () => {
     await pressButton("Archive");
 
     expect(await screen.findByRole("heading", { name: "Archived" })).toBeOnTheScreen();
-    await waitForRow("labs", organization.lab.id, { isArchived: true });
+    await waitForServerRow("labs", team.lab.id, { isArchived: true });
   });
 });
 
@@ -130,7 +133,7 @@ describe("invites", () => {
       code,
       displayName: "Sam Lee",
     });
-    expect(member).toMatchObject({ role: "lab", labId: organization.lab.id });
+    expect(member).toMatchObject({ role: "lab", labId: team.lab.id });
   });
 
   test("invites staff of a lab that was added from the invite form", async () => {
@@ -152,7 +155,7 @@ describe("invites", () => {
 
   test("revokes an open invite", async () => {
     const invite = { inviteId: randomUUID(), inviteeName: "Sam Lee", role: "admin", labId: null };
-    await callAs(organization.admin, "createInvite", invite);
+    await callAs(team.admin, "createInvite", invite);
     await renderAsAdmin("Members");
 
     await pressButton("Revoke the invite for Sam Lee");
@@ -162,10 +165,10 @@ describe("invites", () => {
     expect(screen.queryByText("Sam Lee")).toBeNull();
   });
 
-  test("says that an invite needs a connection", async () => {
+  test("reports that an invite needs a connection", async () => {
     const { device } = await renderAsAdmin("InviteEditor");
 
-    await act(async () => device.setOnline(false));
+    await setOnline(device, false);
 
     expect(screen.getByText("You're offline. Connect to create an invite.")).toBeOnTheScreen();
   });
@@ -179,25 +182,32 @@ describe("members", () => {
     await pressOption("Role", "Inspector");
     await pressButton("Save role");
 
-    await waitForRow("members", organization.labStaff.uid, { role: "inspector", labId: null });
+    await waitForServerRow("members", team.labStaff.uid, { role: "inspector", labId: null });
   });
 
-  test("deactivates and reactivates a member", async () => {
+  test("deactivates a member", async () => {
     await renderAsAdmin("Members");
     await pressText("Dana Reyes");
     await pressButton("Deactivate member");
     await pressButton("Deactivate");
-    await screen.findByRole("heading", { name: "Deactivated" });
 
-    await pressText("Dana Reyes");
-    await pressButton("Reactivate member");
-
-    await waitForRow("members", organization.inspector.uid, { isActive: true });
+    expect(await screen.findByRole("heading", { name: "Deactivated" })).toBeOnTheScreen();
+    await waitForServerRow("members", team.inspector.uid, { isActive: false });
   });
 
-  test("leaves Admin when an admin gives up their own role", async () => {
-    await addMember(organization.orgId, { role: "admin" });
-    await renderAsAdmin("MemberEditor", { memberId: organization.admin.uid });
+  test("reactivates a member", async () => {
+    const { uid } = await addMember(team.orgId, { displayName: "Sam Lee", isActive: false });
+    await renderAsAdmin("Members");
+
+    await pressText("Sam Lee");
+    await pressButton("Reactivate member");
+
+    await waitForServerRow("members", uid, { isActive: true });
+  });
+
+  test("leaves Admin when an admin changes their own role", async () => {
+    await addMember(team.orgId, { role: "admin" });
+    await renderAsAdmin("MemberEditor", { memberId: team.admin.uid });
 
     await pressOption("Role", "Lab staff");
     await pressButton("Save role");
@@ -208,7 +218,7 @@ describe("members", () => {
   });
 
   test("explains that the last admin cannot change role", async () => {
-    await renderAsAdmin("MemberEditor", { memberId: organization.admin.uid });
+    await renderAsAdmin("MemberEditor", { memberId: team.admin.uid });
 
     await pressOption("Role", "Inspector");
     await pressButton("Save role");
@@ -220,7 +230,7 @@ describe("members", () => {
 
 describe("licenses", () => {
   function buildInspectorLicense(overrides) {
-    const { orgId, inspector } = organization;
+    const { orgId, inspector } = team;
     const ids = { id: randomUUID(), orgId, ownerId: inspector.uid, memberId: inspector.uid };
     return buildLicense({ ...ids, ...overrides });
   }
@@ -253,7 +263,7 @@ describe("licenses", () => {
     await pressButton("Save license");
 
     const license = await waitForNewRow("licenses", { number: "LI-77" });
-    expect(license).toMatchObject({ kind: "Lead Inspector", ownerId: organization.inspector.uid });
+    expect(license).toMatchObject({ kind: "Lead Inspector", ownerId: team.inspector.uid });
   });
 
   test("deletes another member's license", async () => {
@@ -264,13 +274,13 @@ describe("licenses", () => {
     await pressButton("Delete license");
     await pressButton("Delete");
 
-    await waitForRow("licenses", license.id, { deleted: true });
+    await waitForServerRow("licenses", license.id, { deleted: true });
   });
 
   test("shows the guard to an inspector who opens another member's license", async () => {
-    const params = { memberId: organization.admin.uid };
+    const params = { memberId: team.admin.uid };
 
-    await renderApp({ user: organization.inspector, route: "LicenseEditor", params });
+    await renderApp({ user: team.inspector, route: "LicenseEditor", params });
 
     expect(await screen.findByText("For admins only")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Save license" })).toBeNull();

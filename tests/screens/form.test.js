@@ -51,7 +51,7 @@ describe("answering", () => {
     expect(screen.getByDisplayValue("72,50")).toBeOnTheScreen();
   });
 
-  test("keeps an invalid number as typed, with an error, when the user leaves at once", async () => {
+  test("keeps an invalid number as typed, with an error, when the user leaves immediately", async () => {
     const { params } = await openForm(inspector);
 
     await typeText("Temperature", "15abc");

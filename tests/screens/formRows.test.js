@@ -81,7 +81,7 @@ test("deletes a reading after confirmation", async () => {
   );
 });
 
-test("a half-filled reading returns after termination", async () => {
+test("a half-filled reading is restored after termination", async () => {
   const { params } = await openLeadForm(0);
   await pressButton("Add reading");
   await typeText("Room", "Back porch");
@@ -92,7 +92,7 @@ test("a half-filled reading returns after termination", async () => {
   expect(await screen.findByDisplayValue("Back porch")).toBeOnTheScreen();
 });
 
-test("a discarded reading does not return", async () => {
+test("a discarded reading is not restored", async () => {
   await openLeadForm(0);
   await pressButton("Add reading");
   await typeText("Room", "Back porch");

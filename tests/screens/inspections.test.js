@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildInspection } from "../support/factories/inspections";
 import { buildLicense } from "../support/factories/licenses";
 import { pickDate, pressButton, pressByRole, pressOption, typeText } from "../support/interactions";
-import { createTestOrganization, readRow, writeRows } from "../support/organization";
+import { createTestOrganization, writeRows } from "../support/organization";
 import { navigateTo, renderApp } from "../support/renderApp";
+import { waitForServerRow } from "../support/serverRows";
 
 /** Signs an inspector in who owns one inspection for each of `inspections`, and `licenses`. */
 async function renderWithRows({ inspections = [{}], licenses = [] } = {}) {
@@ -29,12 +30,6 @@ async function chooseMenuAction(inspectionId, actionName) {
   await pressButton(actionName);
 }
 
-function waitForServerInspection(inspectionId, expectedFields) {
-  return waitFor(async () =>
-    expect(await readRow("inspections", inspectionId)).toMatchObject(expectedFields),
-  );
-}
-
 test.each([
   [
     "admin",
@@ -43,8 +38,8 @@ test.each([
   ["inspector", ["Home", "Inspections", "Sites", "Orders", "Notifications", "Sync", "Profile"]],
   ["labStaff", ["Lab inbox", "Sync", "Profile"]],
 ])("the drawer of %s lists %j", async (userName, expectedTitles) => {
-  const organization = await createTestOrganization();
-  await renderApp({ user: organization[userName] });
+  const team = await createTestOrganization();
+  await renderApp({ user: team[userName] });
 
   await pressButton("Open menu");
 
@@ -104,7 +99,7 @@ describe("inspection setup", () => {
     await pressByRole("checkbox", /Lead Inspector/);
     await pressButton("Save");
 
-    await waitForServerInspection(inspectionId, { licenses: [license] });
+    await waitForServerRow("inspections", inspectionId, { licenses: [license] });
   });
 
   test("deselects a license when the date moves past its expiry", async () => {
@@ -127,7 +122,7 @@ describe("inspection menu", () => {
     await chooseMenuAction(inspectionId, "Delete inspection");
     await pressButton("Delete");
 
-    await waitForServerInspection(inspectionId, { deleted: true });
+    await waitForServerRow("inspections", inspectionId, { deleted: true });
   });
 
   test("rejects deleting an inspection that has an active order", async () => {
@@ -145,7 +140,7 @@ describe("inspection menu", () => {
 
     await chooseMenuAction(inspectionId, /Reopen inspection/);
 
-    await waitForServerInspection(inspectionId, { status: "draft", completedAt: null });
+    await waitForServerRow("inspections", inspectionId, { status: "draft", completedAt: null });
   });
 });
 

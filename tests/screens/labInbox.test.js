@@ -2,9 +2,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton, pressText, scanBarcode, typeText } from "../support/interactions";
 import { addLabOrder, createLabOrder } from "../support/labOrders";
-import { addLab, readRow } from "../support/organization";
+import { addLab } from "../support/organization";
 import { getCurrentRoute, renderApp } from "../support/renderApp";
 import { SPORE_TRAP } from "../support/resultFixtures";
+import { waitForServerRow } from "../support/serverRows";
 
 describe("inbox", () => {
   let team;
@@ -85,14 +86,12 @@ test("a receipt records who received the order, the note and a damaged sample", 
   await screen.findByText("Damaged");
   await pressButton("Confirm receipt");
 
-  await waitFor(async () =>
-    expect(await readRow("orders", order.id)).toMatchObject({
-      status: "received",
-      receivedByName: "Priya Nair",
-      receivedNote: "Box crushed",
-      sampleConditions: { [order.sampleLines[1].sampleId]: "damaged" },
-    }),
-  );
+  await waitForServerRow("orders", order.id, {
+    status: "received",
+    receivedByName: "Priya Nair",
+    receivedNote: "Box crushed",
+    sampleConditions: { [order.sampleLines[1].sampleId]: "damaged" },
+  });
 });
 
 test("a cancelled order cannot be received", async () => {

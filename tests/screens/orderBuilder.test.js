@@ -18,6 +18,7 @@ import {
 import { seedJob, signOrder, submitOrderElsewhere } from "../support/orderScreens";
 import { addLab, findRows, writeRows } from "../support/organization";
 import { navigateTo, renderApp, restartApp } from "../support/renderApp";
+import { setOnline } from "../support/userFlows";
 
 const SUBMITTED_TEXT = "The lab has this order and is waiting for the samples.";
 const OUTDATED_TEXT = "The order changed after you signed";
@@ -80,7 +81,7 @@ describe("submitting", () => {
     const job = await seedJob();
     const { device } = await openBuilder(job);
     await signOrder();
-    await act(async () => device.setOnline(false));
+    await setOnline(device, false);
     const removal = jest
       .spyOn(device.storage, "multiRemove")
       .mockReturnValue(new Promise(() => {}));
@@ -89,7 +90,7 @@ describe("submitting", () => {
     removal.mockRestore();
 
     await restartApp({ route: "Orders" });
-    await act(async () => device.setOnline(true));
+    await setOnline(device, true);
     await screen.findByText("Submitted");
     const orders = await findRows("orders", job.params);
     await pressText("Submitted");

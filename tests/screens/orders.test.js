@@ -4,8 +4,10 @@ import { getDocumentText } from "../support/exportContext";
 import { PNG_BASE64 } from "../support/fileContents";
 import { pressButton, pressByRole, pressText, typeText } from "../support/interactions";
 import { seedJob, signOrder, submitOrderElsewhere } from "../support/orderScreens";
-import { callAs, readRow } from "../support/organization";
+import { callAs } from "../support/organization";
 import { getCurrentRoute, navigateTo, renderApp } from "../support/renderApp";
+import { waitForServerRow } from "../support/serverRows";
+import { setOnline } from "../support/userFlows";
 
 /** Leaves the app offline on the label of a queued order. */
 async function queueOrder() {
@@ -15,7 +17,7 @@ async function queueOrder() {
     route: "OrderBuilder",
     params: job.params,
   });
-  await act(async () => device.setOnline(false));
+  await setOnline(device, false);
   await typeText("Notes for the lab", "Call with results");
   await signOrder();
   await pressButton("Submit 3 samples");
@@ -98,7 +100,7 @@ describe("an order that was never sent", () => {
     const { job, device } = await queueOrder();
     await act(() => submitOrderElsewhere(job, { samples: [job.samples[1]] }));
 
-    await act(async () => device.setOnline(true));
+    await setOnline(device, true);
 
     expect(
       await screen.findByText("This order was rejected. Its label is void."),
@@ -110,7 +112,7 @@ describe("an order that was never sent", () => {
   test("can be ordered again after a rejection, with its notes and a new signature", async () => {
     const { job, device } = await queueOrder();
     await act(() => submitOrderElsewhere(job, { samples: [job.samples[1]] }));
-    await act(async () => device.setOnline(true));
+    await setOnline(device, true);
 
     await pressButton("Order again");
 
@@ -134,10 +136,10 @@ describe("a submitted order", () => {
     await navigateTo("Label", params);
 
     expect(await screen.findByText("VOID")).toBeOnTheScreen();
-    await waitFor(async () => expect((await readRow("orders", order.id)).status).toBe("cancelled"));
+    await waitForServerRow("orders", order.id, { status: "cancelled" });
   });
 
-  test("shows the receipt and a damaged sample at once, and can no longer be cancelled", async () => {
+  test("shows the receipt and a damaged sample immediately, and can no longer be cancelled", async () => {
     const { job, order } = await openSubmittedOrder("OrderDetail");
 
     await markReceived(job, order, {
@@ -150,14 +152,14 @@ describe("a submitted order", () => {
     expect(screen.queryByRole("button", { name: "Cancel order" })).toBeNull();
   });
 
-  test("says that an offline cancellation came too late", async () => {
+  test("reports that an offline cancellation was rejected after receipt", async () => {
     const { job, order, device } = await openSubmittedOrder("OrderDetail");
-    await act(async () => device.setOnline(false));
+    await setOnline(device, false);
     await pressAndConfirm("Cancel order");
     await screen.findByText(/^The lab hasn't been told yet/);
     await markReceived(job, order);
 
-    await act(async () => device.setOnline(true));
+    await setOnline(device, true);
 
     expect(await screen.findByText("This order wasn't cancelled")).toBeOnTheScreen();
   });
@@ -183,7 +185,7 @@ describe("the Orders list", () => {
     expect(getCurrentRoute()).toMatchObject({ name: "OrderDetail", params });
   });
 
-  test("says when a filter matches nothing", async () => {
+  test("shows an empty state when a filter matches nothing", async () => {
     await openSubmittedOrder("Orders");
 
     await pressByRole("radio", "Results posted");

@@ -6,9 +6,11 @@ import { getDocumentText } from "../support/exportContext";
 import { buildFinding, buildResultsPayload, buildSampleResult } from "../support/factories/results";
 import { buildPdfBytes } from "../support/fileContents";
 import { pressButton, pressText } from "../support/interactions";
-import { seedJob, submitOrderElsewhere, uploadMedia } from "../support/orderScreens";
+import { seedJob, submitOrderElsewhere } from "../support/orderScreens";
 import { callAs } from "../support/organization";
 import { renderApp } from "../support/renderApp";
+import { uploadMedia } from "../support/server/records";
+import { setOnline } from "../support/userFlows";
 
 const LAB_PDF_BYTES = buildPdfBytes({ content: "lab report" });
 
@@ -41,7 +43,7 @@ beforeAll(async () => {
 async function openScreen(route, { isOnline }) {
   const params = route === "Report" ? job.params : { orderId: order.id };
   const { device } = await renderApp({ user: job.inspector, route, params });
-  await act(async () => device.setOnline(isOnline));
+  await setOnline(device, isOnline);
   return device;
 }
 
@@ -51,7 +53,7 @@ async function findSharedFile(device) {
 }
 
 describe("the Report screen", () => {
-  test("makes the report offline and shows it before it is shared", async () => {
+  test("creates the report offline and shows it before it is shared", async () => {
     const device = await openScreen("Report", { isOnline: false });
 
     await pressButton("Create report");
@@ -117,13 +119,13 @@ describe("a posted order", () => {
     await pressText("Lab report");
     await screen.findByText("Not downloaded yet");
 
-    await act(async () => device.setOnline(true));
+    await setOnline(device, true);
 
     const pdfView = await screen.findByTestId("pdf-view");
     expect(await device.files.readBytes(pdfView.props.uri)).toEqual(LAB_PDF_BYTES);
   });
 
-  test("still offers to share a lab report that cannot be displayed", async () => {
+  test("offers to share a lab report that cannot be displayed", async () => {
     await openScreen("OrderDetail", { isOnline: true });
     await pressText("Lab report");
 

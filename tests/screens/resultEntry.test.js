@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Buffer } from "node:buffer";
 
 import { formatResultLines } from "../../domain/results/formatFinding";
@@ -6,9 +6,11 @@ import * as sampleLineFormatters from "../../domain/results/formatSampleLine";
 import { buildPdfBytes } from "../support/fileContents";
 import { pressButton, pressByRole, pressText, typeText } from "../support/interactions";
 import { createLabOrder, postTypedResults } from "../support/labOrders";
-import { findRows, readRow } from "../support/organization";
+import { findRows } from "../support/organization";
 import { renderApp, restartApp } from "../support/renderApp";
 import { BULK_ASBESTOS, FLOOR_WIPE } from "../support/resultFixtures";
+import { waitForServerRow } from "../support/serverRows";
+import { setOnline } from "../support/userFlows";
 
 const FIRST_RESULT = "Result for 270108-A301-01";
 const SECOND_RESULT = "Result for 270108-A301-02";
@@ -39,7 +41,7 @@ async function postWithReport(device) {
 
 /** Waits for `revision` on the server, and returns its results as text, by sample line. */
 async function readServerResults(order, revision = 1) {
-  await waitFor(async () => expect((await readRow("orders", order.id)).revision).toBe(revision));
+  await waitForServerRow("orders", order.id, { revision });
   const results = await findRows("results", { orderId: order.id, revision });
   return order.sampleLines.map(({ sampleId }) =>
     formatResultLines(results.find((result) => result.sampleId === sampleId)),
@@ -98,7 +100,7 @@ test("a keystroke in a 200-sample order re-renders only its row", async () => {
   expect(formatLineTitle).toHaveBeenCalledTimes(1);
 });
 
-test("the draft returns after the app is terminated", async () => {
+test("the draft is restored after the app is terminated", async () => {
   const { order } = await openResultEntry([FLOOR_WIPE]);
   await typeText(FIRST_RESULT, "7.2");
 
@@ -108,7 +110,7 @@ test("the draft returns after the app is terminated", async () => {
   expect(await screen.findByLabelText(FIRST_RESULT)).toHaveDisplayValue("7.2");
 });
 
-test("a discarded draft does not return", async () => {
+test("a discarded draft is not restored", async () => {
   await openResultEntry([FLOOR_WIPE]);
   await typeText(FIRST_RESULT, "7.2");
 
@@ -122,20 +124,17 @@ test("a discarded draft does not return", async () => {
 test.each([
   ["a file that is not a PDF", () => "plain text", /isn't a PDF/],
   ["a 21 MB PDF", () => buildPdfBytes({ byteCount: 21 * 1024 * 1024 }), /larger than 20 MB/],
-])(
-  "%s is refused at the field, and the results remain",
-  async (description, buildContent, message) => {
-    const { device } = await openResultEntry([FLOOR_WIPE]);
-    await typeText(FIRST_RESULT, "7.2");
-    await pressText("Review");
+])("%s is rejected at the field, and the results remain", async (_, buildContent, message) => {
+  const { device } = await openResultEntry([FLOOR_WIPE]);
+  await typeText(FIRST_RESULT, "7.2");
+  await pressText("Review");
 
-    await attachReport(device, buildContent());
+  await attachReport(device, buildContent());
 
-    expect(await screen.findByRole("alert")).toHaveTextContent(message);
-    expect(screen.getByText("Attach a PDF")).toBeOnTheScreen();
-    expect(screen.getByText("7.2 µg/ft²")).toBeOnTheScreen();
-  },
-);
+  expect(await screen.findByRole("alert")).toHaveTextContent(message);
+  expect(screen.getByText("Attach a PDF")).toBeOnTheScreen();
+  expect(screen.getByText("7.2 µg/ft²")).toBeOnTheScreen();
+});
 
 test("the exported starter file imports once it is filled in", async () => {
   const { device } = await openResultEntry([FLOOR_WIPE]);
@@ -183,11 +182,11 @@ test("an amendment needs a reason", async () => {
 
 test("a report rejected as stale keeps its draft and PDF, and posts as an amendment", async () => {
   const { labStaff, order, device } = await openResultEntry([FLOOR_WIPE]);
-  await act(async () => device.setOnline(false));
+  await setOnline(device, false);
   await typeText(FIRST_RESULT, "7.2");
   await postWithReport(device);
   await postTypedResults(labStaff, order, ["4.9"]);
-  await act(async () => device.setOnline(true));
+  await setOnline(device, true);
   await screen.findByText("Not posted. Your draft is saved.");
 
   await pressText("Continue draft");

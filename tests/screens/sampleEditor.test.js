@@ -119,7 +119,7 @@ describe("a new sample", () => {
 });
 
 describe("unsaved entries", () => {
-  test("a half-filled sample returns after termination", async () => {
+  test("a half-filled sample is restored after termination", async () => {
     const { tabRoute } = await openNewSample();
     await typeText("Location", "Main entr");
     await typeText("Flow rate", "15.");

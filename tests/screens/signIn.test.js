@@ -13,32 +13,18 @@ import {
   readRow,
 } from "../support/organization";
 import { renderApp, restartApp, waitUntilSynced } from "../support/renderApp";
+import { setOnline, submitInviteCode, submitNewAccount } from "../support/userFlows";
 
-let organization;
+let team;
 
 beforeAll(async () => {
-  organization = await createTestOrganization();
+  team = await createTestOrganization();
 });
 
 async function submitSignIn({ email, password }) {
   await typeText("Email", email);
   await typeText("Password", password);
   await pressButton("Sign in");
-}
-
-async function submitNewAccount(email = `${randomUUID()}@test.example`) {
-  await pressButton("Create an account");
-  await typeText("Email", email);
-  await typeText("Password", "correct horse");
-  await pressButton("Create account");
-  return email;
-}
-
-async function submitInviteCode(text) {
-  await pressButton(/Enter an invite code/);
-  await typeText("Your name", "Sam Lee");
-  await typeText("Invite code", text);
-  await pressButton("Join organization");
 }
 
 async function createInviteCode(fields) {
@@ -48,13 +34,13 @@ async function createInviteCode(fields) {
     role: "inspector",
     labId: null,
   };
-  const { code } = await callAs(organization.admin, "createInvite", { ...payload, ...fields });
+  const { code } = await callAs(team.admin, "createInvite", { ...payload, ...fields });
   return formatAccessCode(code);
 }
 
 describe("sign-in", () => {
   test("opens Home for an email typed with capitals and a trailing space", async () => {
-    const { email, password } = organization.inspector;
+    const { email, password } = team.inspector;
     await renderApp();
 
     await submitSignIn({ email: `${email.toUpperCase()} `, password });
@@ -63,8 +49,8 @@ describe("sign-in", () => {
     expect(screen.getByRole("heading", { name: "Home" })).toBeOnTheScreen();
   });
 
-  test("shows a wrong password at its field and keeps the email", async () => {
-    const { email } = organization.inspector;
+  test("shows an incorrect password at its field and keeps the email", async () => {
+    const { email } = team.inspector;
     await renderApp();
 
     await submitSignIn({ email, password: "wrong-password" });
@@ -73,17 +59,17 @@ describe("sign-in", () => {
     expect(screen.getByLabelText("Email")).toHaveDisplayValue(email);
   });
 
-  test("says that the server cannot be reached while offline", async () => {
+  test("reports that the server cannot be reached while offline", async () => {
     const { device } = await renderApp();
     device.setOnline(false);
 
-    await submitSignIn(organization.inspector);
+    await submitSignIn(team.inspector);
 
     expect(await screen.findByText("Can't reach the server, try again")).toBeOnTheScreen();
   });
 
   test("sends a password reset to the email typed for sign-in", async () => {
-    const { email } = organization.inspector;
+    const { email } = team.inspector;
     const { device } = await renderApp();
     const sendPasswordReset = jest.spyOn(device.services.auth, "sendPasswordReset");
     await typeText("Email", email);
@@ -96,7 +82,7 @@ describe("sign-in", () => {
   });
 
   test("signs in on a second device with a code from Profile", async () => {
-    await renderApp({ user: organization.labStaff, route: "Profile" });
+    await renderApp({ user: team.labStaff, route: "Profile" });
     await pressButton(/Sign in on another device/);
     await pressButton("Create a code");
     const code = (await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).props.children;
@@ -131,17 +117,20 @@ describe("onboarding", () => {
   test("shows an email that already has an account at its field", async () => {
     await renderApp();
 
-    await submitNewAccount(organization.admin.email);
+    await submitNewAccount(team.admin.email);
 
     expect(await screen.findByText(/This email already has an account/)).toBeOnTheScreen();
   });
 
   test("joins as lab staff when the whole invitation is pasted", async () => {
-    const code = await createInviteCode({ role: "lab", labId: organization.lab.id });
+    const code = await createInviteCode({ role: "lab", labId: team.lab.id });
     await renderApp();
     await submitNewAccount();
 
-    await submitInviteCode(`Join Northgate Environmental on Labbound. ${code} Works once.`);
+    await submitInviteCode(
+      "Sam Lee",
+      `Join Northgate Environmental on Labbound. ${code} Works once.`,
+    );
 
     expect(await screen.findByRole("heading", { name: "Lab inbox" })).toBeOnTheScreen();
   });
@@ -152,7 +141,7 @@ describe("onboarding", () => {
     await renderApp();
     await submitNewAccount();
 
-    await submitInviteCode(code);
+    await submitInviteCode("Sam Lee", code);
 
     expect(await screen.findByText(/This code was already used/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Your name")).toHaveDisplayValue("Sam Lee");
@@ -161,8 +150,8 @@ describe("onboarding", () => {
 
 describe("stored session", () => {
   test("restarts on Home while offline", async () => {
-    const { device } = await renderApp({ user: organization.inspector });
-    await act(async () => device.setOnline(false));
+    const { device } = await renderApp({ user: team.inspector });
+    await setOnline(device, false);
 
     await restartApp();
 
@@ -170,12 +159,12 @@ describe("stored session", () => {
     expect(await screen.findByText("Offline")).toBeOnTheScreen();
   });
 
-  test("asks for the password from a banner when Auth drops the user", async () => {
-    const { device } = await renderApp({ user: organization.inspector });
+  test("asks for the password from a banner when the Auth session ends", async () => {
+    const { device } = await renderApp({ user: team.inspector });
     await act(() => device.services.auth.signOut());
 
     await pressButton("Sign in again");
-    await typeText("Password", organization.inspector.password);
+    await typeText("Password", team.inspector.password);
     await pressButton("Sign in");
 
     expect(await screen.findByRole("heading", { name: "Home" })).toBeOnTheScreen();
@@ -183,7 +172,7 @@ describe("stored session", () => {
   });
 
   test("offers Retry when storage cannot be read", async () => {
-    const { device } = await renderApp({ user: organization.inspector });
+    const { device } = await renderApp({ user: team.inspector });
     device.storage.failReadsOf(SESSION_KEY);
     await restartApp();
     expect(await screen.findByText("Couldn't open your records")).toBeOnTheScreen();
@@ -195,11 +184,11 @@ describe("stored session", () => {
   });
 
   test("replaces the app with an explanation when the member is deactivated", async () => {
-    const user = await addMember(organization.orgId);
+    const user = await addMember(team.orgId);
     await renderApp({ user });
 
     const changes = { memberId: user.uid, role: "inspector", labId: null, isActive: false };
-    await act(() => callAs(organization.admin, "updateMember", changes));
+    await act(() => callAs(team.admin, "updateMember", changes));
 
     expect(await screen.findByText("Your account is deactivated")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Open menu" })).toBeNull();

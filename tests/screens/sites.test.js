@@ -4,8 +4,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { buildSite } from "../support/factories/sites";
 import { seedInspection } from "../support/formScreens";
 import { pressButton, pressText, typeText } from "../support/interactions";
-import { createTestOrganization, findRows, readRow, writeRows } from "../support/organization";
+import { createTestOrganization, findRows, writeRows } from "../support/organization";
 import { navigateBack, renderApp } from "../support/renderApp";
+import { waitForServerRow } from "../support/serverRows";
 
 async function openSiteEditor() {
   const { orgId, inspector } = await createTestOrganization({ hasLab: false });
@@ -14,17 +15,17 @@ async function openSiteEditor() {
 }
 
 async function openSiteDetail({ ownerRole }) {
-  const organization = await createTestOrganization({ hasLab: false });
-  const { uid, member } = organization[ownerRole];
+  const team = await createTestOrganization({ hasLab: false });
+  const { uid, member } = team[ownerRole];
   const site = buildSite({
     id: randomUUID(),
-    orgId: organization.orgId,
+    orgId: team.orgId,
     ownerId: uid,
     ownerName: member.displayName,
   });
   await writeRows("sites", [site]);
   const { device } = await renderApp({
-    user: organization.inspector,
+    user: team.inspector,
     route: "SiteDetail",
     params: { siteId: site.id },
   });
@@ -141,8 +142,6 @@ describe("site detail", () => {
     await pressButton("Delete site");
     await pressButton("Delete");
 
-    await waitFor(async () =>
-      expect(await readRow("sites", site.id)).toMatchObject({ deleted: true }),
-    );
+    await waitForServerRow("sites", site.id, { deleted: true });
   });
 });

@@ -45,7 +45,7 @@ test("lists pending work by name, and nothing once it is sent", async () => {
   expect(await screen.findByText("Nothing to send")).toBeVisible();
 });
 
-test("Sync now says so when the server cannot be reached", async () => {
+test("Sync now shows an error when the server cannot be reached", async () => {
   phone.setOnline(false);
   await openSyncScreen("Offline");
 
@@ -67,7 +67,7 @@ test("Retry sends a rejected item", async () => {
   expect(await readRow("sites", site.id)).not.toBeNull();
 });
 
-test("Discard names the unsent children that go with an inspection", async () => {
+test("Discard names the unsent children that are removed with an inspection", async () => {
   phone.interceptNext("updateRows", rejectRequest);
   const inspection = await addInspection(phone, { number: "270108-A301" });
   await Promise.all([addSample(phone, inspection), addSample(phone, inspection)]);
@@ -82,7 +82,7 @@ test("Discard names the unsent children that go with an inspection", async () =>
   expect(await findRows("samples", { inspectionId: inspection.id })).toEqual([]);
 });
 
-test("a rejected order says that its label is void", async () => {
+test("a rejected order reports that its label is void", async () => {
   const inspection = await addInspection(phone);
   phone.interceptNext("submitOrder", rejectRequest);
   const order = await submitOrder(phone, inspection, [await addSample(phone, inspection)]);

@@ -22,7 +22,7 @@ export function openPage(options) {
   return browser.newPage(options);
 }
 
-/** Prints `html` with no network. `width` and `height` are points; a CSS `@page` size wins. */
+/** Prints `html` with no network. `width` and `height` are points; a CSS `@page` size overrides. */
 export async function printHtmlToPdf({ html, width = 612, height = 792 }) {
   const page = await openPage({ offline: true });
   await page.setContent(html);

@@ -16,7 +16,7 @@ import { startEmulatorProxy } from "./emulatorProxy";
 import { createFakePeripherals } from "./fakes/peripherals";
 import { createFakeStorage } from "./fakeStorage";
 
-// The SDK logs every failed request, and tests cause those on purpose.
+// The SDK logs every failed request, and tests inject those failures.
 setLogLevel("silent");
 
 const openDevices = new Set();
@@ -129,7 +129,7 @@ export async function createTestDevice({
       deviceServices.network.setOnline(isOnline);
     },
 
-    /** A weak signal: requests fail while the operating system still reports a connection. */
+    /** With false, requests fail while the operating system reports a connection. */
     setServerReachable: proxy.setOnline,
 
     /** Sets the clock, which keeps running, to an ISO instant or epoch milliseconds. */

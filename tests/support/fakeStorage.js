@@ -1,7 +1,7 @@
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
 /**
- * An in-memory AsyncStorage with the worst behaviour of each platform: as on Android, a value above
+ * An in-memory AsyncStorage with the limitations of both platforms: as on Android, a value above
  * 2 MB can be written but not read; as on iOS, `multiSet` and `multiRemove` are not atomic.
  * `values` and `counters` are for assertions, and the `fail...` methods inject faults.
  */

@@ -3,6 +3,8 @@
 export const PNG_BASE64 =
   "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==";
 
+export const PNG_BYTES = new Uint8Array(Buffer.from(PNG_BASE64, "base64"));
+
 const JPEG_HEADER = [0xff, 0xd8, 0xff, 0xe0];
 
 /** Returns a JPEG header followed by `content`, which distinguishes one file from another. */

@@ -2,7 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Children } from "react";
 
-// Each helper waits for its element. `name` and `label` are an exact string or a RegExp.
+// Each function waits for its element. `name` and `label` are an exact string or a RegExp.
 
 async function pressElement(element) {
   await act(async () => {

@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { requestMediaAs } from "../../dev/emulatorAdmin";
-import { buildMediaKey } from "../../domain/media";
 import { getOfferedAnalyses } from "../../domain/orders/analyses";
 import { buildOrder, buildSampleLine } from "../../domain/orders/buildOrder";
 import { buildWipeSample } from "./factories/samples";
-import { PNG_BASE64 } from "./fileContents";
 import { seedInspection } from "./formScreens";
 import { drawSignature, pressButton, pressText } from "./interactions";
 import { callAs, createTestOrganization, writeRows } from "./organization";
+import { uploadMedia } from "./server/records";
 
 /**
  * Stores an inspection and its samples in a new organization. The default is three lead wipes, for
@@ -35,18 +33,6 @@ export async function seedJob({
   return { ...team, inspection, samples, ownership, params: { inspectionId: inspection.id } };
 }
 
-export async function uploadMedia(user, kind, bytes) {
-  const mediaKey = buildMediaKey({
-    orgId: user.member.orgId,
-    kind,
-    uid: user.uid,
-    id: randomUUID(),
-  });
-  const response = await requestMediaAs(user, "PUT", mediaKey, bytes);
-  expect(response.ok).toBe(true);
-  return mediaKey;
-}
-
 /** Submits an order of `job` from another of the inspector's devices. */
 export async function submitOrderElsewhere(
   job,
@@ -63,7 +49,7 @@ export async function submitOrderElsewhere(
     member: inspector.member,
     sampleLines: samples.map((sample) => buildSampleLine({ sample, analysis })),
     turnaround: "standard",
-    signatureImageKey: await uploadMedia(inspector, "signature", Buffer.from(PNG_BASE64, "base64")),
+    signatureImageKey: await uploadMedia(inspector, "signature"),
     relinquishedAt: new Date().toISOString(),
     createdAt: Date.now(),
   });

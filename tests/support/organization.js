@@ -8,7 +8,7 @@ export { callAs, findRows, readRow, writeRows } from "../../dev/emulatorAdmin";
 const PASSWORD = "test-password";
 const DISPLAY_NAMES_BY_ROLE = { admin: "Morgan Ellis", inspector: "Dana Reyes", lab: "Priya Nair" };
 
-function createEmailAddress() {
+export function createEmailAddress() {
   return `${randomUUID()}@test.example`;
 }
 

@@ -8,7 +8,7 @@ import { addFakeViews } from "./fakes/nativeViews";
 const terminatedDevices = new WeakSet();
 let runningApp = null;
 
-/** Ends the running app as the operating system would, with no chance to save anything. */
+/** Ends the running app as the operating system would, so that no later write takes effect. */
 export function terminateApp() {
   if (runningApp) {
     runningApp.device.terminateApp();

@@ -12,6 +12,7 @@ import {
   typeText,
 } from "./interactions";
 import { signOrder } from "./orderScreens";
+import { createEmailAddress } from "./organization";
 import { renderApp, waitUntilSynced } from "./renderApp";
 
 // Each function does one step of a user's job by taps alone, from the screen that is open.
@@ -30,14 +31,27 @@ export function openTab(title) {
   return pressByRole("tab", new RegExp(`^${title}`));
 }
 
+/** Submits the account form, and resolves to `email`. */
+export async function submitNewAccount(email = createEmailAddress()) {
+  await pressButton("Create an account");
+  await typeText("Email", email);
+  await typeText("Password", "correct horse");
+  await pressButton("Create account");
+  return email;
+}
+
 /** Starts the app on a new device, creates an account and resolves to that device. */
 export async function createAccount() {
   const { device } = await renderApp();
-  await pressButton("Create an account");
-  await typeText("Email", `${randomUUID()}@test.example`);
-  await typeText("Password", "correct horse");
-  await pressButton("Create account");
+  await submitNewAccount();
   return device;
+}
+
+export async function submitInviteCode(displayName, inviteCode) {
+  await pressButton(/Enter an invite code/);
+  await typeText("Your name", displayName);
+  await typeText("Invite code", inviteCode);
+  await pressButton("Join organization");
 }
 
 export async function createOrganization({ adminName, organizationName }) {

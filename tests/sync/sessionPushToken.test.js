@@ -21,7 +21,13 @@ function waitForTokens(user, expectedTokens) {
   });
 }
 
-test("registers the token at sign-in and removes it at sign-out", async () => {
+test("registers the token at sign-in", async () => {
+  await startSignedInSession(inspector, { device });
+
+  await waitForTokens(inspector, [token]);
+});
+
+test("removes the token at sign-out", async () => {
   const session = await startSignedInSession(inspector, { device });
   await waitForTokens(inspector, [token]);
 

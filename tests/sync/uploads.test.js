@@ -56,7 +56,7 @@ test("Retry uploads a failed photo", async () => {
   await waitUntil(() => expect(getUploads()).toEqual([]));
 });
 
-test("no attempt is spent while the server is unreachable", async () => {
+test("no attempt is counted while the server is unreachable", async () => {
   phone.interceptNext("putMedia", (sendRequest) => {
     phone.device.setServerReachable(false);
     return sendRequest();
@@ -72,7 +72,7 @@ test("no attempt is spent while the server is unreachable", async () => {
   expect(getUploads()).toMatchObject([{ attempts: 0, isFailed: false }]);
 });
 
-test("a refused photo fails at once and the next one uploads", async () => {
+test("a rejected photo fails immediately and the next one uploads", async () => {
   await addPhoto(phone, inspection);
   phone.interceptNext("putMedia", rejectRequest);
 

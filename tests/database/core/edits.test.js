@@ -58,7 +58,7 @@ describe("an edit", () => {
     expect(site.updatedAt).toBe(updatedAt + 1);
   });
 
-  test("on a full disk is refused with a message and changes nothing", async () => {
+  test("on a full disk is rejected with a message and changes nothing", async () => {
     store.storage.setDiskFull(true);
 
     const save = database.updateRow("samples", "sample-1", { locationDesc: "Attic" });
@@ -69,7 +69,7 @@ describe("an edit", () => {
     expect(database.getRow("samples", "sample-1").locationDesc).toBe("Room 104");
   });
 
-  test("of a colleague's row is refused", async () => {
+  test("of a colleague's row is rejected", async () => {
     await store.journal.storeServerRows("sites", [buildSite({ ownerId: "inspector-2" })]);
 
     await expect(database.deleteRow("sites", "site-1")).rejects.toMatchObject({
@@ -77,7 +77,7 @@ describe("an edit", () => {
     });
   });
 
-  test("under a deleted inspection is refused", async () => {
+  test("under a deleted inspection is rejected", async () => {
     await database.deleteRow("inspections", "inspection-1");
 
     const save = database.createRow("samples", buildAirSample({ id: "sample-2" }));
@@ -195,7 +195,7 @@ describe("a draft", () => {
     await expect(database.writeDraft("results", largestText)).resolves.toBeUndefined();
   });
 
-  test("one byte above 1 MB is refused with the limit", async () => {
+  test("one byte above 1 MB is rejected with the limit", async () => {
     await expect(database.writeDraft("results", `${largestText}a`)).rejects.toMatchObject({
       userMessage: expect.stringContaining("1 MB"),
     });

@@ -23,21 +23,24 @@ async function terminateDuring(writeCount, runOperation) {
 }
 
 describe("termination", () => {
-  test.each([0, 1, 2])("after %i writes of a chunk split loses no row", async (writeCount) => {
-    const samples = range(80).map((index) =>
-      buildAirSample({ id: `sample-${index}`, syncedAt: 1 }),
-    );
-    await store.journal.storeServerRows("samples", samples);
-    const grownSamples = samples
-      .slice(0, 15)
-      .map((sample) => ({ ...sample, notes: "n".repeat(5000), syncedAt: 2 }));
+  test.each([0, 1, 2])(
+    "after %i writes of a chunk split preserves every row",
+    async (writeCount) => {
+      const samples = range(80).map((index) =>
+        buildAirSample({ id: `sample-${index}`, syncedAt: 1 }),
+      );
+      await store.journal.storeServerRows("samples", samples);
+      const grownSamples = samples
+        .slice(0, 15)
+        .map((sample) => ({ ...sample, notes: "n".repeat(5000), syncedAt: 2 }));
 
-    const { database } = await terminateDuring(writeCount, () =>
-      store.journal.storeServerRows("samples", grownSamples),
-    );
+      const { database } = await terminateDuring(writeCount, () =>
+        store.journal.storeServerRows("samples", grownSamples),
+      );
 
-    expect(await database.loadChildRows("samples", "inspection-1")).toHaveLength(80);
-  });
+      expect(await database.loadChildRows("samples", "inspection-1")).toHaveLength(80);
+    },
+  );
 
   test.each(range(9))("after %i writes of a restore leaves it repeatable", async (writeCount) => {
     const inspection = buildInspection();
@@ -60,7 +63,7 @@ describe("termination", () => {
   });
 });
 
-test("an edit is refused once its row's deletion is known, before the tombstone is stored", async () => {
+test("an edit is rejected once its row's deletion is known, before the tombstone is stored", async () => {
   const site = await addSite(store);
   const { database } = await terminateDuring(1, () =>
     store.journal.storeServerRows("sites", [{ id: site.id, deleted: true }]),
@@ -118,7 +121,7 @@ test("a corrupt draft is moved to quarantine and reported", async () => {
   expect(errors).toHaveLength(1);
 });
 
-test("an outbox item returns when it is retried after a transient read error", async () => {
+test("an outbox item loads when it is retried after a transient read error", async () => {
   const site = await addSite(store);
   store.storage.failReadsOf(findStorageKeys(store.storage, "/outbox/")[0]);
   const { database } = await store.reopenStore();

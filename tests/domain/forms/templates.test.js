@@ -99,7 +99,7 @@ describe("calculations", () => {
     expect(calculatedValues.timeWeightedAverage).toBe(expected);
   });
 
-  test("the described TWA says that unsampled time counts as zero", () => {
+  test("the described TWA notes that unsampled time counts as zero", () => {
     const { items } = describeSection("other", "Worker exposure", exposure);
 
     expect(items.at(-1)).toMatchObject({

@@ -127,7 +127,7 @@ describe("the analysis", () => {
     expect(item.analysis.method).toBe("direct_examination");
   });
 
-  test("is left open when several fit", () => {
+  test("is null when several fit", () => {
     const [item] = buildItems([buildBulkSample()]);
 
     expect(item.analysis).toBeNull();

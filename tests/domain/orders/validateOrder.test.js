@@ -16,7 +16,7 @@ test("accepts a signed order with an offered analysis", () => {
   expect(validateOrder(buildTestOrder(), lab)).toEqual({});
 });
 
-test("reports every missing choice at once", () => {
+test("reports all missing choices together", () => {
   const order = buildTestOrder({ sampleLines: [], signatureImageKey: null });
 
   expect(validateOrder(order, null)).toEqual({

@@ -58,7 +58,7 @@ test("an area is negative when its minimum is met and every sample is negative",
   expect(rollUpTypedResults(["ND", "ND", "ND"])).toMatchObject({ status: "negative", note: null });
 });
 
-test("an area with trace says so and notes the point count", () => {
+test("an area with trace has the trace label and the point count note", () => {
   expect(rollUpTypedResults(["ND", "<1", "ND"])).toMatchObject({
     status: "negative",
     label: "Trace, 1% or less",
@@ -106,7 +106,7 @@ test("results from separate orders complete one area", () => {
   expect(rollup.status).toBe("negative");
 });
 
-test("a negative sample of an asbestos-containing area does not read as a pass", () => {
+test("a negative sample of an asbestos-containing area has the warning tone", () => {
   const { samples } = interpretTypedResults([
     [BULK_ASBESTOS, "ND"],
     [BULK_ASBESTOS, "5"],

@@ -40,7 +40,7 @@ test.each([
   ["an unreadable value", "01A,4x,%,Mastic"],
   ["no value", "01A,,%,Mastic"],
   ["no code", ",4,%,Mastic"],
-])("leaves a whole sample out when one of its layers has %s", (description, invalidRow) => {
+])("omits a whole sample when one of its layers has %s", (_, invalidRow) => {
   expect(getMatchedCodes(matchRows(["01A,ND,%,Tile", invalidRow, "01B,ND,%,"]))).toEqual(["01B"]);
 });
 
@@ -55,7 +55,7 @@ test("matches a numeric code whose leading zeros a spreadsheet dropped", () => {
   expect(getMatchedCodes(matchRows(["7,ND,%,"], ["007"]))).toEqual(["007"]);
 });
 
-test("does not guess between codes that differ only in leading zeros", () => {
+test("matches neither of two codes that differ only in leading zeros", () => {
   expect(matchRows(["7,ND,%,"], ["07", "007"]).unmatchedRows).toHaveLength(1);
 });
 

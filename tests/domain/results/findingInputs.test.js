@@ -19,13 +19,13 @@ test("a suggested analyte names the last finding when it has none", () => {
 test.each([
   ["a typed mineral", { text: "5% chrysotile", layer: "Mastic" }, "Amosite", "plm"],
   ["a spore total", { text: "2400", layer: "" }, "Alternaria", "spore_trap"],
-])("a suggested analyte adds a finding after %s", (description, fields, analyte, method) => {
+])("a suggested analyte adds a finding after %s", (_, fields, analyte, method) => {
   const inputs = addAnalyteInput([createFindingInput(fields)], analyte, method);
 
   expect(inputs).toMatchObject([fields, { text: "", analyte, layer: fields.layer }]);
 });
 
-test("a 101st finding is refused", () => {
+test("a 101st finding is rejected", () => {
   const inputs = addBlankInput(Array(99).fill(createFindingInput()), "spore_trap");
 
   expect(() => addBlankInput(inputs, "spore_trap")).toThrow(

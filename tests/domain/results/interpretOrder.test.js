@@ -89,7 +89,7 @@ describe("bulk asbestos", () => {
       ],
       "exceeds",
     ],
-  ])("judges %s", (description, inputs, outcome) => {
+  ])("evaluates %s", (_, inputs, outcome) => {
     expect(interpretTypedResult(BULK_ASBESTOS, inputs).outcome).toBe(outcome);
   });
 });
@@ -203,7 +203,7 @@ describe("lead dust", () => {
     expect(getOutcomes(line, ["19.99", "20"])).toEqual(["does_not_exceed", "exceeds"]);
   });
 
-  test("a low value for another metal says nothing about lead", () => {
+  test("a low value for another metal is indeterminate for lead", () => {
     const sample = interpretTypedResult(FLOOR_WIPE, [{ analyte: "Cadmium", text: "1" }]);
 
     expect(sample.outcome).toBe("indeterminate");
@@ -244,7 +244,7 @@ test.each([
   expect(getOutcomes(line, typedResults)).toEqual([outcome, outcome]);
 });
 
-test("mold has no limit and no verdict", () => {
+test("mold has no limit and no outcome", () => {
   expect(interpretTypedResult(SPORE_TRAP, "240000")).toMatchObject({
     outcome: "not_applicable",
     outcomeLabel: "No federal limit",
@@ -252,7 +252,7 @@ test("mold has no limit and no verdict", () => {
   });
 });
 
-test("a duplicate of a PCM clearance sample is held to the clearance limit", () => {
+test("a duplicate of a PCM clearance sample is compared with the clearance limit", () => {
   const { samples } = interpretTypedResults([
     [PCM_CLEARANCE, "0.008"],
     [{ ...PCM_CLEARANCE, purpose: "duplicate" }, "0.02"],

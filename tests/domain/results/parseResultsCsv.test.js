@@ -31,7 +31,7 @@ test.each([
   ["a repeated header", `${HEADER}W-1,7.2,µg/ft²\n${HEADER}W-2,<2.5,µg/ft²`],
   ["trailing delimiters", `${HEADER}W-1,7.2,µg/ft²,,\nW-2,<2.5,µg/ft²,`],
   ["a qualifier column", "Sample ID,Qualifier,Result,Unit\nW-1,,7.2,µg/ft²\nW-2,<,2.5,µg/ft²"],
-])("reads a file with %s", (description, text) => {
+])("reads a file with %s", (_, text) => {
   expect(parseResultsCsv(text)).toMatchObject({
     errors: [],
     rows: [
@@ -60,7 +60,7 @@ describe("a separator before exactly three digits", () => {
       "Sample ID\tResult\tUnit\nA\t2,400\tppm\nB\t1,200,000\tppm",
       [2400, 1200000],
     ],
-  ])("is decided by %s", (description, text, expectedValues) => {
+  ])("is decided by %s", (_, text, expectedValues) => {
     expect(getValues(text)).toEqual(expectedValues);
   });
 
@@ -68,7 +68,7 @@ describe("a separator before exactly three digits", () => {
     ["no evidence", "Sample ID\tResult\tUnit\nA\t2,400\tppm\nB\t160\tppm"],
     ["a delimiter that conflicts with a value", "Sample ID;Result;Unit\nA;2,400;ppm\nB;4.9;ppm"],
     ["values that conflict", "Sample ID\tResult\tUnit\nA\t2,400\tppm\nB\t4.9\tppm\nC\t4,9\tppm"],
-  ])("is a row error with %s", (description, text) => {
+  ])("is a row error with %s", (_, text) => {
     expect(parseResultsCsv(text).errors).toMatchObject([
       { rowNumber: 2, message: expect.stringContaining('"2,400" could mean 2400 or 2.4') },
     ]);
@@ -101,14 +101,14 @@ test.each([
     "Sample ID,Unit,Result,Comment\nA,ppm,2,400,",
     "don't line up",
   ],
-])("rejects %s", (description, text, message) => {
+])("rejects %s", (_, text, message) => {
   expect(parseResultsCsv(text)).toMatchObject({
     rows: [],
     errors: [{ message: expect.stringContaining(message) }],
   });
 });
 
-test("a file takes at most 2 MB", () => {
+test("a file has at most 2 MB", () => {
   const text = `${HEADER}A,5,%\n`.padEnd(MAX_RESULTS_CSV_BYTES);
 
   expect(getValues(text)).toEqual([5]);

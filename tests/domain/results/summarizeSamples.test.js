@@ -20,7 +20,7 @@ test.each([
   [["4.9", "<10"], "warning", "1 of 2 samples is indeterminate. 1 has reportable lead."],
   [["<2.5", "4.9"], "warning", "No sample is at or above its action level. 1 has reportable lead."],
   [["<2.5"], "success", "No sample is at or above its action level."],
-])("of the floor wipes %j has the tone %s", (typedResults, tone, text) => {
+])("the summary of the floor wipes %j has the tone %s", (typedResults, tone, text) => {
   const { summary } = interpretTypedResults(
     typedResults.map((typedResult) => [FLOOR_WIPE, typedResult]),
   );
@@ -28,7 +28,7 @@ test.each([
   expect(summary).toEqual({ tone, text });
 });
 
-test("is not a pass when a sample has no limit", () => {
+test("has no success tone when a sample has no limit", () => {
   const { summary } = interpretTypedResults([
     [FLOOR_WIPE, "<2.5"],
     [{ ...FLOOR_WIPE, surfaceType: "other" }, "900"],
@@ -41,7 +41,7 @@ test("is not a pass when a sample has no limit", () => {
   });
 });
 
-test("is not a pass while a result has not downloaded", () => {
+test("has no success tone while a result has not downloaded", () => {
   const order = buildOrderOfLines([FLOOR_WIPE, FLOOR_WIPE], { revision: 1 });
   const results = [buildResult(parseTypedResult(order.sampleLines[0], "<2.5"))];
 
@@ -51,7 +51,7 @@ test("is not a pass while a result has not downloaded", () => {
   });
 });
 
-test("is not a pass for a PCM clearance of four samples", () => {
+test("has no success tone for a PCM clearance of four samples", () => {
   const { summary } = interpretTypedResults(Array(4).fill([PCM_CLEARANCE, "0.004"]));
 
   expect(summary).toEqual({
@@ -60,11 +60,11 @@ test("is not a pass for a PCM clearance of four samples", () => {
   });
 });
 
-test("is not a pass for negative bulk samples, whose areas decide", () => {
+test("has no success tone for negative bulk samples", () => {
   expect(interpretTypedResults([[BULK_ASBESTOS, "ND"]]).summary.tone).toBe("info");
 });
 
-test("counts positive stops, so that they do not read as negative", () => {
+test("counts positive stops, separately from negative samples", () => {
   const { summary } = interpretTypedResults([
     [BULK_ASBESTOS, "5"],
     [BULK_ASBESTOS, "positive stop"],

@@ -35,7 +35,7 @@ test.each([
   ["a non-array", "text"],
   ["a duplicate sample", [buildSampleResult(), buildSampleResult()]],
   ["a sample of another order", [buildSampleResult(), buildSampleResult({ sampleId: "sample-9" })]],
-])("rejects %s in results", (description, results) => {
+])("rejects %s in results", (_, results) => {
   expect(validatePayload({ results })).toEqual({
     results: "Enter one result for each sample of this order",
   });
@@ -115,7 +115,7 @@ describe("limits", () => {
     expect(validatePayload({ results }, order).results).toContain("at most 5,000 findings");
   });
 
-  test("results take at most 900 KB", () => {
+  test("results have at most 900 KB", () => {
     const order = buildTestOrder({ sampleLines: buildTestSampleLines(200) });
     const results = order.sampleLines.map(({ sampleId }) =>
       buildSampleResult({ sampleId, comment: "" }),
@@ -131,7 +131,7 @@ describe("limits", () => {
     expect(validatePayload({ results }, order).results).toContain("at most 900 KB");
   });
 
-  test("the PDF takes at most 20 MB", () => {
+  test("the PDF has at most 20 MB", () => {
     const file = { resultFileKey: "org-1/report/lab-staff-1/file-1", fileName: "report.pdf" };
 
     expect(validatePayload({ ...file, byteCount: MAX_REPORT_FILE_BYTES })).toEqual({});

@@ -45,7 +45,7 @@ describe("asbestos air", () => {
     expect(getMessages("asbestos", [sample, ...TWO_BLANKS])).toEqual(expectedMessages);
   });
 
-  test("warns that routine samples are not judged as a clearance", () => {
+  test("warns that routine samples are not evaluated as a clearance", () => {
     expect(getMessages("asbestos", [buildAirSample(), ...TWO_BLANKS])).toEqual([
       "Routine air samples aren't compared with a limit. For a clearance, set their purpose to Clearance.",
     ]);

@@ -186,7 +186,7 @@ describe("notifications", () => {
 });
 
 describe("printer", () => {
-  test("prints to a file at the given size, whatever the system font size", async () => {
+  test("prints to a file at the given size, regardless of the system font size", async () => {
     printToFileAsync.mockResolvedValue({ uri: "file:///label.pdf" });
 
     const uri = await printer.createPdf({ html: "<p>Label</p>", width: 288, height: 432 });

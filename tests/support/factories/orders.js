@@ -1,3 +1,5 @@
+import { buildInitialLabFields } from "../../../domain/orders/buildOrder";
+
 export function buildTestSampleLine(overrides = {}) {
   return {
     sampleId: "sample-1",
@@ -64,12 +66,7 @@ export function buildTestOrder(overrides = {}) {
     createdAt: Date.parse("2027-01-08T15:43:00.000Z"),
     sampleLines: [buildTestSampleLine()],
     submittedAt: "2027-01-08T15:44:00.000Z",
-    receivedAt: null,
-    receivedByName: null,
-    receivedNote: null,
-    sampleConditions: {},
-    revision: 0,
-    reports: [],
+    ...buildInitialLabFields(),
     ...overrides,
   };
 }

@@ -18,6 +18,28 @@ export function getOtherActors(allowedActors) {
   return ACTORS.filter((actor) => !allowedActors.includes(actor));
 }
 
+/** Resolves to the Set of names in ACTORS for which `isActorAllowed(actor)` resolves to true. */
+export async function findAllowedActors(isActorAllowed) {
+  const allowedActors = new Set();
+  for (const actor of ACTORS) {
+    if (await isActorAllowed(actor)) {
+      allowedActors.add(actor);
+    }
+  }
+  return allowedActors;
+}
+
+/** Resolves to whether `request` succeeds. An error code outside `denialCodes` fails the test. */
+export async function isRequestAllowed(request, denialCodes) {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    expect(denialCodes).toContain(error.code);
+    return false;
+  }
+}
+
 /** Resolves to a test organization with `users`, which has one user for each name in ACTORS. */
 export async function createActors() {
   const team = await createTestOrganization();
@@ -28,7 +50,7 @@ export async function createActors() {
     signedOut: null,
     nonMember: await createTestUser(),
     otherOrganization: otherTeam.admin,
-    // It has the labId of the order, so only the orgId check can stop it.
+    // It has the labId of the order, so only the orgId check denies it.
     otherOrganizationLab: await addMember(otherTeam.orgId, labFields),
     deactivated: await addMember(team.orgId, { role: "admin", isActive: false }),
     deactivatedLab: await addMember(team.orgId, { ...labFields, isActive: false }),

@@ -8,12 +8,12 @@ import { buildLicense } from "../factories/licenses";
 import { buildResultsPayload } from "../factories/results";
 import { buildAirSample, buildHomogeneousArea } from "../factories/samples";
 import { buildSite } from "../factories/sites";
-import { buildJpegBytes, buildPdfBytes, PNG_BASE64 } from "../fileContents";
+import { buildJpegBytes, buildPdfBytes, PNG_BYTES } from "../fileContents";
 import { callAs, writeRows } from "../organization";
 
 export const BYTES_BY_KIND = {
   photo: buildJpegBytes(),
-  signature: new Uint8Array(Buffer.from(PNG_BASE64, "base64")),
+  signature: PNG_BYTES,
   report: buildPdfBytes(),
 };
 
@@ -21,10 +21,10 @@ export function createMediaKey({ uid, member }, kind) {
   return buildMediaKey({ orgId: member.orgId, kind, uid, id: randomUUID() });
 }
 
-/** Uploads a small valid file as `user` and resolves to its key. */
-export async function uploadMedia(user, kind) {
+/** Uploads `bytes`, by default a small valid file, as `user` and resolves to the media key. */
+export async function uploadMedia(user, kind, bytes = BYTES_BY_KIND[kind]) {
   const mediaKey = createMediaKey(user, kind);
-  const response = await requestMediaAs(user, "PUT", mediaKey, BYTES_BY_KIND[kind]);
+  const response = await requestMediaAs(user, "PUT", mediaKey, bytes);
   expect(response.status).toBe(204);
   return mediaKey;
 }

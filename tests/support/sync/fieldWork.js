@@ -7,7 +7,7 @@ import { buildInspection } from "../factories/inspections";
 import { buildResultsPayload } from "../factories/results";
 import { buildAirSample } from "../factories/samples";
 import { buildSite } from "../factories/sites";
-import { buildJpegBytes, buildPdfBytes, PNG_BASE64 } from "../fileContents";
+import { buildJpegBytes, buildPdfBytes, PNG_BYTES } from "../fileContents";
 
 // Each function takes a client `{ database, device, user }` and writes through its database.
 
@@ -57,7 +57,6 @@ export async function signOrder(client, inspection, samples) {
     ({ specialty, method }) => specialty === "mold" && method === "spore_trap",
   );
   const suffix = await database.issueNumberSuffix();
-  const signatureBytes = new Uint8Array(Buffer.from(PNG_BASE64, "base64"));
   return buildOrder({
     id: randomUUID(),
     number: formatOrderNumber(organization.orderNumberPrefix, inspection.date, suffix),
@@ -67,7 +66,7 @@ export async function signOrder(client, inspection, samples) {
     member: user.member,
     sampleLines: samples.map((sample) => buildSampleLine({ sample, analysis })),
     turnaround: "standard",
-    signatureImageKey: await writeMediaFile(client, "signature", signatureBytes),
+    signatureImageKey: await writeMediaFile(client, "signature", PNG_BYTES),
     relinquishedAt: new Date(database.getTime()).toISOString(),
     createdAt: database.getTime(),
   });

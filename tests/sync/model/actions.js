@@ -120,7 +120,7 @@ async function loadContext(world, client, choice) {
   return { world, client, choice, inspection, orders, samples };
 }
 
-/** Performs one user action. An AppError is a refusal that the user sees, so it is no violation. */
+/** Performs one user action. An AppError is a rejection shown to the user, not a violation. */
 export async function performAction(world, client, { action, choice }) {
   const context = await loadContext(world, client, choice);
   try {

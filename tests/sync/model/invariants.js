@@ -25,18 +25,18 @@ function checkProgress(world, ordersById, order) {
   const keepsChanges = listChanges(previousOrder).every((change) => changes.includes(change));
   if (!keepsChanges || order.submittedAt !== previousOrder.submittedAt) {
     world.violations.push(
-      `Order ${order.id} went back from ${previousOrder.status} to ${order.status}`,
+      `Order ${order.id} reverted from ${previousOrder.status} to ${order.status}`,
     );
   }
   ordersById.set(order.id, order);
 }
 
-/** Checks at every change that no order on the device goes back to an earlier status. */
+/** Checks at every change that no order on the device reverts to an earlier status. */
 export function observeClient(world, { database }) {
   const ordersById = new Map();
 
   database.subscribeToRows(({ orders = [] }) => {
-    // An order with a queued command is optimistic, and the server may still overrule it.
+    // An order with a queued command is optimistic, and the server may reject the command.
     const queuedIds = database.getUnsentWork().items.map((item) => item.rowId);
     const confirmedOrders = orders.filter((order) => !queuedIds.includes(order.id));
     confirmedOrders.forEach((order) => checkProgress(world, ordersById, order));
@@ -141,7 +141,7 @@ export async function checkConvergence(client, server) {
   }
 }
 
-/** Each change of an order has one event and one notification, and its samples point back to it. */
+/** Each change of an order has one event and one notification, and its samples reference it. */
 export function checkOrderRecords(server) {
   const { orders, samples, statusEvents, notifications } = server;
   const expectedChanges = orders

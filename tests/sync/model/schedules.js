@@ -101,7 +101,7 @@ async function settleWorld(world) {
   });
 }
 
-/** Work under a tombstone counts as kept only if Restore brings it back. Returns whether any did. */
+/** Restores every `deleted` conflict, and resolves to whether there was one. */
 async function restoreDeletedWork({ clients }) {
   const restorations = clients.flatMap(({ database }) =>
     database

@@ -79,7 +79,7 @@ test.each([
   ["constructor(1)", /Unknown function "constructor"/],
   ["dewPointF(75)", /dewPointF takes a temperature and a relative humidity/],
   ["twa(1, 2, 3)", /twa takes pairs/],
-])("names the mistake in %p", (text, expectedMessage) => {
+])("names the error in %p", (text, expectedMessage) => {
   expect(parseFormula(text).error).toMatch(expectedMessage);
 });
 

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { MEDIA_URL } from "../../dev/emulatorAdmin";
-import { createFakeFiles } from "../../dev/fakes/files";
-import { createFakeMediaStore } from "../../dev/media/fakeMediaStore";
-import { createHttpMediaStore } from "../../services/firebase/mediaStore";
-import { buildJpegBytes } from "../support/fileContents";
-import { createTestOrganization } from "../support/organization";
-import { createMediaKey } from "../support/server/records";
+import { MEDIA_URL } from "../../../dev/emulatorAdmin";
+import { createFakeFiles } from "../../../dev/fakes/files";
+import { createFakeMediaStore } from "../../../dev/media/fakeMediaStore";
+import { createHttpMediaStore } from "../../../services/firebase/mediaStore";
+import { buildJpegBytes } from "../../support/fileContents";
+import { createTestOrganization } from "../../support/organization";
+import { createMediaKey } from "../../support/server/records";
 
 let team;
 let mediaKey;

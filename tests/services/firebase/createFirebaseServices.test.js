@@ -1,7 +1,7 @@
-import { getUserMessage } from "../../domain/errors";
-import { translateCallableError } from "../../services/firebase/errors";
-import { createTestDevice } from "../support/device";
-import { createTestOrganization } from "../support/organization";
+import { getUserMessage } from "../../../domain/errors";
+import { translateCallableError } from "../../../services/firebase/errors";
+import { createTestDevice } from "../../support/device";
+import { createTestOrganization } from "../../support/organization";
 
 let organization;
 let inspector;
@@ -31,7 +31,7 @@ describe("auth", () => {
     expect(await signIn()).toEqual({ uid: inspector.uid, email: inspector.email });
   });
 
-  test("reports a wrong password at the password field", async () => {
+  test("reports an incorrect password at the password field", async () => {
     const request = device.services.auth.signIn(inspector.email, "not-the-password");
 
     await expect(request).rejects.toMatchObject({
@@ -39,7 +39,7 @@ describe("auth", () => {
     });
   });
 
-  test("reports an unknown email like a wrong password", async () => {
+  test("reports an unknown email like an incorrect password", async () => {
     const request = device.services.auth.signIn("nobody@test.example", "any-password");
 
     await expect(request).rejects.toMatchObject({
@@ -61,7 +61,7 @@ describe("auth", () => {
     ).resolves.toBeUndefined();
   });
 
-  test("says that the server is unreachable when signing in offline", async () => {
+  test("reports that the server is unreachable when signing in offline", async () => {
     device.setOnline(false);
 
     expect(await signIn().catch(getUserMessage)).toBe("Can't reach the server, try again");
@@ -117,7 +117,7 @@ describe("callFunction", () => {
   });
 });
 
-test("does not report a crashed function as a lost connection", () => {
+test("does not report a crashed function as a connection failure", () => {
   const error = translateCallableError("saveLab", {
     code: "functions/internal",
     message: "INTERNAL [500]",
