@@ -98,7 +98,7 @@ test("prints the findings before the field observations", () => {
 
 test("prints a repeating section as a table with calculated columns", () => {
   expect(getReportText(buildIndoorAirRecord())).toContain(
-    "Room 212 73 °F 49 % 52.7 °F 1,135 ppm 0 ppm 715 ppm",
+    "Room 212 73 °F 49% 52.7 °F 1,135 ppm 0 ppm 715 ppm",
   );
 });
 

@@ -32,7 +32,7 @@ test("shows the summary, and a result beside its limit, outcome and citation", a
     "7.2 µg/ft²",
     "Action level 5 µg/ft²",
     "At or above",
-    "40 CFR 745.227(e)(8)",
+    "Floor · 40 CFR 745.227(e)(8)",
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
