@@ -49,8 +49,8 @@ export default function AreaForm({ inspectionId, siteName, storedArea, areas, ch
 
   async function handleDelete() {
     const isConfirmed = await confirmAction({
-      title: `Delete area ${storedArea.code}?`,
-      message: `${storedArea.description} will be removed for everyone. Its samples stay in the inspection.`,
+      title: "Delete this area?",
+      message: `${storedArea.code} (${storedArea.description}) will be removed for everyone. Its samples stay in the inspection.`,
       confirmTitle: "Delete",
       isDestructive: true,
     });

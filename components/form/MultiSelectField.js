@@ -40,5 +40,5 @@ export default memo(MultiSelectField);
 const styles = StyleSheet.create({
   options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   // Two columns, except that a longer label takes a whole row.
-  option: { flexGrow: 1, minWidth: "48.5%", justifyContent: "flex-start" },
+  option: { flexGrow: 1, minWidth: "48.8%", justifyContent: "flex-start" },
 });

@@ -36,8 +36,8 @@ export default function SampleForm({ siteName, ...formOptions }) {
 
   async function handleDelete() {
     const isConfirmed = await confirmAction({
-      title: `Delete sample ${storedSample.sampleCode}?`,
-      message: `${getSampleTitle(storedSample)} will be removed for everyone. Its photos stay in the inspection.`,
+      title: "Delete this sample?",
+      message: `${storedSample.sampleCode} (${getSampleTitle(storedSample)}) will be removed for everyone. Its photos stay in the inspection.`,
       confirmTitle: "Delete",
       isDestructive: true,
     });

@@ -67,6 +67,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   sheet: {
     ...CONTENT_COLUMN,
     flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,

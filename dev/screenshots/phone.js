@@ -3,7 +3,8 @@ import { applyVariant, PIXEL_RATIO, replaceMediaQueryEvents } from "./variants";
 
 const ACTION_TIMEOUT_MS = 20_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
-const REQUEST_FLUSH_MS = 500;
+const FLUSH_POLL_INTERVAL_MS = 500;
+const MAX_FLUSH_DURATION_MS = 10_000;
 
 // Libraries log these because they run in a browser with reduced motion.
 const LIBRARY_WARNING_PATTERN =
@@ -21,6 +22,19 @@ function collectProblems(page) {
     }
   });
   return problems;
+}
+
+/** Returns the set of the page's unanswered requests that add or remove Firestore listeners. */
+function trackListenRequests(page) {
+  const requests = new Set();
+  page.on("request", (request) => {
+    if (request.method() === "POST" && request.url().includes("/Listen/channel")) {
+      requests.add(request);
+    }
+  });
+  page.on("requestfinished", (request) => requests.delete(request));
+  page.on("requestfailed", (request) => requests.delete(request));
+  return requests;
 }
 
 /** Opens a page with empty storage. `problems` collects the app's console errors and warnings. */
@@ -41,6 +55,7 @@ export async function openPhone(browser, variant) {
     page,
     devTools: await context.newCDPSession(page),
     problems: collectProblems(page),
+    listenRequests: trackListenRequests(page),
   };
   await applyVariant(phone, variant);
   return phone;
@@ -58,11 +73,19 @@ export async function loadPreview(page) {
   await page.waitForFunction(() => Boolean(window.preview));
 }
 
+async function flushListenRequests({ page, listenRequests }) {
+  const deadline = Date.now() + MAX_FLUSH_DURATION_MS;
+  do {
+    await page.waitForTimeout(FLUSH_POLL_INTERVAL_MS);
+  } while (listenRequests.size > 0 && Date.now() < deadline);
+}
+
 /** Stops the app's listeners first: the emulator keeps those of a closed page and slows down. */
-export async function closePhone({ page }) {
+export async function closePhone(phone) {
+  const { page } = phone;
   await page.evaluate(() => window.preview?.services.network.setOnline(false));
-  await page.waitForTimeout(REQUEST_FLUSH_MS);
+  await flushListenRequests(phone);
   await page.evaluate(() => window.preview?.services.remoteDatabase.resetConnection());
-  await page.waitForTimeout(REQUEST_FLUSH_MS);
+  await flushListenRequests(phone);
   await page.context().close();
 }

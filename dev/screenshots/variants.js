@@ -58,7 +58,9 @@ export function replaceMediaQueryEvents() {
     queriesByListener.set(listener, this);
   };
   MediaQueryList.prototype.removeListener = (listener) => queriesByListener.delete(listener);
-  window.addEventListener("variantchange", () => {
+  // React renders synchronously after an event of type "change", so a capture cannot come first.
+  window.variantEvents = new EventTarget();
+  window.variantEvents.addEventListener("change", () => {
     [...queriesByListener].forEach(([listener, query]) => listener(query));
   });
 }
@@ -67,7 +69,7 @@ export async function applyVariant({ page, devTools }, { viewport, insets, color
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(() => window.dispatchEvent(new Event("variantchange")));
+  await page.evaluate(() => window.variantEvents?.dispatchEvent(new Event("change")));
 }
 
 /** Writes `<basePath>-<variant>.png` for each of `variantNames`, then restores the first variant. */
