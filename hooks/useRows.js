@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useSyncExternalStore } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { selectGroup, selectIsLoaded } from "../context/store/rowsSlice";
@@ -7,23 +7,22 @@ import { selectRecentRows } from "../database/core/recentRows";
 import { getGroupKey, getRecentRowsKey, getRowKey } from "../database/core/tables";
 import { useDatabase } from "./useDatabase";
 
-/** Returns a selector of `deriveValue(rows)` that runs again only when `table` changes. */
-function createTableSelector(table, deriveValue) {
-  return createSelector((state) => selectGroup(state, getGroupKey(table)), deriveValue, {
-    devModeChecks: { identityFunctionCheck: "never" },
-  });
+/** Returns a selector that runs again only when `table` changes. */
+function createRecentRowsSelector(table, uid) {
+  return createSelector(
+    (state) => selectGroup(state, getGroupKey(table)),
+    (rows) => selectRecentRows(table, rows, uid),
+    { devModeChecks: { identityFunctionCheck: "never" } },
+  );
 }
 
 /** Returns one row of a top-level table. `row` is null when it is deleted or `id` is null. */
 export function useRow(table, id) {
   const database = useDatabase();
-  const selectRow = useMemo(
-    () => createTableSelector(table, (rows) => rows.find((row) => row.id === id) ?? null),
-    [table, id],
-  );
-  const row = useSelector(selectRow);
+  // A lookup by ID, whereas a selector would search the whole table for each row of a list.
+  const row = useSyncExternalStore(database.subscribeToRows, () => database.getRow(table, id));
   const isLoading = useSelector(
-    (state) => Boolean(id) && !selectRow(state) && !selectIsLoaded(state, getRowKey(table, id)),
+    (state) => Boolean(id) && !row && !selectIsLoaded(state, getRowKey(table, id)),
   );
 
   useEffect(() => {
@@ -50,7 +49,7 @@ export function useRows(table) {
 export function useRecentRows(table) {
   const database = useDatabase();
   const selectRows = useMemo(
-    () => createTableSelector(table, (rows) => selectRecentRows(table, rows, database.uid)),
+    () => createRecentRowsSelector(table, database.uid),
     [database, table],
   );
   const rows = useSelector(selectRows, shallowEqual);

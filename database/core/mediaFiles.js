@@ -1,7 +1,6 @@
 import sumBy from "lodash/sumBy";
 
 import { getMediaFileKey, parseMediaKey } from "../../domain/media";
-import { TABLE_NAMES } from "./tables";
 
 const TABLES_WITH_MEDIA = ["photos", "orders"];
 
@@ -33,29 +32,26 @@ export function createMediaFiles({ uid, files, rowStore, uploads }) {
 
   // A file counts as uploaded only when a server row references it and no upload of it is queued.
   // The signature or report of an unsent draft or command is therefore never removed.
-  async function scanStorage(tables) {
+  async function scanFiles() {
     const uploadedFileKeys = new Set();
-    let rowCount = 0;
-    for (const table of tables) {
+    for (const table of TABLES_WITH_MEDIA) {
       await rowStore.scanTable(table, (rows) => {
-        rowCount += rows.filter((row) => !row.deleted).length;
-        if (TABLES_WITH_MEDIA.includes(table)) {
-          const fileKeys = getFileKeys(rows.flatMap(getReferencedMediaKeys));
-          fileKeys.forEach((fileKey) => uploadedFileKeys.add(fileKey));
-        }
+        const fileKeys = getFileKeys(rows.flatMap(getReferencedMediaKeys));
+        fileKeys.forEach((fileKey) => uploadedFileKeys.add(fileKey));
       });
     }
     const storedFiles = await listFiles();
     const queuedKeys = [...uploads.getRecords().map(({ id }) => id), ...uploads.getUnreadableIds()];
     getFileKeys(queuedKeys).forEach((fileKey) => uploadedFileKeys.delete(fileKey));
     const uploadedFiles = storedFiles.filter((file) => uploadedFileKeys.has(file.key));
-    return { rowCount, storedFiles, uploadedFiles };
+    return { storedFiles, uploadedFiles };
   }
 
   async function getStorageSummary() {
-    const { rowCount, storedFiles, uploadedFiles } = await scanStorage(TABLE_NAMES);
+    const { storedFiles, uploadedFiles } = await scanFiles();
+    const inspections = await rowStore.readTable("inspections");
     return {
-      rowCount,
+      inspectionCount: inspections.filter((inspection) => !inspection.deleted).length,
       fileCount: storedFiles.length,
       fileByteCount: sumBy(storedFiles, "byteCount"),
       removableFileCount: uploadedFiles.length,
@@ -64,7 +60,7 @@ export function createMediaFiles({ uid, files, rowStore, uploads }) {
   }
 
   async function removeUploadedFiles() {
-    const { uploadedFiles } = await scanStorage(TABLES_WITH_MEDIA);
+    const { uploadedFiles } = await scanFiles();
     await removeFilesByKey(uploadedFiles.map((file) => file.key));
     return { fileCount: uploadedFiles.length, byteCount: sumBy(uploadedFiles, "byteCount") };
   }

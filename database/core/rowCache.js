@@ -6,14 +6,6 @@ import { createEmitter } from "../../utils/emitter";
 import { buildCommandEffects } from "./commandEffects";
 import { compareNewestFirst, getGroupKey, getRowKey, isNewerVersion, TABLES } from "./tables";
 
-function getGroupKeys(table, row) {
-  if (table === "orders") {
-    return [getGroupKey(table), getGroupKey(table, row.inspectionId)];
-  }
-  const { parentField } = TABLES[table];
-  return [getGroupKey(table, parentField ? row[parentField] : null)];
-}
-
 // Ignoring `syncedAt` keeps a row's identity, and so avoids a render, when its own write is pulled.
 function hasSameContent(left, right) {
   if (left === right || !left || !right) {
@@ -26,8 +18,15 @@ function hasSameContent(left, right) {
 }
 
 function applyGroupChanges(rows, changes) {
+  const [{ row: firstRow, previousRow }] = changes;
+  // An edit runs no callback per row, so a save costs the same in a group of thousands.
+  if (changes.length === 1 && firstRow && previousRow) {
+    const editedRows = Array.from(rows);
+    editedRows[editedRows.indexOf(previousRow)] = firstRow;
+    return editedRows;
+  }
   const changedRows = new Map(changes.map(({ id, row }) => [id, row]));
-  const addedRows = changes.filter((change) => change.isAdded).map((change) => change.row);
+  const addedRows = changes.filter((change) => !change.previousRow).map((change) => change.row);
   const nextRows = rows
     .map((row) => (changedRows.has(row.id) ? changedRows.get(row.id) : row))
     .filter(Boolean);
@@ -42,11 +41,13 @@ export function createRowCache({ outbox, member }) {
   const serverRows = mapValues(TABLES, () => new Map());
   const visibleRows = mapValues(TABLES, () => new Map());
   const groups = {};
+  const trackedInspectionIds = new Set();
   const { emit, subscribe } = createEmitter();
   let effectsByRowKey = {};
 
   const getServerRow = (table, id) => serverRows[table].get(id) ?? null;
   const getRow = (table, id) => visibleRows[table].get(id) ?? null;
+  const getGroup = (groupKey) => groups[groupKey] ?? [];
 
   function computeRow(table, id) {
     let row = getServerRow(table, id);
@@ -64,6 +65,15 @@ export function createRowCache({ outbox, member }) {
     return row?.deleted ? null : row;
   }
 
+  function getGroupKeys(table, row) {
+    if (table === "orders") {
+      const isTracked = trackedInspectionIds.has(row.inspectionId);
+      return [getGroupKey(table)].concat(isTracked ? getGroupKey(table, row.inspectionId) : []);
+    }
+    const { parentField } = TABLES[table];
+    return [getGroupKey(table, parentField ? row[parentField] : null)];
+  }
+
   function refreshRow({ table, id }) {
     const previousRow = getRow(table, id);
     const row = computeRow(table, id);
@@ -72,7 +82,14 @@ export function createRowCache({ outbox, member }) {
     }
     visibleRows[table].set(id, row);
     const groupKeys = getGroupKeys(table, row ?? previousRow);
-    return groupKeys.map((groupKey) => ({ groupKey, id, row, isAdded: !previousRow }));
+    return groupKeys.map((groupKey) => ({ groupKey, id, row, previousRow }));
+  }
+
+  function publishGroups(changedGroups) {
+    // Freezing an array also stops the Redux store from walking it to freeze each row.
+    Object.values(changedGroups).forEach((rows) => Object.freeze(rows));
+    Object.assign(groups, changedGroups);
+    emit(changedGroups);
   }
 
   function refreshRows(targets) {
@@ -80,12 +97,21 @@ export function createRowCache({ outbox, member }) {
     if (changes.length === 0) {
       return;
     }
-    const changedGroups = mapValues(groupBy(changes, "groupKey"), (groupChanges, groupKey) =>
-      // Freezing the array also stops the Redux store from walking it to freeze each row.
-      Object.freeze(applyGroupChanges(groups[groupKey] ?? [], groupChanges)),
+    publishGroups(
+      mapValues(groupBy(changes, "groupKey"), (groupChanges, groupKey) =>
+        applyGroupChanges(getGroup(groupKey), groupChanges),
+      ),
     );
-    Object.assign(groups, changedGroups);
-    emit(changedGroups);
+  }
+
+  /** An inspection's orders get a group only on request, because each change copies every key. */
+  function trackInspectionOrders(inspectionId) {
+    if (!trackedInspectionIds.has(inspectionId)) {
+      trackedInspectionIds.add(inspectionId);
+      const allOrders = getGroup(getGroupKey("orders"));
+      const orders = allOrders.filter((order) => order.inspectionId === inspectionId);
+      publishGroups({ [getGroupKey("orders", inspectionId)]: orders });
+    }
   }
 
   /** Returns the effects that applied before and those that apply now. */
@@ -127,7 +153,8 @@ export function createRowCache({ outbox, member }) {
     getRow,
     getServerRow,
     getGroups: () => ({ ...groups }),
-    getGroup: (groupKey) => groups[groupKey] ?? [],
+    getGroup,
+    trackInspectionOrders,
     mergeServerRows,
     clearServerRows,
     /** The listener receives `{ [groupKey]: rows }` for the groups that changed. */

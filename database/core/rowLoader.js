@@ -35,6 +35,9 @@ export function createRowLoader({ rowStore, cache }) {
 
   async function loadChildRows(table, parentId) {
     const groupKey = getGroupKey(table, parentId);
+    if (table === "orders") {
+      cache.trackInspectionOrders(parentId);
+    }
     await loadOnce(table, groupKey, () => rowStore.readChildRows(table, parentId));
     return cache.getGroup(groupKey);
   }

@@ -8,7 +8,8 @@ import { hasRecentRows, selectRecentRows } from "./recentRows";
 import { compareNewestFirst, TABLES } from "./tables";
 
 const ORDER_INDEX_BUCKET_COUNT = 32;
-const CONCURRENT_READ_COUNT = 32;
+// Values that arrive together are parsed in one task, which blocks input meanwhile.
+const CONCURRENT_READ_COUNT = 16;
 
 // Part of the storage format: another hash function would look for rows in the wrong bucket.
 function getBucketIndex(id, bucketCount) {

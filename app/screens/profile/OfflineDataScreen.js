@@ -21,7 +21,8 @@ import {
 function StorageSummary({ summary, onChange }) {
   const { account } = useSession();
   const { confirmAction, showSuccess } = useFeedback();
-  const { rowCount, fileCount, fileByteCount, removableFileCount, removableByteCount } = summary;
+  const { inspectionCount, fileCount, fileByteCount, removableFileCount, removableByteCount } =
+    summary;
 
   async function handleFreeSpace() {
     const isConfirmed = await confirmAction({
@@ -38,7 +39,7 @@ function StorageSummary({ summary, onChange }) {
   return (
     <>
       <Card>
-        <DetailRow label="Records" value={formatNumber(rowCount)} />
+        <DetailRow label="Inspections" value={formatNumber(inspectionCount)} />
         <DetailRow label="Photos and files" value={formatNumber(fileCount)} />
         <DetailRow label="Space used by files" value={formatByteCount(fileByteCount)} />
       </Card>

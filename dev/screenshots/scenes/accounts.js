@@ -153,7 +153,7 @@ async function captureProfile(scene) {
   await typeText("License number", "RA-1042");
   await pressButton("Save license");
   await navigateTo("OfflineData");
-  await waitForText("Records");
+  await waitForText("Photos and files");
   await capture("offline-data");
   await navigateTo("DeleteAccount");
   await capture("delete-account-unsent");

@@ -101,6 +101,23 @@ test("an inspection's orders load without the other 4,999", async () => {
   expect(storage.counters.readCount).toBeLessThan(5);
 });
 
+test("loading every order adds no group for an inspection that was never opened", async () => {
+  const { database } = await openHistory(smallHistory);
+
+  await database.loadRows("orders");
+
+  expect(Object.keys(database.getRowGroups())).toEqual(["orders"]);
+});
+
+test("an inspection's orders include those that the whole table had already loaded", async () => {
+  const { database } = await openHistory(smallHistory);
+  await database.loadRows("orders");
+
+  const orders = await database.loadChildRows("orders", "inspection-123");
+
+  expect(orders).toMatchObject([{ id: "order-123" }]);
+});
+
 test("a whole table loads newest first", async () => {
   const { database } = await openHistory(largeHistory);
 
