@@ -1,6 +1,7 @@
 import pick from "lodash/pick";
 import { array, object, string } from "yup";
 
+import { compareText } from "../utils/compareText";
 import { formatDate } from "../utils/format";
 import { createRowSearch } from "../utils/search";
 import { isLicenseValidOn } from "./licenses";
@@ -68,10 +69,5 @@ export function filterInspections(inspections, { query, siteIds, status, special
 
 /** Orders `inspections` by their date, latest first; those of one date keep their order. */
 export function sortInspectionsByDate(inspections) {
-  return [...inspections].sort((first, second) => {
-    if (first.date === second.date) {
-      return 0;
-    }
-    return first.date < second.date ? 1 : -1;
-  });
+  return [...inspections].sort((first, second) => compareText(second.date, first.date));
 }

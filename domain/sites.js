@@ -1,7 +1,7 @@
 import deburr from "lodash/deburr";
-import sortBy from "lodash/sortBy";
 import { object } from "yup";
 
+import { compareText } from "../utils/compareText";
 import { formatNumber } from "../utils/format";
 import { createRowSearch } from "../utils/search";
 import { getSchemaErrors, notesSchema, shortTextSchema, trimToNull } from "./validation";
@@ -41,10 +41,16 @@ export function getDistanceMeters(site, fix) {
 
 /** Orders `sites` nearest to `fix` first, then those with no distance by name. `fix` may be null. */
 export function sortSites(sites, fix) {
-  return sortBy(sites, [
-    (site) => getDistanceMeters(site, fix) ?? Infinity,
-    (site) => deburr(site.name).toLowerCase(),
-  ]);
+  const entries = sites.map((site) => ({
+    site,
+    distance: getDistanceMeters(site, fix) ?? Number.MAX_VALUE,
+    name: deburr(site.name).toLowerCase(),
+  }));
+  // On 2,500 sites, lodash's sortBy with two keys takes several times as long.
+  entries.sort(
+    (first, second) => first.distance - second.distance || compareText(first.name, second.name),
+  );
+  return entries.map(({ site }) => site);
 }
 
 export function formatDistance(distanceMeters) {

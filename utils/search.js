@@ -23,6 +23,10 @@ export function createRowSearch(getSearchFields) {
 
   return function searchRows(rows, query) {
     const terms = normalizeText(query).split(/\s+/).filter(Boolean);
+    if (terms.length === 0) {
+      // Filling the cache when a list opens keeps that work out of the first keystroke.
+      rows.forEach(getSearchText);
+    }
     let matchingRows = rows;
     for (const term of terms) {
       matchingRows = matchingRows.filter((row) => getSearchText(row).includes(term));

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { useServices } from "../../context/ServicesContext";
 import { INSPECTION_STATUS_LABELS } from "../../domain/inspections";
@@ -13,7 +14,7 @@ import ListRow from "../ui/ListRow";
 const STATUS_TONES = { draft: "neutral", completed: "success" };
 
 /** In a site's history the row leads with the specialty. `isBrief` omits the number and inspector. */
-export default function InspectionRow({ inspection, isSiteHistory = false, isBrief = false }) {
+function InspectionRow({ inspection, isSiteHistory = false, isBrief = false }) {
   const navigation = useNavigation();
   const { getTime } = useServices();
   const { siteName, isOwner } = useInspection(inspection.id);
@@ -38,3 +39,5 @@ export default function InspectionRow({ inspection, isSiteHistory = false, isBri
     </ListRow>
   );
 }
+
+export default memo(InspectionRow);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { describeDueDate, getDueDate } from "../../domain/orders/dueDate";
 import { ORDER_STATUS_LABELS } from "../../domain/orders/labels";
@@ -17,7 +18,7 @@ function renderChip({ status, revision, turnaround }) {
   return <TurnaroundChip turnaround={turnaround} />;
 }
 
-export default function LabOrderRow({ order, now }) {
+function LabOrderRow({ order, now }) {
   const navigation = useNavigation();
   const { status, specialty } = order;
   const dueText = describeDueDate(order, now);
@@ -41,3 +42,5 @@ export default function LabOrderRow({ order, now }) {
     </ListRow>
   );
 }
+
+export default memo(LabOrderRow);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { useServices } from "../../context/ServicesContext";
 import { describeDueDate } from "../../domain/orders/dueDate";
@@ -18,7 +19,7 @@ function describeTiming(order, now) {
 }
 
 /** Inside its inspection, where the site is known, the row leads with the lab. */
-export default function OrderRow({ order, isInInspection = false }) {
+function OrderRow({ order, isInInspection = false }) {
   const navigation = useNavigation();
   const { getTime } = useServices();
   const sampleCountText = formatCount(order.sampleLines.length, "sample");
@@ -44,3 +45,5 @@ export default function OrderRow({ order, isInInspection = false }) {
     </ListRow>
   );
 }
+
+export default memo(OrderRow);

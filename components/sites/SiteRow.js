@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import { formatDistance, getDistanceMeters } from "../../domain/sites";
 import Chip from "../ui/Chip";
 import ListRow from "../ui/ListRow";
 
-export default function SiteRow({ site, fix }) {
+function SiteRow({ site, fix }) {
   const navigation = useNavigation();
   const distanceMeters = getDistanceMeters(site, fix);
   return (
@@ -17,3 +18,5 @@ export default function SiteRow({ site, fix }) {
     />
   );
 }
+
+export default memo(SiteRow);

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from "react";
 import { StyleSheet } from "react-native";
 
 import { MAX_SHORT_TEXT_LENGTH } from "../../domain/limits";
@@ -6,12 +7,22 @@ import Icon from "./Icon";
 import IconButton from "./IconButton";
 import TextBox from "./TextBox";
 
+/** Shows each keystroke at once, and calls `onChange` in a render that the next one can interrupt. */
 export default function SearchBar({ value, onChange, placeholder, label = "Search" }) {
+  const [text, showText] = useOptimistic(value);
+
+  function handleChange(nextText) {
+    startTransition(() => {
+      showText(nextText);
+      onChange(nextText);
+    });
+  }
+
   return (
     <TextBox
       aria-label={label}
-      value={value}
-      onChangeText={onChange}
+      value={text}
+      onChangeText={handleChange}
       placeholder={placeholder}
       maxLength={MAX_SHORT_TEXT_LENGTH}
       autoCapitalize="none"
@@ -19,13 +30,13 @@ export default function SearchBar({ value, onChange, placeholder, label = "Searc
       enterKeyHint="search"
       left={<Icon name="search" size={20} color="mutedText" style={styles.icon} />}
       right={
-        value !== "" && (
+        text !== "" && (
           <IconButton
             icon="close-circle"
             label="Clear search"
             size={20}
             color="mutedText"
-            onPress={() => onChange("")}
+            onPress={() => handleChange("")}
           />
         )
       }

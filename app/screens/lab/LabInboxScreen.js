@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import SignInBanner from "../../../components/account/SignInBanner";
 import LabOrderRow from "../../../components/lab/LabOrderRow";
@@ -58,11 +58,11 @@ export default function LabInboxScreen({ navigation }) {
   const [isScanning, setIsScanning] = useState(false);
   const [isLabelUnknown, setIsLabelUnknown] = useState(false);
 
-  const searchText = useDeferredValue(query.trim());
+  const searchText = query.trim();
   const groups = useMemo(() => groupLabOrders(orders), [orders]);
-  const visibleOrders = useMemo(
-    () => (searchText ? searchLabOrders(Object.values(groups).flat(), searchText) : groups[tab]),
-    [groups, searchText, tab],
+  const matchingOrders = useMemo(
+    () => searchLabOrders(Object.values(groups).flat(), searchText),
+    [groups, searchText],
   );
 
   function handleScan(text) {
@@ -95,7 +95,7 @@ export default function LabInboxScreen({ navigation }) {
       }
     >
       <CardList
-        rows={visibleOrders}
+        rows={searchText ? matchingOrders : groups[tab]}
         renderRow={(order) => <LabOrderRow order={order} now={now} />}
         isLoading={isLoading}
         onRefresh={syncNow}
