@@ -23,8 +23,9 @@ export default function SporeComparisonSection({ samples, inspectionNumber }) {
     return null;
   }
   const { indoorSamples, maxValue, outdoorSampleCount } = comparison;
-  const { line, result, taxa } =
+  const { line, result, getTaxa } =
     indoorSamples.find((sample) => sample.line.sampleId === selectedSampleId) ?? indoorSamples[0];
+  const taxa = getTaxa();
   const options = indoorSamples.map((sample) => ({
     value: sample.line.sampleId,
     label: formatLineTitle(sample.line, inspectionNumber),

@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from "../../styles/theme";
 import AppText from "./AppText";
@@ -7,35 +7,38 @@ import Touchable from "./Touchable";
 /** A single choice among `options`, each `{ value, label }`, in a row that scrolls sideways. */
 export default function FilterChips({ label, options, value, onChange }) {
   const styles = useStyles();
+
+  function renderChip({ item: option }) {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => onChange(option.value)}
+        style={styles.target}
+      >
+        <View style={[styles.chip, isSelected && styles.selected]}>
+          <AppText variant="label" color={isSelected ? "info" : "mutedText"} isCentered>
+            {option.label}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
   return (
-    <ScrollView
+    <FlatList
       horizontal
       role="radiogroup"
       aria-label={label}
+      data={options}
+      keyExtractor={(option) => String(option.value)}
+      renderItem={renderChip}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.content}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? "info" : "mutedText"} isCentered>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    />
   );
 }
 

@@ -19,17 +19,21 @@ const UNREPORTED_COUNT = { value: 0, text: "Not reported" };
  *   0 when there is no number to draw. `text` is "2,400", "<7", "None detected" or "Not reported".
  */
 
+function isSporeCount(finding) {
+  return finding.value === null || finding.unit === SPORE_UNIT;
+}
+
+function getBarLength(finding) {
+  return isDetection(finding) && finding.qualifier !== "trace" ? finding.value : 0;
+}
+
 /** Returns a Map of taxon key → `{ taxon, value, text }`. A finding with no analyte is the total. */
 function getCountsByTaxon(result) {
   const counts = new Map();
-  for (const finding of result.findings) {
-    if (finding.value !== null && finding.unit !== SPORE_UNIT) {
-      continue;
-    }
+  for (const finding of result.findings.filter(isSporeCount)) {
     const taxon =
       !finding.analyte || isTotalAnalyte(finding.analyte) ? TOTAL_TAXON : finding.analyte;
-    const isQuantified = isDetection(finding) && finding.qualifier !== "trace";
-    const value = isQuantified ? finding.value : 0;
+    const value = getBarLength(finding);
     counts.set(getNameKey(taxon), { taxon, value, text: getFindingParts(finding).valueText });
   }
   return counts;
@@ -74,8 +78,8 @@ function compareTaxa(indoorCounts, outdoorCounts) {
  * with no verdict. Several outdoor references are averaged. Returns null without an indoor result.
  *
  * @returns {null|{ outdoorSampleCount: number, maxValue: number, indoorSamples: { line: object,
- *   result: object, taxa: { taxon: string, indoor: SporeCount, outdoor: SporeCount|null }[] }[] }}
- *   `taxa` is empty for a trap without counts, such as an overloaded one. `outdoor` is null when
+ *   result: object, getTaxa: () => { taxon: string, indoor: SporeCount, outdoor: ?SporeCount }[] }[] }}
+ *   A trap without counts, such as an overloaded one, has no taxa. `outdoor` is null when
  *   `outdoorSampleCount` is 0. `maxValue` is the longest bar and is at least 1.
  */
 export function compareSpores(interpretedSamples) {
@@ -96,11 +100,12 @@ export function compareSpores(interpretedSamples) {
   const indoorSamples = indoorTraps.map(({ line, result }) => ({
     line,
     result,
-    taxa: compareTaxa(getCountsByTaxon(result), outdoorCounts),
+    getTaxa: () => compareTaxa(getCountsByTaxon(result), outdoorCounts),
   }));
-  let maxValue = 1;
-  for (const { indoor, outdoor } of indoorSamples.flatMap(({ taxa }) => taxa)) {
-    maxValue = Math.max(maxValue, indoor.value, outdoor?.value ?? 0);
-  }
+  const maxValue = Math.max(
+    1,
+    ...indoorTraps.flatMap(({ result }) => result.findings.filter(isSporeCount).map(getBarLength)),
+    ...[...outdoorCounts.values()].map((count) => count.value),
+  );
   return { outdoorSampleCount: outdoorCountMaps.length, maxValue, indoorSamples };
 }

@@ -136,10 +136,10 @@ export function describeSporeChart(entries) {
   return {
     unit: SPORE_UNIT,
     outdoorLegend: describeOutdoorReference(comparison.outdoorSampleCount),
-    traps: comparison.indoorSamples.map(({ line, result, taxa }) => ({
+    traps: comparison.indoorSamples.map(({ line, result, getTaxa }) => ({
       title: joinParts([line.sampleCode, getSampleTitle(line)]),
       resultText: formatResultLines(result).join("; "),
-      taxa: taxa.map(({ taxon, indoor, outdoor }) => ({
+      taxa: getTaxa().map(({ taxon, indoor, outdoor }) => ({
         taxon,
         indoor: describeBar(indoor),
         outdoor: describeBar(outdoor),

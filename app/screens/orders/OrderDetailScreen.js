@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 
 import CustodyRow from "../../../components/orders/CustodyRow";
 import OrderActions from "../../../components/orders/OrderActions";
@@ -93,6 +94,9 @@ function OrderDetail({ order, isOwner }) {
   );
 }
 
+// The screen re-renders whenever it gains or loses focus.
+const MemoizedOrderDetail = memo(OrderDetail);
+
 export default function OrderDetailScreen({ route }) {
   const { orderId } = route.params;
   const { order, isOwner, isLoading } = useOrder(orderId);
@@ -101,5 +105,5 @@ export default function OrderDetailScreen({ route }) {
   if (!order) {
     return <RecordFallbackScreen noun="order" isLoading={isLoading} />;
   }
-  return <OrderDetail key={order.id} order={order} isOwner={isOwner} />;
+  return <MemoizedOrderDetail key={order.id} order={order} isOwner={isOwner} />;
 }

@@ -17,7 +17,7 @@ test("sets 2,400 indoors beside 160 outdoors, matching the taxon in any spelling
   ]);
 
   expect(comparison.maxValue).toBe(2400);
-  expect(comparison.indoorSamples[0].taxa).toEqual([
+  expect(comparison.indoorSamples[0].getTaxa()).toEqual([
     {
       taxon: "Aspergillus/Penicillium",
       indoor: { value: 2400, text: "2,400" },
@@ -32,7 +32,7 @@ test("an overloaded trap has no numbers", () => {
     [OUTDOOR_SPORE_TRAP, "160"],
   ]);
 
-  expect(comparison.indoorSamples[0].taxa).toEqual([]);
+  expect(comparison.indoorSamples[0].getTaxa()).toEqual([]);
 });
 
 test("a taxon that the lab did not list is not reported, rather than zero", () => {
@@ -41,7 +41,7 @@ test("a taxon that the lab did not list is not reported, rather than zero", () =
     [OUTDOOR_SPORE_TRAP, [{ analyte: "Cladosporium", text: "900" }]],
   ]);
 
-  expect(comparison.indoorSamples[0].taxa).toMatchObject([
+  expect(comparison.indoorSamples[0].getTaxa()).toMatchObject([
     { taxon: "Stachybotrys", outdoor: { text: "Not reported" } },
     { taxon: "Cladosporium", indoor: { text: "Not reported" } },
   ]);
@@ -50,7 +50,7 @@ test("a taxon that the lab did not list is not reported, rather than zero", () =
 test("a detection limit draws no bar", () => {
   const comparison = compareTypedResults([[SPORE_TRAP, "<7"]]);
 
-  expect(comparison.indoorSamples[0].taxa[0].indoor).toEqual({ value: 0, text: "<7" });
+  expect(comparison.indoorSamples[0].getTaxa()[0].indoor).toEqual({ value: 0, text: "<7" });
 });
 
 test("averages the outdoor references that have counts", () => {
@@ -62,11 +62,13 @@ test("averages the outdoor references that have counts", () => {
   ]);
 
   expect(comparison.outdoorSampleCount).toBe(2);
-  expect(comparison.indoorSamples[0].taxa[0].outdoor).toEqual({ value: 200, text: "200" });
+  expect(comparison.indoorSamples[0].getTaxa()[0].outdoor).toEqual({ value: 200, text: "200" });
 });
 
 test("has no outdoor count without an outdoor reference", () => {
-  expect(compareTypedResults([[SPORE_TRAP, "2400"]]).indoorSamples[0].taxa[0].outdoor).toBeNull();
+  expect(
+    compareTypedResults([[SPORE_TRAP, "2400"]]).indoorSamples[0].getTaxa()[0].outdoor,
+  ).toBeNull();
 });
 
 test("returns null without an indoor spore trap", () => {
