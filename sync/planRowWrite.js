@@ -26,12 +26,13 @@ function planWrite(fields, serverRow) {
   return { fields, serverRow: { syncedAt: 0, ...serverRow, ...fields } };
 }
 
-function planUpdate({ table, op, baseVersions }, payload, serverRow, savedAt) {
+function planUpdate({ table, op, baseVersions }, payload, serverRow, context) {
+  const { time: savedAt, hasUnseenChildren } = context;
   const isConcurrent = !baseVersions.includes(serverRow.updatedAt);
   const isConflict = isConcurrent && !hasSameContent(payload, serverRow);
-  if (serverRow.updatedAt >= payload.updatedAt) {
+  if (hasUnseenChildren || serverRow.updatedAt >= payload.updatedAt) {
     const conflict = buildConflict({ kind: "superseded", table, row: payload, savedAt });
-    return { serverRow, conflict: isConflict ? conflict : null };
+    return { serverRow, conflict: hasUnseenChildren || isConflict ? conflict : null };
   }
   const error = findLockError(table, serverRow, op);
   if (error) {
@@ -42,7 +43,7 @@ function planUpdate({ table, op, baseVersions }, payload, serverRow, savedAt) {
   return { ...planWrite(fields, serverRow), conflict: isConflict ? conflict : null };
 }
 
-function planOutcome(item, serverRow, time) {
+function planOutcome(item, serverRow, context) {
   // Firestore rejects a nested undefined, which the stored JSON of the payload does not have.
   const payload = JSON.parse(JSON.stringify(item.payload));
   if (item.table === "notifications") {
@@ -56,14 +57,21 @@ function planOutcome(item, serverRow, time) {
     return { serverRow };
   }
   const error = findMalformedRowError(item.table, serverRow);
-  return error ? { error } : planUpdate(item, payload, serverRow, time);
+  return error ? { error } : planUpdate(item, payload, serverRow, context);
 }
 
 /**
  * Decides, by last write wins, what the push transaction does with `item` given `serverRow` (or
  * null). Returns `{ item, fields, serverRow, conflict, error }`: the fields to merge, the server's
- * row after the commit, the losing version to keep, and the reason for a rejection.
+ * row after the commit, the losing version to keep, and the reason for a rejection. `context` is
+ * `{ time, hasUnseenChildren }`; the latter makes the deletion of an inspection lose.
  */
-export function planRowWrite(item, serverRow, time) {
-  return { item, fields: null, conflict: null, error: null, ...planOutcome(item, serverRow, time) };
+export function planRowWrite(item, serverRow, context) {
+  return {
+    item,
+    fields: null,
+    conflict: null,
+    error: null,
+    ...planOutcome(item, serverRow, context),
+  };
 }

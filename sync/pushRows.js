@@ -1,16 +1,20 @@
 import chunk from "lodash/chunk";
+import clamp from "lodash/clamp";
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
+import sortBy from "lodash/sortBy";
 
 import { TABLES } from "../database/core/tables";
 import { AppError } from "../domain/errors";
 import { planRowWrite } from "./planRowWrite";
 import { isPermanentError } from "./retryPolicy";
+import { findDeletionsOfUnseenChildren } from "./unseenChildren";
 
 const MAX_BATCH_ROW_COUNT = 100;
 // The rules read each child's inspection, and may read 20 documents in one transaction.
 const MAX_BATCH_PARENT_COUNT = 15;
 const CONCURRENT_BATCH_COUNT = 5;
+const MAX_WINDOW_SIZE = MAX_BATCH_ROW_COUNT * CONCURRENT_BATCH_COUNT;
 
 function buildBatches(items) {
   const [childItems, topLevelItems] = partition(items, (item) => TABLES[item.table].parentField);
@@ -21,7 +25,16 @@ function buildBatches(items) {
 
 /** Returns `pushRows(items)`, which resolves to `{ item, error }` for each transient failure. */
 export function createRowPusher({ services, connection, journal }) {
+  // The number of rows in flight. On a phone, the SDK reads each row of a transaction in its own
+  // request with a 15 s timeout, so on a weak signal only a small window ever completes.
+  let windowSize = MAX_BATCH_ROW_COUNT;
+
+  function findServerRows(table, filters) {
+    return connection.runRequest(() => services.remoteDatabase.findRows(table, filters));
+  }
+
   async function commitBatch(items) {
+    const losingDeletions = await findDeletionsOfUnseenChildren(items, findServerRows);
     const targets = items.map((item) => ({ table: item.table, id: item.rowId }));
     let plans = [];
     let isAbandoned = false;
@@ -33,7 +46,12 @@ export function createRowPusher({ services, connection, journal }) {
           code: "cancelled",
         });
       }
-      plans = items.map((item, index) => planRowWrite(item, serverRows[index], services.getTime()));
+      plans = items.map((item, index) =>
+        planRowWrite(item, serverRows[index], {
+          time: services.getTime(),
+          hasUnseenChildren: losingDeletions.includes(item),
+        }),
+      );
       // The losing versions are stored before the commit, whose response may never arrive.
       await Promise.all(getConflicts().map((conflict) => journal.saveConflict(conflict)));
       connection.assertAuthorized();
@@ -86,7 +104,29 @@ export function createRowPusher({ services, connection, journal }) {
     return failures;
   }
 
-  return function pushRows(items) {
-    return pushBatches(buildBatches(items));
+  async function pushWindow(items) {
+    const failures = await pushBatches(buildBatches(items));
+    windowSize =
+      failures.length > 0
+        ? Math.ceil(items.length / 4)
+        : clamp(items.length * 2, windowSize, MAX_WINDOW_SIZE);
+    return failures;
+  }
+
+  return async function pushRows(items) {
+    // The least attempted go first, so that a row that always times out holds back no other.
+    const remainingItems = sortBy(items, "attempts");
+    const failures = [];
+    while (remainingItems.length > 0) {
+      const windowItems = remainingItems.splice(0, windowSize);
+      const windowFailures = await pushWindow(windowItems);
+      failures.push(...windowFailures);
+      // When even a single row fails, the rest wait for the next pass.
+      if (windowItems.length === 1 && windowFailures.length === 1) {
+        const [{ error }] = windowFailures;
+        return [...failures, ...remainingItems.map((item) => ({ item, error }))];
+      }
+    }
+    return failures;
   };
 }

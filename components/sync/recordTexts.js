@@ -120,7 +120,7 @@ export function describeConflict({ kind, table, payload }, name, childCounts) {
   }
   if (payload.deleted) {
     return {
-      explanation: "This wasn't deleted, because it was changed later on another device.",
+      explanation: "This wasn't deleted, because it was also changed on another device.",
       actionTitle: "Delete",
       confirmMessage: `${name} will be deleted, with the changes made on the other device.`,
       successMessage: "Deleted",

@@ -57,8 +57,9 @@ export async function openOutbox({ values, getTime, reportError }) {
   /**
    * Queues `payload` as the next version of its row. `baseVersions` lists each `updatedAt` that the
    * server can hold without a conflict: the version first edited, and ours that may have arrived.
+   * `childVersions` lists the same for the children of an inspection that is being deleted.
    */
-  function putRowItem(table, payload, serverRow) {
+  function putRowItem(table, payload, { serverRow, childVersions }) {
     const op = payload.deleted ? "delete" : "upsert";
     const item = getRowItem(table, payload.id);
     neverSentPayloads.add(payload);
@@ -71,6 +72,7 @@ export async function openOutbox({ values, getTime, reportError }) {
         payload,
         isNewRow: serverRow === null,
         baseVersions: serverRow ? [serverRow.updatedAt] : [],
+        childVersions,
       });
     }
     const sentVersions = neverSentPayloads.has(item.payload) ? [] : [item.payload.updatedAt];
@@ -79,6 +81,7 @@ export async function openOutbox({ values, getTime, reportError }) {
       op,
       payload,
       baseVersions: [...item.baseVersions, ...sentVersions],
+      childVersions,
       revision: item.revision + 1,
       savedAt: getTime(),
     });

@@ -4,11 +4,12 @@ import { AppError } from "../../domain/errors";
 import { getDeletionConflictId } from "./conflictResolver";
 import { INITIAL_RETRY_STATE } from "./outbox";
 import { findLockError } from "./rowLocks";
-import { getClientFields, TABLES } from "./tables";
+import { getClientFields, INSPECTION_CHILD_TABLE_NAMES, TABLES } from "./tables";
 
 /** Turns edits of owned rows into outbox items. The caller serializes the calls. */
 export function createRowEditor(parts) {
-  const { member, services, cache, loader, outbox, uploads, conflicts, mediaFiles } = parts;
+  const { member, services, rowStore, cache, loader, mediaFiles } = parts;
+  const { outbox, uploads, conflicts, unsentWork } = parts;
 
   async function requireOwnRow(table, id) {
     const row = await loader.loadRow(table, id);
@@ -40,13 +41,13 @@ export function createRowEditor(parts) {
     return row;
   }
 
-  async function saveRow(table, row) {
+  async function saveRow(table, row, childVersions) {
     const serverRow = cache.getServerRow(table, row.id);
     const previousVersions = [serverRow, outbox.getRowItem(table, row.id)?.payload];
     const previousTime = Math.max(...previousVersions.map((version) => version?.updatedAt ?? 0));
     const payload = mapValues(getClientFields(table, row), (value) => value ?? null);
     payload.updatedAt = Math.max(services.getTime(), previousTime + 1);
-    await outbox.putRowItem(table, payload, serverRow);
+    await outbox.putRowItem(table, payload, { serverRow, childVersions });
     return cache.getRow(table, row.id);
   }
 
@@ -109,9 +110,22 @@ export function createRowEditor(parts) {
     });
   }
 
+  /** Resolves to each `updatedAt` of the inspection's children that this device pulled or wrote. */
+  async function loadChildVersions(inspectionId) {
+    const storedRowLists = await Promise.all(
+      INSPECTION_CHILD_TABLE_NAMES.map((table) => rowStore.readChildRows(table, inspectionId)),
+    );
+    const items = unsentWork.findRowRecords(outbox, inspectionId);
+    return [
+      ...storedRowLists.flat().map((row) => row.updatedAt),
+      ...items.flatMap((item) => [...item.baseVersions, item.payload.updatedAt]),
+    ];
+  }
+
   async function deleteRow(table, id) {
     const row = await requireWritableRow(table, id, "delete");
-    await saveRow(table, { ...row, deleted: true });
+    const childVersions = table === "inspections" ? await loadChildVersions(id) : undefined;
+    await saveRow(table, { ...row, deleted: true }, childVersions);
     if (table === "photos") {
       await uploads.removeRecords([row.remoteKey]);
       await mediaFiles.removeFiles([row.remoteKey]);

@@ -18,12 +18,17 @@ import {
 } from "firebase/firestore";
 
 import { AppError } from "../../domain/errors";
+import { translateAuthError } from "./errors";
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function translateFirestoreError(error) {
   if (error.name !== "FirebaseError") {
     return error;
+  }
+  // A request whose ID token cannot be refreshed rejects with Auth's error.
+  if (error.code.startsWith("auth/")) {
+    return translateAuthError(error);
   }
   return new AppError(error.message, { code: error.code, cause: error });
 }
@@ -43,11 +48,15 @@ function readPosition(snapshot) {
   return { seconds, nanoseconds, id: snapshot.id };
 }
 
+function buildFilterConstraints(filters) {
+  return Object.entries(filters).map(([field, value]) => where(field, "==", value));
+}
+
 /** Runs the queries of sync/pullQueries.js, and the push transaction, against `firestore`. */
 export function createRemoteDatabase(firestore) {
   function buildQuery({ table, filters, syncedAfter = 0, position, rowLimit }) {
     const constraints = [
-      ...Object.entries(filters).map(([field, value]) => where(field, "==", value)),
+      ...buildFilterConstraints(filters),
       where("syncedAt", ">", Timestamp.fromMillis(syncedAfter)),
       orderBy("syncedAt", "desc"),
       orderBy(documentId(), "desc"),
@@ -79,6 +88,13 @@ export function createRemoteDatabase(firestore) {
       rows: docs.map(readRow),
       nextPosition: isFullPage ? readPosition(docs[docs.length - 1]) : null,
     };
+  }
+
+  /** Resolves to the rows of `table` whose fields equal `filters`. It needs no composite index. */
+  async function findRows(table, filters) {
+    const rowQuery = query(collection(firestore, table), ...buildFilterConstraints(filters));
+    const { docs } = await getDocsFromServer(rowQuery).catch(throwFirestoreError);
+    return docs.map(readRow);
   }
 
   /** Passes the changed rows of each server snapshot to `onRows`. It ends after `onError`. */
@@ -142,5 +158,5 @@ export function createRemoteDatabase(firestore) {
     await enableNetwork(firestore);
   }
 
-  return { fetchRows, subscribeToRows, updateRows, resetConnection };
+  return { fetchRows, findRows, subscribeToRows, updateRows, resetConnection };
 }

@@ -6,6 +6,7 @@ import {
   hasMediaFile,
   submitOrder,
 } from "../support/sync/fieldWork";
+import { loseResponse } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -77,6 +78,7 @@ test("a deletion removes the inspection, its children and its files from another
   const photo = await addPhoto(phone, inspection);
   await phone.syncNow();
   await phone.waitForStatus({ state: "synced" });
+  await tablet.syncNow();
 
   await tablet.database.deleteRow("inspections", inspection.id);
   await tablet.syncNow();
@@ -120,6 +122,43 @@ test("a deletion that overwrites an unseen edit keeps that edit for Restore", as
 
   const samples = await findRows("samples", { inspectionId: inspection.id, deleted: false });
   expect(samples).toMatchObject([{ notes: "Damp" }]);
+});
+
+describe("an inspection deleted offline while another device syncs a new sample", () => {
+  beforeEach(async () => {
+    tablet.setOnline(false);
+    await tablet.syncNow();
+    await addSample(phone, inspection);
+    await phone.syncNow();
+    await tablet.database.deleteRow("inspections", inspection.id);
+    await tablet.reconnect();
+  });
+
+  test("returns with that sample", async () => {
+    expect(await readRow("inspections", inspection.id)).toMatchObject({ deleted: false });
+    expect(await tablet.database.loadChildRows("samples", inspection.id)).toHaveLength(2);
+  });
+
+  test("is deleted once the user confirms the deletion in Sync", async () => {
+    await restoreOnlyConflict(tablet);
+
+    expect(await readRow("inspections", inspection.id)).toMatchObject({ deleted: true });
+  });
+});
+
+test("the device's own unacknowledged sample does not prevent a deletion", async () => {
+  phone.interceptNext("updateRows", (sendRequest) => {
+    phone.setOnline(false);
+    return loseResponse(sendRequest);
+  });
+  const newSample = await addSample(phone, inspection);
+  await phone.syncNow();
+  await phone.database.updateRow("samples", newSample.id, { notes: "Damp" });
+  await phone.database.deleteRow("inspections", inspection.id);
+
+  await phone.reconnect();
+
+  expect(await readRow("inspections", inspection.id)).toMatchObject({ deleted: true });
 });
 
 test("an inspection that another device has ordered from returns after its deletion", async () => {
