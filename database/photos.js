@@ -28,12 +28,15 @@ export function assertCanAddPhoto(photoCount) {
 export async function savePhoto(database, files, { capture, image }) {
   const { uid, orgId } = database;
   await database.loadChildRows("photos", capture.inspectionId);
-  // The file of an existing photo may be uploaded already, and the server rejects different bytes.
   if (database.getRow("photos", capture.id)) {
     return;
   }
   const remoteKey = buildMediaKey({ orgId, kind: "photo", uid, id: capture.id });
-  await files.importFile(image.uri, getMediaFileKey(uid, remoteKey));
+  const fileKey = getMediaFileKey(uid, remoteKey);
+  // An existing file may be uploaded already, and the server rejects different bytes.
+  if (!(await files.hasFile(fileKey))) {
+    await files.importFile(image.uri, fileKey);
+  }
   await database.createRow("photos", {
     ...pick(capture, CAPTURE_FIELDS),
     remoteKey,

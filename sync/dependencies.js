@@ -4,40 +4,54 @@ function getCancellationKey(item) {
   return `cancellation/${item.inspectionId}`;
 }
 
+function isPendingCancellation(item) {
+  return item.name === "cancelOrder" && !item.isFailed;
+}
+
+function isInspectionCreation(item) {
+  return item.table === "inspections" && item.isNewRow;
+}
+
+function isLockedByOrders({ table, op }) {
+  return table === "samples" || (table === "inspections" && op === "delete");
+}
+
 function getProvidedKeys(item) {
   const rowKey = getRowKey(item.table, item.rowId);
-  const releasesSamples = item.name === "cancelOrder" && !item.isFailed;
-  return releasesSamples ? [rowKey, getCancellationKey(item)] : [rowKey];
+  return isPendingCancellation(item) ? [rowKey, getCancellationKey(item)] : [rowKey];
 }
 
 function getRequiredKeys(item) {
-  if (item.name === "submitOrder") {
-    const { sampleLines, labId } = item.payload.order;
-    const sampleKeys = sampleLines.map((line) => getRowKey("samples", line.sampleId));
-    return [...sampleKeys, getRowKey("labs", labId), getCancellationKey(item)];
+  if (item.name !== "submitOrder") {
+    return [getRowKey(item.table, item.rowId)];
   }
-  const rowKey = getRowKey(item.table, item.rowId);
-  const isLockedByOrders =
-    item.table === "samples" || (item.table === "inspections" && item.op === "delete");
-  return isLockedByOrders ? [rowKey, getCancellationKey(item)] : [rowKey];
+  const { sampleLines, labId } = item.payload.order;
+  const sampleKeys = sampleLines.map((line) => getRowKey("samples", line.sampleId));
+  return [...sampleKeys, getRowKey("labs", labId), getCancellationKey(item)];
+}
+
+function indexByInspectionId(items) {
+  return new Map(items.map((item) => [item.inspectionId, item]));
 }
 
 /**
  * Returns a Map from the ID of each item that cannot be sent yet to an item that it waits for.
- * `items` is in sequence order. An item waits only for earlier ones, and for the creation of its
- * inspection, which waits for nothing, so there is no cycle.
+ * `items` is in sequence order, but a row's item keeps its position when it is edited again. It can
+ * therefore also wait for a later creation or cancellation, neither of which waits for a row.
  */
 export function findBlockingItems(items) {
-  const creations = items.filter((item) => item.table === "inspections" && item.isNewRow);
-  const creationsByInspectionId = new Map(creations.map((item) => [item.rowId, item]));
+  const creations = indexByInspectionId(items.filter(isInspectionCreation));
+  const cancellations = indexByInspectionId(items.filter(isPendingCancellation));
   const providersByKey = new Map();
   const blockingItems = new Map();
 
   for (const item of items) {
-    const creation = item.table !== "inspections" && creationsByInspectionId.get(item.inspectionId);
+    const creation = item.table !== "inspections" && creations.get(item.inspectionId);
+    const cancellation = isLockedByOrders(item) && cancellations.get(item.inspectionId);
     const blockingKey = getRequiredKeys(item).find((key) => providersByKey.has(key));
-    if (creation || blockingKey) {
-      blockingItems.set(item.id, creation || providersByKey.get(blockingKey));
+    const blockingItem = creation || cancellation || providersByKey.get(blockingKey);
+    if (blockingItem) {
+      blockingItems.set(item.id, blockingItem);
     }
     getProvidedKeys(item).forEach((key) => providersByKey.set(key, item));
   }

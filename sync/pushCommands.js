@@ -15,6 +15,20 @@ const WRITTEN_TABLES_BY_COMMAND = {
 
 /** Returns `pushCommands(items)`, which resolves to `{ item, error }` for each transient failure. */
 export function createCommandPusher({ services, connection, journal, puller, uploadFile }) {
+  async function sendCommand({ name, payload, mediaKey }) {
+    const sendRequest = () => services.callFunction(name, payload);
+    try {
+      await connection.runRequest(sendRequest);
+    } catch (error) {
+      if (error.reason !== "media_missing") {
+        throw error;
+      }
+      // The server removes a file that no record has used for a week.
+      await uploadFile(mediaKey);
+      await connection.runRequest(sendRequest);
+    }
+  }
+
   async function callCommand(item) {
     try {
       if (item.mediaKey && !item.wasSent) {
@@ -23,7 +37,7 @@ export function createCommandPusher({ services, connection, journal, puller, upl
       if (!(await journal.beginCommand(item))) {
         return false;
       }
-      await connection.runRequest(() => services.callFunction(item.name, item.payload));
+      await sendCommand(item);
       return true;
     } catch (error) {
       await journal.recordItemFailures([item], error, isPermanentError(error));

@@ -55,10 +55,10 @@ describe("captures", () => {
 describe("photos", () => {
   let database;
 
-  async function saveImage(content) {
+  async function saveImage(content, capture = CAPTURE) {
     const uri = await device.files.writeTemporaryText("stamped.jpg", content);
     await savePhoto(database, device.files, {
-      capture: CAPTURE,
+      capture,
       image: { uri, width: 1536, height: 2048 },
     });
   }
@@ -67,6 +67,18 @@ describe("photos", () => {
     ({ database } = await openLocalStore({ services: device.services, member: MEMBER }));
     await database.createRow("inspections", INSPECTION);
     await saveImage("first");
+  });
+
+  test("keeps the image whose upload was queued just before termination", async () => {
+    const capture = { ...CAPTURE, id: "photo-2" };
+    device.storage.failAfterWrites(1);
+    await expect(saveImage("first", capture)).rejects.toThrow("terminated");
+    device.storage.clearFaults();
+
+    await saveImage("second", capture);
+
+    const fileKey = getMediaFileKey(MEMBER.id, database.getRow("photos", capture.id).remoteKey);
+    expect(await device.files.readText(device.files.getUri(fileKey))).toBe("first");
   });
 
   test("keeps the first image when a capture is processed twice", async () => {

@@ -1,3 +1,4 @@
+import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { callAs, createTestOrganization, findRows, readRow } from "../support/organization";
 import {
   addInspection,
@@ -116,6 +117,35 @@ test("a cancellation, an edit and a new order made offline arrive in that order"
     locationDesc: "Attic",
     orderId: secondOrder.id,
   });
+});
+
+test("an inspection edited offline can be deleted after its order is cancelled", async () => {
+  const order = await submitOrder(phone, inspection, [sample]);
+  await phone.syncNow();
+  phone.setOnline(false);
+  await phone.database.updateRow("inspections", inspection.id, { answers: { findings: "Dry" } });
+  await phone.database.enqueueCommand("cancelOrder", { orderId: order.id });
+  await phone.database.deleteRow("inspections", inspection.id);
+  phone.interceptNext("cancelOrder", loseRequest);
+
+  await phone.reconnect();
+  await phone.syncNow();
+
+  expect(await readRow("inspections", inspection.id)).toMatchObject({ deleted: true });
+});
+
+test("a signature that the server removed during a long disconnection is uploaded again", async () => {
+  phone.interceptNext("submitOrder", () => {
+    phone.setOnline(false);
+    return loseRequest();
+  });
+  const order = await submitOrder(phone, inspection, [sample]);
+  await phone.syncNow();
+  await requestMediaAs(organization.inspector, "DELETE", order.signatureImageKey);
+
+  await phone.reconnect();
+
+  expect(await readRow("orders", order.id)).toMatchObject({ status: "submitted" });
 });
 
 test("discarding an unsent order releases its sample and removes its signature", async () => {
