@@ -4,6 +4,12 @@ import { createConnection } from "./connection";
 import { createRegistration } from "./registration";
 import { startSyncEngine } from "./syncEngine";
 
+/** Returns whether the role, lab or active state of `member` changed while they were signed out. */
+function hasOutdatedAccess({ database, pullState }, member) {
+  const storedSyncedAt = database.getRow("members", member.id)?.syncedAt ?? 0;
+  return member.syncedAt > storedSyncedAt && !pullState.hasSameAccess(member);
+}
+
 /**
  * Opens the local store of `member` without the network, and starts its sync, which runs while Auth
  * is signed in as that member. `timers` provides `setTimeout` and `clearTimeout`.
@@ -16,6 +22,21 @@ export async function openAccount({ services, member, timers = globalThis }) {
   const registration = createRegistration(parts);
   const syncEngine = startSyncEngine({ ...parts, registration });
 
+  async function close() {
+    syncEngine.stopEngine();
+    await localStore.close();
+  }
+
+  // The rows of the previous access are dropped before any screen can show them.
+  if (hasOutdatedAccess(localStore, member)) {
+    try {
+      await syncEngine.applyMembership(member);
+    } catch (error) {
+      await close();
+      throw error;
+    }
+  }
+
   return {
     database: { ...localStore.database, issueNumberSuffix: registration.issueNumberSuffix },
     mediaStore,
@@ -23,10 +44,7 @@ export async function openAccount({ services, member, timers = globalThis }) {
     getStorageSummary: localStore.mediaFiles.getStorageSummary,
     removeUploadedFiles: localStore.mediaFiles.removeUploadedFiles,
     /** Unsent work stays in storage. It never waits for the network. */
-    async close() {
-      syncEngine.stopEngine();
-      await localStore.close();
-    },
+    close,
     /** Removes everything that a closed account has stored, unsent work included. */
     async removeLocalData() {
       await localStore.mediaFiles.removeAllFiles();

@@ -12,7 +12,7 @@ const TIMESTAMP_TOLERANCE_MS = 0.002;
 
 /** Keeps one stream running for each pull query of the member's current access. */
 export function createPuller(parts) {
-  const { services, connection, journal, pullState, timers } = parts;
+  const { services, connection, journal, pullState, registration, timers } = parts;
   const { emit, subscribe } = createEmitter();
   const enqueueMembershipTask = createTaskQueue();
   const stopFunctionsByName = new Map();
@@ -58,12 +58,16 @@ export function createPuller(parts) {
     }
   }
 
+  function applyMembership(member) {
+    return enqueueMembershipTask(() => storeMembership(member));
+  }
+
   async function storeRows(query, pulledRows) {
     const rows = pulledRows.filter((row) => checkRow(query.table, row));
     if (query.name !== MEMBERSHIP_QUERY_NAME) {
       await journal.storeServerRows(query.table, rows);
     } else if (rows.length > 0) {
-      await enqueueMembershipTask(() => storeMembership(rows[0]));
+      await applyMembership(rows[0]);
     }
   }
 
@@ -144,7 +148,9 @@ export function createPuller(parts) {
   }
 
   function getPullStatus() {
-    const isFirstDownload = !getQueries().every((query) => isDownloadComplete(query, pullState));
+    const hasAllRows = getQueries().every((query) => isDownloadComplete(query, pullState));
+    // Without its installation code the device cannot start an inspection offline.
+    const isFirstDownload = !hasAllRows || registration.isAwaitingCode();
     const [failure] = failuresByName.values();
     return {
       isFirstDownload,
@@ -161,5 +167,5 @@ export function createPuller(parts) {
     emit();
   });
 
-  return { startStreams, stopStreams, fetchChanges, getPullStatus, subscribe };
+  return { startStreams, stopStreams, fetchChanges, applyMembership, getPullStatus, subscribe };
 }

@@ -19,10 +19,18 @@ export function createRegistration({ services, connection, installation, pullSta
     return registration;
   }
 
-  /** The server recycles the longest unused code, so each start renews it. Labs issue no numbers. */
-  async function renewRegistration() {
+  function canIssueNumbers() {
     const { role, isActive } = pullState.getAccess();
-    if (isActive && role !== "lab") {
+    return isActive && role !== "lab";
+  }
+
+  function isAwaitingCode() {
+    return canIssueNumbers() && !installation.isRegistered();
+  }
+
+  /** The server recycles the longest unused code, so each start renews it. */
+  async function renewRegistration() {
+    if (canIssueNumbers()) {
       await registerOnce();
     }
   }
@@ -41,5 +49,5 @@ export function createRegistration({ services, connection, installation, pullSta
     return installation.issueNumberSuffix();
   }
 
-  return { renewRegistration, issueNumberSuffix };
+  return { isAwaitingCode, renewRegistration, issueNumberSuffix };
 }

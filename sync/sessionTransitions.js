@@ -48,17 +48,25 @@ export function createSessionTransitions(services, sessionState) {
     }
   }
 
-  /** The account's store, with its unsent work, stays on the device. */
-  async function signOut() {
+  /** The account's store, with its unsent work, stays on the device unless `isAccountDeleted`. */
+  async function endSession({ isAccountDeleted }) {
+    const { account } = getState();
     await Promise.all([
       closeSession({ status: "signed_out" }),
       // Auth can take a minute to start on a weak signal, and signs out only then. If the app is
       // terminated meanwhile, this value stops the next launch from adopting Auth's user.
       writeSessionValue(services, SESSION_KEY, { isSigningOut: true }),
     ]);
+    if (isAccountDeleted) {
+      await account?.removeLocalData().catch(services.reportError);
+    }
     await notifications.clearNotifications().catch(services.reportError);
     await auth.signOut();
     await storage.removeItem(SESSION_KEY);
+  }
+
+  function signOut() {
+    return endSession({ isAccountDeleted: getState().member?.deleted === true });
   }
 
   /** Opens the stored session without waiting for Auth or the network. */
@@ -125,8 +133,7 @@ export function createSessionTransitions(services, sessionState) {
       });
     }
     await callFunction("deleteAccount");
-    await signOut();
-    await account?.removeLocalData();
+    await endSession({ isAccountDeleted: true });
   }
 
   return {

@@ -49,7 +49,7 @@ export function startSyncEngine(accountParts) {
       puller.stopStreams();
       return;
     }
-    registration.renewRegistration().catch(reportUnexpectedError);
+    registration.renewRegistration().then(emit, reportUnexpectedError);
     puller.startStreams();
     await pusher.pushOutbox();
     if (connection.isListening()) {
@@ -148,5 +148,5 @@ export function startSyncEngine(accountParts) {
     [intervalTimer, pushTimer, reconnectTimer].forEach((timer) => timers.clearTimeout(timer));
   }
 
-  return { getStatus, subscribe, syncNow, stopEngine };
+  return { getStatus, subscribe, syncNow, applyMembership: puller.applyMembership, stopEngine };
 }

@@ -117,6 +117,8 @@ export async function openLocalStore({ services, member }) {
   const parts = { ...state, ...rows, ...createEditQueue(), mediaFiles, unsentWork };
 
   async function removeServerRows() {
+    // Only its row identifies a file as uploaded, so the files go first.
+    await mediaFiles.removeUploadedFiles();
     await rows.rowStore.removeAllRows();
     rows.cache.clearServerRows();
   }

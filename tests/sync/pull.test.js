@@ -3,7 +3,7 @@ import range from "lodash/range";
 
 import { buildSite } from "../support/factories/sites";
 import { createTestOrganization, readRow, writeRows } from "../support/organization";
-import { addSite } from "../support/sync/fieldWork";
+import { addInspection, addPhoto, addSite, hasMediaFile } from "../support/sync/fieldWork";
 import { findStorageKeys } from "../support/sync/offlineStore";
 import { createResponseGate } from "../support/sync/requestFaults";
 import { createSignedInDevice, startSyncClient } from "../support/sync/syncClient";
@@ -192,6 +192,40 @@ test("a change to the lab role drops the synced rows", async () => {
   await phone.waitForStatus({ isFirstDownload: false, pullErrorMessage: null });
   expect(await phone.database.loadRows("sites")).toEqual([]);
   expect(findStorageKeys(phone.device.storage, "/rows/sites/")).toEqual([]);
+});
+
+test("a deactivation removes uploaded photos from the device and keeps unsent ones", async () => {
+  const phone = await startSyncClient(inspector);
+  const inspection = await addInspection(phone);
+  const uploadedPhoto = await addPhoto(phone, inspection);
+  await phone.syncNow();
+  await phone.waitForStatus({ state: "synced" });
+  phone.setOnline(false);
+  const unsentPhoto = await addPhoto(phone, inspection);
+  await writeRows("members", [{ ...inspector.member, isActive: false }]);
+
+  await phone.reconnect();
+
+  await waitUntil(() =>
+    expect(phone.database.getRow("members", inspector.uid)?.isActive).toBe(false),
+  );
+  expect(await hasMediaFile(phone, uploadedPhoto.remoteKey)).toBe(false);
+  expect(await hasMediaFile(phone, unsentPhoto.remoteKey)).toBe(true);
+});
+
+test("the first download lasts until the device can issue numbers offline", async () => {
+  const gate = createResponseGate();
+  const device = await createSignedInDevice(inspector);
+  device.network.setOnline(false);
+  const phone = await startSyncClient(inspector, { device, shouldDownload: false });
+  phone.interceptNext("registerInstallation", gate.interceptRequest);
+  phone.setOnline(true);
+  await phone.waitUntilListening();
+  expect(phone.getStatus().isFirstDownload).toBe(true);
+
+  gate.releaseResponse();
+
+  await phone.waitForStatus({ isFirstDownload: false });
 });
 
 test("work made offline during a deactivation syncs after reactivation", async () => {

@@ -9,6 +9,7 @@ import {
   readRow,
 } from "../support/organization";
 import { addSite } from "../support/sync/fieldWork";
+import { findStorageKeys } from "../support/sync/offlineStore";
 import { loseRequest, loseResponse } from "../support/sync/requestFaults";
 import { startSignedInSession, startTestSession } from "../support/testSession";
 
@@ -159,6 +160,20 @@ describe("membership changes", () => {
     expect(session.getState()).toMatchObject({ status: "ready", member: { role: "admin" } });
   });
 
+  test("hides the previous role's rows from a member who signs in as lab staff", async () => {
+    const session = await startSignedInSession(organization.inspector);
+    await addSite(session.getState().account);
+    await session.waitForSyncStatus({ state: "synced" });
+    await session.signOut();
+    await updateInspector({ role: "lab", labId: organization.lab.id });
+    // Sign-in succeeds, but sync cannot start.
+    session.device.network.setOnline(false);
+
+    await session.signIn(organization.inspector);
+
+    expect(await session.getState().account.database.loadRows("sites")).toEqual([]);
+  });
+
   test("becomes ready when a member who signed in while deactivated is reactivated", async () => {
     await updateInspector({ isActive: false });
     const session = await startTestSession();
@@ -223,6 +238,17 @@ describe("account deletion", () => {
     await callAs(organization.inspector, "deleteAccount", {});
 
     await session.waitForState({ status: "deactivated", member: { deleted: true } });
+  });
+
+  test("removes the data on another device when that device signs out", async () => {
+    const { inspector } = organization;
+    const session = await startSignedInSession(inspector);
+    await callAs(inspector, "deleteAccount", {});
+    await session.waitForState({ member: { deleted: true } });
+
+    await session.signOut();
+
+    expect(findStorageKeys(session.device.storage, inspector.uid)).toEqual([]);
   });
 
   test("is refused while there is unsent work", async () => {
