@@ -8,8 +8,8 @@ import { formatCount, joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
 import Chip from "../ui/Chip";
 import ListRow from "../ui/ListRow";
+import PagedListCard from "../ui/PagedListCard";
 import SectionHeader from "../ui/SectionHeader";
-import PagedListCard from "./PagedListCard";
 
 function AreaRollupRow({ rollup: { area, sampleCount, label, tone, note } }) {
   const samplingText = sampleCount > 0 ? formatCount(sampleCount, "sample") : "Not sampled";

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useInterpretedOrder } from "../../hooks/useResults";
 import Banner from "../ui/Banner";
 import LoadingState from "../ui/LoadingState";
+import PagedListCard from "../ui/PagedListCard";
 import SectionHeader from "../ui/SectionHeader";
 import AreaRollupSection from "./AreaRollupSection";
 import InterpretedSampleRow from "./InterpretedSampleRow";
 import LabReportCard from "./LabReportCard";
-import PagedListCard from "./PagedListCard";
 import RevisionPicker from "./RevisionPicker";
 import SporeComparisonSection from "./SporeComparisonSection";
 

@@ -28,7 +28,7 @@ function getStageLabel(isDraft, hasOutstandingResults) {
 }
 
 /**
- * Returns what a reader must know first: `stageLabel` (null for a finished report), `notices`
+ * Returns the report's leading fields: `stageLabel` (null for a finished report), `notices`
  * about what the report lacks, and the `summary` of the results (null without any).
  */
 export function describeOverview({ inspection, template, entries, missingPhotoCount = 0 }) {

@@ -77,7 +77,7 @@ export function describeAreas(homogeneousAreas, entries) {
   }));
 }
 
-/** Returns what casts doubt on a sample apart from its result. */
+/** Returns the warnings about a sample's receipt condition and flow drift. */
 function listSampleCautions({ sample, order }) {
   const condition = order?.sampleConditions[sample.id];
   return [

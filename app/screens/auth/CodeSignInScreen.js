@@ -1,5 +1,5 @@
 import AccessCodeField from "../../../components/account/AccessCodeField";
-import FormIntro from "../../../components/account/FormIntro";
+import FormIntro from "../../../components/form/FormIntro";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";

@@ -1,6 +1,6 @@
 import EmailField from "../../../components/account/EmailField";
-import FormIntro from "../../../components/account/FormIntro";
 import PasswordField from "../../../components/account/PasswordField";
+import FormIntro from "../../../components/form/FormIntro";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";

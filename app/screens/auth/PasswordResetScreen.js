@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import EmailField from "../../../components/account/EmailField";
-import FormIntro from "../../../components/account/FormIntro";
+import FormIntro from "../../../components/form/FormIntro";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import EmptyState from "../../../components/ui/EmptyState";

@@ -1,5 +1,5 @@
-import FormIntro from "../../../components/account/FormIntro";
 import SignInForm from "../../../components/account/SignInForm";
+import FormIntro from "../../../components/form/FormIntro";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";
 import { useSession } from "../../../context/SessionContext";

@@ -1,10 +1,8 @@
 import { useMemo, useState } from "react";
 
 import SignInBanner from "../../../components/account/SignInBanner";
+import LabelScanButton from "../../../components/lab/LabelScanButton";
 import LabOrderRow from "../../../components/lab/LabOrderRow";
-import ScannerModal from "../../../components/scanner/ScannerModal";
-import Banner from "../../../components/ui/Banner";
-import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
 import NoMatchState from "../../../components/ui/NoMatchState";
 import NoRecordsState from "../../../components/ui/NoRecordsState";
@@ -12,13 +10,11 @@ import Screen from "../../../components/ui/Screen";
 import SearchBar from "../../../components/ui/SearchBar";
 import SegmentedControl from "../../../components/ui/SegmentedControl";
 import { useSession } from "../../../context/SessionContext";
-import { groupLabOrders, searchLabOrders } from "../../../domain/results/labInbox";
+import { searchLabOrders } from "../../../domain/results/labInbox";
+import { useLabOrders } from "../../../hooks/useLabOrders";
+import { useLab } from "../../../hooks/useLabs";
 import { useNow } from "../../../hooks/useNow";
-import { useRow, useRows } from "../../../hooks/useRows";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
-
-// One message for every cause, so that it reveals nothing about another lab's order.
-const UNKNOWN_LABEL_MESSAGE = "It may be for another lab, or the order hasn't synced yet.";
 
 const EMPTY_STATES = {
   to_receive: {
@@ -47,52 +43,27 @@ function buildTabOptions(groups) {
   ];
 }
 
-export default function LabInboxScreen({ navigation }) {
+export default function LabInboxScreen() {
   const { member } = useSession();
-  const { row: lab } = useRow("labs", member.labId);
-  const { rows: orders, isLoading } = useRows("orders");
+  const { lab } = useLab(member.labId);
+  const { orders, groups, isLoading } = useLabOrders();
   const syncNow = useSyncNow();
   const now = useNow();
   const [tab, setTab] = useState("to_receive");
   const [query, setQuery] = useState("");
-  const [isScanning, setIsScanning] = useState(false);
-  const [isLabelUnknown, setIsLabelUnknown] = useState(false);
 
   const searchText = query.trim();
-  const groups = useMemo(() => groupLabOrders(orders), [orders]);
   const matchingOrders = useMemo(
     () => searchLabOrders(Object.values(groups).flat(), searchText),
     [groups, searchText],
   );
-
-  function handleScan(text) {
-    const order = orders.find(({ id }) => id === text);
-    setIsScanning(false);
-    setIsLabelUnknown(!order);
-    if (order) {
-      navigation.navigate("LabOrder", { orderId: order.id });
-    }
-  }
 
   return (
     <Screen
       title="Lab inbox"
       subtitle={lab?.name}
       isScrollable={false}
-      footer={
-        <>
-          {isLabelUnknown && (
-            <Banner
-              title="This label isn't in your inbox"
-              message={UNKNOWN_LABEL_MESSAGE}
-              isAnnounced
-              actionTitle="Dismiss"
-              onAction={() => setIsLabelUnknown(false)}
-            />
-          )}
-          <Button title="Scan a label" icon="qr-code-outline" onPress={() => setIsScanning(true)} />
-        </>
-      }
+      footer={<LabelScanButton orders={orders} />}
     >
       <CardList
         rows={searchText ? matchingOrders : groups[tab]}
@@ -120,13 +91,6 @@ export default function LabInboxScreen({ navigation }) {
             <NoRecordsState {...EMPTY_STATES[tab]} />
           )
         }
-      />
-      <ScannerModal
-        isVisible={isScanning}
-        title="Scan a label"
-        hint="Point the camera at the code on the shipping label."
-        onScan={handleScan}
-        onClose={() => setIsScanning(false)}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
-import FormIntro from "../../../components/account/FormIntro";
 import NameField from "../../../components/account/NameField";
+import FormIntro from "../../../components/form/FormIntro";
 import TextField from "../../../components/form/TextField";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";

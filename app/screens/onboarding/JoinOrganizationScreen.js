@@ -1,6 +1,6 @@
 import AccessCodeField from "../../../components/account/AccessCodeField";
-import FormIntro from "../../../components/account/FormIntro";
 import NameField from "../../../components/account/NameField";
+import FormIntro from "../../../components/form/FormIntro";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
 import Screen from "../../../components/ui/Screen";

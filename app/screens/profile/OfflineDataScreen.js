@@ -1,4 +1,4 @@
-import FormIntro from "../../../components/account/FormIntro";
+import FormIntro from "../../../components/form/FormIntro";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
@@ -7,9 +7,8 @@ import LoadingState from "../../../components/ui/LoadingState";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
 import { useFeedback } from "../../../context/FeedbackContext";
-import { useSession } from "../../../context/SessionContext";
-import { useFocusQuery } from "../../../hooks/useFocusQuery";
 import { useNow } from "../../../hooks/useNow";
+import { useStorageSummary } from "../../../hooks/useStorageSummary";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
 import {
   formatByteCount,
@@ -18,20 +17,19 @@ import {
   formatRelativeDateTime,
 } from "../../../utils/format";
 
-function StorageSummary({ summary, onChange }) {
-  const { account } = useSession();
+function StorageSummary({ summary, onRemoveFiles }) {
   const { confirmAction, showSuccess } = useFeedback();
   const { inspectionCount, fileCount, fileByteCount, removableFileCount, removableByteCount } =
     summary;
 
-  async function handleFreeSpace() {
+  async function handleRemoveFiles() {
     const isConfirmed = await confirmAction({
       title: `Remove ${formatCount(removableFileCount, "uploaded file")} from this phone?`,
       message: "The server keeps its copies. You'll need a connection to open them again.",
       confirmTitle: "Remove from this phone",
     });
     if (isConfirmed) {
-      const { byteCount } = await account.removeUploadedFiles().finally(onChange);
+      const { byteCount } = await onRemoveFiles();
       showSuccess(`${formatByteCount(byteCount)} freed`);
     }
   }
@@ -57,7 +55,7 @@ function StorageSummary({ summary, onChange }) {
           <Button
             title={`Free up ${formatByteCount(removableByteCount)}`}
             variant="secondary"
-            onPress={handleFreeSpace}
+            onPress={handleRemoveFiles}
           />
         )}
       </Card>
@@ -67,13 +65,8 @@ function StorageSummary({ summary, onChange }) {
 
 export default function OfflineDataScreen({ navigation }) {
   const now = useNow();
-  const { account } = useSession();
   const { pendingCount, failedCount, lastSyncAt } = useSyncStatus();
-  const {
-    value: summary,
-    error,
-    reloadValue: reloadSummary,
-  } = useFocusQuery(account.getStorageSummary);
+  const { summary, error, reloadSummary, removeUploadedFiles } = useStorageSummary();
 
   return (
     <Screen title="Offline data" onRefresh={reloadSummary}>
@@ -99,7 +92,7 @@ export default function OfflineDataScreen({ navigation }) {
           onAction={reloadSummary}
         />
       )}
-      {summary && <StorageSummary summary={summary} onChange={reloadSummary} />}
+      {summary && <StorageSummary summary={summary} onRemoveFiles={removeUploadedFiles} />}
       {!summary && !error && <LoadingState rowCount={2} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import Button from "../ui/Button";
-import ListCard from "../ui/ListCard";
+import Button from "./Button";
+import ListCard from "./ListCard";
 
 const PAGE_SIZE = 20;
 

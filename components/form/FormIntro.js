@@ -4,7 +4,7 @@ import { SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import IconTile from "../ui/IconTile";
 
-/** Says what a short form is for. It is the first child of the form's Card. */
+/** The description of a short form, rendered as the first child of its Card. */
 export default function FormIntro({ icon, tone, message }) {
   return (
     <View style={styles.intro}>
