@@ -2,10 +2,16 @@ import { shallowEqual, useSelector } from "react-redux";
 
 import { useSession } from "../context/SessionContext";
 import { selectSyncStatus } from "../context/store/syncSlice";
+import { useFailedCaptures } from "./useFailedCaptures";
 
 /** Returns the counts and progress of sync. `state` is synced, pending, offline or failed. */
 export function useSyncStatus() {
-  return useSelector(selectSyncStatus, shallowEqual);
+  const status = useSelector(selectSyncStatus, shallowEqual);
+  const failedCaptureCount = useFailedCaptures().length;
+  if (failedCaptureCount === 0) {
+    return status;
+  }
+  return { ...status, state: "failed", failedCount: status.failedCount + failedCaptureCount };
 }
 
 /** Returns the number of pending and failed changes on this device. */

@@ -2,10 +2,12 @@ import partition from "lodash/partition";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
+import { useCaptureQueue } from "../context/CaptureQueueContext";
 import { selectUnsentWork } from "../context/store/syncSlice";
 import { findBlockingItems } from "../sync/dependencies";
 import { getSeparateUploads } from "../sync/syncStatus";
 import { useDatabase } from "./useDatabase";
+import { useFailedCaptures } from "./useFailedCaptures";
 
 function buildEntries(kind, records, blockingItems = new Map()) {
   return records.map((record) => ({
@@ -16,7 +18,7 @@ function buildEntries(kind, records, blockingItems = new Map()) {
   }));
 }
 
-function groupEntries(unsentWork) {
+function groupEntries(unsentWork, failedCaptures) {
   const { items, conflicts, unreadableRecords } = unsentWork;
   const [failedEntries, pendingEntries] = partition(
     [
@@ -31,29 +33,37 @@ function groupEntries(unsentWork) {
       kind === "upload" || (record.table === "photos" && record.isNewRow && record.op === "upsert"),
   );
   return {
-    failedEntries: [...failedEntries, ...buildEntries("unreadable", unreadableRecords)],
+    failedEntries: [
+      ...failedEntries,
+      ...buildEntries("capture", failedCaptures),
+      ...buildEntries("unreadable", unreadableRecords),
+    ],
     conflictEntries: buildEntries("conflict", conflicts),
     changeEntries,
     uploadEntries,
   };
 }
 
-/** Returns the lists of the Sync screen. An entry's `kind` is item, upload, conflict or unreadable. */
+/** Returns the Sync screen's lists. An entry is an item, upload, capture, conflict or unreadable. */
 export function useUnsentWork() {
   const unsentWork = useSelector(selectUnsentWork);
-  return useMemo(() => groupEntries(unsentWork), [unsentWork]);
+  const failedCaptures = useFailedCaptures();
+  return useMemo(() => groupEntries(unsentWork, failedCaptures), [unsentWork, failedCaptures]);
 }
 
 export function useUnsentWorkActions() {
   const database = useDatabase();
+  const captureQueue = useCaptureQueue();
   const retryFunctions = {
     item: ({ id }) => database.retryItem(id),
     upload: ({ id }) => database.retryUpload(id),
+    capture: captureQueue.retryCapture,
     unreadable: database.reloadRecord,
   };
   const discardFunctions = {
     item: ({ id }) => database.discardItem(id),
     upload: ({ id }) => database.discardUpload(id),
+    capture: ({ id }) => captureQueue.discardCapture(id),
     conflict: ({ id }) => database.discardConflict(id),
     unreadable: database.discardUnreadableRecord,
   };

@@ -181,6 +181,20 @@ describe("a picture is not lost", () => {
     expect(takeConsoleErrors()).toEqual([expect.stringContaining("Out of memory")]);
   });
 
+  test("when stamping fails, and is counted and retried in Sync", async () => {
+    device.images.captureView.mockRejectedValueOnce(new Error("Out of memory"));
+    await openCamera();
+    await takePhoto();
+    await pressButton("Done");
+
+    await pressButton("Failed 1");
+    await pressButton("Retry Photo");
+    await finishStamping();
+
+    await waitFor(async () => expect(await findRows("photos", { inspectionId })).toHaveLength(1));
+    expect(takeConsoleErrors()).toEqual([expect.stringContaining("Out of memory")]);
+  });
+
   test("when the document directory moves before its upload", async () => {
     await openCamera();
     device.setOnline(false);

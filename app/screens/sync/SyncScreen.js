@@ -1,5 +1,6 @@
 import SignInBanner from "../../../components/account/SignInBanner";
 import ConflictRow from "../../../components/sync/ConflictRow";
+import FailedCaptureRow from "../../../components/sync/FailedCaptureRow";
 import SyncNotices from "../../../components/sync/SyncNotices";
 import SyncSummary from "../../../components/sync/SyncSummary";
 import UnreadableRow from "../../../components/sync/UnreadableRow";
@@ -15,6 +16,7 @@ import { useUnsentWork, useUnsentWorkActions } from "../../../hooks/useUnsentWor
 const ROW_COMPONENTS_BY_KIND = {
   item: UnsentRow,
   upload: UnsentRow,
+  capture: FailedCaptureRow,
   conflict: ConflictRow,
   unreadable: UnreadableRow,
 };
