@@ -2,7 +2,7 @@ import { sortBySampleCode } from "../../domain/samples/codes";
 import { isPumpRunning } from "../../domain/samples/measurements";
 import { useInspection } from "../../hooks/useInspections";
 import { usePumpInspectionIds } from "../../hooks/usePumpInspectionIds";
-import { usePumpReminderCleanup } from "../../hooks/usePumpReminderCleanup";
+import { usePumpReminders } from "../../hooks/usePumpReminders";
 import { useSamples } from "../../hooks/useSamples";
 import PumpRow from "./PumpRow";
 
@@ -12,7 +12,7 @@ function InspectionPumpRow({ sample }) {
 }
 
 function InspectionPumps({ inspectionId }) {
-  usePumpReminderCleanup(inspectionId);
+  usePumpReminders(inspectionId);
   const { samples } = useSamples(inspectionId);
   const runningSamples = sortBySampleCode(samples.filter(isPumpRunning));
   return runningSamples.map((sample) => <InspectionPumpRow key={sample.id} sample={sample} />);

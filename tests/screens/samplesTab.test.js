@@ -146,6 +146,16 @@ describe("pumps", () => {
     await waitFor(() => expect(device.notifications.getReminders()).toEqual([]));
   });
 
+  test("a reminder that sign-out cancelled returns when the account opens again", async () => {
+    const { device, inspectionId } = await startPump();
+    await expectServerSamples(inspectionId, [{ stopAt: null }]);
+    await device.notifications.clearNotifications();
+
+    await restartApp();
+
+    await waitFor(() => expect(device.notifications.getReminders()).toHaveLength(1));
+  });
+
   test("after an offline restart, Home shows the pump of an old inspection with its elapsed time", async () => {
     const { device } = await startPump({ date: "2026-06-01", status: "completed" });
     device.setOnline(false);
