@@ -25,7 +25,7 @@ export default function DeactivatedScreen({ navigation }) {
           icon="person-remove-outline"
           tone="neutral"
           title="This account was deleted"
-          message={`It was deleted on another device. The records you synced stay with ${organizationName}.`}
+          message={`It was deleted on another device. The records you synced stay with ${organizationName}. Signing out erases the rest from this phone.`}
         />
       </Screen>
     );
