@@ -4,15 +4,15 @@ import omitBy from "lodash/omitBy";
 import { createEmitter } from "../utils/emitter";
 import { createTaskQueue } from "../utils/taskQueue";
 
-const TYPING_PAUSE_MS = 400;
-const MAX_UNSAVED_MS = 2000;
+const DEBOUNCE_DELAY_MS = 400;
+const DEBOUNCE_MAX_WAIT_MS = 2000;
 
 const SAVED_STATUS = { hasUnsavedChanges: false, error: null };
 const SAVING_STATUS = { hasUnsavedChanges: true, error: null };
 
 /**
  * Batches keyed changes into calls of `writeChanges(changes)`. A change stays queued until a write
- * that includes it resolves, so a failed write loses nothing and the next one includes it again.
+ * that includes it resolves, so the write after a failed one includes it again.
  */
 export function createAutosave(writeChanges) {
   const { emit, subscribe } = createEmitter();
@@ -46,7 +46,9 @@ export function createAutosave(writeChanges) {
     return true;
   }
 
-  const scheduleFlush = debounce(flushChanges, TYPING_PAUSE_MS, { maxWait: MAX_UNSAVED_MS });
+  const scheduleFlush = debounce(flushChanges, DEBOUNCE_DELAY_MS, {
+    maxWait: DEBOUNCE_MAX_WAIT_MS,
+  });
 
   /** Writes the queued changes now. Resolves to false, with the error in the status, on failure. */
   function flushChanges() {

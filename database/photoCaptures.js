@@ -5,7 +5,7 @@ import sortBy from "lodash/sortBy";
 
 import { buildWatermarkLines, getUsableFix } from "../domain/watermark";
 
-/** Freezes what the watermark and the photo row will say. `sample` is `{ id, sampleCode }` or null. */
+/** Freezes the values of the watermark and photo row. `sample` is `{ id, sampleCode }` or null. */
 export function buildCapture({ id, time, fix, inspection, sample }) {
   const usableFix = getUsableFix(fix, time);
   return {

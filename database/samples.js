@@ -16,7 +16,7 @@ function getCurrentInstant(database) {
 
 function assertBelowSampleLimit(samples) {
   if (samples.length >= MAX_SAMPLES_PER_INSPECTION) {
-    throw new AppError(`Sample count ${samples.length} is at the limit`, {
+    throw new AppError(`samples.length must be below ${MAX_SAMPLES_PER_INSPECTION}`, {
       code: "resource-exhausted",
       reason: "too_many_samples",
       userMessage: `An inspection holds at most ${formatNumber(MAX_SAMPLES_PER_INSPECTION)} samples. Start another inspection for the rest.`,

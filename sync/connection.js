@@ -6,7 +6,7 @@ const REQUEST_TIMEOUT_MS = 60_000;
 /** Decides whether account `uid` may contact the server, and whether the server is reachable. */
 export function createConnection({ services, uid, timers }) {
   const { emit, subscribe } = createEmitter();
-  const closings = createEmitter();
+  const closeEvents = createEmitter();
   // `hasNetwork` is the system's hint, and is null until it has been read.
   const state = { hasNetwork: null, isReachable: true, isListening: false, isClosed: false };
 
@@ -29,14 +29,14 @@ export function createConnection({ services, uid, timers }) {
 
   async function raceWithTimeout(sendRequest, timeoutMs) {
     let rejectRequest;
-    const abortion = new Promise((resolve, reject) => (rejectRequest = reject));
+    const interruption = new Promise((resolve, reject) => (rejectRequest = reject));
     const timer = timers.setTimeout(() => {
       const message = `No response within timeoutMs ${timeoutMs}`;
       rejectRequest(new AppError(message, { code: "deadline-exceeded" }));
     }, timeoutMs);
-    const unsubscribe = closings.subscribe(rejectRequest);
+    const unsubscribe = closeEvents.subscribe(rejectRequest);
     try {
-      return await Promise.race([sendRequest(), abortion]);
+      return await Promise.race([sendRequest(), interruption]);
     } finally {
       timers.clearTimeout(timer);
       unsubscribe();
@@ -54,7 +54,7 @@ export function createConnection({ services, uid, timers }) {
       updateState({ isReachable: true });
       return response;
     } catch (error) {
-      // A refusal caused by signing out during the request is not a rejection of its content.
+      // An error caused by a sign-out during the request is not a permanent rejection.
       assertAuthorized();
       if (error.code === "unavailable" && !state.isListening) {
         updateState({ isReachable: false });
@@ -77,7 +77,7 @@ export function createConnection({ services, uid, timers }) {
     subscribe,
     close() {
       state.isClosed = true;
-      closings.emit(new AppError(`The account of uid ${uid} is closed`, { code: "cancelled" }));
+      closeEvents.emit(new AppError(`The account of uid ${uid} is closed`, { code: "cancelled" }));
     },
   };
 }

@@ -9,7 +9,7 @@ export function getRetryDelay(failureCount) {
   return Math.min(delayMs, MAX_RETRY_DELAY_MS);
 }
 
-/** Returns whether the server refused the request, so that repeating it cannot succeed. */
+/** Returns whether the server rejected the request, so that repeating it cannot succeed. */
 export function isPermanentError(error) {
   if (error.code === "unauthenticated") {
     return false;

@@ -15,7 +15,7 @@ const EXPECTED_ERROR_CODES = [
 
 /**
  * Creates the app's session. The stored session decides whose data is shown, so the app opens
- * offline and keeps working when Auth drops the user; `needsSignIn` is then true.
+ * offline and keeps working when the Auth session ends; `needsSignIn` is then true.
  */
 export function createSession(services) {
   const { auth, appState, network, reportError } = services;

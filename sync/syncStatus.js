@@ -8,7 +8,7 @@ function getState({ isOnline, pendingCount, failedCount }) {
   return pendingCount > 0 ? "pending" : "synced";
 }
 
-/** Returns the uploads that no outbox item stands for, so that a new photo counts once. */
+/** Returns the uploads that no outbox item represents, so that a new photo counts once. */
 export function getSeparateUploads({ items, uploads }) {
   const newRowIds = new Set(items.filter((item) => item.isNewRow).map((item) => item.rowId));
   return uploads.filter((upload) => !newRowIds.has(upload.rowId));

@@ -56,7 +56,7 @@ export function createUploadQueue(parts) {
       await journal.recordUploadFailure(upload, error, true);
       return;
     }
-    // Only a failure while the server answers other requests spends an attempt.
+    // A failure counts as an attempt only while the server responds to other requests.
     if (!connection.canSend()) {
       throw error;
     }
@@ -84,7 +84,7 @@ export function createUploadQueue(parts) {
 
   async function uploadPhotos() {
     while (connection.canSend()) {
-      // Commands upload signatures and reports, which go ahead of photos.
+      // Commands upload signatures and reports, which have priority over photos.
       await parts.waitForCommands();
       const upload = findNextUpload();
       if (!upload) {

@@ -56,7 +56,7 @@ function buildTransitionEffects(item, previousOrder, member) {
       ...(order.status === "cancelled" ? buildReleaseEffects(order) : []),
     ];
   } catch (error) {
-    // A pulled status has made the command illegal. That status wins, and the push will report it.
+    // A pulled status has made the command illegal. It has no effect, and its push will fail.
     if (error instanceof AppError) {
       return [];
     }

@@ -12,8 +12,8 @@ export function getDeletionConflictId(rowId) {
 }
 
 /**
- * Builds the record that keeps `row`, a version that lost. `kind` is `superseded` (this device's
- * edit lost), `overwritten` (another device's edit lost) or `deleted` (deleted on another device).
+ * Builds the record that preserves `row`, a replaced version. `kind` is `superseded` (this device's
+ * edit), `overwritten` (another device's edit) or `deleted` (deleted on another device).
  */
 export function buildConflict({ kind, table, row, savedAt }) {
   return {
@@ -47,7 +47,7 @@ function buildCopy({ table, payload }, newIds) {
   return copy;
 }
 
-/** Restores or discards losing versions. The caller serializes the calls. */
+/** Restores or discards replaced versions. The caller serializes the calls. */
 export function createConflictResolver(parts) {
   const { services, loader, conflicts, unsentWork, editor, mediaFiles } = parts;
 
@@ -58,7 +58,7 @@ export function createConflictResolver(parts) {
     return conflicts.getRecord(conflict.id).newIds;
   }
 
-  // A tombstone is permanent, so deleted work returns under new IDs.
+  // A tombstone is permanent, so deleted rows are restored under new IDs.
   async function restoreDeletedRow(conflict) {
     const children = Object.values(unsentWork.getUnsentChildren(conflict.rowId)).flat();
     const records = [conflict, ...children];

@@ -54,7 +54,7 @@ export function createSyncJournal(parts) {
       await storeServerRows(table, rows);
     }
     await enqueueEdit(async () => {
-      // A row deleted before it reached the server takes its unsent children with it.
+      // A row deleted before it reached the server is discarded with its unsent children.
       for (const { item } of outcomes.filter((outcome) => !outcome.serverRow)) {
         await unsentWork.discardRow(item.rowId);
       }

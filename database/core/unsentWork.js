@@ -30,8 +30,8 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
   }
 
   /**
-   * Returns `{ items, uploads, conflicts, unreadableRecords }`. A record under a deleted row is left
-   * out, and so never sent: the conflict, or the pending deletion, stands for it.
+   * Returns `{ items, uploads, conflicts, unreadableRecords }`. A record under a deleted row is
+   * omitted, and so never sent: the conflict, or the pending deletion, represents it.
    */
   function listUnsentWork() {
     const deletions = conflicts.getRecords().filter((conflict) => conflict.kind === "deleted");
@@ -92,7 +92,7 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
       const records = findRowRecords(recordSet, rowId).filter(
         (record) => !(isOwnRecord(record) && record.kind === "deleted"),
       );
-      // The row's own record goes last, so that an interrupted removal can be repeated.
+      // The row's own record is removed last, so that an interrupted removal can be repeated.
       await recordSet.removeRecords(sortBy(records, isOwnRecord).map((record) => record.id));
       mediaKeys.push(...records.map((record) => record.payload.remoteKey));
     }
@@ -112,7 +112,7 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
       return;
     }
     await outbox.removeRecords([id]);
-    // A report file stays, because the draft of the results still references it.
+    // A report file stays, because the draft of the results references it.
     if (item.name === "submitOrder") {
       await mediaFiles.removeFiles([item.mediaKey]);
     }
