@@ -18,9 +18,9 @@ export async function openAccount({ services, member, timers = globalThis }) {
   const localStore = await openLocalStore({ services, member });
   const mediaStore = services.createMediaStore(member.id);
   const connection = createConnection({ services, uid: member.id, timers });
-  const parts = { ...localStore, services, mediaStore, connection, timers };
-  const registration = createRegistration(parts);
-  const syncEngine = startSyncEngine({ ...parts, registration });
+  const dependencies = { ...localStore, services, mediaStore, connection, timers };
+  const registration = createRegistration(dependencies);
+  const syncEngine = startSyncEngine({ ...dependencies, registration });
 
   async function close() {
     syncEngine.stopEngine();

@@ -63,8 +63,8 @@ function planOutcome(item, serverRow, context) {
 /**
  * Decides, by last write wins, what the push transaction does with `item` given `serverRow` (or
  * null). Returns `{ item, fields, serverRow, conflict, error }`: the fields to merge, the server's
- * row after the commit, the losing version to keep, and the reason for a rejection. `context` is
- * `{ time, hasUnseenChildren }`; the latter makes the deletion of an inspection lose.
+ * row after the commit, the replaced version to keep, and the reason for a rejection. `context` is
+ * `{ time, hasUnseenChildren }`; the latter supersedes the deletion of an inspection.
  */
 export function planRowWrite(item, serverRow, context) {
   return {

@@ -11,8 +11,8 @@ import { findMalformedField } from "./rowShapes";
 const TIMESTAMP_TOLERANCE_MS = 0.002;
 
 /** Keeps one stream running for each pull query of the member's current access. */
-export function createPuller(parts) {
-  const { services, connection, journal, pullState, registration, timers } = parts;
+export function createPuller(dependencies) {
+  const { services, connection, journal, pullState, registration, timers } = dependencies;
   const { emit, subscribe } = createEmitter();
   const enqueueMembershipTask = createTaskQueue();
   const stopFunctionsByName = new Map();
@@ -47,14 +47,14 @@ export function createPuller(parts) {
           .filter((name) => name !== MEMBERSHIP_QUERY_NAME)
           .forEach(stopStream);
         downloadedRowCount = 0;
-        await pullState.changeAccess(member, parts.removeServerRows);
+        await pullState.changeAccess(member, dependencies.removeServerRows);
       }
       await journal.storeServerRows("members", [member]);
     } finally {
       isChangingAccess = false;
     }
     if (hasNewAccess) {
-      await parts.onAccessChange();
+      await dependencies.onAccessChange();
     }
   }
 
@@ -83,15 +83,15 @@ export function createPuller(parts) {
     stopStream(name);
     const retryTimer = timers.setTimeout(startStreams, getRetryDelay(failureCount));
     failuresByName.set(name, { error, failureCount, retryTimer });
-    parts.onError(error);
+    dependencies.onError(error);
     emit();
   }
 
   function startStream(query) {
-    // The membership listener always runs, so it stands for the connection of all of them.
+    // The membership listener always runs, so it represents the connection state of every stream.
     const observer = query.name === MEMBERSHIP_QUERY_NAME ? connection : null;
     return startQueryStream(query, {
-      ...parts,
+      ...dependencies,
       storeRows: (rows) => storeRows(query, rows).then(() => clearFailure(query.name)),
       onProgress(rowCount) {
         downloadedRowCount += rowCount;

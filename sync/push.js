@@ -10,16 +10,16 @@ const isCommand = (item) => item.op === "command";
  * Sends the outbox and the photos. Rows, commands and photos each have a worker, so that a large
  * file never delays a row.
  */
-export function createPusher(parts) {
-  const { database, connection, pullState, timers, onError } = parts;
-  const uploadFile = createFileUploader({ ...parts, uid: database.uid });
-  const pushRows = createRowPusher(parts);
-  const pushCommands = createCommandPusher({ ...parts, uploadFile });
+export function createPusher(dependencies) {
+  const { database, connection, pullState, timers, onError } = dependencies;
+  const uploadFile = createFileUploader({ ...dependencies, uid: database.uid });
+  const pushRows = createRowPusher(dependencies);
+  const pushCommands = createCommandPusher({ ...dependencies, uploadFile });
   const canRun = () => connection.canSend() && pullState.getAccess().isActive;
   const buildWorker = (runPass) => createWorker({ runPass, canRun, onError, timers });
 
   const uploadQueue = createUploadQueue({
-    ...parts,
+    ...dependencies,
     uploadFile,
     onRetryDue: () => photoWorker.requestPass(),
     waitForCommands: () => commandWorker.getActiveRun(),

@@ -22,8 +22,9 @@ export function isDownloadComplete(query, pullState) {
  * Pulls one query: its history in pages, newest first, then its changes as they happen. Rows are
  * always stored before the cursor. Returns a stop function; the stream also stops before `onError`.
  */
-export function startQueryStream(query, parts) {
-  const { services, connection, pullState, storeRows, onConnect, onDisconnect, onError } = parts;
+export function startQueryStream(query, dependencies) {
+  const { services, connection, pullState, storeRows, onConnect, onDisconnect, onError } =
+    dependencies;
   const enqueueSnapshot = createTaskQueue();
   let isStopped = false;
   let unsubscribe = null;
@@ -46,7 +47,7 @@ export function startQueryStream(query, parts) {
     }
     if (!isStopped && cursor) {
       await pullState.saveCursor(query.name, cursor);
-      parts.onProgress(rows.length);
+      dependencies.onProgress(rows.length);
     }
   }
 

@@ -53,7 +53,7 @@ export function createSessionTransitions(services, sessionState) {
     const { account } = getState();
     await Promise.all([
       closeSession({ status: "signed_out" }),
-      // Auth can take a minute to start on a weak signal, and signs out only then. If the app is
+      // Auth can take a minute to start on a slow network, and signs out only then. If the app is
       // terminated meanwhile, this value stops the next launch from adopting Auth's user.
       writeSessionValue(services, SESSION_KEY, { isSigningOut: true }),
     ]);

@@ -6,20 +6,20 @@ import { getRetryDelay } from "./retryPolicy";
 import { summarizeUnsentWork } from "./syncStatus";
 
 const SYNC_INTERVAL_MS = 60_000;
-// Autosave stores every pause in typing; this delay merges those edits into one Firestore write.
+// Autosave writes after every pause in typing; this delay merges those edits into one Firestore write.
 const PUSH_DELAY_MS = 500;
 
 /** Schedules push and pull: on an edit, reconnection, foreground or sign-in, and every minute. */
-export function startSyncEngine(accountParts) {
-  const { services, database, connection, pullState, registration, timers } = accountParts;
+export function startSyncEngine(accountDependencies) {
+  const { services, database, connection, pullState, registration, timers } = accountDependencies;
   const { emit, subscribe } = createEmitter();
-  const parts = {
-    ...accountParts,
+  const dependencies = {
+    ...accountDependencies,
     onError: reportUnexpectedError,
     onAccessChange: handleAccessChange,
   };
-  const puller = createPuller(parts);
-  const pusher = createPusher({ ...parts, puller });
+  const puller = createPuller(dependencies);
+  const pusher = createPusher({ ...dependencies, puller });
   let intervalTimer = null;
   let pushTimer = null;
   let reconnectTimer = null;
@@ -93,7 +93,7 @@ export function startSyncEngine(accountParts) {
     }
   }
 
-  // Items that were refused under the previous access may be allowed now.
+  // Items that were denied under the previous access may be allowed now.
   async function handleAccessChange() {
     const { items, uploads } = database.getUnsentWork();
     const wasDenied = (record) => record.lastError?.code === "permission-denied";

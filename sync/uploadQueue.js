@@ -25,15 +25,15 @@ export function createFileUploader({ services, connection, mediaStore, uid }) {
 }
 
 /** Uploads photos one at a time. `onRetryDue` is called when the backoff of a photo has elapsed. */
-export function createUploadQueue(parts) {
-  const { database, journal, connection, puller, timers, uploadFile } = parts;
+export function createUploadQueue(dependencies) {
+  const { database, journal, connection, puller, timers, uploadFile } = dependencies;
   const retryTimersByMediaKey = new Map();
 
   function delayUpload(upload) {
     const timer = timers.setTimeout(
       () => {
         retryTimersByMediaKey.delete(upload.id);
-        parts.onRetryDue();
+        dependencies.onRetryDue();
       },
       getRetryDelay(upload.attempts + 1),
     );
@@ -78,14 +78,14 @@ export function createUploadQueue(parts) {
     const isDeleted = await journal.completeUpload(upload);
     if (isDeleted) {
       // The server's trigger may have handled the tombstone before these bytes arrived.
-      await connection.runRequest(() => parts.mediaStore.remove(upload.id));
+      await connection.runRequest(() => dependencies.mediaStore.remove(upload.id));
     }
   }
 
   async function uploadPhotos() {
     while (connection.canSend()) {
       // Commands upload signatures and reports, which have priority over photos.
-      await parts.waitForCommands();
+      await dependencies.waitForCommands();
       const upload = findNextUpload();
       if (!upload) {
         return;

@@ -48,8 +48,8 @@ function buildCopy({ table, payload }, newIds) {
 }
 
 /** Restores or discards replaced versions. The caller serializes the calls. */
-export function createConflictResolver(parts) {
-  const { services, loader, conflicts, unsentWork, editor, mediaFiles } = parts;
+export function createConflictResolver(dependencies) {
+  const { services, loader, conflicts, unsentWork, editor, mediaFiles } = dependencies;
 
   // The new IDs are stored first, so that repeating an interrupted restore creates no duplicate.
   async function assignNewIds(conflict, records) {

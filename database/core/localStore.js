@@ -67,14 +67,14 @@ function createEditQueue() {
   return { enqueueEdit, serializeEdits };
 }
 
-function createDatabase(parts) {
-  const { services, member, cache, loader, unsentWork, serializeEdits } = parts;
-  const editor = createRowEditor(parts);
+function createDatabase(dependencies) {
+  const { services, member, cache, loader, unsentWork, serializeEdits } = dependencies;
+  const editor = createRowEditor(dependencies);
   const edits = createEmitter();
   const editFunctions = {
     ...editor,
-    ...createCommandQueue(parts),
-    ...createConflictResolver({ ...parts, editor }),
+    ...createCommandQueue(dependencies),
+    ...createConflictResolver({ ...dependencies, editor }),
     retryItem: unsentWork.retryItem,
     discardItem: unsentWork.discardItem,
     retryUpload: unsentWork.retryUpload,
@@ -99,7 +99,7 @@ function createDatabase(parts) {
     getUnsentWork: unsentWork.getUnsentWork,
     getUnsentChildren: unsentWork.getUnsentChildren,
     subscribeToUnsentWork: unsentWork.subscribeToUnsentWork,
-    ...createDraftStore(parts),
+    ...createDraftStore(dependencies),
     ...serializeEdits(editFunctions, edits.emit),
     subscribeToEdits: edits.subscribe,
   };
@@ -114,23 +114,23 @@ export async function openLocalStore({ services, member }) {
   const rows = await openRows(state);
   const mediaFiles = createMediaFiles({ ...state, ...rows, uid: member.id, files: services.files });
   const unsentWork = createUnsentWork({ ...state, mediaFiles });
-  const parts = { ...state, ...rows, ...createEditQueue(), mediaFiles, unsentWork };
+  const dependencies = { ...state, ...rows, ...createEditQueue(), mediaFiles, unsentWork };
 
   async function removeServerRows() {
-    // Only its row identifies a file as uploaded, so the files go first.
+    // Only its row identifies a file as uploaded, so the files are removed first.
     await mediaFiles.removeUploadedFiles();
     await rows.rowStore.removeAllRows();
     rows.cache.clearServerRows();
   }
 
   return {
-    database: createDatabase(parts),
-    journal: createSyncJournal(parts),
+    database: createDatabase(dependencies),
+    journal: createSyncJournal(dependencies),
     pullState: state.pullState,
     installation: state.installation,
     mediaFiles,
     removeServerRows,
-    /** Finishes the edits that are already queued, and refuses later writes. */
-    close: () => parts.enqueueEdit(state.values.close),
+    /** Finishes the edits that are already queued, and rejects later writes. */
+    close: () => dependencies.enqueueEdit(state.values.close),
   };
 }

@@ -56,7 +56,7 @@ export async function openOutbox({ values, getTime, reportError }) {
 
   /**
    * Queues `payload` as the next version of its row. `baseVersions` lists each `updatedAt` that the
-   * server can hold without a conflict: the version first edited, and ours that may have arrived.
+   * server can hold without a conflict: the version first edited, and each that this device sent.
    * `childVersions` lists the same for the children of an inspection that is being deleted.
    */
   function putRowItem(table, payload, { serverRow, childVersions }) {

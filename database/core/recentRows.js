@@ -1,12 +1,12 @@
+import { isAwaitingResults } from "../../domain/orders/status";
+
 const NEWEST_ROW_COUNT = 20;
 const OPEN_ROW_COUNT = 100;
-
-const CLOSED_ORDER_STATUSES = ["results_posted", "cancelled"];
 
 const OPEN_ROW_PREDICATES = {
   sites: () => false,
   inspections: (inspection) => inspection.status === "draft",
-  orders: (order) => !CLOSED_ORDER_STATUSES.includes(order.status),
+  orders: isAwaitingResults,
   notifications: (notification) => !notification.readAt,
 };
 

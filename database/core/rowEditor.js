@@ -7,9 +7,9 @@ import { findLockError } from "./rowLocks";
 import { getClientFields, INSPECTION_CHILD_TABLE_NAMES, TABLES } from "./tables";
 
 /** Turns edits of owned rows into outbox items. The caller serializes the calls. */
-export function createRowEditor(parts) {
-  const { member, services, rowStore, cache, loader, mediaFiles } = parts;
-  const { outbox, uploads, conflicts, unsentWork } = parts;
+export function createRowEditor(dependencies) {
+  const { member, services, rowStore, cache, loader, mediaFiles } = dependencies;
+  const { outbox, uploads, conflicts, unsentWork } = dependencies;
 
   async function requireOwnRow(table, id) {
     const row = await loader.loadRow(table, id);

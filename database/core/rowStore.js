@@ -11,7 +11,7 @@ const ORDER_INDEX_BUCKET_COUNT = 32;
 // Values that arrive together are parsed in one task, which blocks input meanwhile.
 const CONCURRENT_READ_COUNT = 16;
 
-// Part of the storage format: another hash function would look for rows in the wrong bucket.
+// Part of the storage format: another hash function would map stored rows to other buckets.
 function getBucketIndex(id, bucketCount) {
   let hash = 0;
   for (let index = 0; index < id.length; index += 1) {

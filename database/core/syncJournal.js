@@ -5,9 +5,9 @@ import { createTombstoneWriter } from "./tombstones";
 import { buildFailureState } from "./unsentWork";
 
 /** Records what sync has sent and received. */
-export function createSyncJournal(parts) {
-  const { enqueueEdit, rowStore, loader, outbox, uploads, conflicts, unsentWork } = parts;
-  const { storeTombstones } = createTombstoneWriter(parts);
+export function createSyncJournal(dependencies) {
+  const { enqueueEdit, rowStore, loader, outbox, uploads, conflicts, unsentWork } = dependencies;
+  const { storeTombstones } = createTombstoneWriter(dependencies);
 
   // Only tombstones join the queue of edits, so a save never waits for a page of the download.
   async function storeServerRows(table, rows) {
@@ -84,7 +84,7 @@ export function createSyncJournal(parts) {
   return {
     storeServerRows,
     completeRowPush,
-    ...parts.serializeEdits({
+    ...dependencies.serializeEdits({
       beginRowPush,
       beginCommand,
       recordItemFailures,

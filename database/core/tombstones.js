@@ -4,8 +4,9 @@ import { buildConflict } from "./conflictResolver";
 import { INSPECTION_CHILD_TABLE_NAMES, TABLES } from "./tables";
 
 /** Applies deletions that the server has confirmed. The caller serializes the calls. */
-export function createTombstoneWriter(parts) {
-  const { services, rowStore, loader, outbox, uploads, conflicts, unsentWork, mediaFiles } = parts;
+export function createTombstoneWriter(dependencies) {
+  const { services, rowStore, loader, outbox, uploads, conflicts, unsentWork, mediaFiles } =
+    dependencies;
 
   /** Returns the version of a deleted row to offer for Restore, or null when nothing is unsent. */
   async function findUnsentVersion(table, id) {

@@ -105,7 +105,7 @@ test("allows the 1,000th photo of an inspection", () => {
   expect(() => assertCanAddPhoto(999)).not.toThrow();
 });
 
-test("names the limit when it refuses the 1,001st photo", () => {
+test("names the limit when it rejects the 1,001st photo", () => {
   expect(() => assertCanAddPhoto(1000)).toThrow(
     expect.objectContaining({ userMessage: expect.stringContaining("at most 1,000 photos") }),
   );

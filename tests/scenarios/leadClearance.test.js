@@ -52,7 +52,7 @@ async function addWipesAndBlank() {
   await pressText("Save");
 }
 
-test("a lead clearance in 2027 judges each wipe by the action level of its surface", async () => {
+test("a lead clearance in 2027 evaluates each wipe by the action level of its surface", async () => {
   const job = await startJob({
     specialtyLabel: "Lead",
     siteName: "18 Linden Avenue",

@@ -15,17 +15,17 @@ import {
   waitUntilSynced,
 } from "../support/renderApp";
 
-let organization;
+let team;
 let inspectionId;
 let photosTab;
 let device;
 
 beforeAll(async () => {
-  organization = await createTestOrganization({ hasLab: false });
+  team = await createTestOrganization({ hasLab: false });
 });
 
 beforeEach(async () => {
-  const { orgId, inspector } = organization;
+  const { orgId, inspector } = team;
   inspectionId = randomUUID();
   await writeRows("inspections", [
     buildInspection({ id: inspectionId, orgId, ownerId: inspector.uid }),
@@ -35,7 +35,7 @@ beforeEach(async () => {
 });
 
 function openPhotosTab() {
-  return renderApp({ user: organization.inspector, device, ...photosTab });
+  return renderApp({ user: team.inspector, device, ...photosTab });
 }
 
 async function openCamera() {
@@ -53,7 +53,7 @@ async function uploadPhoto() {
 
 /** Returns the content of each stored file, which the fakes set to the step that produced it. */
 async function readStoredFiles() {
-  const storedFiles = await device.files.listFiles(organization.inspector.uid);
+  const storedFiles = await device.files.listFiles(team.inspector.uid);
   return Promise.all(storedFiles.map(({ key }) => device.files.readText(device.files.getUri(key))));
 }
 
@@ -127,7 +127,7 @@ describe("camera", () => {
   });
 });
 
-describe("a picture is not lost", () => {
+describe("a picture is preserved", () => {
   test("when the user leaves the camera without keeping it", async () => {
     await openCamera();
     await pressButton("Shutter");
@@ -246,7 +246,7 @@ describe("viewer", () => {
   });
 
   test("downloads a colleague's photo and offers no way to change it", async () => {
-    const { device: adminDevice } = await renderApp({ user: organization.admin, ...photosTab });
+    const { device: adminDevice } = await renderApp({ user: team.admin, ...photosTab });
 
     await pressButton(/^Photo ·/);
     await pressButton("Share photo");

@@ -41,24 +41,26 @@ async function restoreOnlyConflict(client) {
 }
 
 test.each([
-  { winner: "phone", loser: "tablet" },
-  { winner: "tablet", loser: "phone" },
+  { laterDevice: "phone", earlierDevice: "tablet" },
+  { laterDevice: "tablet", earlierDevice: "phone" },
 ])(
-  "the later edit, on the $winner, wins and the other can be restored",
-  async ({ winner, loser }) => {
-    advanceClock({ phone, tablet }[winner]);
+  "the later edit, on the $laterDevice, is stored and the other can be restored",
+  async ({ laterDevice, earlierDevice }) => {
+    advanceClock({ phone, tablet }[laterDevice]);
     phone.setOnline(false);
     await setFindings(phone, "phone");
     await setFindings(tablet, "tablet");
     await tablet.syncNow();
 
     await phone.reconnect();
-    expect((await readRow("inspections", inspection.id)).answers).toEqual({ findings: winner });
+    expect((await readRow("inspections", inspection.id)).answers).toEqual({
+      findings: laterDevice,
+    });
 
     await restoreOnlyConflict(phone);
     await waitUntil(() =>
       expect(tablet.database.getRow("inspections", inspection.id).answers).toEqual({
-        findings: loser,
+        findings: earlierDevice,
       }),
     );
   },
@@ -134,7 +136,7 @@ describe("an inspection deleted offline while another device syncs a new sample"
     await tablet.reconnect();
   });
 
-  test("returns with that sample", async () => {
+  test("is restored with that sample", async () => {
     expect(await readRow("inspections", inspection.id)).toMatchObject({ deleted: false });
     expect(await tablet.database.loadChildRows("samples", inspection.id)).toHaveLength(2);
   });
@@ -161,7 +163,7 @@ test("the device's own unacknowledged sample does not prevent a deletion", async
   expect(await readRow("inspections", inspection.id)).toMatchObject({ deleted: true });
 });
 
-test("an inspection that another device has ordered from returns after its deletion", async () => {
+test("an inspection that another device has ordered from is restored after its deletion", async () => {
   phone.setOnline(false);
   await phone.database.deleteRow("inspections", inspection.id);
   await submitOrder(tablet, inspection, [sample]);

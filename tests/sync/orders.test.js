@@ -12,14 +12,14 @@ import {
 import { loseRequest, loseResponse } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 
-let organization;
+let team;
 let phone;
 let inspection;
 let sample;
 
 beforeEach(async () => {
-  organization = await createTestOrganization();
-  phone = await startSyncClient(organization.inspector);
+  team = await createTestOrganization();
+  phone = await startSyncClient(team.inspector);
   await phone.database.issueNumberSuffix();
   inspection = await addInspection(phone);
   sample = await addSample(phone, inspection, { sampleCode: "270108-A301-01" });
@@ -27,7 +27,7 @@ beforeEach(async () => {
 
 async function startSecondDevice() {
   await phone.syncNow();
-  const tablet = await startSyncClient(organization.inspector);
+  const tablet = await startSyncClient(team.inspector);
   await tablet.database.loadChildRows("samples", inspection.id);
   return tablet;
 }
@@ -38,7 +38,7 @@ test("a double submit with a lost response gives one order that stays received",
   const enqueueOrder = () => phone.database.enqueueCommand("submitOrder", { order });
   phone.interceptNext("submitOrder", async (sendRequest) => {
     await sendRequest();
-    await callAs(organization.labStaff, "markOrderReceived", buildReceipt(order));
+    await callAs(team.labStaff, "markOrderReceived", buildReceipt(order));
     return loseRequest();
   });
 
@@ -87,17 +87,17 @@ test("a sample stays claimed at every moment between queueing and acknowledgemen
 test("the second order of one sample stays on its device as rejected, naming it", async () => {
   const tablet = await startSecondDevice();
   phone.setOnline(false);
-  const losingOrder = await submitOrder(phone, inspection, [sample]);
-  const winningOrder = await submitOrder(tablet, inspection, [sample]);
+  const rejectedOrder = await submitOrder(phone, inspection, [sample]);
+  const acceptedOrder = await submitOrder(tablet, inspection, [sample]);
   await tablet.syncNow();
 
   await phone.reconnect();
 
   const [item] = phone.getUnsentWork().items;
-  expect(item).toMatchObject({ rowId: losingOrder.id, isFailed: true });
+  expect(item).toMatchObject({ rowId: rejectedOrder.id, isFailed: true });
   expect(item.lastError.userMessage).toContain("270108-A301-01");
-  expect(phone.database.getRow("orders", losingOrder.id).status).toBe("queued");
-  expect(phone.database.getRow("samples", sample.id).orderId).toBe(winningOrder.id);
+  expect(phone.database.getRow("orders", rejectedOrder.id).status).toBe("queued");
+  expect(phone.database.getRow("samples", sample.id).orderId).toBe(acceptedOrder.id);
 });
 
 test("a cancellation, an edit and a new order made offline arrive in that order", async () => {
@@ -141,7 +141,7 @@ test("a signature that the server removed during a long disconnection is uploade
   });
   const order = await submitOrder(phone, inspection, [sample]);
   await phone.syncNow();
-  await requestMediaAs(organization.inspector, "DELETE", order.signatureImageKey);
+  await requestMediaAs(team.inspector, "DELETE", order.signatureImageKey);
 
   await phone.reconnect();
 
@@ -195,12 +195,12 @@ describe("lab commands queued offline", () => {
   beforeEach(async () => {
     order = await submitOrder(phone, inspection, [sample]);
     await phone.syncNow();
-    lab = await startSyncClient(organization.labStaff);
+    lab = await startSyncClient(team.labStaff);
     lab.setOnline(false);
     await lab.database.enqueueCommand("markOrderReceived", buildReceipt(order));
   });
 
-  test("show at once and are sent in sequence", async () => {
+  test("show immediately and are sent in sequence", async () => {
     await lab.database.enqueueCommand("markOrderInAnalysis", { orderId: order.id });
     await postResults(lab, order);
     expect(lab.database.getRow("orders", order.id).status).toBe("results_posted");
@@ -212,8 +212,8 @@ describe("lab commands queued offline", () => {
     expect(await lab.database.loadChildRows("results", order.id)).toHaveLength(1);
   });
 
-  test("lose to the status on the server", async () => {
-    await callAs(organization.inspector, "cancelOrder", { orderId: order.id });
+  test("are rejected when the server's status has changed", async () => {
+    await callAs(team.inspector, "cancelOrder", { orderId: order.id });
 
     await lab.reconnect();
 

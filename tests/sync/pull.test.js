@@ -130,7 +130,7 @@ test("a row that commits after a later syncedAt is still pulled", async () => {
   expect(await phone.database.loadRows("sites")).toHaveLength(2);
 });
 
-test("a row that met a full disk is pulled again", async () => {
+test("a row whose write failed on a full disk is pulled again", async () => {
   const phone = await startSyncClient(inspector);
   phone.device.storage.setDiskFull(true);
   const [site] = await writeSitesOfAges([60, 0]);
@@ -143,7 +143,7 @@ test("a row that met a full disk is pulled again", async () => {
   await phone.waitForStatus({ pullErrorMessage: null });
 });
 
-test("a weak signal shows as offline, and ends without a network event", async () => {
+test("an unreachable server shows as offline, and recovers without a network event", async () => {
   const phone = await startSyncClient(inspector);
   phone.device.setServerReachable(false);
   await phone.waitForStatus({ state: "offline" });

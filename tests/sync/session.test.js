@@ -13,13 +13,13 @@ import { findStorageKeys } from "../support/sync/offlineStore";
 import { loseRequest, loseResponse } from "../support/sync/requestFaults";
 import { startSignedInSession, startTestSession } from "../support/testSession";
 
-let organization;
+let team;
 
 beforeEach(async () => {
-  organization = await createTestOrganization();
+  team = await createTestOrganization();
 });
 
-/** Auth on a weak signal: it has not started, so it reports no user and queues a sign-out. */
+/** Auth on a slow connection: it has not started, so it reports no user and queues a sign-out. */
 function stallAuth({ auth }) {
   const signOut = () => new Promise(noop);
   return { auth: { ...auth, getUser: () => null, subscribe: () => noop, signOut } };
@@ -42,13 +42,13 @@ async function addOfflineSites(session, names) {
 }
 
 function updateInspector(changes) {
-  const { id, role, labId, isActive } = { ...organization.inspector.member, ...changes };
-  return callAs(organization.admin, "updateMember", { memberId: id, role, labId, isActive });
+  const { id, role, labId, isActive } = { ...team.inspector.member, ...changes };
+  return callAs(team.admin, "updateMember", { memberId: id, role, labId, isActive });
 }
 
 describe("start-up", () => {
   test("opens the stored session offline without waiting for Auth", async () => {
-    const firstLaunch = await startSignedInSession(organization.inspector);
+    const firstLaunch = await startSignedInSession(team.inspector);
     firstLaunch.device.setOnline(false);
 
     const session = await firstLaunch.restartSession({ overrideServices: stallAuth });
@@ -62,7 +62,7 @@ describe("start-up", () => {
   });
 
   test("fails instead of starting empty when storage cannot be read, and recovers on retry", async () => {
-    const firstLaunch = await startSignedInSession(organization.inspector);
+    const firstLaunch = await startSignedInSession(team.inspector);
     await addOfflineSites(firstLaunch, ["Canal Warehouse"]);
     jest
       .spyOn(firstLaunch.device.storage, "getAllKeys")
@@ -76,18 +76,18 @@ describe("start-up", () => {
   });
 
   test("rebuilds a corrupt stored session from Auth's user", async () => {
-    const firstLaunch = await startSignedInSession(organization.inspector);
+    const firstLaunch = await startSignedInSession(team.inspector);
     firstLaunch.device.terminateApp();
     firstLaunch.device.storage.values.set(SESSION_KEY, '{"user":');
 
     const session = await firstLaunch.restartSession();
 
-    await session.waitForState({ status: "ready", user: { uid: organization.inspector.uid } });
+    await session.waitForState({ status: "ready", user: { uid: team.inspector.uid } });
     expect(session.errors).toEqual([expect.objectContaining({ code: "data-loss" })]);
   });
 
   test("completes a sign-out that was interrupted before Auth signed out", async () => {
-    const firstLaunch = await startSignedInSession(organization.inspector);
+    const firstLaunch = await startSignedInSession(team.inspector);
     const secondLaunch = await firstLaunch.restartSession({ overrideServices: stallAuth });
     secondLaunch.signOut();
     await secondLaunch.waitForState({ status: "signed_out" });
@@ -101,10 +101,10 @@ describe("start-up", () => {
 });
 
 describe("sign-in", () => {
-  test("stores nothing after a wrong password", async () => {
+  test("stores nothing after an incorrect password", async () => {
     const session = await startTestSession();
 
-    const attempt = session.signIn({ ...organization.inspector, password: "wrong-password" });
+    const attempt = session.signIn({ ...team.inspector, password: "wrong-password" });
 
     await expect(attempt).rejects.toMatchObject({ reason: "wrong_credentials" });
     expect(session.device.storage.values.size).toBe(0);
@@ -112,7 +112,7 @@ describe("sign-in", () => {
 
   test("resumes without the password when the membership request was lost", async () => {
     const session = await startTestSession({ overrideServices: interceptFirstCall(loseRequest) });
-    await session.signIn(organization.inspector);
+    await session.signIn(team.inspector);
     expect(session.getState()).toMatchObject({ status: "failed", error: { code: "unavailable" } });
 
     await session.restoreSession();
@@ -122,7 +122,7 @@ describe("sign-in", () => {
 
   test("opens the organization whose creation response was lost", async () => {
     const session = await startTestSession({ overrideServices: interceptFirstCall(loseResponse) });
-    await session.createAccount({ email: `new-${organization.admin.email}`, password: "password" });
+    await session.createAccount({ email: `new-${team.admin.email}`, password: "password" });
     const values = { displayName: "Sam Lee", name: "First name", orderNumberPrefix: "FIR" };
     await expect(session.createOrganization(values)).rejects.toMatchObject({ code: "unavailable" });
 
@@ -135,22 +135,22 @@ describe("sign-in", () => {
     });
   });
 
-  test("keeps working when Auth drops the user, and syncs after they sign in again", async () => {
-    const session = await startSignedInSession(organization.inspector);
+  test("keeps working when the Auth session ends, and syncs after the next sign-in", async () => {
+    const session = await startSignedInSession(team.inspector);
     await session.device.services.auth.signOut();
     await session.waitForState({ status: "ready", needsSignIn: true });
     const site = await addSite(session.getState().account);
 
-    await session.signIn(organization.inspector);
+    await session.signIn(team.inspector);
 
     await session.waitForSyncStatus({ state: "synced" });
-    expect(await readRow("sites", site.id)).toMatchObject({ ownerId: organization.inspector.uid });
+    expect(await readRow("sites", site.id)).toMatchObject({ ownerId: team.inspector.uid });
   });
 });
 
 describe("membership changes", () => {
   test("follows a role change and stores it for the next launch", async () => {
-    const firstLaunch = await startSignedInSession(organization.inspector);
+    const firstLaunch = await startSignedInSession(team.inspector);
     await updateInspector({ role: "admin" });
     await firstLaunch.waitForState({ member: { role: "admin" } });
     firstLaunch.device.setOnline(false);
@@ -161,15 +161,15 @@ describe("membership changes", () => {
   });
 
   test("hides the previous role's rows from a member who signs in as lab staff", async () => {
-    const session = await startSignedInSession(organization.inspector);
+    const session = await startSignedInSession(team.inspector);
     await addSite(session.getState().account);
     await session.waitForSyncStatus({ state: "synced" });
     await session.signOut();
-    await updateInspector({ role: "lab", labId: organization.lab.id });
+    await updateInspector({ role: "lab", labId: team.lab.id });
     // Sign-in succeeds, but sync cannot start.
     session.device.network.setOnline(false);
 
-    await session.signIn(organization.inspector);
+    await session.signIn(team.inspector);
 
     expect(await session.getState().account.database.loadRows("sites")).toEqual([]);
   });
@@ -177,16 +177,16 @@ describe("membership changes", () => {
   test("becomes ready when a member who signed in while deactivated is reactivated", async () => {
     await updateInspector({ isActive: false });
     const session = await startTestSession();
-    await session.signIn(organization.inspector);
+    await session.signIn(team.inspector);
     expect(session.getState().status).toBe("deactivated");
 
     await updateInspector({ isActive: true });
 
-    await session.waitForState({ status: "ready", organization: { id: organization.orgId } });
+    await session.waitForState({ status: "ready", organization: { id: team.orgId } });
   });
 
   test("sends the work of a member who was deactivated offline once they are reactivated", async () => {
-    const session = await startSignedInSession(organization.inspector);
+    const session = await startSignedInSession(team.inspector);
     await addOfflineSites(session, ["Canal Warehouse"]);
     await updateInspector({ isActive: false });
     session.device.network.setOnline(true);
@@ -196,12 +196,12 @@ describe("membership changes", () => {
     await updateInspector({ isActive: true });
 
     await session.waitForSyncStatus({ state: "synced" });
-    expect(await findRows("sites", { orgId: organization.orgId })).toHaveLength(1);
+    expect(await findRows("sites", { orgId: team.orgId })).toHaveLength(1);
   });
 });
 
 test("three changes pending at sign-out are hidden from lab staff, and sync when their owner returns", async () => {
-  const { inspector, labStaff, orgId } = organization;
+  const { inspector, labStaff, orgId } = team;
   const session = await startSignedInSession(inspector);
   await addOfflineSites(session, ["Site A", "Site B", "Site C"]);
   await session.signOut();
@@ -223,7 +223,7 @@ test("three changes pending at sign-out are hidden from lab staff, and sync when
 
 describe("account deletion", () => {
   test("removes everything that the device stored for the account", async () => {
-    const { inspector } = organization;
+    const { inspector } = team;
     const session = await startSignedInSession(inspector);
 
     await session.deleteAccount(inspector);
@@ -233,15 +233,15 @@ describe("account deletion", () => {
   });
 
   test("ends field work on the account's other devices", async () => {
-    const session = await startSignedInSession(organization.inspector);
+    const session = await startSignedInSession(team.inspector);
 
-    await callAs(organization.inspector, "deleteAccount", {});
+    await callAs(team.inspector, "deleteAccount", {});
 
     await session.waitForState({ status: "deactivated", member: { deleted: true } });
   });
 
   test("removes the data on another device when that device signs out", async () => {
-    const { inspector } = organization;
+    const { inspector } = team;
     const session = await startSignedInSession(inspector);
     await callAs(inspector, "deleteAccount", {});
     await session.waitForState({ member: { deleted: true } });
@@ -251,16 +251,16 @@ describe("account deletion", () => {
     expect(findStorageKeys(session.device.storage, inspector.uid)).toEqual([]);
   });
 
-  test("is refused while there is unsent work", async () => {
-    const session = await startSignedInSession(organization.inspector);
+  test("is rejected while there is unsent work", async () => {
+    const session = await startSignedInSession(team.inspector);
     await addOfflineSites(session, ["Canal Warehouse"]);
 
-    const attempt = session.deleteAccount(organization.inspector);
+    const attempt = session.deleteAccount(team.inspector);
 
     await expect(attempt).rejects.toMatchObject({ reason: "unsent_work" });
   });
 
-  test("works for a user without a membership", async () => {
+  test("succeeds for a user without a membership", async () => {
     const user = await createTestUser();
     const session = await startTestSession();
     await session.signIn(user);

@@ -12,9 +12,9 @@ let orgId;
 let phone;
 
 beforeEach(async () => {
-  const organization = await createTestOrganization({ hasLab: false });
-  orgId = organization.orgId;
-  phone = await startSyncClient(organization.inspector);
+  const team = await createTestOrganization({ hasLab: false });
+  orgId = team.orgId;
+  phone = await startSyncClient(team.inspector);
   await phone.waitForStatus({ isFirstDownload: false });
 });
 
@@ -70,7 +70,7 @@ test("a retry that cannot reach the server rewrites one of 40 outbox items", asy
   expect(getAttemptCount()).toBe(previousCount + 1);
 });
 
-test("an expired ID token that cannot be refreshed counts as a lost connection", async () => {
+test("an expired ID token that cannot be refreshed counts as a connection failure", async () => {
   const site = await addSite(phone);
   await phone.close();
   phone.device.setServerReachable(false);

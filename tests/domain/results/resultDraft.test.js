@@ -68,7 +68,7 @@ test("a positive stops the blank samples that follow it in its area", () => {
 test.each([
   ["trace", { isPositiveStop: true }, "<1"],
   ["an order without positive stop", { isPositiveStop: false }, "5"],
-])("%s stops no sample", (description, orderOverrides, text) => {
+])("%s stops no sample", (_, orderOverrides, text) => {
   const order = buildOrderOfLines([BULK_ASBESTOS, BULK_ASBESTOS], orderOverrides);
 
   expect(getDispositions(order, [text, ""])).toEqual(["analyzed", null]);

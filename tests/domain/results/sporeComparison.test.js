@@ -10,7 +10,7 @@ function compareTypedResults(pairs) {
   return compareSpores(interpretTypedResults(pairs).samples);
 }
 
-test("sets 2,400 indoors beside 160 outdoors, matching the taxon in any spelling", () => {
+test("pairs 2,400 indoors with 160 outdoors, matching the taxon in any spelling", () => {
   const comparison = compareTypedResults([
     [SPORE_TRAP, [{ analyte: "Aspergillus/Penicillium", text: "2400" }]],
     [OUTDOOR_SPORE_TRAP, [{ analyte: "aspergillus / penicillium", text: "160" }]],

@@ -1,9 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildPdfBytes } from "../fileContents";
 import { pressText, scanBarcode, typeText } from "../interactions";
-import { readRow } from "../organization";
 import { renderApp } from "../renderApp";
+import { waitForServerRow } from "../serverRows";
 
 /** Signs the lab in on a device of its own, scans the label and resolves to that device. */
 export async function scanLabelAtLab(job, order) {
@@ -42,7 +42,7 @@ async function reviewWithPdf(labDevice) {
 }
 
 function waitForRevision(order, revision) {
-  return waitFor(async () => expect(await readRow("orders", order.id)).toMatchObject({ revision }));
+  return waitForServerRow("orders", order.id, { revision });
 }
 
 export async function postResults(labDevice, order) {

@@ -2,28 +2,28 @@ import { AppError } from "../../../domain/errors";
 import { addSample, buildReceipt, postResults, submitOrder } from "../../support/sync/fieldWork";
 import { appendToken, readTokens } from "./tokens";
 
-// An action receives `{ world, client, choice }` and the rows that its device shows. `choice` is an
+// An action receives `{ model, client, choice }` and the rows that its device shows. `choice` is an
 // integer that selects among them. An action with no row to act on does nothing.
 
 function chooseRow(rows, choice) {
   return rows[choice % rows.length];
 }
 
-async function saveToken(world, inspection, saveEdit) {
-  world.tokenCount += 1;
-  const token = `edit-${world.tokenCount}`;
+async function saveToken(model, inspection, saveEdit) {
+  model.tokenCount += 1;
+  const token = `edit-${model.tokenCount}`;
   await saveEdit(token);
-  world.savedEdits.push({ token, inspectionId: inspection.id });
+  model.savedEdits.push({ token, inspectionId: inspection.id });
 }
 
-function editRow({ world, client, inspection }, table, id) {
-  return saveToken(world, inspection, (token) =>
+function editRow({ model, client, inspection }, table, id) {
+  return saveToken(model, inspection, (token) =>
     client.database.updateRow(table, id, (row) => appendToken(row, token)),
   );
 }
 
-function markTokensRemoved(world, rows) {
-  rows.flatMap(readTokens).forEach((token) => world.removedTokens.add(token));
+function markTokensRemoved(model, rows) {
+  rows.flatMap(readTokens).forEach((token) => model.removedTokens.add(token));
 }
 
 function getConflictVersions(client, id) {
@@ -43,22 +43,22 @@ const INSPECTION_ACTIONS = {
     }
   },
 
-  addSample: ({ world, client, inspection }) =>
-    saveToken(world, inspection, (token) => addSample(client, inspection, { notes: token })),
+  addSample: ({ model, client, inspection }) =>
+    saveToken(model, inspection, (token) => addSample(client, inspection, { notes: token })),
 
-  async deleteSample({ world, client, samples, choice }) {
+  async deleteSample({ model, client, samples, choice }) {
     const sample = chooseRow(samples, choice);
     if (sample) {
       const versions = getConflictVersions(client, sample.id);
       await client.database.deleteRow("samples", sample.id);
-      markTokensRemoved(world, [sample, ...versions]);
+      markTokensRemoved(model, [sample, ...versions]);
     }
   },
 
-  async deleteInspection({ world, client, inspection, samples }) {
+  async deleteInspection({ model, client, inspection, samples }) {
     const versions = getConflictVersions(client, inspection.id);
     await client.database.deleteRow("inspections", inspection.id);
-    markTokensRemoved(world, [inspection, ...samples, ...versions]);
+    markTokensRemoved(model, [inspection, ...samples, ...versions]);
   },
 
   async submitOrder({ client, inspection, samples, choice }) {
@@ -93,13 +93,13 @@ const OTHER_ACTIONS = {
     }
   },
 
-  async restoreConflict({ world, client, choice }) {
+  async restoreConflict({ model, client, choice }) {
     const conflict = chooseRow(client.getUnsentWork().conflicts, choice);
     if (conflict) {
       const children = conflict.payload.deleted
         ? await client.database.loadChildRows("samples", conflict.rowId)
         : [];
-      markTokensRemoved(world, [
+      markTokensRemoved(model, [
         client.database.getRow(conflict.table, conflict.rowId),
         ...children,
       ]);
@@ -111,18 +111,18 @@ const OTHER_ACTIONS = {
   goOnline: ({ client }) => client.setOnline(true),
 };
 
-async function loadContext(world, client, choice) {
+async function loadContext(model, client, choice) {
   const { database } = client;
   const inspection = chooseRow(await database.loadRows("inspections"), choice);
   const orders = await database.loadRows("orders");
   const allSamples = inspection ? await database.loadChildRows("samples", inspection.id) : [];
   const samples = allSamples.filter((sample) => !sample.orderId);
-  return { world, client, choice, inspection, orders, samples };
+  return { model, client, choice, inspection, orders, samples };
 }
 
 /** Performs one user action. An AppError is a rejection shown to the user, not a violation. */
-export async function performAction(world, client, { action, choice }) {
-  const context = await loadContext(world, client, choice);
+export async function performAction(model, client, { action, choice }) {
+  const context = await loadContext(model, client, choice);
   try {
     if (action in OTHER_ACTIONS) {
       await OTHER_ACTIONS[action](context);

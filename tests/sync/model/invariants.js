@@ -19,12 +19,12 @@ function listChanges({ status, revision }) {
   ];
 }
 
-function checkProgress(world, ordersById, order) {
+function checkProgress(model, ordersById, order) {
   const previousOrder = ordersById.get(order.id) ?? order;
   const changes = listChanges(order);
   const keepsChanges = listChanges(previousOrder).every((change) => changes.includes(change));
   if (!keepsChanges || order.submittedAt !== previousOrder.submittedAt) {
-    world.violations.push(
+    model.violations.push(
       `Order ${order.id} reverted from ${previousOrder.status} to ${order.status}`,
     );
   }
@@ -32,27 +32,27 @@ function checkProgress(world, ordersById, order) {
 }
 
 /** Checks at every change that no order on the device reverts to an earlier status. */
-export function observeClient(world, { database }) {
+export function observeClient(model, { database }) {
   const ordersById = new Map();
 
   database.subscribeToRows(({ orders = [] }) => {
     // An order with a queued command is optimistic, and the server may reject the command.
     const queuedIds = database.getUnsentWork().items.map((item) => item.rowId);
     const confirmedOrders = orders.filter((order) => !queuedIds.includes(order.id));
-    confirmedOrders.forEach((order) => checkProgress(world, ordersById, order));
+    confirmedOrders.forEach((order) => checkProgress(model, ordersById, order));
   });
 }
 
 /** Checks the invariants that must hold between any two steps. */
-export async function checkStep(world) {
-  const orders = await findRows("orders", { orgId: world.orgId });
-  orders.forEach((order) => checkProgress(world, world.serverOrdersById, order));
+export async function checkStep(model) {
+  const orders = await findRows("orders", { orgId: model.orgId });
+  orders.forEach((order) => checkProgress(model, model.serverOrdersById, order));
   const claimedSampleIds = orders
     .filter((order) => order.status !== "cancelled")
     .flatMap((order) => order.sampleLines.map((line) => line.sampleId));
   expect(claimedSampleIds).toEqual([...new Set(claimedSampleIds)]);
 
-  for (const client of world.clients) {
+  for (const client of model.clients) {
     const { state, conflictCount } = client.getStatus();
     if (state === "synced" && conflictCount === 0) {
       expect(findStorageKeys(client.device.storage, "/outbox/")).toEqual([]);
@@ -64,7 +64,7 @@ export async function checkStep(world) {
     expect(orders.filter((order) => voidedOrderIds.includes(order.id))).toEqual([]);
     expect(client.errors).toEqual([]);
   }
-  expect(world.violations).toEqual([]);
+  expect(model.violations).toEqual([]);
 }
 
 export async function readServerState({ orgId }) {
@@ -88,18 +88,18 @@ function getRowsVisibleInSync(client) {
 }
 
 /** A saved edit is on the server, visible in Sync, or removed by a later choice of the user. */
-export function checkNoEditLost(world, server) {
+export function checkNoEditLost(model, server) {
   const { inspections, inspectionIds, samples } = getLiveRows(server);
-  const retainedRows = [...inspections, ...samples, ...world.clients.flatMap(getRowsVisibleInSync)];
-  const accountedTokens = new Set([...retainedRows.flatMap(readTokens), ...world.removedTokens]);
-  const committedTokens = world.clients
+  const retainedRows = [...inspections, ...samples, ...model.clients.flatMap(getRowsVisibleInSync)];
+  const accountedTokens = new Set([...retainedRows.flatMap(readTokens), ...model.removedTokens]);
+  const committedTokens = model.clients
     .flatMap((client) => client.committedRows)
     .flatMap(readTokens);
   const wasPurged = ({ token, inspectionId }) =>
     !inspectionIds.includes(inspectionId) && committedTokens.includes(token);
 
   expect(
-    world.savedEdits.filter((edit) => !accountedTokens.has(edit.token) && !wasPurged(edit)),
+    model.savedEdits.filter((edit) => !accountedTokens.has(edit.token) && !wasPurged(edit)),
   ).toEqual([]);
 }
 

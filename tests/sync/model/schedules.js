@@ -11,7 +11,7 @@ import {
   checkStep,
   readServerState,
 } from "./invariants";
-import { startWorld } from "./world";
+import { startModel } from "./model";
 
 const LAB_DEVICE_INDEX = 2;
 
@@ -70,12 +70,12 @@ function chooseClient({ clients }, { action, deviceChoice }) {
   return clients[deviceChoice % (appliesToLab ? clients.length : LAB_DEVICE_INDEX)];
 }
 
-async function runStep(world, step) {
-  const client = chooseClient(world, step);
-  const runAction = () => performAction(world, client, step);
+async function runStep(model, step) {
+  const client = chooseClient(model, step);
+  const runAction = () => performAction(model, client, step);
   await FAULTS[step.fault]({ client, choice: step.choice, runAction });
   client.clearInterceptors();
-  await checkStep(world);
+  await checkStep(model);
 }
 
 /** Only rejected items, and those that wait for one, may remain. */
@@ -87,16 +87,16 @@ function drainOutbox(client) {
   });
 }
 
-async function settleWorld(world) {
-  for (const client of world.clients) {
+async function waitForConvergence(model) {
+  for (const client of model.clients) {
     await drainOutbox(client);
   }
-  await checkStep(world);
+  await checkStep(model);
   // Listeners and triggers are still running, so the final state is awaited.
   return waitUntil(async () => {
-    const server = await readServerState(world);
+    const server = await readServerState(model);
     checkOrderRecords(server);
-    await Promise.all(world.clients.map((client) => checkConvergence(client, server)));
+    await Promise.all(model.clients.map((client) => checkConvergence(client, server)));
     return server;
   });
 }
@@ -115,17 +115,17 @@ async function restoreDeletedWork({ clients }) {
 
 /** Runs `steps`, ends every fault, and checks the state that the devices and the server reach. */
 export async function runSchedule(participants, steps) {
-  const world = await startWorld(participants);
+  const model = await startModel(participants);
   try {
     for (const step of steps) {
-      await runStep(world, step);
+      await runStep(model, step);
     }
-    let server = await settleWorld(world);
-    if (await restoreDeletedWork(world)) {
-      server = await settleWorld(world);
+    let server = await waitForConvergence(model);
+    if (await restoreDeletedWork(model)) {
+      server = await waitForConvergence(model);
     }
-    checkNoEditLost(world, server);
+    checkNoEditLost(model, server);
   } finally {
-    await Promise.all(world.clients.map((client) => client.close()));
+    await Promise.all(model.clients.map((client) => client.close()));
   }
 }

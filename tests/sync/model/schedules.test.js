@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { runSchedule, scheduleArbitrary } from "./schedules";
-import { createParticipants } from "./world";
+import { createParticipants } from "./model";
 
 // `npm run test:soak` sets both variables.
 const SEED = Number(process.env.SYNC_MODEL_SEED ?? 1);

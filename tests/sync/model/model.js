@@ -33,9 +33,9 @@ async function moveToNewOrganization({ organization, users }) {
 }
 
 /** Starts three empty stores. Both inspector devices then hold one inspection with two samples. */
-export async function startWorld(participants) {
+export async function startModel(participants) {
   const { orgId, users } = await moveToNewOrganization(participants);
-  const world = {
+  const model = {
     orgId,
     // Each edit appends a unique token to the text of its row, so every version names its ancestors.
     tokenCount: 0,
@@ -45,21 +45,21 @@ export async function startWorld(participants) {
     serverOrdersById: new Map(),
     violations: [],
   };
-  world.clients = await Promise.all(
+  model.clients = await Promise.all(
     participants.devices.map((device, index) => {
       device.storage.clearFaults();
       device.storage.values.clear();
       device.network.setOnline(true);
-      const onOpen = (client) => observeClient(world, client);
+      const onOpen = (client) => observeClient(model, client);
       return startSyncClient(users[index], { device, onOpen });
     }),
   );
 
-  const [phone, tablet] = world.clients;
+  const [phone, tablet] = model.clients;
   const inspection = await addInspection(phone);
   await Promise.all([addSample(phone, inspection), addSample(phone, inspection)]);
   await phone.syncNow();
   await tablet.syncNow();
   await Promise.all([phone, tablet].map((client) => client.database.issueNumberSuffix()));
-  return world;
+  return model;
 }
