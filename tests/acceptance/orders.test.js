@@ -38,7 +38,7 @@ describe("an order of 3 samples made in airplane mode", () => {
     const [labelUri] = device.printer.printPdf.mock.lastCall;
     expect(await device.files.readText(labelUri)).toContain(orderNumber);
     expect(orderNumber).toMatch(/^NGE-\d{6}-[0-9A-Z]{4}$/);
-    expect(screen.getByRole("button", { name: /^Offline · pending \d$/ })).toBeVisible();
+    expect(screen.getByText("Offline · pending 1")).toBeVisible();
     await pressButton("Back");
     expect(await screen.findByText("Queued")).toBeVisible();
     expect(await findRows("orders", job.params)).toEqual([]);
