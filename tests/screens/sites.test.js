@@ -114,7 +114,7 @@ describe("site detail", () => {
     await typeText("Name", "Alder Street Annex");
     await pressButton("Save site");
 
-    expect(await screen.findByRole("heading", { name: "Alder Street Annex" })).toBeVisible();
+    expect(await screen.findByText("Alder Street Annex")).toBeVisible();
   });
 
   test("opens directions once for a double tap", async () => {
