@@ -1,15 +1,13 @@
 import pick from "lodash/pick";
-import { object } from "yup";
 
 import { AppError } from "../domain/errors";
 import { MAX_PHOTOS_PER_INSPECTION } from "../domain/limits";
 import { buildMediaKey, getMediaFileKey } from "../domain/media";
-import { assertNoErrors, getSchemaErrors, shortTextSchema, trimToNull } from "../domain/validation";
+import { validateCaption } from "../domain/photos";
+import { assertNoErrors, trimToNull } from "../domain/validation";
 import { formatCount } from "../utils/format";
 
 const CAPTURE_FIELDS = ["id", "inspectionId", "sampleId", "takenAt", "lat", "lng"];
-
-const captionSchema = object({ caption: shortTextSchema });
 
 export function assertCanAddPhoto(photoCount) {
   if (photoCount >= MAX_PHOTOS_PER_INSPECTION) {
@@ -44,10 +42,6 @@ export async function savePhoto(database, files, { capture, image }) {
     width: image.width,
     height: image.height,
   });
-}
-
-export function validateCaption({ caption }) {
-  return getSchemaErrors(captionSchema, { caption });
 }
 
 export async function saveCaption(database, photoId, caption) {

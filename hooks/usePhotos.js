@@ -3,7 +3,8 @@ import unionBy from "lodash/unionBy";
 import { useMemo } from "react";
 
 import { useCaptureQueue } from "../context/CaptureQueueContext";
-import { deletePhoto, saveCaption, validateCaption } from "../database/photos";
+import { deletePhoto, saveCaption } from "../database/photos";
+import { validateCaption } from "../domain/photos";
 import { useDatabase } from "./useDatabase";
 import { useChildRows } from "./useRows";
 

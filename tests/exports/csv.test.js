@@ -4,7 +4,11 @@ function buildCell(value) {
   return buildCsv([[value]]).slice(1, -2);
 }
 
-test("starts with a byte order mark and ends each row with CRLF", () => {
+test("starts with a byte order mark", () => {
+  expect(buildCsv([["Result"]])).toMatch(/^\uFEFFResult/);
+});
+
+test("ends each row with CRLF", () => {
   const csv = buildCsv([
     ["Result", "Unit"],
     [4.9, "µg/ft²"],

@@ -32,7 +32,7 @@ async function answerSurveyForm() {
   await pressOption("Any inaccessible areas?", "No");
 }
 
-async function describeArea({ description, classLabel, friableLabel, quantity }) {
+async function fillAreaForm({ description, classLabel, friableLabel, quantity }) {
   await typeText("Description", description);
   await pressOption("Class", classLabel);
   await pressOption("Friable?", friableLabel);
@@ -61,7 +61,7 @@ async function sampleCeilingTexture() {
 /** Adds `material` from the sample editor, and resolves to the tap count of each of its samples. */
 async function sampleNextMaterial(material) {
   await pressText("New area");
-  await describeArea(material);
+  await fillAreaForm(material);
   await pressText("Save & sample");
   await screen.findByText(/^0 of \d samples$/);
 
@@ -78,7 +78,7 @@ async function sampleNextMaterial(material) {
 
 async function addAssumedMaterial() {
   await pressText("New area");
-  await describeArea(ASSUMED_MATERIAL);
+  await fillAreaForm(ASSUMED_MATERIAL);
   await pressText("Assumed asbestos");
   await pressText("Save");
   await screen.findByText("HA-20 saved");
@@ -117,12 +117,12 @@ test(
     await answerSurveyForm();
     await completeForm();
 
-    // In the field
+    // Inspector device: sampling and ordering
     const [ceilingTexture, ...otherMaterials] = SAMPLED_MATERIALS;
     await openTab("Samples");
     await pressOption("Show", "Areas");
     await pressText("Add area");
-    await describeArea(ceilingTexture);
+    await fillAreaForm(ceilingTexture);
     expect(getScreenText()).toContain("Samples needed AHERA, 40 CFR 763.86 7");
     await sampleCeilingTexture();
     const sampleTapCounts = [];
@@ -145,14 +145,14 @@ test(
       analysisCode: "PLM",
     });
 
-    // At the lab
+    // Lab device: receipt and results
     const labDevice = await scanLabelAtLab(job, order);
     await receiveAndOpenResultEntry();
     await importResults(labDevice, buildLabCsvLines(order), 52);
     expect(await screen.findByText("60 of 60 samples entered")).toBeOnTheScreen();
     await postResults(labDevice, order);
 
-    // Back with the inspector
+    // Inspector device: results and report
     await openResults(
       job,
       "2 of 60 samples contain more than 1% asbestos. 8 were skipped after a positive.",

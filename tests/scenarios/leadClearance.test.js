@@ -61,20 +61,20 @@ test("a lead clearance in 2027 evaluates each wipe by the action level of its su
   await answerClearanceForm();
   await completeForm();
 
-  // In the field
+  // Inspector device: sampling and ordering
   await openTab("Samples");
   await addWipesAndBlank();
   await pressText("Order all 6");
   await signAndSubmit(6);
   const order = await findSubmittedOrder(job);
 
-  // At the lab
+  // Lab device: receipt and results
   const labDevice = await scanLabelAtLab(job, order);
   await receiveAndOpenResultEntry();
   await typeResults(order, [...WIPES.map((wipe) => wipe.result), "ND"]);
   await postResults(labDevice, order);
 
-  // Back with the inspector
+  // Inspector device: results and report
   await openResults(job, /^2 of 6 samples are at or above their action level\./);
   const screenText = getScreenText();
   expect(screenText).toContain("Kitchen 4.9 µg/ft² Action level 5 µg/ft² Detected, below level");

@@ -57,7 +57,7 @@ test("a mold job warns until it has an outdoor reference, then charts against it
   await pressOption("Visible growth?", "No");
   await completeForm();
 
-  // In the field
+  // Inspector device: sampling and ordering
   setJobTime(job, "10:00");
   await openTab("Samples");
   await addSporeTrap({
@@ -87,13 +87,13 @@ test("a mold job warns until it has an outdoor reference, then charts against it
   await signAndSubmit(3);
   const order = await findSubmittedOrder(job);
 
-  // At the lab
+  // Lab device: receipt and results
   const labDevice = await scanLabelAtLab(job, order);
   await receiveAndOpenResultEntry();
   await importResults(labDevice, buildLabCsvLines(order), 3);
   await postResults(labDevice, order);
 
-  // Back with the inspector
+  // Inspector device: results and report
   await openResults(job, "1 of 3 samples was not analyzed. There is no federal limit for mold.");
   expect(
     screen.getByLabelText("Aspergillus/Penicillium: 2,400 indoors, 160 outdoors"),

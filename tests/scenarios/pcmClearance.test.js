@@ -70,7 +70,7 @@ test("a PCM clearance is within its limit until the lab amends one result", asyn
   await answerClearanceForm();
   await completeForm();
 
-  // In the field
+  // Inspector device: sampling and ordering
   setJobTime(job, "09:00");
   await openTab("Samples");
   await startPumps();

@@ -49,7 +49,7 @@ test("40 rows arrive over a connection that completes no transaction above 10 ro
   expect(await findRows("sites", { orgId })).toHaveLength(40);
 });
 
-test("a row that always times out does not hold back the others", async () => {
+test("a row that always times out does not block the others", async () => {
   const [largeSite] = await addSites(4);
   failTransactions((rowIds) => rowIds.includes(largeSite.id));
 

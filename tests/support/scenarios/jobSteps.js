@@ -11,7 +11,7 @@ import { createTestOrganization, findRows, writeRows } from "../organization";
 import { renderApp } from "../renderApp";
 import { openDrawerScreen } from "../userFlows";
 
-// Reference limits depend on the collection date, so every job takes place on this local date.
+// Reference limits depend on the collection date, so every job uses this local date.
 const JOB_DATE = "2027-01-08";
 
 /** Sets the inspector's clock to the local `HH:mm` on the day of the job. */
@@ -60,7 +60,7 @@ export async function findSubmittedOrder(job) {
   return orders[0];
 }
 
-/** Resolves to the number of controls that `runSteps` presses. Drawing a signature is no tap. */
+/** Resolves to the number of controls that `runSteps` presses. The signature pad is excluded. */
 export async function countTaps(runSteps) {
   const { press } = fireEvent;
   let tapCount = 0;
