@@ -168,6 +168,19 @@ describe("pumps", () => {
     expect(pumpRow).toHaveTextContent(/Library.*Alder Street School/);
   });
 
+  test("Home shows another device's pump of yesterday after a 23-hour day", async () => {
+    const { device } = await openSamplesTab({
+      date: "2027-03-14",
+      samples: [buildRunningSample({ startAt: "2027-03-15T03:00:00Z" })],
+    });
+    await screen.findByRole("button", { name: /^Stop pump/ });
+    device.setTime("2027-03-15T00:30:00-04:00");
+
+    await restartApp();
+
+    expect(await screen.findByRole("button", { name: /Pump running/ })).toBeOnTheScreen();
+  });
+
   test("a running pump re-renders only its timer", async () => {
     const { device } = await openSamplesTab({
       samples: [buildRunningSample({ startAt: "2027-01-08T10:00:00Z" })],
