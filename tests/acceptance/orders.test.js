@@ -5,6 +5,7 @@ import { pressButton, pressText, typeText } from "../support/interactions";
 import { seedJob, submitOrderElsewhere } from "../support/orderScreens";
 import { addLab, callAs, findRows, readRow } from "../support/organization";
 import { renderApp, waitUntilSynced } from "../support/renderApp";
+import { waitForServerRow } from "../support/serverRows";
 import {
   findInTimeline,
   markOrderReceived,
@@ -16,7 +17,7 @@ import {
   setOnline,
 } from "../support/userFlows";
 
-const SYNC_DEADLINE_MS = 60_000;
+const SYNC_TIMEOUT_MS = 60_000;
 
 describe("an order of 3 samples made in airplane mode", () => {
   let job;
@@ -49,7 +50,7 @@ describe("an order of 3 samples made in airplane mode", () => {
 
     await setOnline(device, true);
 
-    expect(await screen.findByText("Submitted", {}, { timeout: SYNC_DEADLINE_MS })).toBeVisible();
+    expect(await screen.findByText("Submitted", {}, { timeout: SYNC_TIMEOUT_MS })).toBeVisible();
     expect(screen.getByText(orderNumber)).toBeVisible();
     expect(await findRows("orders", job.params)).toMatchObject([
       { number: orderNumber, status: "submitted" },
@@ -62,9 +63,7 @@ test("the lab's receipt notifies the inspector and appears in the timeline", asy
   const order = await submitOrderElsewhere(job);
   const { device: inspectorDevice } = await renderApp({ user: job.inspector });
   const pushToken = await inspectorDevice.notifications.getPushToken();
-  await waitFor(async () =>
-    expect(await readRow("members", job.inspector.uid)).toMatchObject({ pushTokens: [pushToken] }),
-  );
+  await waitForServerRow("members", job.inspector.uid, { pushTokens: [pushToken] });
 
   await renderApp({ user: job.labStaff });
   await pressText(order.number);
