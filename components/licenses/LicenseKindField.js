@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../styles/theme";
 import TextField from "../form/TextField";
@@ -17,21 +17,23 @@ export default function LicenseKindField(fieldProps) {
     <View>
       <TextField label="License type" isRequired autoCapitalize="words" {...fieldProps} />
       {fieldProps.value === "" && (
-        <View style={styles.suggestions}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.suggestions}
+          contentContainerStyle={styles.content}
+        >
           {COMMON_KINDS.map((kind) => (
             <Chip key={kind} label={kind} icon="add" onPress={() => fieldProps.onChange(kind)} />
           ))}
-        </View>
+        </ScrollView>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  suggestions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: SPACING.sm,
-    marginBottom: -SPACING.sm,
-  },
+  suggestions: { marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
 });

@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
 import { formatLineDetails, formatLineTitle } from "../../domain/results/formatSampleLine";
-import { joinParts } from "../../utils/format";
 import Button from "../ui/Button";
 import CardList from "../ui/CardList";
 import Chip from "../ui/Chip";
@@ -18,7 +17,7 @@ function SampleLineRow({ order, line }) {
   return (
     <ListRow
       title={formatLineTitle(line, order.inspectionNumber)}
-      subtitle={joinParts([line.analysisName, formatLineDetails(line)])}
+      subtitle={[formatLineDetails(line), line.analysisName].filter(Boolean).join("\n")}
       chip={condition && <Chip label={SAMPLE_CONDITION_LABELS[condition]} tone="danger" />}
     />
   );

@@ -16,6 +16,7 @@ export const scenes = [
         sampleId: demo.ids.samples.moldDraft[2],
       };
       await openPhotosTab(scene, "moldDraft");
+      await scene.waitForText("Spore trap in Room 104");
       await scene.page.getByRole("progressbar").first().waitFor({ state: "hidden" });
       await capture("grid");
 
