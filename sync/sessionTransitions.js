@@ -1,11 +1,18 @@
+import { createCaptureStore } from "../database/photoCaptures";
 import { normalizeAccessCode } from "../domain/accounts";
 import { AppError } from "../domain/errors";
 import { readSessionValue, SESSION_KEY, writeSessionValue } from "./sessionStorage";
 
-function assertNoUnsentWork({ syncEngine }) {
-  const { pendingCount, failedCount } = syncEngine.getStatus();
-  if (pendingCount + failedCount > 0) {
-    throw new AppError(`The outbox has ${pendingCount} pending and ${failedCount} failed items`, {
+async function assertNoUnsentWork({ database, syncEngine }, { files, reportError }) {
+  const captures = await createCaptureStore({
+    uid: database.uid,
+    files,
+    reportError,
+  }).loadCaptures();
+  const { pendingCount, failedCount, conflictCount } = syncEngine.getStatus();
+  const unsentCount = pendingCount + failedCount + conflictCount + captures.length;
+  if (unsentCount > 0) {
+    throw new AppError(`unsentCount must be 0, received ${unsentCount}`, {
       reason: "unsent_work",
       userMessage: "You have unsent work. Sync or discard it before you delete your account.",
     });
@@ -124,7 +131,7 @@ export function createSessionTransitions(services, sessionState) {
     const { status, user, account } = getState();
     // A deactivated member cannot send their work, so it must not block the deletion.
     if (status === "ready") {
-      assertNoUnsentWork(account);
+      await assertNoUnsentWork(account, services);
     }
     const { uid } = await auth.signIn(user.email, password);
     if (uid !== user.uid) {

@@ -42,6 +42,8 @@ describe.each([".", ",", null])(
       "1 5",
       "0x10",
       "Infinity",
+      "constructor",
+      "__proto__",
     ])("rejects %p", (text) => {
       expect(parseDecimal(text, decimalSeparator)).toEqual({ error: "Enter a number" });
     });

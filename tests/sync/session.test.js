@@ -1,5 +1,6 @@
 import noop from "lodash/noop";
 
+import { createCaptureStore } from "../../database/photoCaptures";
 import { SESSION_KEY } from "../../sync/sessionStorage";
 import {
   callAs,
@@ -7,6 +8,7 @@ import {
   createTestUser,
   findRows,
   readRow,
+  writeRows,
 } from "../support/organization";
 import { addSite } from "../support/sync/fieldWork";
 import { findStorageKeys } from "../support/sync/offlineStore";
@@ -258,6 +260,29 @@ describe("account deletion", () => {
     const attempt = session.deleteAccount(team.inspector);
 
     await expect(attempt).rejects.toMatchObject({ reason: "unsent_work" });
+  });
+
+  test("is rejected while the device holds the only copy of a losing version", async () => {
+    const session = await startSignedInSession(team.inspector);
+    session.device.network.setOnline(false);
+    const site = await addSite(session.getState().account);
+    await writeRows("sites", [{ ...site, notes: "Later edit", updatedAt: site.updatedAt + 1 }]);
+    session.device.network.setOnline(true);
+    await session.waitForSyncStatus({ state: "synced", conflictCount: 1 });
+
+    const attempt = session.deleteAccount(team.inspector);
+
+    await expect(attempt).rejects.toMatchObject({ reason: "unsent_work" });
+  });
+
+  test("is rejected while a picture is not stamped", async () => {
+    const { inspector } = team;
+    const session = await startSignedInSession(inspector);
+    const { files } = session.device;
+    const pictureUri = await files.writeTemporaryText("camera.jpg", "picture");
+    await createCaptureStore({ uid: inspector.uid, files }).saveCapture({ id: "1" }, pictureUri);
+
+    await expect(session.deleteAccount(inspector)).rejects.toMatchObject({ reason: "unsent_work" });
   });
 
   test("succeeds for a user without a membership", async () => {
