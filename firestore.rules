@@ -90,7 +90,9 @@ service cloud.firestore {
       return !getStoredValue('deleted', false)
         && isUnchanged(row, 'ownerId')
         && isUnchanged(row, 'orgId')
-        && isUnchanged(row, 'createdAt');
+        && isUnchanged(row, 'createdAt')
+        // A batch of new rows is written without a read, so a late or repeated one must fail here.
+        && (resource == null || row.updatedAt >= resource.data.updatedAt);
     }
 
     function canWriteOwnedRow(row, rowId) {

@@ -23,6 +23,19 @@ function buildBatches(items) {
   return [topLevelItems, ...childGroups].flatMap((group) => chunk(group, MAX_BATCH_ROW_COUNT));
 }
 
+// Each read is a request of its own, so a batch skips it for a row that no known attempt has sent.
+// Should the server hold a later version, the rules reject the batch, and each row is then read.
+function buildTargets(items) {
+  return items.map(({ table, rowId, op, isNewRow, baseVersions, attempts }) => {
+    const isFirstVersion = op === "upsert" && isNewRow && baseVersions.length === 0;
+    return {
+      table,
+      id: rowId,
+      isAssumedAbsent: items.length > 1 && isFirstVersion && attempts === 0,
+    };
+  });
+}
+
 /** Returns `pushRows(items)`, which resolves to `{ item, error }` for each transient failure. */
 export function createRowPusher({ services, connection, journal }) {
   // The number of rows in flight. On a phone, the SDK reads each row of a transaction in its own
@@ -35,7 +48,7 @@ export function createRowPusher({ services, connection, journal }) {
 
   async function commitBatch(items) {
     const losingDeletions = await findDeletionsOfUnseenChildren(items, findServerRows);
-    const targets = items.map((item) => ({ table: item.table, id: item.rowId }));
+    const targets = buildTargets(items);
     let plans = [];
     let isAbandoned = false;
     const getConflicts = () => plans.map((plan) => plan.conflict).filter(Boolean);

@@ -132,14 +132,17 @@ export function createRemoteDatabase(firestore) {
   /**
    * Reads `targets` (`{ table, id }`) in one transaction and passes their rows, or null, to
    * `planWrites`, which resolves to the fields to merge into each target, or null to skip it.
+   * A target with `isAssumedAbsent` is not read.
    */
   function updateRows(targets, planWrites) {
     async function mergeRows(transaction) {
       const references = targets.map(({ table, id }) => doc(firestore, table, id));
-      const snapshots = await Promise.all(
-        references.map((reference) => transaction.get(reference)),
+      const rows = await Promise.all(
+        targets.map(({ isAssumedAbsent }, index) =>
+          isAssumedAbsent ? null : transaction.get(references[index]).then(readRow),
+        ),
       );
-      const writes = await planWrites(snapshots.map(readRow));
+      const writes = await planWrites(rows);
       writes.forEach((fields, index) => {
         if (fields) {
           const data = { ...fields, syncedAt: serverTimestamp() };

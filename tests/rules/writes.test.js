@@ -80,6 +80,7 @@ describe.each(OWNED_TABLES)("%s", (table) => {
     ["an id that is not the document's", { id: "another-id" }],
     ["a client-chosen syncedAt", { syncedAt: Timestamp.fromMillis(1) }],
     ["a changed createdAt", { createdAt: 1 }],
+    ["an updatedAt before the stored one", { updatedAt: 1 }],
     ["an updatedAt that is not a number", { updatedAt: "2027-01-08" }],
   ])("denies %s", (_, changes) => assertFails(updateAsOwner(table, changes)));
 });

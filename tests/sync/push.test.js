@@ -29,6 +29,24 @@ test("a row edited while its push is in flight arrives with the newer edit", asy
   expect(phone.getStatus()).toMatchObject({ state: "synced", conflictCount: 0 });
 });
 
+test("new rows sent again after termination do not overwrite another device's edit", async () => {
+  const gate = createResponseGate();
+  phone.interceptNext("updateRows", gate.interceptRequest);
+  phone.setOnline(false);
+  const [site] = await Promise.all([addSite(phone), addSite(phone)]);
+  phone.reconnect();
+  await gate.arrival;
+  await phone.close();
+  const tablet = await startSyncClient(organization.inspector);
+  await tablet.database.updateRow("sites", site.id, { name: "Canal Warehouse East" });
+  await tablet.syncNow();
+
+  await phone.restart();
+
+  await phone.waitForStatus({ state: "synced" });
+  expect(await readRow("sites", site.id)).toMatchObject({ name: "Canal Warehouse East" });
+});
+
 test("a rejected write stays with its reason while unrelated items go on", async () => {
   phone.setOnline(false);
   const inspection = await addInspection(phone);
