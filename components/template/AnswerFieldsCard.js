@@ -1,5 +1,6 @@
+import chunk from "lodash/chunk";
 import isEqual from "lodash/isEqual";
-import { useMemo, useSyncExternalStore } from "react";
+import { Fragment, useMemo, useSyncExternalStore } from "react";
 
 import FieldRow from "../form/FieldRow";
 import Card from "../ui/Card";
@@ -7,6 +8,9 @@ import AnswerField from "./AnswerField";
 
 // The longest label that fits on one line of half a card.
 const MAX_PAIRED_LABEL_LENGTH = 16;
+
+// React visits every sibling of a changed field, so a long section is split into fragments.
+const LINES_PER_FRAGMENT = 20;
 
 function isShortNumber({ type, formula, hint, label }) {
   return type === "number" && !formula && !hint && label.length <= MAX_PAIRED_LABEL_LENGTH;
@@ -42,7 +46,7 @@ export default function AnswerFieldsCard({
   ...fieldProps
 }) {
   const visibleKeys = useSyncExternalStore(store.subscribe, store.getVisibleKeys);
-  const lines = useMemo(() => groupIntoLines(fields), [fields]);
+  const fragments = useMemo(() => chunk(groupIntoLines(fields), LINES_PER_FRAGMENT), [fields]);
   const renderedKeys = mountedKeys ?? visibleKeys;
 
   function renderField({ key }) {
@@ -64,5 +68,13 @@ export default function AnswerFieldsCard({
     return <FieldRow key={line[0].key}>{line.map(renderField)}</FieldRow>;
   }
 
-  return <Card>{lines.filter((line) => renderedKeys.has(line[0].key)).map(renderLine)}</Card>;
+  return (
+    <Card>
+      {fragments.map((lines, index) => (
+        <Fragment key={index}>
+          {lines.filter((line) => renderedKeys.has(line[0].key)).map(renderLine)}
+        </Fragment>
+      ))}
+    </Card>
+  );
 }
