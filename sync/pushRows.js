@@ -39,7 +39,7 @@ function buildTargets(items) {
 /** Returns `pushRows(items)`, which resolves to `{ item, error }` for each transient failure. */
 export function createRowPusher({ services, connection, journal }) {
   // The number of rows in flight. On a phone, the SDK reads each row of a transaction in its own
-  // request with a 15 s timeout, so on a weak signal only a small window ever completes.
+  // request with a 15 s timeout, so on a slow connection only a small window ever completes.
   let windowSize = MAX_BATCH_ROW_COUNT;
 
   function findServerRows(table, filters) {
@@ -47,7 +47,7 @@ export function createRowPusher({ services, connection, journal }) {
   }
 
   async function commitBatch(items) {
-    const losingDeletions = await findDeletionsOfUnseenChildren(items, findServerRows);
+    const supersededDeletions = await findDeletionsOfUnseenChildren(items, findServerRows);
     const targets = buildTargets(items);
     let plans = [];
     let isAbandoned = false;
@@ -62,10 +62,10 @@ export function createRowPusher({ services, connection, journal }) {
       plans = items.map((item, index) =>
         planRowWrite(item, serverRows[index], {
           time: services.getTime(),
-          hasUnseenChildren: losingDeletions.includes(item),
+          hasUnseenChildren: supersededDeletions.includes(item),
         }),
       );
-      // The losing versions are stored before the commit, whose response may never arrive.
+      // The replaced versions are stored before the commit, whose response may never arrive.
       await Promise.all(getConflicts().map((conflict) => journal.saveConflict(conflict)));
       connection.assertAuthorized();
       return plans.map((plan) => plan.fields);
@@ -127,7 +127,7 @@ export function createRowPusher({ services, connection, journal }) {
   }
 
   return async function pushRows(items) {
-    // The least attempted go first, so that a row that always times out holds back no other.
+    // Sorted by `attempts`, so that a row that always times out blocks no other row.
     const remainingItems = sortBy(items, "attempts");
     const failures = [];
     while (remainingItems.length > 0) {

@@ -6,7 +6,7 @@ import {
   hasMediaFile,
   submitOrder,
 } from "../support/sync/fieldWork";
-import { loseResponse } from "../support/sync/requestFaults";
+import { dropResponse } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -151,7 +151,7 @@ describe("an inspection deleted offline while another device syncs a new sample"
 test("the device's own unacknowledged sample does not prevent a deletion", async () => {
   phone.interceptNext("updateRows", (sendRequest) => {
     phone.setOnline(false);
-    return loseResponse(sendRequest);
+    return dropResponse(sendRequest);
   });
   const newSample = await addSample(phone, inspection);
   await phone.syncNow();

@@ -9,7 +9,7 @@ import {
   signOrder,
   submitOrder,
 } from "../support/sync/fieldWork";
-import { loseRequest, loseResponse } from "../support/sync/requestFaults";
+import { dropRequest, dropResponse } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 
 let team;
@@ -32,14 +32,14 @@ async function startSecondDevice() {
   return tablet;
 }
 
-test("a double submit with a lost response gives one order that stays received", async () => {
+test("a double submit with a dropped response gives one order that stays received", async () => {
   await phone.syncNow();
   const order = await signOrder(phone, inspection, [sample]);
   const enqueueOrder = () => phone.database.enqueueCommand("submitOrder", { order });
   phone.interceptNext("submitOrder", async (sendRequest) => {
     await sendRequest();
     await callAs(team.labStaff, "markOrderReceived", buildReceipt(order));
-    return loseRequest();
+    return dropRequest();
   });
 
   await Promise.all([enqueueOrder(), enqueueOrder()]);
@@ -126,7 +126,7 @@ test("an inspection edited offline can be deleted after its order is cancelled",
   await phone.database.updateRow("inspections", inspection.id, { answers: { findings: "Dry" } });
   await phone.database.enqueueCommand("cancelOrder", { orderId: order.id });
   await phone.database.deleteRow("inspections", inspection.id);
-  phone.interceptNext("cancelOrder", loseRequest);
+  phone.interceptNext("cancelOrder", dropRequest);
 
   await phone.reconnect();
   await phone.syncNow();
@@ -137,7 +137,7 @@ test("an inspection edited offline can be deleted after its order is cancelled",
 test("a signature that the server removed during a long disconnection is uploaded again", async () => {
   phone.interceptNext("submitOrder", () => {
     phone.setOnline(false);
-    return loseRequest();
+    return dropRequest();
   });
   const order = await submitOrder(phone, inspection, [sample]);
   await phone.syncNow();
@@ -160,10 +160,10 @@ test("discarding an unsent order releases its sample and removes its signature",
   expect(await hasMediaFile(phone, order.signatureImageKey)).toBe(false);
 });
 
-test("an order whose response was lost cannot be discarded", async () => {
+test("an order whose response was dropped cannot be discarded", async () => {
   phone.interceptNext("submitOrder", (sendRequest) => {
     phone.setOnline(false);
-    return loseResponse(sendRequest);
+    return dropResponse(sendRequest);
   });
   await submitOrder(phone, inspection, [sample]);
   await phone.syncNow();
@@ -177,7 +177,7 @@ test("a signature upload is retried past five attempts", async () => {
   const order = await submitOrder(phone, inspection, [sample]);
   const failureCount = 6;
   for (let index = 0; index < failureCount; index += 1) {
-    phone.interceptNext("putMedia", loseRequest);
+    phone.interceptNext("putMedia", dropRequest);
   }
 
   while (phone.getStatus().pendingCount > 0) {

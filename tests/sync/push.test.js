@@ -2,16 +2,16 @@ import range from "lodash/range";
 
 import { createTestOrganization, findRows, readRow, writeRows } from "../support/organization";
 import { addInspection, addSample, addSite } from "../support/sync/fieldWork";
-import { createResponseGate, loseRequest, loseResponse } from "../support/sync/requestFaults";
+import { createResponseGate, dropRequest, dropResponse } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
-let organization;
+let team;
 let phone;
 
 beforeEach(async () => {
-  organization = await createTestOrganization();
-  phone = await startSyncClient(organization.inspector);
+  team = await createTestOrganization();
+  phone = await startSyncClient(team.inspector);
 });
 
 test("a row edited while its push is in flight arrives with the newer edit", async () => {
@@ -37,7 +37,7 @@ test("new rows sent again after termination do not overwrite another device's ed
   phone.reconnect();
   await gate.arrival;
   await phone.close();
-  const tablet = await startSyncClient(organization.inspector);
+  const tablet = await startSyncClient(team.inspector);
   await tablet.database.updateRow("sites", site.id, { name: "Canal Warehouse East" });
   await tablet.syncNow();
 
@@ -47,7 +47,7 @@ test("new rows sent again after termination do not overwrite another device's ed
   expect(await readRow("sites", site.id)).toMatchObject({ name: "Canal Warehouse East" });
 });
 
-test("a rejected write stays with its reason while unrelated items go on", async () => {
+test("a rejected write stays with its reason while unrelated items are sent", async () => {
   phone.setOnline(false);
   const inspection = await addInspection(phone);
   const rejectedSample = await addSample(phone, inspection, { flowLpm: 31 });
@@ -66,7 +66,7 @@ test("a rejected write stays with its reason while unrelated items go on", async
 
 test("three pending items wait through another account's session, then sync", async () => {
   const { device } = phone;
-  const { inspector, labStaff, orgId } = organization;
+  const { inspector, labStaff, orgId } = team;
   phone.setOnline(false);
   await addSite(phone);
   await addSample(phone, await addInspection(phone));
@@ -114,10 +114,10 @@ test("25 inspections with 100 samples take three transactions", async () => {
   expect(phone.requestNames.filter((name) => name === "updateRows")).toHaveLength(3);
 });
 
-test("an edit after a lost response and a restart is not a conflict", async () => {
+test("an edit after a dropped response and a restart is not a conflict", async () => {
   phone.interceptNext("updateRows", (sendRequest) => {
     phone.setOnline(false);
-    return loseResponse(sendRequest);
+    return dropResponse(sendRequest);
   });
   const site = await addSite(phone);
   await phone.syncNow();
@@ -147,7 +147,7 @@ test("a call that never settles times out as a pending item", async () => {
 });
 
 test("a failed push is retried after its backoff", async () => {
-  phone.interceptNext("updateRows", loseRequest);
+  phone.interceptNext("updateRows", dropRequest);
   const site = await addSite(phone);
   await phone.syncNow();
 
@@ -160,7 +160,7 @@ test("a failed push is retried after its backoff", async () => {
 test.each([
   ["half a second after an edit", () => phone.timers.advanceTime(500)],
   ["when the app returns to the foreground", () => phone.device.appState.enterForeground()],
-])("a push starts %s", async (description, triggerSync) => {
+])("a push starts %s", async (_, triggerSync) => {
   await addSite(phone);
 
   triggerSync();

@@ -12,7 +12,7 @@ import {
 } from "../support/organization";
 import { addSite } from "../support/sync/fieldWork";
 import { findStorageKeys } from "../support/sync/offlineStore";
-import { loseRequest, loseResponse } from "../support/sync/requestFaults";
+import { dropRequest, dropResponse } from "../support/sync/requestFaults";
 import { startSignedInSession, startTestSession } from "../support/testSession";
 
 let team;
@@ -112,8 +112,8 @@ describe("sign-in", () => {
     expect(session.device.storage.values.size).toBe(0);
   });
 
-  test("resumes without the password when the membership request was lost", async () => {
-    const session = await startTestSession({ overrideServices: interceptFirstCall(loseRequest) });
+  test("resumes without the password when the membership request was dropped", async () => {
+    const session = await startTestSession({ overrideServices: interceptFirstCall(dropRequest) });
     await session.signIn(team.inspector);
     expect(session.getState()).toMatchObject({ status: "failed", error: { code: "unavailable" } });
 
@@ -122,8 +122,8 @@ describe("sign-in", () => {
     expect(session.getState().status).toBe("ready");
   });
 
-  test("opens the organization whose creation response was lost", async () => {
-    const session = await startTestSession({ overrideServices: interceptFirstCall(loseResponse) });
+  test("opens the organization whose creation response was dropped", async () => {
+    const session = await startTestSession({ overrideServices: interceptFirstCall(dropResponse) });
     await session.createAccount({ email: `new-${team.admin.email}`, password: "password" });
     const values = { displayName: "Sam Lee", name: "First name", orderNumberPrefix: "FIR" };
     await expect(session.createOrganization(values)).rejects.toMatchObject({ code: "unavailable" });

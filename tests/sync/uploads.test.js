@@ -9,7 +9,7 @@ import {
   hasMediaFile,
   signOrder,
 } from "../support/sync/fieldWork";
-import { createResponseGate, loseRequest, rejectRequest } from "../support/sync/requestFaults";
+import { createResponseGate, dropRequest, rejectRequest } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -30,7 +30,7 @@ const getUploads = () => phone.getUnsentWork().uploads;
 
 async function failFiveAttempts() {
   for (let attempt = 1; attempt <= 5; attempt += 1) {
-    phone.interceptNext("putMedia", loseRequest);
+    phone.interceptNext("putMedia", dropRequest);
   }
   await phone.reconnect();
   for (const [index, delayMs] of [1000, 2000, 4000, 8000].entries()) {

@@ -6,7 +6,7 @@ function buildConnectionError() {
   return new AppError("Injected connection failure", { code: "unavailable" });
 }
 
-export async function loseRequest() {
+export async function dropRequest() {
   throw buildConnectionError();
 }
 
@@ -14,7 +14,7 @@ export async function rejectRequest() {
   throw new AppError("Injected rejection", { code: "permission-denied" });
 }
 
-export async function loseResponse(sendRequest) {
+export async function dropResponse(sendRequest) {
   await Promise.allSettled([sendRequest()]);
   throw buildConnectionError();
 }

@@ -1,4 +1,4 @@
-import { createResponseGate, loseRequest, loseResponse } from "../../support/sync/requestFaults";
+import { createResponseGate, dropRequest, dropResponse } from "../../support/sync/requestFaults";
 
 const WRITE_REQUEST_NAMES = [
   "updateRows",
@@ -31,8 +31,8 @@ function createRequestFault(intercept) {
 export const FAULTS = {
   none: runAndSync,
   noSync: ({ runAction }) => runAction(),
-  lostRequest: createRequestFault(loseRequest),
-  lostResponse: createRequestFault(loseResponse),
+  droppedRequest: createRequestFault(dropRequest),
+  droppedResponse: createRequestFault(dropResponse),
 
   repeatInFlight(context) {
     context.client.interceptNext(WRITE_REQUEST_NAMES, (sendRequest) =>

@@ -32,8 +32,8 @@ const ACTION_WEIGHTS = {
 const FAULT_WEIGHTS = {
   none: 4,
   noSync: 3,
-  lostRequest: 2,
-  lostResponse: 3,
+  droppedRequest: 2,
+  droppedResponse: 3,
   repeatInFlight: 3,
   neverSettles: 1,
   termination: 3,

@@ -3,7 +3,7 @@ import sumBy from "lodash/sumBy";
 
 import { createTestOrganization, findRows } from "../support/organization";
 import { addSite } from "../support/sync/fieldWork";
-import { loseRequest } from "../support/sync/requestFaults";
+import { dropRequest } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 
 const HOUR_MS = 60 * 60_000;
@@ -36,7 +36,7 @@ function failTransactions(shouldFail) {
   const { updateRows } = remoteDatabase;
   jest.spyOn(remoteDatabase, "updateRows").mockImplementation((targets, planWrites) => {
     const rowIds = targets.map(({ id }) => id);
-    return shouldFail(rowIds) ? loseRequest() : updateRows(targets, planWrites);
+    return shouldFail(rowIds) ? dropRequest() : updateRows(targets, planWrites);
   });
 }
 
