@@ -3,6 +3,7 @@ import partition from "lodash/partition";
 import { useEffect, useMemo } from "react";
 
 import { useServices } from "../context/ServicesContext";
+import { OPEN_ROW_COUNT } from "../database/core/recentRows";
 import { markNotificationsRead, markOrderNotificationsRead } from "../database/notifications";
 import { useDatabase } from "./useDatabase";
 import { useRecentRows, useRows } from "./useRows";
@@ -29,12 +30,16 @@ export function useMarkOrderRead(orderId) {
   const { reportError } = useServices();
   const isFocused = useIsFocused();
   const unreadCount = useUnreadCount();
+  const { rows } = useRecentRows("notifications");
+  // Marking loads every notification. Below their limit, the recent rows hold all unread ones.
+  const canHaveUnread =
+    unreadCount >= OPEN_ROW_COUNT || rows.some((row) => row.orderId === orderId && !row.readAt);
 
   useEffect(() => {
-    if (isFocused && unreadCount > 0) {
+    if (isFocused && canHaveUnread) {
       markOrderNotificationsRead(database, orderId).catch(reportError);
     }
-  }, [database, orderId, isFocused, unreadCount, reportError]);
+  }, [database, orderId, isFocused, canHaveUnread, unreadCount, reportError]);
 }
 
 export function useNotificationActions() {

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
+import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import memoize from "lodash/memoize";
 import round from "lodash/round";
@@ -16,7 +17,7 @@ function parseTime(time) {
 
 /** Returns the local calendar date of `time` in the stored form, "2027-01-08". */
 export function getCalendarDate(time) {
-  return format(parseTime(time), "yyyy-MM-dd");
+  return lightFormat(parseTime(time), "yyyy-MM-dd");
 }
 
 /** "Jan 8, 2027" */

@@ -13,15 +13,11 @@ import SampleResultScreen from "../screens/lab/SampleResultScreen";
 
 const Stack = createNativeStackNavigator();
 
-function DraftStack({ order, currentResults, unpostedDraft }) {
+// As `children`, the navigator does not re-render on each change of the draft.
+function DraftProvider({ order, currentResults, unpostedDraft, children }) {
   return (
     <ResultDraftContext value={useResultDraftState({ order, currentResults, unpostedDraft })}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="ResultList" component={ResultListScreen} />
-        <Stack.Screen name="SampleResult" component={SampleResultScreen} />
-        <Stack.Screen name="ResultImport" component={ResultImportScreen} />
-        <Stack.Screen name="ResultReview" component={ResultReviewScreen} />
-      </Stack.Navigator>
+      {children}
     </ResultDraftContext>
   );
 }
@@ -38,7 +34,16 @@ function DraftLoader({ order }) {
   if (!isReady) {
     return <RecordFallbackScreen noun="report" isLoading={isDraftLoading || isLoading} />;
   }
-  return <DraftStack order={order} currentResults={results} unpostedDraft={draft} />;
+  return (
+    <DraftProvider order={order} currentResults={results} unpostedDraft={draft}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ResultList" component={ResultListScreen} />
+        <Stack.Screen name="SampleResult" component={SampleResultScreen} />
+        <Stack.Screen name="ResultImport" component={ResultImportScreen} />
+        <Stack.Screen name="ResultReview" component={ResultReviewScreen} />
+      </Stack.Navigator>
+    </DraftProvider>
+  );
 }
 
 /** The screens that edit, import, review and post one order's draft of results. */

@@ -1,7 +1,7 @@
 import { isAwaitingResults } from "../../domain/orders/status";
 
 const NEWEST_ROW_COUNT = 20;
-const OPEN_ROW_COUNT = 100;
+export const OPEN_ROW_COUNT = 100;
 
 const OPEN_ROW_PREDICATES = {
   sites: () => false,
