@@ -126,7 +126,7 @@ describe("a submitted order", () => {
   test("lists the analysis and quantity of each sample", async () => {
     await openSubmittedOrder("OrderDetail");
 
-    expect(await screen.findAllByText("1 ft²\nLead wipe, SW-846 7000B")).toHaveLength(3);
+    expect(await screen.findAllByText("Floor · 1 ft²\nLead wipe, SW-846 7000B")).toHaveLength(3);
   });
 
   test("can be cancelled, which voids its label", async () => {
