@@ -15,6 +15,7 @@ import { createFirebaseServices } from "../../services/firebase/createFirebaseSe
 import { startEmulatorProxy } from "./emulatorProxy";
 import { createFakePeripherals } from "./fakes/peripherals";
 import { createFakeStorage } from "./fakeStorage";
+import { trackListeners } from "./listenerTracker";
 
 // The SDK logs every failed request, and tests inject those failures.
 setLogLevel("silent");
@@ -73,10 +74,18 @@ function startAppProcess({ deviceId, deviceServices, authStorage, ports }) {
     getUri: deviceServices.files.getUri,
   };
   const firebaseServices = createFirebaseServices({ clients, files });
+  const remoteDatabase = trackListeners(firebaseServices.remoteDatabase);
 
   return {
     clients,
-    services: { ...deviceServices, ...firebaseServices, storage, files, reportError },
+    services: {
+      ...deviceServices,
+      ...firebaseServices,
+      remoteDatabase,
+      storage,
+      files,
+      reportError,
+    },
     terminate() {
       isTerminated = true;
     },
@@ -121,6 +130,7 @@ export async function createTestDevice({
   const device = {
     ...deviceServices,
     services: appProcess.services,
+    getOpeningListenerCount: () => device.services.remoteDatabase.getOpeningListenerCount(),
     moveDocumentDirectory,
 
     /** Airplane mode: requests fail, and the operating system reports it. */

@@ -68,6 +68,7 @@ export async function renderApp({ user, device: existingDevice, route, params } 
 
   if (user) {
     await waitUntilSynced();
+    await waitFor(() => expect(device.getOpeningListenerCount()).toBe(0));
   }
   if (route) {
     await navigateTo(route, params);

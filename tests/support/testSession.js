@@ -32,6 +32,7 @@ export async function startTestSession({ device: existingDevice, overrideService
     statuses,
     getState,
     waitForState: (fields) => waitUntil(() => expect(getState()).toMatchObject(fields)),
+    waitUntilListening: () => waitUntil(() => expect(device.getOpeningListenerCount()).toBe(0)),
     waitForSyncStatus: (fields) =>
       waitUntil(() => expect(getState().account.syncEngine.getStatus()).toMatchObject(fields)),
 
@@ -48,5 +49,6 @@ export async function startSignedInSession(user, options) {
   const session = await startTestSession(options);
   await session.signIn(user);
   await session.waitForSyncStatus({ isFirstDownload: false });
+  await session.waitUntilListening();
   return session;
 }

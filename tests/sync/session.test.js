@@ -181,6 +181,7 @@ describe("membership changes", () => {
     const session = await startTestSession();
     await session.signIn(team.inspector);
     expect(session.getState().status).toBe("deactivated");
+    await session.waitUntilListening();
 
     await updateInspector({ isActive: true });
 
