@@ -22,7 +22,7 @@ export async function openAccount({ services, member, timers = globalThis }) {
   const registration = createRegistration(dependencies);
   const syncEngine = startSyncEngine({ ...dependencies, registration });
 
-  async function close() {
+  async function closeAccount() {
     syncEngine.stopEngine();
     await localStore.close();
   }
@@ -32,7 +32,7 @@ export async function openAccount({ services, member, timers = globalThis }) {
     try {
       await syncEngine.applyMembership(member);
     } catch (error) {
-      await close();
+      await closeAccount();
       throw error;
     }
   }
@@ -44,7 +44,7 @@ export async function openAccount({ services, member, timers = globalThis }) {
     getStorageSummary: localStore.mediaFiles.getStorageSummary,
     removeUploadedFiles: localStore.mediaFiles.removeUploadedFiles,
     /** Unsent work stays in storage. It never waits for the network. */
-    close,
+    close: closeAccount,
     /** Removes everything that a closed account has stored, unsent work included. */
     async removeLocalData() {
       await localStore.mediaFiles.removeAllFiles();
