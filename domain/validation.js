@@ -1,4 +1,5 @@
 import { strToU8 } from "fflate";
+import isPlainObject from "lodash/isPlainObject";
 import { string, ValidationError } from "yup";
 
 import { formatNumber } from "../utils/format";
@@ -16,10 +17,22 @@ function buildTextSchema(maxLength) {
 export const shortTextSchema = buildTextSchema(MAX_SHORT_TEXT_LENGTH).nullable();
 export const notesSchema = buildTextSchema(MAX_NOTES_LENGTH).nullable();
 
+// yup throws a TypeError on an own key such as "constructor", at any depth.
+function omitPrototypeKeys(value) {
+  if (Array.isArray(value)) {
+    return value.map(omitPrototypeKeys);
+  }
+  if (!isPlainObject(value)) {
+    return value;
+  }
+  const entries = Object.entries(value).filter(([key]) => !(key in Object.prototype));
+  return Object.fromEntries(entries.map(([key, child]) => [key, omitPrototypeKeys(child)]));
+}
+
 /** Returns the first message of each invalid path in `values`; empty when `values` is valid. */
-export function getSchemaErrors(schema, values, context) {
+export function getSchemaErrors(schema, values) {
   try {
-    schema.validateSync(values, { abortEarly: false, context });
+    schema.validateSync(omitPrototypeKeys(values), { abortEarly: false });
     return {};
   } catch (error) {
     if (!ValidationError.isError(error)) {
