@@ -1,6 +1,7 @@
 import chunk from "lodash/chunk";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import OptionButton from "./OptionButton";
 
 const GAP = 6;
@@ -14,6 +15,9 @@ export default function SegmentedControl({
   hasError,
   isDisabled,
 }) {
+  const isGrid = useIsNarrowLayout() && options.length === 4;
+  const hasEqualWidths = isGrid || options.length === 2;
+
   function renderOption(option) {
     return (
       <OptionButton
@@ -24,7 +28,7 @@ export default function SegmentedControl({
         hasError={hasError}
         isDisabled={isDisabled}
         onPress={() => onChange(option.value)}
-        style={options.length === 2 ? styles.half : styles.proportional}
+        style={hasEqualWidths ? styles.half : styles.proportional}
       />
     );
   }
@@ -33,7 +37,10 @@ export default function SegmentedControl({
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {chunk(options, 2).map((pair, index) => (
-        <View key={index} style={[styles.pair, { flexGrow: pair.length }]}>
+        <View
+          key={index}
+          style={[styles.pair, { flexGrow: pair.length }, isGrid && styles.fullRow]}
+        >
           {pair.map(renderOption)}
         </View>
       ))}
@@ -44,6 +51,7 @@ export default function SegmentedControl({
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
   pair: { maxWidth: "100%", flexDirection: "row", gap: GAP },
+  fullRow: { width: "100%" },
   half: { flex: 1 },
   proportional: { flexGrow: 1, flexShrink: 1 },
 });

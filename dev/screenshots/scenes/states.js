@@ -129,10 +129,10 @@ async function captureCancellation(phone) {
   await phone.setOnline(true);
   await phone.waitForText("This order wasn't cancelled");
   await phone.waitForText("Received");
-  await phone.capture("cancellation-refused");
+  await phone.capture("cancellation-rejected");
 }
 
-async function captureRefusedReceipt(phone) {
+async function captureRejectedReceipt(phone) {
   const { ids, users } = phone.demo;
   const orderId = ids.orders.submitted;
   await phone.navigateTo("LabOrder", { orderId });
@@ -146,7 +146,7 @@ async function captureRefusedReceipt(phone) {
   await phone.setOnline(true);
   await phone.waitForText("Open Sync");
   await phone.waitForText("Cancelled by the inspector");
-  await phone.capture("receipt-refused");
+  await phone.capture("receipt-rejected");
 }
 
 export const scenes = [
@@ -156,5 +156,5 @@ export const scenes = [
   { name: "recovery", role: "inspector", run: captureRecovery },
   { name: "order-changes", role: "inspector", run: captureOrderChanges },
   { name: "cancellation", role: "inspector", run: captureCancellation },
-  { name: "refused-receipt", role: "labStaff", run: captureRefusedReceipt },
+  { name: "rejected-receipt", role: "labStaff", run: captureRejectedReceipt },
 ];
