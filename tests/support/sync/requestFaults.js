@@ -68,8 +68,9 @@ export function interceptRequests(services, routeRequest, observer) {
 
   function createMediaStore(uid) {
     const mediaStore = services.createMediaStore(uid);
-    const put = (...parameters) => routeRequest("putMedia", () => mediaStore.put(...parameters));
-    return { ...mediaStore, put };
+    const putMedia = (...parameters) =>
+      routeRequest("putMedia", () => mediaStore.put(...parameters));
+    return { ...mediaStore, put: putMedia };
   }
 
   return {
