@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const APP_TEST_DIRECTORIES = [
   "acceptance",
   "components",
@@ -36,6 +38,8 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default on 2 cores is one worker, which is idle whenever it waits for an emulator.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The Auth SDK leaves a 30 s timer running after each request that fails offline.
   forceExit: true,
   projects: [
