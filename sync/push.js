@@ -64,5 +64,5 @@ export function createPusher(dependencies) {
     uploadQueue.clearDelays();
   }
 
-  return { pushOutbox, cancelRetries };
+  return { pushOutbox, waitForRowPush: rowWorker.getActiveRun, cancelRetries };
 }

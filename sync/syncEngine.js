@@ -8,6 +8,7 @@ import { summarizeUnsentWork } from "./syncStatus";
 const SYNC_INTERVAL_MS = 60_000;
 // Autosave writes after every pause in typing; this delay merges those edits into one Firestore write.
 const PUSH_DELAY_MS = 500;
+const MAX_PULL_DELAY_MS = 1000;
 
 /** Schedules push and pull: on an edit, reconnection, foreground or sign-in, and every minute. */
 export function startSyncEngine(accountDependencies) {
@@ -44,14 +45,21 @@ export function startSyncEngine(accountDependencies) {
     emit();
   }
 
+  // Unsent rows exist only on this device, so after a reconnection they use the network first.
+  async function startPullAfterRowPush() {
+    const timer = timers.setTimeout(puller.startStreams, MAX_PULL_DELAY_MS);
+    await pusher.waitForRowPush();
+    timers.clearTimeout(timer);
+    puller.startStreams();
+  }
+
   async function runSync() {
     if (!connection.canSend()) {
       puller.stopStreams();
       return;
     }
     registration.renewRegistration().then(emit, reportUnexpectedError);
-    puller.startStreams();
-    await pusher.pushOutbox();
+    await Promise.all([pusher.pushOutbox(), startPullAfterRowPush()]);
     if (connection.isListening()) {
       recordSyncTime();
     }

@@ -179,3 +179,29 @@ test("a malformed server row is not overwritten", async () => {
   expect(await readRow("sites", site.id)).toMatchObject({ name: 42 });
   expect(phone.getUnsentWork().items).toMatchObject([{ lastError: { reason: "malformed_row" } }]);
 });
+
+describe("after a reconnection with an unsent row", () => {
+  async function reconnectWithStalledPush() {
+    const gate = createResponseGate();
+    phone.interceptNext("updateRows", gate.interceptRequest);
+    phone.setOnline(false);
+    await addSite(phone);
+    phone.requestNames.length = 0;
+    phone.setOnline(true);
+    await gate.arrival;
+  }
+
+  test("the row is pushed before any listener starts", async () => {
+    await reconnectWithStalledPush();
+
+    expect(phone.requestNames).toEqual(["updateRows"]);
+  });
+
+  test("a stalled push delays the listeners by at most one second", async () => {
+    await reconnectWithStalledPush();
+
+    await phone.timers.advanceTime(1000);
+
+    expect(phone.requestNames).toContain("subscribeToRows/orders");
+  });
+});
