@@ -1,8 +1,9 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 
 import RecordFallbackScreen from "../../components/ui/RecordFallbackScreen";
-import { ResultDraftContext } from "../../context/ResultDraftContext";
+import { ResultDraftContext, useResultDraft } from "../../context/ResultDraftContext";
 import { useResultDraftState, useUnpostedDraft } from "../../hooks/useResultDraftState";
 import { useResults } from "../../hooks/useResults";
 import { useOrder } from "../../hooks/useOrders";
@@ -22,6 +23,17 @@ function DraftProvider({ order, currentResults, unpostedDraft, children }) {
   );
 }
 
+// Keeps a covered screen from re-rendering on each keystroke in the screen above it.
+function FocusedDraftProvider({ children }) {
+  const draftState = useResultDraft();
+  const isFocused = useIsFocused();
+  const [lastFocusedState, setLastFocusedState] = useState(draftState);
+  if (isFocused && lastFocusedState !== draftState) {
+    setLastFocusedState(draftState);
+  }
+  return <ResultDraftContext value={lastFocusedState}>{children}</ResultDraftContext>;
+}
+
 function DraftLoader({ order }) {
   const { draft, isLoading: isDraftLoading } = useUnpostedDraft(order);
   const { results, isLoading, isComplete } = useResults(order);
@@ -37,8 +49,16 @@ function DraftLoader({ order }) {
   return (
     <DraftProvider order={order} currentResults={results} unpostedDraft={draft}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="ResultList" component={ResultListScreen} />
-        <Stack.Screen name="SampleResult" component={SampleResultScreen} />
+        <Stack.Screen
+          name="ResultList"
+          component={ResultListScreen}
+          layout={({ children }) => <FocusedDraftProvider>{children}</FocusedDraftProvider>}
+        />
+        <Stack.Screen
+          name="SampleResult"
+          component={SampleResultScreen}
+          initialParams={{ orderId: order.id }}
+        />
         <Stack.Screen name="ResultImport" component={ResultImportScreen} />
         <Stack.Screen name="ResultReview" component={ResultReviewScreen} />
       </Stack.Navigator>

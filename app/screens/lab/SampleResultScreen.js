@@ -21,6 +21,7 @@ import {
 } from "../../../domain/results/findingInputs";
 import { DISPOSITION_LABELS, isBulkAsbestosMethod } from "../../../domain/results/findings";
 import { formatLineTitle } from "../../../domain/results/formatSampleLine";
+import { useOrder } from "../../../hooks/useOrders";
 import { SPACING } from "../../../styles/theme";
 import { buildOptions, joinParts } from "../../../utils/format";
 
@@ -90,19 +91,55 @@ function FindingEditors({ evaluation: { line, entry, inputErrors } }) {
   );
 }
 
-export default function SampleResultScreen({ navigation, route }) {
-  const { sampleId } = route.params;
-  const { order, evaluations, updateEntry } = useResultDraft();
-  const sampleIndex = evaluations.findIndex(({ line }) => line.sampleId === sampleId);
+function SampleResultFields({ sampleIndex }) {
+  const { evaluations, updateEntry } = useResultDraft();
   const evaluation = evaluations[sampleIndex];
   const { line, entry, result, error, inputErrors, isBlank } = evaluation;
-  const nextLine = order.sampleLines[sampleIndex + 1];
+  const { sampleId } = line;
   const sampleError = isBlank || inputErrors.length > 0 ? null : error;
+  const handleDispositionChange = useCallback(
+    (disposition) => updateEntry(sampleId, () => ({ disposition })),
+    [sampleId, updateEntry],
+  );
+  const handleCommentChange = useCallback(
+    (comment) => updateEntry(sampleId, () => ({ comment })),
+    [sampleId, updateEntry],
+  );
+  return (
+    <>
+      <Card>
+        <SelectField
+          label="Status"
+          hint={
+            isBlank && result !== null && "Left blank, this sample is reported as a positive stop."
+          }
+          options={DISPOSITION_OPTIONS}
+          isClearable={false}
+          value={entry.disposition}
+          onChange={handleDispositionChange}
+        />
+        <FieldError message={sampleError} />
+      </Card>
+      {entry.disposition === "analyzed" && <FindingEditors evaluation={evaluation} />}
+      <Card>
+        <TextField label="Comment" multiline value={entry.comment} onChange={handleCommentChange} />
+      </Card>
+    </>
+  );
+}
+
+// Reads the order and not the draft, so that a keystroke does not re-render the header and footer.
+export default function SampleResultScreen({ navigation, route }) {
+  const { orderId, sampleId } = route.params;
+  const { order } = useOrder(orderId);
+  const sampleIndex = order.sampleLines.findIndex((line) => line.sampleId === sampleId);
+  const line = order.sampleLines[sampleIndex];
+  const nextLine = order.sampleLines[sampleIndex + 1];
   return (
     <Screen
       key={sampleId}
       title={formatLineTitle(line, order.inspectionNumber)}
-      subtitle={`Sample ${sampleIndex + 1} of ${evaluations.length}`}
+      subtitle={`Sample ${sampleIndex + 1} of ${order.sampleLines.length}`}
       headerBadge={null}
       footer={
         <ButtonRow>
@@ -123,28 +160,7 @@ export default function SampleResultScreen({ navigation, route }) {
       <ListCard>
         <LabSampleRow line={line} condition={order.sampleConditions[sampleId]} />
       </ListCard>
-      <Card>
-        <SelectField
-          label="Status"
-          hint={
-            isBlank && result !== null && "Left blank, this sample is reported as a positive stop."
-          }
-          options={DISPOSITION_OPTIONS}
-          isClearable={false}
-          value={entry.disposition}
-          onChange={(disposition) => updateEntry(sampleId, () => ({ disposition }))}
-        />
-        <FieldError message={sampleError} />
-      </Card>
-      {entry.disposition === "analyzed" && <FindingEditors evaluation={evaluation} />}
-      <Card>
-        <TextField
-          label="Comment"
-          multiline
-          value={entry.comment}
-          onChange={(comment) => updateEntry(sampleId, () => ({ comment }))}
-        />
-      </Card>
+      <SampleResultFields sampleIndex={sampleIndex} />
     </Screen>
   );
 }
