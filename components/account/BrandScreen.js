@@ -30,11 +30,13 @@ export default function BrandScreen({ title, message, children }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <View style={styles.panel}>
-          <View style={[styles.content, !isNarrowLayout && styles.tallPanel]}>
-            <BrandMark />
-            <AppText role="heading" variant="display" color="onBrand">
-              {title}
-            </AppText>
+          <View style={[styles.content, isNarrowLayout ? styles.shortPanel : styles.tallPanel]}>
+            <View style={[styles.heading, isNarrowLayout && styles.headingRow]}>
+              <BrandMark />
+              <AppText role="heading" variant="display" color="onBrand">
+                {title}
+              </AppText>
+            </View>
             <AppText color="onBrandMuted">{message}</AppText>
           </View>
         </View>
@@ -48,5 +50,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   panel: { backgroundColor: colors.brand },
   content: { ...CONTENT_COLUMN, maxWidth: 480, gap: SPACING.md, padding: SPACING.xl },
-  tallPanel: { paddingTop: 56, paddingBottom: 36 },
+  // `paddingTop` keeps the mark below a toast, whose message wraps on a narrow screen.
+  tallPanel: { paddingTop: 64, paddingBottom: 28 },
+  shortPanel: { paddingTop: 76, paddingBottom: SPACING.lg },
+  heading: { gap: SPACING.md },
+  headingRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
 }));

@@ -20,5 +20,5 @@ export default function DetailRow({ label, value }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.lg },
   label: { maxWidth: "55%" },
-  value: { flex: 1, textAlign: "right" },
+  value: { flex: 1, minWidth: 0, textAlign: "right" },
 });

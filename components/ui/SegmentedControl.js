@@ -5,6 +5,7 @@ import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import OptionButton from "./OptionButton";
 
 const GAP = 6;
+const MAX_SHORT_LABEL_LENGTH = 12;
 
 /** A single choice among a few `options`, each `{ value, label }`. `label` names the group. */
 export default function SegmentedControl({
@@ -15,7 +16,9 @@ export default function SegmentedControl({
   hasError,
   isDisabled,
 }) {
-  const isGrid = useIsNarrowLayout() && options.length === 4;
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasLongLabel = options.some((option) => option.label.length > MAX_SHORT_LABEL_LENGTH);
+  const isGrid = options.length === 4 && (isNarrowLayout || hasLongLabel);
   const hasEqualWidths = isGrid || options.length === 2;
 
   function renderOption(option) {

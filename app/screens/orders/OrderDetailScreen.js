@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { StyleSheet, View } from "react-native";
 
 import CustodyRow from "../../../components/orders/CustodyRow";
 import OrderActions from "../../../components/orders/OrderActions";
@@ -20,6 +21,7 @@ import { isOrderActive } from "../../../domain/orders/status";
 import { createSamplesCsv } from "../../../exports/documentFiles";
 import { useExport } from "../../../hooks/useExport";
 import { useInspectionRecordLoader } from "../../../hooks/useInspectionRecord";
+import { useIsNarrowLayout } from "../../../hooks/useIsNarrowLayout";
 import { useMarkOrderRead } from "../../../hooks/useNotifications";
 import { useOrder, useOrderCommand } from "../../../hooks/useOrders";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
@@ -63,8 +65,10 @@ function OrderLinks({ order, isVoid }) {
 function OrderDetail({ order, isOwner }) {
   const navigation = useNavigation();
   const syncNow = useSyncNow();
+  const isNarrowLayout = useIsNarrowLayout();
   const { isRejected } = useOrderCommand(order);
 
+  const statusChip = <OrderStatusChip order={order} />;
   const labelButton = isOrderActive(order) && !order.receivedAt && (
     <Button
       title="Shipping label"
@@ -77,10 +81,11 @@ function OrderDetail({ order, isOwner }) {
     <Screen
       title={order.projectName}
       subtitle={order.number}
-      headerBadge={<OrderStatusChip order={order} />}
+      headerBadge={isNarrowLayout ? null : statusChip}
       footer={isRejected ? <OrderActions order={order} /> : labelButton}
       onRefresh={syncNow}
     >
+      {isNarrowLayout && <View style={styles.statusRow}>{statusChip}</View>}
       <OrderNotice order={order} />
       <ReceiptProblems order={order} />
       {order.revision > 0 ? <ExportableResults order={order} /> : <OrderSampleList order={order} />}
@@ -107,3 +112,7 @@ export default function OrderDetailScreen({ route }) {
   }
   return <MemoizedOrderDetail key={order.id} order={order} isOwner={isOwner} />;
 }
+
+const styles = StyleSheet.create({
+  statusRow: { flexDirection: "row" },
+});
