@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useState } from "react";
+import { memo, useState } from "react";
 
 import RecordFallbackScreen from "../../components/ui/RecordFallbackScreen";
 import { ResultDraftContext, useResultDraft } from "../../context/ResultDraftContext";
@@ -14,7 +14,6 @@ import SampleResultScreen from "../screens/lab/SampleResultScreen";
 
 const Stack = createNativeStackNavigator();
 
-// As `children`, the navigator does not re-render on each change of the draft.
 function DraftProvider({ order, currentResults, unpostedDraft, children }) {
   return (
     <ResultDraftContext value={useResultDraftState({ order, currentResults, unpostedDraft })}>
@@ -34,6 +33,26 @@ function FocusedDraftProvider({ children }) {
   return <ResultDraftContext value={lastFocusedState}>{children}</ResultDraftContext>;
 }
 
+// Memoized, because its parents re-render on each change of the draft.
+const ResultStack = memo(function ResultStack({ orderId }) {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen
+        name="ResultList"
+        component={ResultListScreen}
+        layout={({ children }) => <FocusedDraftProvider>{children}</FocusedDraftProvider>}
+      />
+      <Stack.Screen
+        name="SampleResult"
+        component={SampleResultScreen}
+        initialParams={{ orderId }}
+      />
+      <Stack.Screen name="ResultImport" component={ResultImportScreen} />
+      <Stack.Screen name="ResultReview" component={ResultReviewScreen} />
+    </Stack.Navigator>
+  );
+});
+
 function DraftLoader({ order }) {
   const { draft, isLoading: isDraftLoading } = useUnpostedDraft(order);
   const { results, isLoading, isComplete } = useResults(order);
@@ -48,20 +67,7 @@ function DraftLoader({ order }) {
   }
   return (
     <DraftProvider order={order} currentResults={results} unpostedDraft={draft}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen
-          name="ResultList"
-          component={ResultListScreen}
-          layout={({ children }) => <FocusedDraftProvider>{children}</FocusedDraftProvider>}
-        />
-        <Stack.Screen
-          name="SampleResult"
-          component={SampleResultScreen}
-          initialParams={{ orderId: order.id }}
-        />
-        <Stack.Screen name="ResultImport" component={ResultImportScreen} />
-        <Stack.Screen name="ResultReview" component={ResultReviewScreen} />
-      </Stack.Navigator>
+      <ResultStack orderId={order.id} />
     </DraftProvider>
   );
 }
