@@ -71,13 +71,14 @@ export function summarizeRow(section, row) {
 
   const numberFields = section.fields.filter(isEnteredNumber);
   const readingField = numberFields.findLast((field) => field.required) ?? numberFields[0];
+  const readingState = answeredStates.find(({ field }) => field === readingField);
   const detailStates = answeredStates.filter(
-    (state) => state.field !== readingField && state !== titleState,
+    (state) => state !== readingState && state !== titleState,
   );
 
   return {
     title: titleState ? formatAnswer(titleState) : `${section.rowLabel} ${row.number}`,
-    reading: readingField ? formatAnswer(row.states.get(readingField.key)) : null,
+    reading: readingState ? formatDetail(section, readingState) : null,
     details: joinParts(detailStates.map((state) => formatDetail(section, state))),
   };
 }

@@ -68,3 +68,10 @@ test("finds one of 200 rows by words from different fields", () => {
 
   expect(searchAnswerRows(rows, "wall 257").map(({ number }) => number)).toEqual([157]);
 });
+
+test("labels a reading whose unit another field shares", () => {
+  const readings = [{ location: "Lobby", temperature: 72, humidity: 40, co2: 650 }];
+  const { section, rows } = evaluateSection("indoor_air", "readings", { readings });
+
+  expect(summarizeRow(section, rows[0]).reading).toBe("CO₂ 650 ppm");
+});
