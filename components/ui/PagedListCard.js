@@ -3,11 +3,12 @@ import { useState } from "react";
 import Button from "./Button";
 import ListCard from "./ListCard";
 
-const PAGE_SIZE = 20;
+const FIRST_PAGE_SIZE = 12;
+const PAGE_SIZE = 50;
 
 /** A long list inside a scrolling screen, where it cannot be virtualized. `renderRow` sets keys. */
 export default function PagedListCard({ rows, renderRow }) {
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const hiddenCount = rows.length - visibleCount;
   return (
     <ListCard>
@@ -16,7 +17,7 @@ export default function PagedListCard({ rows, renderRow }) {
         <Button
           variant="link"
           title={`Show more (${hiddenCount} left)`}
-          onPress={() => setVisibleCount(visibleCount + 2 * PAGE_SIZE)}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
     </ListCard>

@@ -76,14 +76,25 @@ function isInputBlank({ text, analyte, layer }) {
   return `${text}${analyte}${layer}`.trim() === "";
 }
 
+// Entries and inputs are immutable, so a keystroke parses only the ones that it replaced.
+const parsedInputsByInput = new WeakMap();
+const evaluationsByEntry = new WeakMap();
+const stoppedEvaluationsByEntry = new WeakMap();
+
+function parseInput(input, decimalSeparator) {
+  if (!parsedInputsByInput.has(input)) {
+    const parsedInput = isInputBlank(input) ? null : parseResultText(input, decimalSeparator);
+    parsedInputsByInput.set(input, parsedInput);
+  }
+  return parsedInputsByInput.get(input);
+}
+
 function parseEntry(line, entry, decimalSeparator) {
   const comment = trimToNull(entry.comment);
   if (entry.disposition !== "analyzed") {
     return combineFindings(line, [{ disposition: entry.disposition }], comment);
   }
-  const parsedInputs = entry.inputs.map((input) =>
-    isInputBlank(input) ? null : parseResultText(input, decimalSeparator),
-  );
+  const parsedInputs = entry.inputs.map((input) => parseInput(input, decimalSeparator));
   const inputErrors = parsedInputs.map((parsedInput) => parsedInput?.error ?? null);
   if (inputErrors.some(Boolean)) {
     return { error: inputErrors.find(Boolean), inputErrors };
@@ -94,10 +105,6 @@ function parseEntry(line, entry, decimalSeparator) {
   }
   return combineFindings(line, parsedResults, comment);
 }
-
-// Entries are immutable, so a keystroke parses only the entry that it replaced.
-const evaluationsByEntry = new WeakMap();
-const stoppedEvaluationsByEntry = new WeakMap();
 
 function evaluateEntry(line, entry, decimalSeparator) {
   if (!evaluationsByEntry.has(entry)) {
