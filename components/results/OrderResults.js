@@ -11,6 +11,9 @@ import LabReportCard from "./LabReportCard";
 import RevisionPicker from "./RevisionPicker";
 import SporeComparisonSection from "./SporeComparisonSection";
 
+// A sample with several findings is a tall row, so few of them fill the screen.
+const FIRST_PAGE_SAMPLE_COUNT = 12;
+
 function RevisionResults({ order, onExport }) {
   const [revision, setRevision] = useState(order.revision);
   const { summary, samples, isLoading, isComplete } = useInterpretedOrder(order, revision);
@@ -48,6 +51,7 @@ function RevisionResults({ order, onExport }) {
       />
       <PagedListCard
         rows={samples}
+        firstPageSize={FIRST_PAGE_SAMPLE_COUNT}
         renderRow={(sample) => (
           <InterpretedSampleRow
             key={sample.line.sampleId}

@@ -3,12 +3,11 @@ import { useState } from "react";
 import Button from "./Button";
 import ListCard from "./ListCard";
 
-const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 50;
 
 /** A long list inside a scrolling screen, where it cannot be virtualized. `renderRow` sets keys. */
-export default function PagedListCard({ rows, renderRow }) {
-  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
+export default function PagedListCard({ rows, renderRow, firstPageSize = 20 }) {
+  const [visibleCount, setVisibleCount] = useState(firstPageSize);
   const hiddenCount = rows.length - visibleCount;
   return (
     <ListCard>
