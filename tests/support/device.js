@@ -162,7 +162,7 @@ export async function createTestDevice({
       openDevices.delete(device);
       appProcess.terminate();
       await deleteApp(appProcess.clients.app);
-      await proxy.close();
+      proxy.close();
     },
   };
   openDevices.add(device);

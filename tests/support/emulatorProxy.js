@@ -3,6 +3,7 @@ import http2 from "node:http2";
 import net from "node:net";
 import { EMULATOR_PORTS, LOOPBACK_HOST } from "../../dev/emulatorSettings";
 import { createListenFrameFilter } from "./listenFrames";
+import { forwardListenRequests } from "./listenTargets";
 
 const GRPC_HEADERS = { ":status": 200, "content-type": "application/grpc" };
 const UNAVAILABLE_TRAILERS = { "grpc-status": 14, "grpc-message": "The test device is offline" };
@@ -17,12 +18,25 @@ function forwardConnection(socket, port) {
   return () => socket.destroy();
 }
 
+/** Forwards the requests of a call that is not Listen, and returns a function that ends it. */
+function forwardRequests(stream, upstream) {
+  stream.pipe(upstream);
+  return function endCall() {
+    stream.unpipe(upstream).resume();
+    upstream.end();
+  };
+}
+
 /** Forwards one gRPC call over `session`, and returns a function that interrupts it. */
 function forwardGrpcCall(stream, headers, session) {
   const upstream = session.request(headers);
   const isListenCall = headers[":path"].endsWith("/Listen");
   const responses = isListenCall ? upstream.pipe(createListenFrameFilter(interruptCall)) : upstream;
+  const endUpstreamCall = isListenCall
+    ? forwardListenRequests(stream, upstream)
+    : forwardRequests(stream, upstream);
   let trailers = UNAVAILABLE_TRAILERS;
+  let isInterrupted = false;
 
   function storeStatus({ "grpc-status": status, "grpc-message": message = "" }) {
     if (status !== undefined) {
@@ -30,13 +44,14 @@ function forwardGrpcCall(stream, headers, session) {
     }
   }
 
-  // The upstream call is ended, not cancelled: in the emulator, a cancelled Listen call can make
-  // another client's commit fail.
   function interruptCall() {
+    if (isInterrupted) {
+      return;
+    }
+    isInterrupted = true;
     responses.unpipe(stream);
     upstream.unpipe().resume();
-    stream.unpipe(upstream).resume();
-    upstream.end();
+    endUpstreamCall();
     stream.end();
   }
 
@@ -48,7 +63,9 @@ function forwardGrpcCall(stream, headers, session) {
   stream.on("close", interruptCall);
   stream.on("wantTrailers", () => stream.sendTrailers(trailers));
   stream.respond(GRPC_HEADERS, { waitForTrailers: true });
-  stream.pipe(upstream);
+  if (isListenCall) {
+    stream.on("end", interruptCall);
+  }
   responses.pipe(stream);
   return interruptCall;
 }
@@ -117,10 +134,12 @@ export async function startEmulatorProxy() {
       }
     },
 
-    async close() {
+    close() {
       servers.forEach((server) => server.close());
       sockets.forEach((socket) => socket.destroy());
-      await new Promise((resolve) => firestoreSession.close(resolve));
+      // The session stays open until its Listen calls have ended.
+      firestoreSession.unref();
+      firestoreSession.close();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { Transform } from "node:stream";
 
 // A gRPC frame is a compression flag, a 4-byte length and one protobuf message.
-const HEADER_BYTE_COUNT = 5;
+export const HEADER_BYTE_COUNT = 5;
 const MAX_MESSAGE_BYTE_COUNT = 4 * 1024 * 1024;
 // The tags of the five fields of ListenResponse, of which a message has exactly one.
 const LISTEN_RESPONSE_TAGS = [0x12, 0x1a, 0x22, 0x2a, 0x32];
