@@ -113,7 +113,28 @@ async function loadChildren(database, table, parents) {
   return groups.flat();
 }
 
-/** A device shows the server's rows, except those whose rejected change it keeps. */
+/** Returns `rowsByTable` with the claims of `orders`, which are queued behind a rejected edit. */
+function applyClaims(rowsByTable, orders) {
+  function applyOrderCount(inspection) {
+    const orderCount = orders.filter((order) => order.inspectionId === inspection.id).length;
+    const activeOrderCount = (inspection.activeOrderCount ?? 0) + orderCount;
+    return orderCount > 0 ? { ...inspection, activeOrderCount } : inspection;
+  }
+
+  const claimsBySampleId = new Map(
+    orders.flatMap(({ id: orderId, sampleLines }) =>
+      sampleLines.map(({ sampleId, analysisCode }) => [sampleId, { orderId, analysisCode }]),
+    ),
+  );
+  return {
+    inspections: rowsByTable.inspections.map(applyOrderCount),
+    samples: rowsByTable.samples.map((sample) =>
+      sample.orderId ? sample : { ...sample, ...claimsBySampleId.get(sample.id) },
+    ),
+  };
+}
+
+/** A device shows the server's rows, except for its rejected changes and the orders they block. */
 export async function checkConvergence(client, server) {
   const { database } = client;
   const rejectedRowIds = client
@@ -134,7 +155,11 @@ export async function checkConvergence(client, server) {
     );
     deviceRowsByTable.notifications = await database.loadRows("notifications");
   }
-  const serverRowsByTable = { ...server, ...getLiveRows(server) };
+  const blockedOrders = client
+    .getUnsentWork()
+    .items.filter((item) => item.name === "submitOrder" && !item.isFailed)
+    .map((item) => item.payload.order);
+  const serverRowsByTable = { ...server, ...applyClaims(getLiveRows(server), blockedOrders) };
   const isCompared = (row) => !rejectedRowIds.includes(row.id);
   for (const [table, rows] of Object.entries(deviceRowsByTable)) {
     expectSameRows(rows.filter(isCompared), serverRowsByTable[table].filter(isCompared));
