@@ -11,7 +11,7 @@ export default function AnswerRow({ section, row, onPress }) {
   const styles = useStyles();
   const { title, reading, details } = summarizeRow(section, row);
   const readingText = reading && (
-    <AppText variant="strong" isTabular>
+    <AppText variant="label" isTabular>
       {reading}
     </AppText>
   );
