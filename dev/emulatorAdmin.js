@@ -7,9 +7,9 @@ import {
   getDocs,
   getFirestore,
   query,
+  runTransaction,
   serverTimestamp,
   where,
-  writeBatch,
 } from "firebase/firestore/lite";
 import chunk from "lodash/chunk";
 
@@ -65,11 +65,13 @@ export async function createAuthUser(email, password) {
 /** Replaces the document of each row, bypassing the rules. `getSyncedAt(row)` may return a Date. */
 export async function writeRows(table, rows, getSyncedAt = serverTimestamp) {
   for (const rowGroup of chunk(rows, ROWS_PER_BATCH)) {
-    const batch = writeBatch(firestore);
-    for (const row of rowGroup) {
-      batch.set(doc(firestore, table, row.id), { ...row, syncedAt: getSyncedAt(row) });
-    }
-    await batch.commit();
+    // A function's transaction can hold a lock in the emulator. A batch would abort on that
+    // contention, whereas the SDK repeats a transaction.
+    await runTransaction(firestore, async (transaction) => {
+      for (const row of rowGroup) {
+        transaction.set(doc(firestore, table, row.id), { ...row, syncedAt: getSyncedAt(row) });
+      }
+    });
   }
 }
 
