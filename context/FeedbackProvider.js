@@ -1,18 +1,44 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { AppError, getUserMessage } from "../domain/errors";
 import { waitForNextFrame } from "../utils/waitForNextFrame";
-import { FeedbackContext, FeedbackStateContext } from "./FeedbackContext";
+import { FeedbackContext, FeedbackStateContext, IsConfirmingContext } from "./FeedbackContext";
 import { useServices } from "./ServicesContext";
 
 const SUCCESS_TOAST_DURATION_MS = 2500;
 const ERROR_TOAST_DURATION_MS = 7000;
 
+function useConfirmation() {
+  const [confirmation, setConfirmation] = useState(null);
+  const [pendingCount, setPendingCount] = useState(0);
+  const resolveAnswerRef = useRef(null);
+
+  const confirmAction = useCallback(async (options) => {
+    Keyboard.dismiss();
+    // This dialog replaces an open one, whose caller would otherwise wait forever.
+    resolveAnswerRef.current?.(false);
+    setPendingCount((count) => count + 1);
+    const isConfirmed = await new Promise((resolve) => {
+      function handleAnswer(answer) {
+        setConfirmation(null);
+        resolve(answer);
+      }
+      resolveAnswerRef.current = resolve;
+      setConfirmation({ ...options, onAnswer: handleAnswer });
+    });
+    await waitForNextFrame();
+    setPendingCount((count) => count - 1);
+    return isConfirmed;
+  }, []);
+
+  return { confirmation, isConfirming: pendingCount > 0, confirmAction };
+}
+
 export default function FeedbackProvider({ children }) {
   const { haptics, reportError } = useServices();
   const [toast, setToast] = useState(null);
-  const [confirmation, setConfirmation] = useState(null);
+  const { confirmation, isConfirming, confirmAction } = useConfirmation();
   const [hostIds, setHostIds] = useState([]);
 
   useEffect(() => {
@@ -38,19 +64,9 @@ export default function FeedbackProvider({ children }) {
         const message = getUserMessage(error);
         setToast({ tone: "danger", message, durationMs: ERROR_TOAST_DURATION_MS });
       },
-      confirmAction(options) {
-        Keyboard.dismiss();
-        return new Promise((resolve) => {
-          async function handleAnswer(isConfirmed) {
-            setConfirmation(null);
-            await waitForNextFrame();
-            resolve(isConfirmed);
-          }
-          setConfirmation({ ...options, onAnswer: handleAnswer });
-        });
-      },
+      confirmAction,
     }),
-    [haptics, reportError],
+    [haptics, reportError, confirmAction],
   );
 
   const registerHost = useCallback((hostId) => {
@@ -65,7 +81,9 @@ export default function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <FeedbackStateContext value={state}>{children}</FeedbackStateContext>
+      <FeedbackStateContext value={state}>
+        <IsConfirmingContext value={isConfirming}>{children}</IsConfirmingContext>
+      </FeedbackStateContext>
     </FeedbackContext>
   );
 }

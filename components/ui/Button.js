@@ -1,5 +1,7 @@
+import { useContext } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 
+import { IsConfirmingContext } from "../../context/FeedbackContext";
 import { useGuardedAction } from "../../hooks/useGuardedAction";
 import {
   BUTTON_HEIGHT,
@@ -28,7 +30,8 @@ let lastTouchTime = -Infinity;
 
 /**
  * `variant` is a key of TEXT_COLORS. `onPress` takes no arguments. While its promise is pending the
- * button shows a spinner and ignores presses; a rejection is shown as a toast.
+ * button ignores presses and, unless a confirmation is open, shows a spinner. A rejection is shown
+ * as a toast.
  */
 export default function Button({
   title,
@@ -44,7 +47,8 @@ export default function Button({
   const theme = useTheme();
   const styles = useStyles();
   const { runAction, isRunning } = useGuardedAction(onPress);
-  const isBusy = isLoading || isRunning;
+  const isConfirming = useContext(IsConfirmingContext);
+  const isBusy = (isLoading || isRunning) && !isConfirming;
   const textColor = TEXT_COLORS[variant];
 
   // A local save settles between the two touches of a double tap, so the time is checked as well.
