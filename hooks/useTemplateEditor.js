@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 
 import { useFeedback } from "../context/FeedbackContext";
 import { useServices } from "../context/ServicesContext";
 import { AppError } from "../domain/errors";
 import { formatTemplateSource } from "../domain/forms/templateSource";
+import { useCloseEditor } from "./useCloseEditor";
 import { useTemplateDraft } from "./useTemplates";
 
 function assertPublishable({ template, errors }, publishedSource) {
@@ -24,9 +24,9 @@ function assertPublishable({ template, errors }, publishedSource) {
 
 /** The JSON text being edited and its actions. */
 export function useTemplateEditor(latestTemplate) {
-  const navigation = useNavigation();
+  const closeEditor = useCloseEditor(false);
   const { callFunction } = useServices();
-  const { confirmAction, showSuccess } = useFeedback();
+  const { confirmAction } = useFeedback();
   const { specialty } = latestTemplate;
   const { draft, saveDraft, clearDraft } = useTemplateDraft(specialty);
   const publishedSource = useMemo(() => formatTemplateSource(latestTemplate), [latestTemplate]);
@@ -56,8 +56,7 @@ export function useTemplateEditor(latestTemplate) {
     if (isConfirmed) {
       await callFunction("publishTemplate", { specialty, version, ...parsedSource.template });
       await clearDraft();
-      showSuccess(`Version ${version} published`);
-      navigation.goBack();
+      closeEditor(`Version ${version} published`);
     }
   }
 

@@ -13,7 +13,12 @@ import ResultValueFields from "./ResultValueFields";
 function FindingEditor({ line, input, inputIndex, error, hasAutoFocus, onChangeInput, onRemove }) {
   const { sampleId, method } = line;
   const [isFocused, setIsFocused] = useState(false);
-  const [hasLayerField] = useState(isBulkAsbestosMethod(method) || input.layer !== "");
+  // Latched, so that clearing the text does not unmount the focused field.
+  const [hasLayerField, setHasLayerField] = useState(isBulkAsbestosMethod(method));
+  if (!hasLayerField && input.layer !== "") {
+    setHasLayerField(true);
+  }
+
   const name = `finding ${inputIndex + 1}`;
   const visibleError = isFocused || input.text === "" ? null : error;
   const handleChange = (changes) => onChangeInput(sampleId, inputIndex, changes);

@@ -153,6 +153,23 @@ test("the exported starter file imports once it is filled in", async () => {
   expect(await screen.findByLabelText(FIRST_RESULT)).toHaveDisplayValue("4.9");
 });
 
+test("an imported layer stays editable when the finding above it is removed", async () => {
+  const { device } = await openResultEntry([FLOOR_WIPE]);
+  const content =
+    "Sample ID,Result,Unit,Layer\n270108-A301-01,7.2,ug/ft2,\n270108-A301-01,3,ug/ft2,Top coat";
+  device.documentPicker.setNextFile({ name: "results.csv", content });
+  await pressText("Import CSV");
+  await pressText("Choose a CSV file");
+  await pressText("Import 1 sample");
+  await pressText("01 · Room 101");
+
+  await pressButton("Remove finding 1");
+  await pressButton("Remove");
+  await waitFor(() => expect(screen.queryByText("Finding 2")).toBeNull());
+
+  expect(screen.getByLabelText("Layer for finding 1")).toHaveDisplayValue("Top coat");
+});
+
 test("the CSV preview numbers each problem row and changes nothing", async () => {
   const { device } = await openResultEntry([FLOOR_WIPE, FLOOR_WIPE]);
   const content =

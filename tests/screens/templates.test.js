@@ -5,7 +5,7 @@ import { buildField } from "../support/factories/templates";
 import { seedInspection, waitForServerInspection } from "../support/formScreens";
 import { pressButton, pressOption, typeText } from "../support/interactions";
 import { callAs, createTestOrganization, findRows } from "../support/organization";
-import { navigateTo, renderApp, restartApp } from "../support/renderApp";
+import { getCurrentRoute, navigateTo, renderApp, restartApp } from "../support/renderApp";
 
 const MOLD_EDITOR = { route: "TemplateEditor", params: { specialty: "mold" } };
 const PERMIT_FIELD = buildField("permit", { label: "Permit number", required: true });
@@ -77,6 +77,15 @@ test("publishing stores version 2", async () => {
   expect(await findRows("templates", { orgId: admin.member.orgId })).toMatchObject([
     { specialty: "mold", version: 2, fields: [PERMIT_FIELD] },
   ]);
+});
+
+test("a screen opened while publishing stays open when publishing finishes", async () => {
+  await publishPermitTemplate();
+
+  await navigateTo("Labs");
+  await screen.findByText("Version 2 published");
+
+  expect(getCurrentRoute().name).toBe("Labs");
 });
 
 test("an inspection begun on version 1 completes on it after version 2 is published", async () => {
