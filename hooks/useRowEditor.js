@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import { useFeedback } from "../context/FeedbackContext";
 import { useServices } from "../context/ServicesContext";
-import { formatInlineLabel } from "../domain/forms/formatAnswer";
 import { buildNextRow } from "../domain/forms/rows";
 import { useCloseEditor } from "./useCloseEditor";
 import { useDraft } from "./useDraft";
@@ -21,7 +20,7 @@ export function useRowEditor({ answerRows, initialRow, rowDraft }) {
   const { section, rows, outerStates, saveRow, deleteRow } = answerRows;
   const { draft, saveDraft, clearDraft } = rowDraft;
   const { createId } = useServices();
-  const { showSuccess, confirmAction } = useFeedback();
+  const { showSuccess } = useFeedback();
   const [isRestored, setIsRestored] = useState(Boolean(draft));
   const [isDirty, setIsDirty] = useState(isRestored);
   const closeEditor = useCloseEditor(isDirty, { onDiscard: clearDraft });
@@ -69,17 +68,9 @@ export function useRowEditor({ answerRows, initialRow, rowDraft }) {
   }
 
   async function deleteStoredRow() {
-    const isConfirmed = await confirmAction({
-      title: `Delete ${formatInlineLabel(title)}?`,
-      message: `It will be removed from ${section.title}, and later entries move up one number.`,
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteRow(form.rowId);
-      await clearDraft();
-      closeEditor(`${title} deleted`);
-    }
+    await deleteRow(form.rowId);
+    await clearDraft();
+    closeEditor(`${title} deleted`);
   }
 
   return {

@@ -5,6 +5,7 @@ import { useServices } from "../context/ServicesContext";
 import { AppError } from "../domain/errors";
 import { formatTemplateSource } from "../domain/forms/templateSource";
 import { useCloseEditor } from "./useCloseEditor";
+import { useConfirmedAction } from "./useConfirmedAction";
 import { useTemplateDraft } from "./useTemplates";
 
 function assertPublishable({ template, errors }, publishedSource) {
@@ -32,17 +33,13 @@ export function useTemplateEditor(latestTemplate) {
   const publishedSource = useMemo(() => formatTemplateSource(latestTemplate), [latestTemplate]);
   const baseVersion = draft?.baseVersion ?? latestTemplate.version;
 
-  async function discardDraft() {
-    const isConfirmed = await confirmAction({
-      title: "Discard this draft?",
-      message: `Your changes are removed and the editor returns to version ${latestTemplate.version}.`,
-      confirmTitle: "Discard",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await clearDraft();
-    }
-  }
+  const discardDraft = useConfirmedAction({
+    title: "Discard this draft?",
+    message: `Your changes are removed and the editor returns to version ${latestTemplate.version}.`,
+    confirmTitle: "Discard",
+    isDestructive: true,
+    onConfirm: clearDraft,
+  });
 
   /** Bypasses the outbox, because only the server knows whether the version number is free. */
   async function publishDraft(parsedSource) {

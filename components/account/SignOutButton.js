@@ -1,5 +1,5 @@
-import { useFeedback } from "../../context/FeedbackContext";
 import { useSession } from "../../context/SessionContext";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useUnsentCount } from "../../hooks/useSyncStatus";
 import { formatCount } from "../../utils/format";
 import Button from "../ui/Button";
@@ -17,20 +17,15 @@ function describeSignOut(unsentCount, email) {
 
 /** Signs a member out after a confirmation that counts their unsent work. */
 export default function SignOutButton() {
-  const { confirmAction } = useFeedback();
   const { user, signOut } = useSession();
   const unsentCount = useUnsentCount();
 
-  async function handlePress() {
-    const isConfirmed = await confirmAction({
-      ...describeSignOut(unsentCount, user.email),
-      confirmTitle: "Sign out",
-      cancelTitle: "Stay signed in",
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
+  const handlePress = useConfirmedAction({
+    ...describeSignOut(unsentCount, user.email),
+    confirmTitle: "Sign out",
+    cancelTitle: "Stay signed in",
+    onConfirm: signOut,
+  });
 
   return (
     <Button title="Sign out" icon="log-out-outline" variant="secondary" onPress={handlePress} />

@@ -1,4 +1,5 @@
 import { ROLE_LABELS } from "../../domain/accounts";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useLab } from "../../hooks/useLabs";
 import { formatShortDate } from "../../utils/format";
 import Button from "../ui/Button";
@@ -6,6 +7,14 @@ import ListRow from "../ui/ListRow";
 
 export default function InviteRow({ invite, now, onRevoke }) {
   const { lab } = useLab(invite.labId);
+  const handleRevoke = useConfirmedAction({
+    title: `Revoke the invite for ${invite.inviteeName}?`,
+    message: "Their code stops working. You can invite them again.",
+    confirmTitle: "Revoke invite",
+    isDestructive: true,
+    onConfirm: () => onRevoke(invite),
+    successMessage: "Invite revoked",
+  });
   return (
     <ListRow
       icon="ticket-outline"
@@ -17,7 +26,7 @@ export default function InviteRow({ invite, now, onRevoke }) {
           title="Revoke"
           label={`Revoke the invite for ${invite.inviteeName}`}
           variant="link"
-          onPress={() => onRevoke(invite)}
+          onPress={handleRevoke}
         />
       }
     />

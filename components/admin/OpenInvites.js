@@ -1,4 +1,3 @@
-import { useFeedback } from "../../context/FeedbackContext";
 import { useInviteActions, useInvites } from "../../hooks/useInvites";
 import { useNow } from "../../hooks/useNow";
 import Banner from "../ui/Banner";
@@ -9,21 +8,11 @@ import InviteRow from "./InviteRow";
 /** Lists the invites that can still be redeemed. Renders nothing when there are none. */
 export default function OpenInvites() {
   const now = useNow();
-  const { confirmAction, showSuccess } = useFeedback();
   const { invites, error, reloadInvites } = useInvites();
   const { revokeInvite } = useInviteActions();
 
-  async function handleRevoke(invite) {
-    const isConfirmed = await confirmAction({
-      title: `Revoke the invite for ${invite.inviteeName}?`,
-      message: "Their code stops working. You can invite them again.",
-      confirmTitle: "Revoke invite",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await revokeInvite(invite.id).finally(reloadInvites);
-      showSuccess("Invite revoked");
-    }
+  function handleRevoke(invite) {
+    return revokeInvite(invite.id).finally(reloadInvites);
   }
 
   if (error) {

@@ -13,15 +13,34 @@ import { useHomogeneousAreaActions } from "../../hooks/useHomogeneousAreas";
 import RestoredDraftBanner from "../samples/RestoredDraftBanner";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
+import DeleteButton from "../ui/DeleteButton";
 import Screen from "../ui/Screen";
 import AreaFields from "./AreaFields";
+
+function DeleteAreaButton({ area }) {
+  const navigation = useNavigation();
+  const { deleteArea } = useHomogeneousAreaActions();
+
+  function handleDelete() {
+    navigation.goBack();
+    return deleteArea(area);
+  }
+
+  return (
+    <DeleteButton
+      noun="area"
+      message={`${area.code} (${area.description}) will be removed for everyone. Its samples stay in the inspection.`}
+      onDelete={handleDelete}
+    />
+  );
+}
 
 /** Edits `storedArea`, or a new area without one. */
 export default function AreaForm({ inspectionId, siteName, storedArea, areas, childDrafts }) {
   const navigation = useNavigation();
   const { decimalSeparator } = useServices();
-  const { confirmAction, showSuccess } = useFeedback();
-  const { saveArea, deleteArea } = useHomogeneousAreaActions();
+  const { showSuccess } = useFeedback();
+  const { saveArea } = useHomogeneousAreaActions();
 
   function handleSaved(savedArea, { shouldSample } = {}) {
     showSuccess(`${savedArea.code} saved`);
@@ -47,20 +66,6 @@ export default function AreaForm({ inspectionId, siteName, storedArea, areas, ch
   });
   const area = parseAreaValues(form.values, decimalSeparator);
 
-  async function handleDelete() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this area?",
-      message: `${storedArea.code} (${storedArea.description}) will be removed for everyone. Its samples stay in the inspection.`,
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.goBack();
-      await deleteArea(storedArea);
-      showSuccess("Area deleted");
-    }
-  }
-
   return (
     <Screen
       isEditor
@@ -83,9 +88,7 @@ export default function AreaForm({ inspectionId, siteName, storedArea, areas, ch
     >
       <RestoredDraftBanner form={form} code={area.code} />
       <AreaFields form={form} area={area} />
-      {storedArea && (
-        <Button title="Delete area" variant="danger" icon="trash-outline" onPress={handleDelete} />
-      )}
+      {storedArea && <DeleteAreaButton area={storedArea} />}
     </Screen>
   );
 }

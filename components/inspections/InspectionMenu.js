@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useFeedback } from "../../context/FeedbackContext";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import {
   useInspection,
   useInspectionActions,
@@ -28,27 +29,29 @@ function useOwnerActions(inspection, siteName) {
   const navigation = useNavigation();
   const { sampleCount, photoCount } = useInspectionCounts(inspectionId);
   const { reopenInspection, assertInspectionDeletable, deleteInspection } = useInspectionActions();
-  const { confirmAction, showSuccess } = useFeedback();
+  const { showSuccess } = useFeedback();
 
   async function handleReopen() {
     await reopenInspection(inspectionId);
     showSuccess("Inspection reopened");
   }
 
-  async function handleDelete() {
-    assertInspectionDeletable(inspection);
-    const contents = describeContents({ sampleCount, photoCount });
-    const isConfirmed = await confirmAction({
-      title: "Delete this inspection?",
-      message: `${inspection.number} at ${siteName} will be removed for everyone, with ${contents}. This can't be undone.`,
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const contents = describeContents({ sampleCount, photoCount });
+  const confirmAndDelete = useConfirmedAction({
+    title: "Delete this inspection?",
+    message: `${inspection.number} at ${siteName} will be removed for everyone, with ${contents}. This can't be undone.`,
+    confirmTitle: "Delete",
+    isDestructive: true,
+    async onConfirm() {
       await deleteInspection(inspectionId);
-      showSuccess("Inspection deleted");
       navigation.goBack();
-    }
+    },
+    successMessage: "Inspection deleted",
+  });
+
+  function handleDelete() {
+    assertInspectionDeletable(inspection);
+    return confirmAndDelete();
   }
 
   const draftActions = [

@@ -1,24 +1,19 @@
 import { useCaptureQueue } from "../../context/CaptureQueueContext";
-import { useFeedback } from "../../context/FeedbackContext";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { formatCount } from "../../utils/format";
 import Banner from "../ui/Banner";
 
 export default function FailedCapturesBanner({ captures }) {
   const { discardCapture } = useCaptureQueue();
-  const { confirmAction } = useFeedback();
   const countText = formatCount(captures.length, "photo");
 
-  async function handleDiscard() {
-    const isConfirmed = await confirmAction({
-      title: `Discard ${countText}?`,
-      message: "A photo without its stamp exists only on this phone. This can't be undone.",
-      confirmTitle: "Discard",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await Promise.all(captures.map((capture) => discardCapture(capture.id)));
-    }
-  }
+  const handleDiscard = useConfirmedAction({
+    title: `Discard ${countText}?`,
+    message: "A photo without its stamp exists only on this phone. This can't be undone.",
+    confirmTitle: "Discard",
+    isDestructive: true,
+    onConfirm: () => Promise.all(captures.map((capture) => discardCapture(capture.id))),
+  });
 
   return (
     <Banner

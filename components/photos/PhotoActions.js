@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 
-import { useFeedback } from "../../context/FeedbackContext";
 import { useServices } from "../../context/ServicesContext";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { usePhotoActions } from "../../hooks/usePhotos";
 import { formatDateTime } from "../../utils/format";
 import IconButton from "../ui/IconButton";
@@ -9,7 +9,6 @@ import IconButton from "../ui/IconButton";
 /** The viewer's header buttons. `uri` is null until the photo is on the device. */
 export default function PhotoActions({ photo, uri, inspection, isOwner, onBeforeDelete }) {
   const { sharing } = useServices();
-  const { confirmAction, showSuccess } = useFeedback();
   const { deletePhoto } = usePhotoActions();
 
   function handleShare() {
@@ -17,19 +16,17 @@ export default function PhotoActions({ photo, uri, inspection, isOwner, onBefore
     return sharing.shareFile(uri, { mimeType: "image/jpeg", fileName });
   }
 
-  async function handleDelete() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this photo?",
-      message: `The photo taken ${formatDateTime(photo.takenAt)} will be removed for everyone. This can't be undone.`,
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const handleDelete = useConfirmedAction({
+    title: "Delete this photo?",
+    message: `The photo taken ${formatDateTime(photo.takenAt)} will be removed for everyone. This can't be undone.`,
+    confirmTitle: "Delete",
+    isDestructive: true,
+    onConfirm() {
       onBeforeDelete();
-      await deletePhoto(photo.id);
-      showSuccess("Photo deleted");
-    }
-  }
+      return deletePhoto(photo.id);
+    },
+    successMessage: "Photo deleted",
+  });
 
   return (
     <>

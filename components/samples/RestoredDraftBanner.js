@@ -1,21 +1,15 @@
-import { useFeedback } from "../../context/FeedbackContext";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import Banner from "../ui/Banner";
 
 /** Shown while `form`, a result of `useChildForm`, holds entries from an earlier visit. */
 export default function RestoredDraftBanner({ form, code }) {
-  const { confirmAction } = useFeedback();
-
-  async function handleDiscard() {
-    const isConfirmed = await confirmAction({
-      title: "Discard these entries?",
-      message: `What you entered for ${code} and didn't save will be removed.`,
-      confirmTitle: "Discard entries",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await form.discardDraft();
-    }
-  }
+  const handleDiscard = useConfirmedAction({
+    title: "Discard these entries?",
+    message: `What you entered for ${code} and didn't save will be removed.`,
+    confirmTitle: "Discard entries",
+    isDestructive: true,
+    onConfirm: form.discardDraft,
+  });
 
   if (!form.isRestored) {
     return null;

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useFeedback } from "../../context/FeedbackContext";
 import { useServices } from "../../context/ServicesContext";
 import { parseSampleValues } from "../../domain/samples/sampleForm";
 import { getSampleTitle, hasPump } from "../../domain/samples/types";
@@ -9,6 +8,7 @@ import { useSampleActions } from "../../hooks/useSamples";
 import SamplePhotos from "../photos/SamplePhotos";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
+import DeleteButton from "../ui/DeleteButton";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import PumpFields from "./PumpFields";
@@ -17,13 +17,29 @@ import SampleIdentityFields from "./SampleIdentityFields";
 import SampleNotesFields from "./SampleNotesFields";
 import SurfaceFields from "./SurfaceFields";
 
+function DeleteSampleButton({ sample }) {
+  const navigation = useNavigation();
+  const { deleteSample } = useSampleActions();
+
+  function handleDelete() {
+    navigation.goBack();
+    return deleteSample(sample);
+  }
+
+  return (
+    <DeleteButton
+      noun="sample"
+      message={`${sample.sampleCode} (${getSampleTitle(sample)}) will be removed for everyone. Its photos stay in the inspection.`}
+      onDelete={handleDelete}
+    />
+  );
+}
+
 /** Edits `storedSample`, or a new sample without one. The other props go to `useSampleForm`. */
 export default function SampleForm({ siteName, ...formOptions }) {
   const { inspection, storedSample, samples, areas } = formOptions;
   const navigation = useNavigation();
   const { decimalSeparator } = useServices();
-  const { confirmAction, showSuccess } = useFeedback();
-  const { deleteSample } = useSampleActions();
   const form = useSampleForm({ ...formOptions, onDone: navigation.goBack });
   const sample = parseSampleValues(form.values, decimalSeparator);
 
@@ -32,20 +48,6 @@ export default function SampleForm({ siteName, ...formOptions }) {
     await form.saveDraft();
     const { id: sampleId, sampleCode } = sample;
     navigation.navigate("Camera", { inspectionId: inspection.id, sampleId, sampleCode });
-  }
-
-  async function handleDelete() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this sample?",
-      message: `${storedSample.sampleCode} (${getSampleTitle(storedSample)}) will be removed for everyone. Its photos stay in the inspection.`,
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.goBack();
-      await deleteSample(storedSample);
-      showSuccess("Sample deleted");
-    }
   }
 
   return (
@@ -78,14 +80,7 @@ export default function SampleForm({ siteName, ...formOptions }) {
       <SurfaceFields form={form} sample={sample} />
       <SampleNotesFields form={form} samples={samples} />
       <SamplePhotos inspectionId={inspection.id} sampleId={sample.id} />
-      {storedSample && (
-        <Button
-          title="Delete sample"
-          variant="danger"
-          icon="trash-outline"
-          onPress={handleDelete}
-        />
-      )}
+      {storedSample && <DeleteSampleButton sample={storedSample} />}
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export default function ConflictRow({ entry }) {
       <EntryActions
         entry={entry}
         name={name}
-        getDiscardMessage={() => getDiscardMessage(entry, name, childCounts)}
+        discardMessage={getDiscardMessage(entry, name, childCounts)}
         actionTitle={texts.actionTitle}
         onAction={handleRestore}
       />

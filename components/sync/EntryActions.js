@@ -1,25 +1,20 @@
-import { useFeedback } from "../../context/FeedbackContext";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useUnsentWorkActions } from "../../hooks/useUnsentWork";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
 
 /** Discard, which asks first, beside the action that recovers the entry. */
-export default function EntryActions({ entry, name, getDiscardMessage, actionTitle, onAction }) {
-  const { confirmAction, showSuccess } = useFeedback();
+export default function EntryActions({ entry, name, discardMessage, actionTitle, onAction }) {
   const { discardEntry } = useUnsentWorkActions();
 
-  async function handleDiscard() {
-    const isConfirmed = await confirmAction({
-      title: "Discard this change?",
-      message: getDiscardMessage(),
-      confirmTitle: "Discard",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await discardEntry(entry);
-      showSuccess("Change discarded");
-    }
-  }
+  const handleDiscard = useConfirmedAction({
+    title: "Discard this change?",
+    message: discardMessage,
+    confirmTitle: "Discard",
+    isDestructive: true,
+    onConfirm: () => discardEntry(entry),
+    successMessage: "Change discarded",
+  });
 
   // The key resets the buttons' busy state when the list recycles this cell for another entry.
   return (

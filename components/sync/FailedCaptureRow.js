@@ -24,7 +24,7 @@ export default function FailedCaptureRow({ entry }) {
       <EntryActions
         entry={entry}
         name="Photo"
-        getDiscardMessage={() => DISCARD_MESSAGE}
+        discardMessage={DISCARD_MESSAGE}
         actionTitle="Retry"
         onAction={() => retryEntry(entry)}
       />

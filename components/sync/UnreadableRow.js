@@ -22,7 +22,7 @@ export default function UnreadableRow({ entry }) {
         <EntryActions
           entry={entry}
           name="unreadable change"
-          getDiscardMessage={() => DISCARD_MESSAGE}
+          discardMessage={DISCARD_MESSAGE}
           actionTitle="Retry"
           onAction={() => retryEntry(entry)}
         />

@@ -32,6 +32,7 @@ export default function UnsentRow({ entry }) {
       </RecordRow>
     );
   }
+  const childCounts = formatChildCounts(getUnsentChildren(record.rowId));
   return (
     <RecordRow record={record} name={name} label={label} tone="danger">
       <AppText variant="detail" weight="medium" color="danger">
@@ -40,9 +41,7 @@ export default function UnsentRow({ entry }) {
       <EntryActions
         entry={entry}
         name={name}
-        getDiscardMessage={() =>
-          getDiscardMessage(entry, name, formatChildCounts(getUnsentChildren(record.rowId)))
-        }
+        discardMessage={getDiscardMessage(entry, name, childCounts)}
         actionTitle="Retry"
         onAction={() => retryEntry(entry)}
       />

@@ -1,4 +1,5 @@
 import { formatInlineLabel } from "../../domain/forms/formatAnswer";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useRowEditor } from "../../hooks/useRowEditor";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
@@ -6,6 +7,19 @@ import ButtonRow from "../ui/ButtonRow";
 import IconButton from "../ui/IconButton";
 import Screen from "../ui/Screen";
 import AnswerFieldsCard from "./AnswerFieldsCard";
+
+function DeleteRowButton({ section, rowTitle, onDelete }) {
+  const label = `Delete ${formatInlineLabel(rowTitle)}`;
+  const handlePress = useConfirmedAction({
+    title: `${label}?`,
+    message: `It will be removed from ${section.title}, and later entries move up one number.`,
+    confirmTitle: "Delete",
+    isDestructive: true,
+    onConfirm: onDelete,
+  });
+
+  return <IconButton icon="trash-outline" label={label} onPress={handlePress} />;
+}
 
 /** The props are the options of `useRowEditor`. */
 export default function RowEditor({ answerRows, initialRow, rowDraft }) {
@@ -23,11 +37,7 @@ export default function RowEditor({ answerRows, initialRow, rowDraft }) {
       headerBadge={null}
       headerAction={
         isStored && (
-          <IconButton
-            icon="trash-outline"
-            label={`Delete ${formatInlineLabel(title)}`}
-            onPress={editor.deleteStoredRow}
-          />
+          <DeleteRowButton section={section} rowTitle={title} onDelete={editor.deleteStoredRow} />
         )
       }
       submitCount={form.submitCount}

@@ -6,10 +6,10 @@ import LabDetailFields from "../../../components/labs/LabDetailFields";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { parseAccreditations, validateLabAnalyses, validateLabDetails } from "../../../domain/labs";
 import { STARTER_ANALYSES } from "../../../domain/starterAnalyses";
 import { useCloseEditor } from "../../../hooks/useCloseEditor";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useForm } from "../../../hooks/useForm";
 import { useLab, useLabActions } from "../../../hooks/useLabs";
 
@@ -20,8 +20,21 @@ function parseDetails(values) {
   return { ...values, accreditations: parseAccreditations(values.accreditations) };
 }
 
+function ArchiveLabButton({ lab, onArchive }) {
+  const handlePress = useConfirmedAction({
+    title: `Archive ${lab.name}?`,
+    message:
+      "It won't be offered for new orders. Its open orders, results and staff stay as they are.",
+    confirmTitle: "Archive",
+    onConfirm: onArchive,
+  });
+
+  return (
+    <Button title="Archive lab" icon="archive-outline" variant="secondary" onPress={handlePress} />
+  );
+}
+
 function LabForm({ lab }) {
-  const { confirmAction } = useFeedback();
   const { saveLab } = useLabActions();
   // The analyses stay outside the form's values, so that a keystroke does not validate them all.
   const [editedAnalyses, setEditedAnalyses] = useState(null);
@@ -44,18 +57,6 @@ function LabForm({ lab }) {
   ) {
     await saveLab({ ...lab, ...parseDetails(values), analyses, isArchived });
     closeEditor(successMessage);
-  }
-
-  async function handleArchive() {
-    const isConfirmed = await confirmAction({
-      title: `Archive ${lab.name}?`,
-      message:
-        "It won't be offered for new orders. Its open orders, results and staff stay as they are.",
-      confirmTitle: "Archive",
-    });
-    if (isConfirmed) {
-      await form.submit({ isArchived: true, successMessage: "Lab archived" });
-    }
   }
 
   return (
@@ -81,11 +82,9 @@ function LabForm({ lab }) {
         onChange={setEditedAnalyses}
       />
       {lab && !lab.isArchived && (
-        <Button
-          title="Archive lab"
-          icon="archive-outline"
-          variant="secondary"
-          onPress={handleArchive}
+        <ArchiveLabButton
+          lab={lab}
+          onArchive={() => form.submit({ isArchived: true, successMessage: "Lab archived" })}
         />
       )}
     </AdminOnlyScreen>

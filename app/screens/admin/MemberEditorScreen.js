@@ -12,6 +12,7 @@ import { useSession } from "../../../context/SessionContext";
 import { validateMemberUpdate } from "../../../domain/accounts";
 import { INSPECTING_ROLES } from "../../../domain/roles";
 import { useCloseEditor } from "../../../hooks/useCloseEditor";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useForm } from "../../../hooks/useForm";
 import { useMember, useOrganizationActions } from "../../../hooks/useMembers";
 
@@ -46,18 +47,14 @@ function MemberForm({ member }) {
     }
   }
 
-  async function handleDeactivate() {
-    const isConfirmed = await confirmAction({
-      title: `Deactivate ${member.displayName}?`,
-      message:
-        "They lose access, and work they haven't synced can't be sent. Their records stay, and you can reactivate them.",
-      confirmTitle: "Deactivate",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveChanges({ isActive: false }, "Member deactivated");
-    }
-  }
+  const handleDeactivate = useConfirmedAction({
+    title: `Deactivate ${member.displayName}?`,
+    message:
+      "They lose access, and work they haven't synced can't be sent. Their records stay, and you can reactivate them.",
+    confirmTitle: "Deactivate",
+    isDestructive: true,
+    onConfirm: () => saveChanges({ isActive: false }, "Member deactivated"),
+  });
 
   return (
     <AdminOnlyScreen

@@ -6,9 +6,9 @@ import Card from "../../../components/ui/Card";
 import ListCard from "../../../components/ui/ListCard";
 import ListRow from "../../../components/ui/ListRow";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
 import { validateSignIn } from "../../../domain/accounts";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useForm } from "../../../hooks/useForm";
 import { useSubmitKey } from "../../../hooks/useSubmitKey";
 import { useUnsentCount } from "../../../hooks/useSyncStatus";
@@ -35,29 +35,47 @@ function UnsentWorkBanner({ canSync, onOpenSync }) {
   );
 }
 
+function DeletionSummary({ isMember }) {
+  return (
+    <ListCard>
+      <ListRow
+        icon="trash-outline"
+        tone="danger"
+        title="What's deleted"
+        subtitle={
+          isMember
+            ? "Your sign-in, any licenses and everything stored for you on this phone."
+            : "Your email and password."
+        }
+      />
+      {isMember && (
+        <ListRow
+          icon="business-outline"
+          title="What the organization keeps"
+          subtitle="The inspections, orders and results you worked on, with your name on them."
+        />
+      )}
+    </ListCard>
+  );
+}
+
 /** Also reached without a membership and while deactivated. */
 export default function DeleteAccountScreen({ navigation }) {
-  const { confirmAction, showSuccess } = useFeedback();
   const { status, user, account, deleteAccount } = useSession();
+  const handleSubmit = useConfirmedAction({
+    title: "Delete your account?",
+    message: `${user.email} will be deleted. This can't be undone.`,
+    confirmTitle: "Delete permanently",
+    isDestructive: true,
+    onConfirm: deleteAccount,
+    successMessage: "Account deleted",
+  });
   const form = useForm({
     initialValues: { email: user.email, password: "" },
     validate: validateSignIn,
     onSubmit: handleSubmit,
   });
   const submitKeyProps = useSubmitKey(form);
-
-  async function handleSubmit(credentials) {
-    const isConfirmed = await confirmAction({
-      title: "Delete your account?",
-      message: `${user.email} will be deleted. This can't be undone.`,
-      confirmTitle: "Delete permanently",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteAccount(credentials);
-      showSuccess("Account deleted");
-    }
-  }
 
   return (
     <Screen
@@ -79,25 +97,7 @@ export default function DeleteAccountScreen({ navigation }) {
           onOpenSync={() => navigation.navigate("SyncDetail")}
         />
       )}
-      <ListCard>
-        <ListRow
-          icon="trash-outline"
-          tone="danger"
-          title="What's deleted"
-          subtitle={
-            account
-              ? "Your sign-in, any licenses and everything stored for you on this phone."
-              : "Your email and password."
-          }
-        />
-        {account && (
-          <ListRow
-            icon="business-outline"
-            title="What the organization keeps"
-            subtitle="The inspections, orders and results you worked on, with your name on them."
-          />
-        )}
-      </ListCard>
+      <DeletionSummary isMember={Boolean(account)} />
       <Card>
         <PasswordField
           hint={`Confirms that you are ${user.email}.`}

@@ -7,6 +7,7 @@ import LoadingState from "../../../components/ui/LoadingState";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
 import { useFeedback } from "../../../context/FeedbackContext";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useNow } from "../../../hooks/useNow";
 import { useStorageSummary } from "../../../hooks/useStorageSummary";
 import { useSyncStatus } from "../../../hooks/useSyncStatus";
@@ -18,21 +19,19 @@ import {
 } from "../../../utils/format";
 
 function StorageSummary({ summary, onRemoveFiles }) {
-  const { confirmAction, showSuccess } = useFeedback();
+  const { showSuccess } = useFeedback();
   const { inspectionCount, fileCount, fileByteCount, removableFileCount, removableByteCount } =
     summary;
 
-  async function handleRemoveFiles() {
-    const isConfirmed = await confirmAction({
-      title: `Remove ${formatCount(removableFileCount, "uploaded file")} from this phone?`,
-      message: "The server keeps its copies. You'll need a connection to open them again.",
-      confirmTitle: "Remove from this phone",
-    });
-    if (isConfirmed) {
+  const handleRemoveFiles = useConfirmedAction({
+    title: `Remove ${formatCount(removableFileCount, "uploaded file")} from this phone?`,
+    message: "The server keeps its copies. You'll need a connection to open them again.",
+    confirmTitle: "Remove from this phone",
+    async onConfirm() {
       const { byteCount } = await onRemoveFiles();
       showSuccess(`${formatByteCount(byteCount)} freed`);
-    }
-  }
+    },
+  });
 
   return (
     <>

@@ -5,11 +5,11 @@ import SiteCard from "../../../components/sites/SiteCard";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
+import DeleteButton from "../../../components/ui/DeleteButton";
 import IconButton from "../../../components/ui/IconButton";
 import NoRecordsState from "../../../components/ui/NoRecordsState";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useSiteInspections } from "../../../hooks/useInspections";
 import { useSite, useSiteActions } from "../../../hooks/useSites";
 import { useSyncNow } from "../../../hooks/useSyncStatus";
@@ -17,24 +17,18 @@ import { useSyncNow } from "../../../hooks/useSyncStatus";
 function DeleteSiteButton({ site }) {
   const navigation = useNavigation();
   const { deleteSite } = useSiteActions();
-  const { confirmAction, showSuccess } = useFeedback();
 
   async function handleDelete() {
-    const isConfirmed = await confirmAction({
-      title: "Delete this site?",
-      message: `${site.name} and its notes will be removed for everyone in your organization.`,
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteSite(site.id);
-      showSuccess("Site deleted");
-      navigation.goBack();
-    }
+    await deleteSite(site.id);
+    navigation.goBack();
   }
 
   return (
-    <Button title="Delete site" variant="danger" icon="trash-outline" onPress={handleDelete} />
+    <DeleteButton
+      noun="site"
+      message={`${site.name} and its notes will be removed for everyone in your organization.`}
+      onDelete={handleDelete}
+    />
   );
 }
 
