@@ -6,24 +6,9 @@ import { hasErrors } from "../domain/validation";
 import { NEW_ROW_KEY } from "./useChildDrafts";
 import { useForm } from "./useForm";
 
-/**
- * `useForm` for the row `rowId` of `rows`, or for a new row that starts with `suggestFields()`.
- * Every entry stays in `childDrafts`, a loaded result of `useChildDrafts`, until it is saved.
- * `buildValues(row)` returns form values. A submit calls `saveValues(values)` and then
- * `onSaved(row, submitOptions)`.
- */
-export function useChildForm({
-  childDrafts,
-  rows,
-  rowId,
-  suggestFields,
-  buildValues,
-  validate,
-  saveValues,
-  onSaved,
-}) {
+/** Tracks which row is being edited, and the values that it had before the user's changes. */
+function useEditedRow({ rows, rowId, drafts, suggestFields, buildValues }) {
   const { createId } = useServices();
-  const { drafts, setRowDraft } = childDrafts;
 
   function findStoredValues(id) {
     const row = rows.find((candidate) => candidate.id === id);
@@ -52,6 +37,37 @@ export function useChildForm({
     setIsRestored(false);
   }
 
+  return {
+    rowKey,
+    storedValues,
+    initialValues,
+    isRestored,
+    getUnsavedValues,
+    markUnedited,
+    buildNewValues,
+  };
+}
+
+/**
+ * `useForm` for the row `rowId` of `rows`, or for a new row that starts with `suggestFields()`.
+ * Every entry stays in `childDrafts`, a loaded result of `useChildDrafts`, until it is saved.
+ * `buildValues(row)` returns form values. A submit calls `saveValues(values)` and then
+ * `onSaved(row, submitOptions)`.
+ */
+export function useChildForm({
+  childDrafts,
+  rows,
+  rowId,
+  suggestFields,
+  buildValues,
+  validate,
+  saveValues,
+  onSaved,
+}) {
+  const { drafts, setRowDraft } = childDrafts;
+  const editedRow = useEditedRow({ rows, rowId, drafts, suggestFields, buildValues });
+  const { rowKey, storedValues, getUnsavedValues, markUnedited, buildNewValues } = editedRow;
+
   async function saveRow(values) {
     const row = await saveValues({ ...storedValues, ...getUnsavedValues(values) });
     markUnedited(values);
@@ -60,7 +76,7 @@ export function useChildForm({
   }
 
   const form = useForm({
-    initialValues,
+    initialValues: editedRow.initialValues,
     validate,
     onSubmit: async (values, submitOptions) => onSaved(await saveRow(values), submitOptions),
     onChange: (values) => setRowDraft(rowKey, getUnsavedValues(values)),
@@ -73,7 +89,7 @@ export function useChildForm({
 
   return {
     ...form,
-    isRestored,
+    isRestored: editedRow.isRestored,
     unsavedValues: getUnsavedValues(form.values),
     startNewRow: (fields) => resetValues(buildNewValues(fields)),
     saveDraft: () => setRowDraft(rowKey, getUnsavedValues(form.values)),

@@ -7,34 +7,45 @@ import { AppError } from "../domain/errors";
 import { createMediaLocator } from "../exports/mediaLocator";
 import { formatCount } from "../utils/format";
 
+function describeIncompleteFile({ missingFileCount }) {
+  return {
+    title: `${formatCount(missingFileCount, "file isn't", "files aren't")} on this phone`,
+    message:
+      "Photos, signatures and lab reports from other devices need a connection. If you continue, each missing one is marked as missing.",
+    confirmTitle: "Continue",
+  };
+}
+
+/** Once `signal` is aborted, the context's `reportProgress` throws a "cancelled" error. */
+function createExportContext({ services, account, signal, onProgress }) {
+  function reportProgress(label, fraction) {
+    if (signal.aborted) {
+      throw new AppError("The export was cancelled", { code: "cancelled" });
+    }
+    onProgress({ label, fraction });
+  }
+
+  const findMediaUri = createMediaLocator({
+    files: services.files,
+    mediaStore: account.mediaStore,
+    uid: account.database.uid,
+  });
+  return { ...services, findMediaUri, reportProgress };
+}
+
 /**
  * Runs one export at a time. `createFile(context)` takes an ExportContext and resolves to an
  * ExportedFile. `progress` is `{ label, fraction }` while it runs, and leaving the screen cancels it.
  */
 export function useExport() {
   const services = useServices();
-  const { files, printer, sharing } = services;
-  const { account, member } = useSession();
+  const { printer, sharing } = services;
+  const { account } = useSession();
   const { confirmAction } = useFeedback();
   const [progress, setProgress] = useState(null);
   const controllerRef = useRef(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
-
-  function createContext(signal) {
-    function reportProgress(label, fraction) {
-      if (signal.aborted) {
-        throw new AppError("The export was cancelled", { code: "cancelled" });
-      }
-      setProgress({ label, fraction });
-    }
-    const findMediaUri = createMediaLocator({
-      files,
-      mediaStore: account.mediaStore,
-      uid: member.id,
-    });
-    return { ...services, findMediaUri, reportProgress };
-  }
 
   /** Resolves to null when the export is cancelled. */
   async function createCancellableFile(createFile) {
@@ -42,7 +53,8 @@ export function useExport() {
     const { signal } = controllerRef.current;
     setProgress({ label: "Getting ready", fraction: 0 });
     try {
-      const file = await createFile(createContext(signal));
+      const context = createExportContext({ services, account, signal, onProgress: setProgress });
+      const file = await createFile(context);
       return signal.aborted ? null : file;
     } catch (error) {
       if (error.code === "cancelled") {
@@ -55,21 +67,15 @@ export function useExport() {
     }
   }
 
-  function confirmIncompleteFile({ missingFileCount }) {
-    return confirmAction({
-      title: `${formatCount(missingFileCount, "file isn't", "files aren't")} on this phone`,
-      message:
-        "Photos, signatures and lab reports from other devices need a connection. If you continue, each missing one is marked as missing.",
-      confirmTitle: "Continue",
-    });
-  }
-
   async function runExport(createFile, deliverFile) {
     if (controllerRef.current) {
       return;
     }
     const file = await createCancellableFile(createFile);
-    if (file && (file.missingFileCount === 0 || (await confirmIncompleteFile(file)))) {
+    if (file === null) {
+      return;
+    }
+    if (file.missingFileCount === 0 || (await confirmAction(describeIncompleteFile(file)))) {
       await deliverFile(file);
     }
   }

@@ -1,9 +1,9 @@
-import { useCallback, useEffect } from "react";
+import { useCallback } from "react";
 
 import { useSession } from "../context/SessionContext";
 import { loadInspectionRecord } from "../database/inspectionRecord";
 import { useDatabase } from "./useDatabase";
-import { useLazyQuery } from "./useLazyQuery";
+import { useQuery } from "./useQuery";
 import { useSyncStatus } from "./useSyncStatus";
 
 /** Returns a function that resolves to the current InspectionRecord. */
@@ -20,11 +20,6 @@ export function useInspectionRecordLoader(inspectionId) {
 export function useInspectionRecord(inspectionId) {
   const loadRecord = useInspectionRecordLoader(inspectionId);
   const { lastSyncAt } = useSyncStatus();
-  const { value, error, reloadValue } = useLazyQuery(loadRecord);
-
-  useEffect(() => {
-    reloadValue();
-  }, [reloadValue, lastSyncAt]);
-
+  const { value, error, reloadValue } = useQuery(loadRecord, lastSyncAt);
   return { record: error ? null : value, error, reloadRecord: reloadValue };
 }

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 
 import { useServices } from "../context/ServicesContext";
-import { useFocusQuery } from "./useFocusQuery";
 import { useCallAfterLabSync } from "./useLabs";
+import { useFocusQuery } from "./useQuery";
 
 /** Returns the open invites. They are not synced, so they are listed only while online. */
 export function useInvites() {

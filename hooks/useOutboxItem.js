@@ -7,9 +7,5 @@ import { useDatabase } from "./useDatabase";
 export function useOutboxItem(table, rowId) {
   const database = useDatabase();
   const item = useSelector((state) => selectOutboxItem(state, table, rowId));
-  return {
-    item,
-    retryItem: () => database.retryItem(item.id),
-    discardItem: () => database.discardItem(item.id),
-  };
+  return { item, discardItem: () => database.discardItem(item.id) };
 }

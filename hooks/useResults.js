@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 
 import { useServices } from "../context/ServicesContext";
 import { loadOrderResults } from "../database/results";
 import { rollUpAreas } from "../domain/results/areaRollup";
 import { interpretOrder, interpretPostedOrders } from "../domain/results/interpretOrder";
 import { useDatabase } from "./useDatabase";
+import { useQuery } from "./useQuery";
 import { useChildRows } from "./useRows";
 
 /** Returns the results of one revision. `isComplete` is false until all of them have downloaded. */
@@ -32,16 +33,15 @@ export function useAreaRollups(order) {
   const { rows: samples } = useChildRows("samples", order.inspectionId);
   const { rows: orders } = useChildRows("orders", order.inspectionId);
   const { rows: ownResults } = useChildRows("results", order.id);
-  const [results, setResults] = useState(null);
+  const loadResults = useCallback(() => loadOrderResults(database, orders), [database, orders]);
+  // `ownResults` is the reload key because an order's results can download after the order.
+  const { value: results, error } = useQuery(loadResults, ownResults);
 
-  // `ownResults` is a dependency because an order's results can download after the order.
   useEffect(() => {
-    let isCurrent = true;
-    loadOrderResults(database, orders).then((rows) => isCurrent && setResults(rows), reportError);
-    return () => {
-      isCurrent = false;
-    };
-  }, [database, orders, ownResults, reportError]);
+    if (error) {
+      reportError(error);
+    }
+  }, [error, reportError]);
 
   return useMemo(() => {
     if (results === null) {

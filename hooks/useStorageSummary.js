@@ -1,5 +1,5 @@
 import { useSession } from "../context/SessionContext";
-import { useFocusQuery } from "./useFocusQuery";
+import { useFocusQuery } from "./useQuery";
 
 /** Returns the counts of the account's stored rows and files. `summary` is null until loaded. */
 export function useStorageSummary() {
