@@ -26,17 +26,17 @@ import { useSamples } from "./useSamples";
 /** Without `chosenLabId`, the lab is the one that this member last ordered from. */
 function useOrderLab(specialty, chosenLabId) {
   const { uid } = useDatabase();
-  const { labs, isLoading: areLabsLoading } = useLabs();
-  const { rows: recentOrders, isLoading: areOrdersLoading } = useRecentRows("orders");
+  const { labs, isLoading: isLoadingLabs } = useLabs();
+  const { rows: recentOrders, isLoading: isLoadingOrders } = useRecentRows("orders");
   const availableLabs = getAvailableLabs(labs, specialty);
   const ownOrders = recentOrders.filter((order) => order.inspectorId === uid);
   const lab = selectLab(availableLabs, [chosenLabId, ...ownOrders.map((order) => order.labId)]);
-  return { lab, availableLabs, isLoading: areLabsLoading || areOrdersLoading };
+  return { lab, availableLabs, isLoading: isLoadingLabs || isLoadingOrders };
 }
 
 function useOrderSamples({ inspectionId, specialty, lab, draft }) {
-  const { samples, isLoading: areSamplesLoading } = useSamples(inspectionId);
-  const { areas, isLoading: areAreasLoading } = useHomogeneousAreas(inspectionId);
+  const { samples, isLoading: isLoadingSamples } = useSamples(inspectionId);
+  const { areas, isLoading: isLoadingAreas } = useHomogeneousAreas(inspectionId);
   const { isSelectedBySampleId, analysisCodeBySampleId } = draft;
   const sampleGroups = useMemo(() => groupUnorderedSamples(samples), [samples]);
 
@@ -54,13 +54,13 @@ function useOrderSamples({ inspectionId, specialty, lab, draft }) {
     };
   }, [isSelectedBySampleId, analysisCodeBySampleId, sampleGroups, lab, specialty, samples, areas]);
 
-  return { ...derivedValues, sampleGroups, isLoading: areSamplesLoading || areAreasLoading };
+  return { ...derivedValues, sampleGroups, isLoading: isLoadingSamples || isLoadingAreas };
 }
 
 function useOrderSignature({ inspectionId, lab, sampleLines }) {
   const database = useDatabase();
   const { draft, isLoading, saveDraft, clearDraft } = useDraft(`orderSignature/${inspectionId}`);
-  const { orders, isLoading: areOrdersLoading } = useInspectionOrders(inspectionId);
+  const { orders, isLoading: isLoadingOrders } = useInspectionOrders(inspectionId);
   // Termination just after a submit leaves the signature of an existing order in storage.
   const isUnused = Boolean(draft) && !orders.some((order) => order.id === draft.orderId);
   const isCurrent = useMemo(
@@ -73,7 +73,7 @@ function useOrderSignature({ inspectionId, lab, sampleLines }) {
     saveSignature: (imageBase64) =>
       saveDraft(createSignature(database, { lab, sampleLines, imageBase64 })),
     clearSignature: clearDraft,
-    isLoading: isLoading || areOrdersLoading,
+    isLoading: isLoading || isLoadingOrders,
   };
 }
 

@@ -4,7 +4,6 @@ import { useMemo } from "react";
 
 import { useCaptureQueue } from "../context/CaptureQueueContext";
 import { deletePhoto, saveCaption } from "../database/photos";
-import { validateCaption } from "../domain/photos";
 import { useDatabase } from "./useDatabase";
 import { useChildRows } from "./useRows";
 
@@ -31,16 +30,9 @@ export function usePhotoItems(inspectionId, sampleId) {
   return { items, isLoading };
 }
 
-/** Returns a Map from the ID of each of the inspection's samples to that sample. */
-export function useSamplesById(inspectionId) {
-  const { rows } = useChildRows("samples", inspectionId);
-  return useMemo(() => new Map(rows.map((sample) => [sample.id, sample])), [rows]);
-}
-
 export function usePhotoActions() {
   const database = useDatabase();
   return {
-    validateCaption,
     saveCaption: (photoId, caption) => saveCaption(database, photoId, caption),
     deletePhoto: (photoId) => deletePhoto(database, photoId),
   };

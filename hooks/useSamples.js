@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+
 import { useFeedback } from "../context/FeedbackContext";
 import { useServices } from "../context/ServicesContext";
 import { deleteSample, saveSample, stopPump } from "../database/samples";
@@ -9,6 +11,12 @@ import { useChildRows } from "./useRows";
 export function useSamples(inspectionId) {
   const { rows, isLoading } = useChildRows("samples", inspectionId);
   return { samples: rows, isLoading };
+}
+
+/** Returns a Map from the ID of each of the inspection's samples to that sample. */
+export function useSamplesById(inspectionId) {
+  const { rows } = useChildRows("samples", inspectionId);
+  return useMemo(() => new Map(rows.map((sample) => [sample.id, sample])), [rows]);
 }
 
 /** Each action also schedules or cancels the reminder for the sample's target volume. */

@@ -54,16 +54,16 @@ const ResultStack = memo(function ResultStack({ orderId }) {
 });
 
 function DraftLoader({ order }) {
-  const { draft, isLoading: isDraftLoading } = useUnpostedDraft(order);
+  const { draft, isLoading: isLoadingDraft } = useUnpostedDraft(order);
   const { results, isLoading, isComplete } = useResults(order);
   // Latched, so that a report arriving during entry does not unmount the screens.
   const [isReady, setIsReady] = useState(false);
   // A new amendment starts from the current results, so it needs all of them.
-  if (!isReady && !isDraftLoading && (draft !== null || isComplete)) {
+  if (!isReady && !isLoadingDraft && (draft !== null || isComplete)) {
     setIsReady(true);
   }
   if (!isReady) {
-    return <RecordFallbackScreen noun="report" isLoading={isDraftLoading || isLoading} />;
+    return <RecordFallbackScreen noun="report" isLoading={isLoadingDraft || isLoading} />;
   }
   return (
     <DraftProvider order={order} currentResults={results} unpostedDraft={draft}>

@@ -3,10 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import { ROLE_LABELS } from "../../domain/accounts";
 import { useLabs } from "../../hooks/useLabs";
 import { buildOptions } from "../../utils/format";
-import FieldFrame from "../form/FieldFrame";
+import ChoiceField from "../form/ChoiceField";
 import SearchField from "../form/SearchField";
 import EmptyState from "../ui/EmptyState";
-import SegmentedControl from "../ui/SegmentedControl";
 
 const ROLE_OPTIONS = buildOptions(ROLE_LABELS);
 
@@ -36,14 +35,13 @@ export default function RoleFields({ form }) {
 
   return (
     <>
-      <FieldFrame label="Role" hint={ROLE_DESCRIPTIONS[role]} error={form.errors.role}>
-        <SegmentedControl
-          label="Role"
-          options={ROLE_OPTIONS}
-          value={role}
-          onChange={handleRoleChange}
-        />
-      </FieldFrame>
+      <ChoiceField
+        label="Role"
+        hint={ROLE_DESCRIPTIONS[role]}
+        options={ROLE_OPTIONS}
+        {...form.getField("role")}
+        onChange={handleRoleChange}
+      />
       {role === "lab" && (
         <SearchField
           label="Lab"

@@ -3,8 +3,8 @@ import { memo } from "react";
 import SegmentedControl from "../ui/SegmentedControl";
 import FieldFrame from "./FieldFrame";
 
-/** A labelled SegmentedControl. Use SelectField when `options` do not fit in two rows. */
-function ChoiceField({ options, value, onChange, isReadOnly, ...frameProps }) {
+/** A labeled SegmentedControl. Use SelectField when `options` do not fit in two rows. */
+function ChoiceField({ options, value, onChange, ...frameProps }) {
   return (
     <FieldFrame {...frameProps}>
       <SegmentedControl
@@ -13,7 +13,6 @@ function ChoiceField({ options, value, onChange, isReadOnly, ...frameProps }) {
         value={value}
         onChange={onChange}
         hasError={Boolean(frameProps.error)}
-        isDisabled={isReadOnly}
       />
     </FieldFrame>
   );

@@ -15,7 +15,6 @@ export default function DateTimePickerField({
   icon,
   onPick,
   onClear,
-  isReadOnly,
   ...frameProps
 }) {
   const { DateTimePicker, getTime } = useServices();
@@ -42,7 +41,6 @@ export default function DateTimePickerField({
         placeholder={placeholder}
         icon={icon}
         hasError={Boolean(frameProps.error)}
-        isReadOnly={isReadOnly}
         onPress={() => setInitialDate(date ?? new Date(getTime()))}
         onClear={frameProps.isRequired ? undefined : onClear}
       />

@@ -5,10 +5,10 @@ import AppText from "../ui/AppText";
 import IconTile from "../ui/IconTile";
 
 /** The description of a short form, rendered as the first child of its Card. */
-export default function FormIntro({ icon, tone, message }) {
+export default function FormIntro({ icon, message }) {
   return (
     <View style={styles.intro}>
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} />
       <AppText variant="detail" color="mutedText" style={styles.message}>
         {message}
       </AppText>

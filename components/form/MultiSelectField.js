@@ -6,7 +6,7 @@ import OptionButton from "../ui/OptionButton";
 import FieldFrame from "./FieldFrame";
 
 /** `value` is an array of option values or null. `onChange` receives them in the options' order. */
-function MultiSelectField({ options, value, onChange, isReadOnly, ...frameProps }) {
+function MultiSelectField({ options, value, onChange, ...frameProps }) {
   const selectedValues = value ?? [];
 
   function toggleOption(optionValue) {
@@ -25,7 +25,6 @@ function MultiSelectField({ options, value, onChange, isReadOnly, ...frameProps 
             label={option.label}
             isSelected={selectedValues.includes(option.value)}
             hasError={Boolean(frameProps.error)}
-            isDisabled={isReadOnly}
             style={styles.option}
             onPress={() => toggleOption(option.value)}
           />

@@ -17,12 +17,10 @@ export default function PickerButton({
   placeholder = "Choose",
   icon = "chevron-down",
   hasError,
-  isReadOnly,
   onPress,
   onClear,
 }) {
-  const canClear = Boolean(onClear && text) && !isReadOnly;
-  const emptyText = isReadOnly ? "" : placeholder;
+  const canClear = Boolean(onClear && text);
 
   function handlePress() {
     Keyboard.dismiss();
@@ -30,20 +28,18 @@ export default function PickerButton({
   }
 
   return (
-    <InputBox hasError={hasError} isReadOnly={isReadOnly}>
+    <InputBox hasError={hasError}>
       <Touchable
         aria-label={label}
-        aria-valuetext={text || emptyText}
-        isDisabled={isReadOnly || !onPress}
+        aria-valuetext={text || placeholder}
+        isDisabled={!onPress}
         onPress={handlePress}
         style={styles.button}
       >
         <AppText color={text ? "text" : "mutedText"} numberOfLines={2} style={styles.text}>
-          {text || emptyText}
+          {text || placeholder}
         </AppText>
-        {!canClear && !isReadOnly && (
-          <Icon name={icon} size={20} color="mutedText" style={styles.icon} />
-        )}
+        {!canClear && <Icon name={icon} size={20} color="mutedText" style={styles.icon} />}
       </Touchable>
       {canClear && (
         <IconButton

@@ -42,13 +42,12 @@ function SelectField({
   onChange,
   placeholder = "Choose",
   isClearable = true,
-  isReadOnly,
   ...frameProps
 }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label;
-  const buttonProps = { label, text, placeholder, isReadOnly, hasError: Boolean(frameProps.error) };
+  const buttonProps = { label, text, placeholder, hasError: Boolean(frameProps.error) };
   const pickerProps = {
     label,
     text,
@@ -74,10 +73,10 @@ function SelectField({
   return (
     <FieldFrame label={label} {...frameProps}>
       <View>
-        <View aria-hidden={!isReadOnly}>
+        <View aria-hidden>
           <PickerButton {...buttonProps} />
         </View>
-        {!isReadOnly && <OptionPicker {...pickerProps} style={styles.overlay} />}
+        <OptionPicker {...pickerProps} style={styles.overlay} />
       </View>
     </FieldFrame>
   );

@@ -5,7 +5,7 @@ import AppText from "../ui/AppText";
 import Touchable from "../ui/Touchable";
 
 /** The whole row is the control, since the native switch alone is smaller than a touch target. */
-export default function SwitchField({ label, hint, value, onChange, isReadOnly }) {
+export default function SwitchField({ label, hint, value, onChange }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -13,7 +13,6 @@ export default function SwitchField({ label, hint, value, onChange, isReadOnly }
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      isDisabled={isReadOnly}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

@@ -11,6 +11,18 @@ import SectionHeader from "../ui/SectionHeader";
 import DraftCard from "./DraftCard";
 import NewResultsRow from "./NewResultsRow";
 
+function FeedSection({ rows, renderRow, ...headerProps }) {
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader {...headerProps} />
+      <ListCard>{rows.map(renderRow)}</ListCard>
+    </>
+  );
+}
+
 export default function HomeFeed({
   currentDraft,
   resultNotifications,
@@ -19,8 +31,8 @@ export default function HomeFeed({
 }) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const { labs, isLoading: areLabsLoading } = useLabs();
-  const needsLab = isAdmin && !areLabsLoading && labs.length === 0;
+  const { labs, isLoading: isLoadingLabs } = useLabs();
+  const needsLab = isAdmin && !isLoadingLabs && labs.length === 0;
 
   return (
     <>
@@ -35,44 +47,29 @@ export default function HomeFeed({
           onAction={() => navigation.navigate("LabEditor", {})}
         />
       )}
-      {resultNotifications.length > 0 && (
-        <>
-          <SectionHeader title="New results" />
-          <ListCard>
-            {resultNotifications.map((notification) => (
-              <NewResultsRow key={notification.id} notification={notification} />
-            ))}
-          </ListCard>
-        </>
-      )}
-      {awaitingOrders.length > 0 && (
-        <>
-          <SectionHeader
-            title="Awaiting results"
-            actionTitle="All orders"
-            onAction={() => navigation.navigate("Orders")}
-          />
-          <ListCard>
-            {awaitingOrders.map((order) => (
-              <OrderRow key={order.id} order={order} />
-            ))}
-          </ListCard>
-        </>
-      )}
-      {recentInspections.length > 0 && (
-        <>
-          <SectionHeader
-            title="Recent inspections"
-            actionTitle="See all"
-            onAction={() => navigation.navigate("Inspections")}
-          />
-          <ListCard>
-            {recentInspections.map((inspection) => (
-              <InspectionRow key={inspection.id} inspection={inspection} isBrief />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <FeedSection
+        title="New results"
+        rows={resultNotifications}
+        renderRow={(notification) => (
+          <NewResultsRow key={notification.id} notification={notification} />
+        )}
+      />
+      <FeedSection
+        title="Awaiting results"
+        actionTitle="All orders"
+        onAction={() => navigation.navigate("Orders")}
+        rows={awaitingOrders}
+        renderRow={(order) => <OrderRow key={order.id} order={order} />}
+      />
+      <FeedSection
+        title="Recent inspections"
+        actionTitle="See all"
+        onAction={() => navigation.navigate("Inspections")}
+        rows={recentInspections}
+        renderRow={(inspection) => (
+          <InspectionRow key={inspection.id} inspection={inspection} isBrief />
+        )}
+      />
     </>
   );
 }

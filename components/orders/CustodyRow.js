@@ -6,7 +6,7 @@ import ActionSheet from "../ui/ActionSheet";
 import ListRow from "../ui/ListRow";
 
 export default function CustodyRow({ order }) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { progress, printExport, shareExport } = useExport();
   const hint = order.receivedAt ? "With the lab's receipt" : "Print it and put it in the box";
   const createFile = (context) => createCustodyPdf(context, order);
@@ -18,16 +18,16 @@ export default function CustodyRow({ order }) {
         title="Chain of custody"
         subtitle={progress ? "Creating the PDF…" : hint}
         isDisabled={progress !== null}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet
-        isVisible={isSheetVisible}
+        isVisible={isSheetOpen}
         title="Chain of custody"
         actions={[
           { title: "Print a copy", icon: "print-outline", onPress: () => printExport(createFile) },
           { title: "Share as PDF", icon: "share-outline", onPress: () => shareExport(createFile) },
         ]}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -16,7 +16,7 @@ function buildLabOption(lab) {
 }
 
 export default function LabField({ lab, labs, error, onChange }) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasChoice = labs.length > 1;
 
   return (
@@ -33,18 +33,18 @@ export default function LabField({ lab, labs, error, onChange }) {
               </AppText>
             )
           }
-          onPress={hasChoice ? () => setIsSheetVisible(true) : undefined}
+          onPress={hasChoice ? () => setIsSheetOpen(true) : undefined}
         />
       </ListCard>
       <FieldError message={error} />
       <SearchSheet
-        isVisible={isSheetVisible}
+        isVisible={isSheetOpen}
         title="Send to"
         noun="labs"
         options={labs.map(buildLabOption)}
         value={lab?.id}
         onSelect={onChange}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -1,4 +1,5 @@
 import { useFeedback } from "../../context/FeedbackContext";
+import { validateCaption } from "../../domain/photos";
 import { useForm } from "../../hooks/useForm";
 import { useGuardedAction } from "../../hooks/useGuardedAction";
 import { usePhotoActions } from "../../hooks/usePhotos";
@@ -9,7 +10,7 @@ import Sheet from "../ui/Sheet";
 /** Open while mounted. Closing it saves the text too, so Back loses nothing. */
 export default function CaptionSheet({ photo, onClose }) {
   const { showSuccess } = useFeedback();
-  const { validateCaption, saveCaption } = usePhotoActions();
+  const { saveCaption } = usePhotoActions();
   const form = useForm({
     initialValues: { caption: photo.caption ?? "" },
     validate: validateCaption,

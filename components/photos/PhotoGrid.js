@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useGuardedAction } from "../../hooks/useGuardedAction";
-import { useSamplesById } from "../../hooks/usePhotos";
+import { useSamplesById } from "../../hooks/useSamples";
 import { useSyncNow } from "../../hooks/useSyncStatus";
 import { CONTENT_COLUMN, SPACING } from "../../styles/theme";
 import PhotoTile from "./PhotoTile";

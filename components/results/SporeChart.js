@@ -74,6 +74,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   bar: { minWidth: 3, height: 12, borderRadius: 3 },
   swatch: { width: 12 },
   indoor: { backgroundColor: colors.primary },
-  // Outlined, so that the two series differ by more than colour.
+  // Outlined, so that the two series differ by more than color.
   outdoor: { borderWidth: 1, borderColor: colors.inputBorder, backgroundColor: tones.neutral.fill },
 }));

@@ -6,7 +6,7 @@ import { BRAND_MARK_PATH, BRAND_MARK_VIEW_BOX } from "../../utils/brandMark";
 
 const MARK_TO_TILE_RATIO = 0.72;
 
-/** The app's mark on its blue tile or, given a theme `color` name, the bare mark in that colour. */
+/** The app's mark on its blue tile or, given a theme `color` name, the bare mark in that color. */
 export default function BrandMark({ size = 44, color }) {
   const { colors } = useTheme();
   const markSize = color ? size : size * MARK_TO_TILE_RATIO;

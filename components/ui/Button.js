@@ -40,7 +40,6 @@ export default function Button({
   icon,
   label = title,
   isLoading = false,
-  isDisabled = false,
   isCompact = false,
   style,
 }) {
@@ -66,13 +65,12 @@ export default function Button({
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isDisabled}
       onPress={handlePress}
       style={({ pressed }) => [
         styles.button,
         styles[variant],
         isCompact && styles.compact,
-        (pressed || isDisabled) && styles.dimmed,
+        pressed && styles.pressed,
         style,
       ]}
     >
@@ -108,6 +106,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   link: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, gap: SPACING.xs },
   onBrand: { backgroundColor: colors.onBrand },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.lg },
-  dimmed: { opacity: 0.6 },
+  pressed: { opacity: 0.6 },
   title: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import IconButton from "./IconButton";
 
 /** `label` is the accessible name. For a whole row that toggles, use CheckboxRow. */
-export default function Checkbox({ label, isChecked, onChange, isDisabled, style }) {
+export default function Checkbox({ label, isChecked, onChange, isDisabled }) {
   return (
     <IconButton
       role="checkbox"
@@ -11,7 +11,6 @@ export default function Checkbox({ label, isChecked, onChange, isDisabled, style
       color={isChecked ? "primary" : "inputBorder"}
       isDisabled={isDisabled}
       onPress={() => onChange(!isChecked)}
-      style={style}
     />
   );
 }

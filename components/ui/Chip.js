@@ -6,14 +6,7 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** A status pill. With `onPress` it is a button with a full-size touch target. */
-export default function Chip({
-  label,
-  tone = "neutral",
-  icon,
-  isTabular,
-  onPress,
-  ...touchableProps
-}) {
+export default function Chip({ label, tone = "neutral", icon, onPress, ...touchableProps }) {
   const { tones } = useTheme();
   const pill = (
     <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
@@ -23,7 +16,6 @@ export default function Chip({
           variant="caption"
           weight="semibold"
           color={tone}
-          isTabular={isTabular}
           numberOfLines={1}
           maxFontSizeMultiplier={1.5}
           style={styles.label}

@@ -5,18 +5,9 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** One outlined option of a group. `role` is "radio" or "checkbox". */
-export default function OptionButton({
-  label,
-  role,
-  isSelected,
-  hasError,
-  isDisabled,
-  onPress,
-  style,
-}) {
+export default function OptionButton({ label, role, isSelected, hasError, onPress, style }) {
   const { haptics } = useServices();
   const styles = useStyles();
-  const unselectedColor = isDisabled ? "mutedText" : "text";
 
   function handlePress() {
     haptics.notifySelection();
@@ -28,15 +19,8 @@ export default function OptionButton({
       role={role}
       aria-label={label}
       aria-checked={isSelected}
-      isDisabled={isDisabled}
       onPress={handlePress}
-      style={[
-        styles.option,
-        hasError && styles.invalid,
-        isDisabled && styles.disabled,
-        isSelected && styles.selected,
-        style,
-      ]}
+      style={[styles.option, hasError && styles.invalid, isSelected && styles.selected, style]}
     >
       {role === "checkbox" && (
         <Icon
@@ -48,7 +32,7 @@ export default function OptionButton({
       )}
       <AppText
         variant="label"
-        color={isSelected ? "info" : unselectedColor}
+        color={isSelected ? "info" : "text"}
         isCentered={role === "radio"}
         style={styles.label}
       >
@@ -80,7 +64,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     backgroundColor: tones.info.fill,
   },
   invalid: { borderColor: tones.danger.text },
-  disabled: { borderColor: colors.border, backgroundColor: colors.background },
   checkIcon: { marginLeft: SPACING.sm },
   label: { flexShrink: 1, paddingHorizontal: SPACING.sm },
 }));

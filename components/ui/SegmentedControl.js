@@ -8,14 +8,7 @@ const GAP = 6;
 const MAX_SHORT_LABEL_LENGTH = 12;
 
 /** A single choice among a few `options`, each `{ value, label }`. `label` names the group. */
-export default function SegmentedControl({
-  label,
-  options,
-  value,
-  onChange,
-  hasError,
-  isDisabled,
-}) {
+export default function SegmentedControl({ label, options, value, onChange, hasError }) {
   const isNarrowLayout = useIsNarrowLayout();
   const hasLongLabel = options.some((option) => option.label.length > MAX_SHORT_LABEL_LENGTH);
   const isGrid = options.length === 4 && (isNarrowLayout || hasLongLabel);
@@ -29,7 +22,6 @@ export default function SegmentedControl({
         label={option.label}
         isSelected={option.value === value}
         hasError={hasError}
-        isDisabled={isDisabled}
         onPress={() => onChange(option.value)}
         style={hasEqualWidths ? styles.half : styles.proportional}
       />

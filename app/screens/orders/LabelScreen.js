@@ -18,7 +18,7 @@ import { useOrder, useOrderCommand } from "../../../hooks/useOrders";
 function LabelButtons({ order, labelRef }) {
   const { printExport } = useExport();
   const { shareExport, progress: shareProgress } = useExport();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const createPdf = (context) => createLabelPdf(context, order);
   const createImage = (context) => createLabelImage(context, order, labelRef);
 
@@ -30,12 +30,12 @@ function LabelButtons({ order, labelRef }) {
           icon="share-outline"
           variant="secondary"
           isLoading={shareProgress !== null}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={() => setIsSheetOpen(true)}
         />
         <Button title="Print" icon="print-outline" onPress={() => printExport(createPdf)} />
       </ButtonRow>
       <ActionSheet
-        isVisible={isSheetVisible}
+        isVisible={isSheetOpen}
         title="Share the label"
         actions={[
           {
@@ -49,7 +49,7 @@ function LabelButtons({ order, labelRef }) {
             onPress: () => shareExport(createImage),
           },
         ]}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -6,7 +6,7 @@ import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import { useCameraStatus } from "../../../hooks/useCameraStatus";
 import { useInspection } from "../../../hooks/useInspections";
-import { useSamplesById } from "../../../hooks/usePhotos";
+import { useSamplesById } from "../../../hooks/useSamples";
 
 /** The `sampleCode` parameter names a sample that is still being edited. */
 export default function CameraScreen({ navigation, route }) {

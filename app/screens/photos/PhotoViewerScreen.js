@@ -9,14 +9,15 @@ import ZoomablePhoto from "../../../components/photos/ZoomablePhoto";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import { useInspection } from "../../../hooks/useInspections";
 import { useMediaUri } from "../../../hooks/useMediaUri";
-import { usePhotos, useSamplesById } from "../../../hooks/usePhotos";
+import { usePhotos } from "../../../hooks/usePhotos";
+import { useSamplesById } from "../../../hooks/useSamples";
 import { CONTENT_COLUMN } from "../../../styles/theme";
 import { formatDateTime } from "../../../utils/format";
 
 /** Pages through the inspection's photos, or through those of the `sampleId` parameter. */
 export default function PhotoViewerScreen({ navigation, route }) {
   const { inspectionId, sampleId, photoId } = route.params;
-  const { inspection, isOwner, isLoading: isInspectionLoading } = useInspection(inspectionId);
+  const { inspection, isOwner, isLoading: isLoadingInspection } = useInspection(inspectionId);
   const { photos, isLoading } = usePhotos(inspectionId, sampleId);
   const index = photos.findIndex(({ id }) => id === photoId);
   const photo = photos[index];
@@ -24,7 +25,7 @@ export default function PhotoViewerScreen({ navigation, route }) {
   const { uri, error, retryDownload } = useMediaUri(photo?.remoteKey ?? null);
 
   if (!photo || !inspection) {
-    return <RecordFallbackScreen noun="photo" isLoading={isLoading || isInspectionLoading} />;
+    return <RecordFallbackScreen noun="photo" isLoading={isLoading || isLoadingInspection} />;
   }
 
   function showAdjacentPhoto(step) {
