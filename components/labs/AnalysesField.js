@@ -34,6 +34,28 @@ function buildStarterOption(analysis) {
   };
 }
 
+/** `onSelect` receives one of `starters`, and `onCreate` an analysis that has only a name. */
+function StarterPickerSheet({ isVisible, starters, onSelect, onCreate, onClose }) {
+  // The picker's modal must be unmounted before the editor's is presented.
+  async function handleCreate(name) {
+    await waitForNextFrame();
+    onCreate({ ...EMPTY_ANALYSIS, name });
+  }
+
+  return (
+    <SearchSheet
+      isVisible={isVisible}
+      title="Add analysis"
+      noun="analyses"
+      options={starters.map(buildStarterOption)}
+      createTitle="Create your own"
+      onSelect={(code) => onSelect(starters.find((starter) => starter.code === code))}
+      onCreate={handleCreate}
+      onClose={onClose}
+    />
+  );
+}
+
 function AnalysesField({ analyses, hint, error, onChange }) {
   const [expandedSpecialty, setExpandedSpecialty] = useState(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -54,12 +76,6 @@ function AnalysesField({ analyses, hint, error, onChange }) {
   function removeAnalyses(removedAnalyses) {
     onChange(difference(analyses, removedAnalyses));
     setEditedAnalysis(null);
-  }
-
-  // The picker's modal must be unmounted before the editor's is presented.
-  async function handleCreate(name) {
-    await waitForNextFrame();
-    setEditedAnalysis({ ...EMPTY_ANALYSIS, name });
   }
 
   function handleAdd() {
@@ -90,14 +106,11 @@ function AnalysesField({ analyses, hint, error, onChange }) {
           onRemove={removeAnalyses}
         />
       ))}
-      <SearchSheet
+      <StarterPickerSheet
         isVisible={isPickerOpen}
-        title="Add analysis"
-        noun="analyses"
-        options={unusedStarters.map(buildStarterOption)}
-        createTitle="Create your own"
-        onSelect={(code) => saveAnalysis(unusedStarters.find((starter) => starter.code === code))}
-        onCreate={handleCreate}
+        starters={unusedStarters}
+        onSelect={saveAnalysis}
+        onCreate={setEditedAnalysis}
         onClose={() => setIsPickerOpen(false)}
       />
       {editedAnalysis && (

@@ -65,6 +65,49 @@ function NoSamplesState({ isOwner }) {
   );
 }
 
+function SampleListHeader({
+  inspection,
+  isOwner,
+  samples,
+  areas,
+  runningSamples,
+  query,
+  onQueryChange,
+}) {
+  const navigation = useNavigation();
+  const inspectionId = inspection.id;
+  const isSearching = query !== "";
+
+  return (
+    <>
+      {!isOwner && <OwnerOnlyBanner inspection={inspection} subject="these samples" />}
+      {(isSearching || samples.length >= MIN_SEARCHABLE_SAMPLE_COUNT) && (
+        <SearchBar
+          label="Search samples"
+          placeholder="ID, location or material"
+          value={query}
+          onChange={onQueryChange}
+        />
+      )}
+      {runningSamples.map((sample) => (
+        <PumpCard key={sample.id} sample={sample} canStop={isOwner} />
+      ))}
+      {isOwner && !isSearching && (
+        <>
+          <UnsavedRowBanners
+            table="samples"
+            inspectionId={inspectionId}
+            rows={samples}
+            codeField="sampleCode"
+            onOpen={(sampleId) => navigation.navigate("SampleEditor", { inspectionId, sampleId })}
+          />
+          <SamplingWarnings specialty={inspection.specialty} samples={samples} areas={areas} />
+        </>
+      )}
+    </>
+  );
+}
+
 export default function SampleList({ inspection, isOwner, samples, areas, isLoading }) {
   const navigation = useNavigation();
   const syncNow = useSyncNow();
@@ -85,35 +128,6 @@ export default function SampleList({ inspection, isOwner, samples, areas, isLoad
     { title: "Ordered", rows: searchSamples(groups.ordered, query) },
   ];
 
-  const header = (
-    <>
-      {!isOwner && <OwnerOnlyBanner inspection={inspection} subject="these samples" />}
-      {(isSearching || samples.length >= MIN_SEARCHABLE_SAMPLE_COUNT) && (
-        <SearchBar
-          label="Search samples"
-          placeholder="ID, location or material"
-          value={query}
-          onChange={setQuery}
-        />
-      )}
-      {runningSamples.map((sample) => (
-        <PumpCard key={sample.id} sample={sample} canStop={isOwner} />
-      ))}
-      {isOwner && !isSearching && (
-        <>
-          <UnsavedRowBanners
-            table="samples"
-            inspectionId={inspectionId}
-            rows={samples}
-            codeField="sampleCode"
-            onOpen={(sampleId) => navigation.navigate("SampleEditor", { inspectionId, sampleId })}
-          />
-          <SamplingWarnings specialty={inspection.specialty} samples={samples} areas={areas} />
-        </>
-      )}
-    </>
-  );
-
   function renderEmptyState() {
     if (samples.length === 0) {
       return <NoSamplesState isOwner={isOwner} />;
@@ -129,7 +143,17 @@ export default function SampleList({ inspection, isOwner, samples, areas, isLoad
       renderRow={(sample) => (
         <SampleRow sample={sample} isDuplicate={groups.duplicate.includes(sample)} />
       )}
-      header={header}
+      header={
+        <SampleListHeader
+          inspection={inspection}
+          isOwner={isOwner}
+          samples={samples}
+          areas={areas}
+          runningSamples={runningSamples}
+          query={query}
+          onQueryChange={setQuery}
+        />
+      }
       empty={renderEmptyState()}
       isLoading={isLoading}
       onRefresh={syncNow}

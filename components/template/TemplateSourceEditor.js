@@ -18,6 +18,27 @@ const CODE_INPUT_PROPS = {
   keyboardType: Platform.select({ ios: "ascii-capable", default: "default" }),
 };
 
+function SourceStatus({ template, errorCount, lineNumber }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.statusBar}>
+      {template ? (
+        <Chip
+          tone="success"
+          icon="checkmark"
+          label={`Valid · ${formatCount(template.fields.length, "field")}`}
+        />
+      ) : (
+        <Chip tone="danger" icon="alert-circle" label={formatCount(errorCount, "problem")} />
+      )}
+      <AppText variant="caption" color="mutedText" isTabular>
+        Cursor on line {lineNumber}
+      </AppText>
+    </View>
+  );
+}
+
 /**
  * The JSON text of a template and its first error. `caret` is `{ offset, isRequested }`: a requested
  * caret focuses the input and moves there, until `onCaretChange` reports the actual one.
@@ -69,20 +90,11 @@ export default function TemplateSourceEditor({
         onSelectionChange={handleSelectionChange}
         style={styles.input}
       />
-      <View style={styles.statusBar}>
-        {template ? (
-          <Chip
-            tone="success"
-            icon="checkmark"
-            label={`Valid · ${formatCount(template.fields.length, "field")}`}
-          />
-        ) : (
-          <Chip tone="danger" icon="alert-circle" label={formatCount(errors.length, "problem")} />
-        )}
-        <AppText variant="caption" color="mutedText" isTabular>
-          Cursor on line {getLineNumber(source, caret.offset)}
-        </AppText>
-      </View>
+      <SourceStatus
+        template={template}
+        errorCount={errors.length}
+        lineNumber={getLineNumber(source, caret.offset)}
+      />
       {firstError && (
         <Banner
           tone="danger"

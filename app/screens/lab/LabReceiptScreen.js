@@ -34,10 +34,32 @@ const CONDITION_OPTIONS = [
   },
 ];
 
-function LabReceipt({ order }) {
+function ReceiptHeader({ form, sampleCount }) {
   const { member } = useSession();
-  const { markReceived } = useLabOrderActions(order.id);
   const now = useNow();
+
+  return (
+    <>
+      <Card>
+        <DetailRow label="Received by" value={member.displayName} />
+        <DetailRow label="Time" value={formatRelativeDateTime(now, now)} />
+        <TextField
+          label="Condition note"
+          hint="The inspector sees this note. For example: seal intact."
+          multiline
+          {...form.getField("receivedNote")}
+        />
+      </Card>
+      <SectionHeader title={`Samples · ${sampleCount}`} />
+      <AppText variant="detail" color="mutedText">
+        Tap any sample that is damaged or missing.
+      </AppText>
+    </>
+  );
+}
+
+function LabReceipt({ order }) {
+  const { markReceived } = useLabOrderActions(order.id);
   const [selectedLine, setSelectedLine] = useState(null);
   const form = useForm({
     initialValues: INITIAL_VALUES,
@@ -78,24 +100,7 @@ function LabReceipt({ order }) {
             onPress={() => setSelectedLine(line)}
           />
         )}
-        header={
-          <>
-            <Card>
-              <DetailRow label="Received by" value={member.displayName} />
-              <DetailRow label="Time" value={formatRelativeDateTime(now, now)} />
-              <TextField
-                label="Condition note"
-                hint="The inspector sees this note. For example: seal intact."
-                multiline
-                {...form.getField("receivedNote")}
-              />
-            </Card>
-            <SectionHeader title={`Samples · ${order.sampleLines.length}`} />
-            <AppText variant="detail" color="mutedText">
-              Tap any sample that is damaged or missing.
-            </AppText>
-          </>
-        }
+        header={<ReceiptHeader form={form} sampleCount={order.sampleLines.length} />}
       />
       <ActionSheet
         isVisible={selectedLine !== null}

@@ -52,8 +52,32 @@ function ReviewRow({ sample, inspectionNumber }) {
   );
 }
 
+function ReportFields({ reasonError }) {
+  const { order, draft, updateDraft } = useResultDraft();
+
+  return (
+    <Card>
+      {order.revision > 0 && (
+        <TextField
+          label="Reason for amendment"
+          hint={`Revision ${order.revision} stays readable, marked superseded.`}
+          isRequired
+          multiline
+          value={draft.amendmentReason}
+          error={reasonError}
+          onChange={(text) => updateDraft(() => ({ amendmentReason: text }))}
+        />
+      )}
+      <ReportFileField
+        value={draft.reportFile}
+        onChange={(file) => updateDraft(() => ({ reportFile: file }))}
+      />
+    </Card>
+  );
+}
+
 export default function ResultReviewScreen({ navigation }) {
-  const { order, currentResults, draft, evaluations, updateDraft, postDraft } = useResultDraft();
+  const { order, currentResults, draft, evaluations, postDraft } = useResultDraft();
   const { confirmAction, showSuccess } = useFeedback();
   const { isOnline } = useSyncStatus();
   const listRef = useRef(null);
@@ -103,23 +127,7 @@ export default function ResultReviewScreen({ navigation }) {
         header={
           <>
             <StaleDraftBanner draft={draft} order={order} />
-            <Card>
-              {isAmendment && (
-                <TextField
-                  label="Reason for amendment"
-                  hint={`Revision ${order.revision} stays readable, marked superseded.`}
-                  isRequired
-                  multiline
-                  value={amendmentReason}
-                  error={isSubmitted ? reasonError : null}
-                  onChange={(text) => updateDraft(() => ({ amendmentReason: text }))}
-                />
-              )}
-              <ReportFileField
-                value={reportFile}
-                onChange={(file) => updateDraft(() => ({ reportFile: file }))}
-              />
-            </Card>
+            <ReportFields reasonError={isSubmitted ? reasonError : null} />
           </>
         }
       />
