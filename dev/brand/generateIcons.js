@@ -24,11 +24,14 @@ async function writeIcon(page, { fileName, size, markRatio, background = "transp
 
 async function generateIcons() {
   const browser = await launchChromium();
-  const page = await browser.newPage();
-  for (const icon of ICONS) {
-    await writeIcon(page, icon);
+  try {
+    const page = await browser.newPage();
+    for (const icon of ICONS) {
+      await writeIcon(page, icon);
+    }
+  } finally {
+    await browser.close();
   }
-  await browser.close();
 }
 
 generateIcons();

@@ -121,7 +121,7 @@ const STEPS_BY_STATUS = {
 };
 
 /**
- * Takes the job's order number `index` through the real state machine to `description.status`.
+ * Takes the job's order at `index` through the real state machine to `description.status`.
  * Resolves to `{ order, statusEvents, results, files }`.
  */
 export async function buildOrderHistory({ job, fieldWork, description, index }, context) {

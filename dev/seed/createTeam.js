@@ -5,8 +5,8 @@ import { randomUUID } from "node:crypto";
 import { STARTER_ANALYSES } from "../../domain/starterAnalyses";
 import { getCalendarDate } from "../../utils/format";
 import { createMemberAccount } from "../emulatorAdmin";
-import { DEMO_PASSWORD, LABS, LICENSES, ORGANIZATION, SITES, USERS } from "./team";
 import { buildOwnedRow } from "./ownedRows";
+import { DEMO_PASSWORD, LABS, LICENSES, ORGANIZATION, SITES, USERS } from "./team";
 
 const ORGANIZATION_AGE_DAYS = 35;
 
@@ -24,10 +24,10 @@ function buildLabs({ orgId, createdAt }) {
 
 async function createUsers({ orgId, createdAt }, labs, emailDomain) {
   const users = {};
-  for (const [name, { mailbox, lab, ...fields }] of Object.entries(USERS)) {
+  for (const [name, { emailLocalPart, lab, ...fields }] of Object.entries(USERS)) {
     users[name] = await createMemberAccount({
       ...fields,
-      email: `${mailbox}@${emailDomain}`,
+      email: `${emailLocalPart}@${emailDomain}`,
       password: DEMO_PASSWORD,
       orgId,
       labId: lab ? labs[lab].id : null,

@@ -1,5 +1,5 @@
 // Renders each scene in photos/*.svg to the JPEG beside it. The JPEGs are committed so that
-// seeding needs no browser. Run it with `npm run render:photos --workspace labbound-dev`.
+// seeding needs no browser. Run it with `npm run render:photos -w labbound-dev`.
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 

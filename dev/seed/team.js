@@ -26,11 +26,16 @@ export const LABS = {
 };
 
 export const USERS = {
-  admin: { mailbox: "morgan", displayName: "Morgan Ellis", role: "admin" },
-  inspector: { mailbox: "dana", displayName: "Dana Reyes", role: "inspector" },
-  colleague: { mailbox: "sam", displayName: "Sam Okafor", role: "inspector" },
-  labStaff: { mailbox: "priya", displayName: "Priya Nair", role: "lab", lab: "brookfield" },
-  otherLabStaff: { mailbox: "luis", displayName: "Luis Ortega", role: "lab", lab: "tidewater" },
+  admin: { emailLocalPart: "morgan", displayName: "Morgan Ellis", role: "admin" },
+  inspector: { emailLocalPart: "dana", displayName: "Dana Reyes", role: "inspector" },
+  colleague: { emailLocalPart: "sam", displayName: "Sam Okafor", role: "inspector" },
+  labStaff: { emailLocalPart: "priya", displayName: "Priya Nair", role: "lab", lab: "brookfield" },
+  otherLabStaff: {
+    emailLocalPart: "luis",
+    displayName: "Luis Ortega",
+    role: "lab",
+    lab: "tidewater",
+  },
 };
 
 const HEALTH_DEPARTMENT = "NJ Department of Health";
