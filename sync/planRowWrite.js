@@ -1,6 +1,6 @@
 import isEqual from "lodash/isEqual";
 
-import { buildConflict } from "../database/core/conflictResolver";
+import { buildConflict } from "../database/core/conflicts";
 import { findLockError } from "../database/core/rowLocks";
 import { AppError } from "../domain/errors";
 import { findMalformedField } from "./rowShapes";

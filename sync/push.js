@@ -1,7 +1,8 @@
 import { getReadyItems } from "./dependencies";
+import { createFileUploader } from "./fileUploader";
 import { createCommandPusher } from "./pushCommands";
 import { createRowPusher } from "./pushRows";
-import { createFileUploader, createUploadQueue } from "./uploadQueue";
+import { createUploadQueue } from "./uploadQueue";
 import { createWorker } from "./worker";
 
 const isCommand = (item) => item.op === "command";

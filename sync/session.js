@@ -1,9 +1,10 @@
 import mapValues from "lodash/mapValues";
 
 import { createTaskQueue } from "../utils/taskQueue";
+import { createSessionActions } from "./sessionActions";
+import { createSessionLifecycle } from "./sessionLifecycle";
 import { createPushTokenSync } from "./sessionPushToken";
 import { createSessionState } from "./sessionState";
-import { createSessionTransitions } from "./sessionTransitions";
 
 // A background call that fails with one of these is repeated when the connection or account changes.
 const EXPECTED_ERROR_CODES = [
@@ -22,10 +23,10 @@ export function createSession(services) {
   const sessionState = createSessionState(services);
   const enqueueTask = createTaskQueue();
   const syncPushToken = createPushTokenSync(services, sessionState.getState);
-  const { followAuthUser, ...transitions } = createSessionTransitions(services, sessionState);
+  const lifecycle = createSessionLifecycle(services, sessionState);
   const actions = mapValues(
-    transitions,
-    (transition) => (values) => enqueueTask(() => transition(values)),
+    createSessionActions({ services, lifecycle, getState: sessionState.getState }),
+    (runAction) => (values) => enqueueTask(() => runAction(values)),
   );
 
   function updatePushToken() {
@@ -41,7 +42,7 @@ export function createSession(services) {
     enqueueTask(async () => {
       // A failed session has no user to compare with. Retry reads the stored session first.
       if (sessionState.getState().status !== "failed") {
-        await followAuthUser();
+        await lifecycle.followAuthUser();
       }
     });
   }
@@ -62,7 +63,7 @@ export function createSession(services) {
 
     return function stopSession() {
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-      // A transition in progress may still open an account, so it is closed again afterwards.
+      // An action in progress may still open an account, so it is closed again afterwards.
       enqueueTask(closeAccount);
       return closeAccount();
     };

@@ -2,13 +2,19 @@ import { AppError } from "../domain/errors";
 import { createEmitter } from "../utils/emitter";
 import { createPuller } from "./pull";
 import { createPusher } from "./push";
-import { getRetryDelay } from "./retryPolicy";
 import { summarizeUnsentWork } from "./syncStatus";
+import { createSyncTimers } from "./syncTimers";
 
-const SYNC_INTERVAL_MS = 60_000;
-// Autosave writes after every pause in typing; this delay merges those edits into one Firestore write.
-const PUSH_DELAY_MS = 500;
 const MAX_PULL_DELAY_MS = 1000;
+
+function retryDeniedWork(database) {
+  const { items, uploads } = database.getUnsentWork();
+  const wasDenied = (record) => record.lastError?.code === "permission-denied";
+  return Promise.all([
+    ...items.filter(wasDenied).map((item) => database.retryItem(item.id)),
+    ...uploads.filter(wasDenied).map((upload) => database.retryUpload(upload.id)),
+  ]);
+}
 
 /** Schedules push and pull: on an edit, reconnection, foreground or sign-in, and every minute. */
 export function startSyncEngine(accountDependencies) {
@@ -21,9 +27,13 @@ export function startSyncEngine(accountDependencies) {
   };
   const puller = createPuller(dependencies);
   const pusher = createPusher({ ...dependencies, puller });
-  let intervalTimer = null;
-  let pushTimer = null;
-  let reconnectTimer = null;
+  const syncTimers = createSyncTimers({
+    connection,
+    timers,
+    onSyncDue: checkNetworkAndSync,
+    onPushDue: runSync,
+    onReconnectDue: resetConnection,
+  });
 
   // An AppError is an expected failure, which the Sync screen shows on the record it concerns.
   function reportUnexpectedError(error) {
@@ -82,20 +92,9 @@ export function startSyncEngine(accountDependencies) {
     return services.network.getIsOnline().then(handleNetworkState).catch(reportUnexpectedError);
   }
 
-  // After some stream errors the SDK waits a full minute, although the server is reachable again.
-  function scheduleReconnect(attemptCount) {
-    timers.clearTimeout(reconnectTimer);
-    if (connection.canSend() && !connection.isOnline()) {
-      reconnectTimer = timers.setTimeout(() => {
-        scheduleReconnect(attemptCount + 1);
-        resetConnection();
-      }, getRetryDelay(attemptCount));
-    }
-  }
-
   function handleConnectionChange() {
     emit();
-    scheduleReconnect(1);
+    syncTimers.scheduleReconnect();
     if (connection.isListening()) {
       runSync();
     }
@@ -103,24 +102,9 @@ export function startSyncEngine(accountDependencies) {
 
   // Items that were denied under the previous access may be allowed now.
   async function handleAccessChange() {
-    const { items, uploads } = database.getUnsentWork();
-    const wasDenied = (record) => record.lastError?.code === "permission-denied";
-    await Promise.all([
-      ...items.filter(wasDenied).map((item) => database.retryItem(item.id)),
-      ...uploads.filter(wasDenied).map((upload) => database.retryUpload(upload.id)),
-    ]);
+    await retryDeniedWork(database);
     emit();
     runSync();
-  }
-
-  function schedulePush() {
-    timers.clearTimeout(pushTimer);
-    pushTimer = timers.setTimeout(runSync, PUSH_DELAY_MS);
-  }
-
-  function runPeriodicSync() {
-    intervalTimer = timers.setTimeout(runPeriodicSync, SYNC_INTERVAL_MS);
-    checkNetworkAndSync();
   }
 
   /** Pushes and pulls without waiting for any backoff. Resolves to `{ state, error }`. */
@@ -143,17 +127,17 @@ export function startSyncEngine(accountDependencies) {
     services.auth.subscribe(runSync),
     connection.subscribe(handleConnectionChange),
     database.subscribeToUnsentWork(emit),
-    database.subscribeToEdits(schedulePush),
+    database.subscribeToEdits(syncTimers.schedulePush),
     puller.subscribe(emit),
   ];
-  runPeriodicSync();
+  syncTimers.startPeriodicSync();
 
   function stopEngine() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     connection.close();
     puller.stopStreams();
     pusher.cancelRetries();
-    [intervalTimer, pushTimer, reconnectTimer].forEach((timer) => timers.clearTimeout(timer));
+    syncTimers.clearTimers();
   }
 
   return { getStatus, subscribe, syncNow, applyMembership: puller.applyMembership, stopEngine };

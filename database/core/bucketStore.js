@@ -3,6 +3,10 @@ import { isNewerVersion } from "./tables";
 const KEY_PREFIX = "rows/";
 const MAX_CHUNK_LENGTH = 48_000;
 
+function getChunkKey({ table, name }, chunkIndex) {
+  return `${KEY_PREFIX}${table}/${name}/${chunkIndex}`;
+}
+
 /** Splits `rows` into arrays of at most MAX_CHUNK_LENGTH JSON characters, or of one larger row. */
 function splitIntoChunks(rows) {
   const chunks = [[]];
@@ -34,14 +38,42 @@ function hasSameRows(left, right) {
 }
 
 /**
+ * Returns the `[key, rows]` writes that replace the content of `chunks` with `rows`. A row leaves
+ * its chunk only for a new one, and new chunks are written first. Termination between two writes
+ * can therefore duplicate a row but never lose one.
+ */
+function planChunkWrites(bucket, chunks, rows) {
+  const unassignedRows = new Map(rows.map((row) => [row.id, row]));
+  const readableChunks = chunks.filter((chunk) => chunk.isReadable);
+  const assignedRows = readableChunks.map((chunk) =>
+    chunk.rows.map((row) => unassignedRows.get(row.id)).filter(Boolean),
+  );
+  assignedRows.flat().forEach((row) => unassignedRows.delete(row.id));
+
+  const overflowRows = [];
+  (assignedRows[assignedRows.length - 1] ?? overflowRows).push(...unassignedRows.values());
+  const rewrites = [];
+  readableChunks.forEach((chunk, index) => {
+    if (!hasSameRows(assignedRows[index], chunk.rows)) {
+      const [fittingRows, ...excessChunks] = splitIntoChunks(assignedRows[index]);
+      rewrites.push([chunk.key, fittingRows]);
+      overflowRows.push(...excessChunks.flat());
+    }
+  });
+
+  const newChunks = overflowRows.length > 0 ? splitIntoChunks(overflowRows) : [];
+  const additions = newChunks.map((chunkRows, index) => [
+    getChunkKey(bucket, chunks.length + index),
+    chunkRows,
+  ]);
+  return [...additions, ...rewrites];
+}
+
+/**
  * Stores named sets of server rows. A bucket is a sequence of chunks, one value each. An unreadable
  * chunk is passed to `onUnreadableChunk`, then neither returned nor overwritten.
  */
 export function createBucketStore(values, onUnreadableChunk) {
-  function getChunkKey({ table, name }, chunkIndex) {
-    return `${KEY_PREFIX}${table}/${name}/${chunkIndex}`;
-  }
-
   async function readChunk(table, key) {
     try {
       const rows = await values.readValue(key);
@@ -68,43 +100,14 @@ export function createBucketStore(values, onUnreadableChunk) {
     return [...indexNewestVersions(chunks.flatMap((chunk) => chunk.rows)).values()];
   }
 
-  // A row leaves its chunk only for a new one, and new chunks are written first. Termination
-  // between two writes can therefore duplicate a row but never lose one.
-  async function writeChunks(bucket, chunks, rows) {
-    const unassignedRows = new Map(rows.map((row) => [row.id, row]));
-    const readableChunks = chunks.filter((chunk) => chunk.isReadable);
-    const assignedRows = readableChunks.map((chunk) =>
-      chunk.rows.map((row) => unassignedRows.get(row.id)).filter(Boolean),
-    );
-    assignedRows.flat().forEach((row) => unassignedRows.delete(row.id));
-
-    const overflowRows = [];
-    (assignedRows[assignedRows.length - 1] ?? overflowRows).push(...unassignedRows.values());
-    const rewrites = [];
-    readableChunks.forEach((chunk, index) => {
-      if (!hasSameRows(assignedRows[index], chunk.rows)) {
-        const [fittingRows, ...excessChunks] = splitIntoChunks(assignedRows[index]);
-        rewrites.push([chunk.key, fittingRows]);
-        overflowRows.push(...excessChunks.flat());
-      }
-    });
-
-    const newChunks = overflowRows.length > 0 ? splitIntoChunks(overflowRows) : [];
-    const additions = newChunks.map((chunkRows, index) => [
-      getChunkKey(bucket, chunks.length + index),
-      chunkRows,
-    ]);
-    for (const [key, chunkRows] of [...additions, ...rewrites]) {
-      await values.writeValue(key, chunkRows);
-    }
-  }
-
   /** Merges `rows` into `bucket`, and retains and returns those of `selectRows`. Not reentrant. */
   async function updateBucket(bucket, rows, selectRows = (mergedRows) => mergedRows) {
     const chunks = await readChunks(bucket);
     const rowsById = indexNewestVersions([...chunks.flatMap((chunk) => chunk.rows), ...rows]);
     const retainedRows = selectRows([...rowsById.values()]);
-    await writeChunks(bucket, chunks, retainedRows);
+    for (const [key, chunkRows] of planChunkWrites(bucket, chunks, retainedRows)) {
+      await values.writeValue(key, chunkRows);
+    }
     return retainedRows;
   }
 

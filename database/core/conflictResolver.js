@@ -3,29 +3,10 @@ import mapValues from "lodash/mapValues";
 import pick from "lodash/pick";
 
 import { buildMediaKey } from "../../domain/media";
-import { getClientFields, TABLES } from "./tables";
+import { buildConflict } from "./conflicts";
+import { TABLES } from "./tables";
 
 const REFERENCE_FIELDS = ["inspectionId", "sampleId", "homogeneousAreaId"];
-
-export function getDeletionConflictId(rowId) {
-  return `deleted/${rowId}`;
-}
-
-/**
- * Builds the record that preserves `row`, a replaced version. `kind` is `superseded` (this device's
- * edit), `overwritten` (another device's edit) or `deleted` (deleted on another device).
- */
-export function buildConflict({ kind, table, row, savedAt }) {
-  return {
-    id: kind === "deleted" ? getDeletionConflictId(row.id) : `${kind}/${row.id}/${row.updatedAt}`,
-    kind,
-    table,
-    rowId: row.id,
-    inspectionId: table === "inspections" ? row.id : (row.inspectionId ?? null),
-    payload: getClientFields(table, row),
-    savedAt,
-  };
-}
 
 function buildCopy({ table, payload }, newIds) {
   const id = newIds[payload.id];

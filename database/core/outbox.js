@@ -1,10 +1,8 @@
 import max from "lodash/max";
 
 import { openRecordSet } from "./recordSet";
+import { INITIAL_RETRY_STATE } from "./retryState";
 import { getRowKey } from "./tables";
-
-/** The retry state of a new or retried outbox item or upload. */
-export const INITIAL_RETRY_STATE = { attempts: 0, lastError: null, isFailed: false };
 
 /**
  * Opens the queue of unsent changes. An item's `id` is its sequence number. A row has at most one

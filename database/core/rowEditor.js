@@ -1,45 +1,15 @@
 import mapValues from "lodash/mapValues";
 
 import { AppError } from "../../domain/errors";
-import { getDeletionConflictId } from "./conflictResolver";
-import { INITIAL_RETRY_STATE } from "./outbox";
-import { findLockError } from "./rowLocks";
+import { INITIAL_RETRY_STATE } from "./retryState";
+import { createRowGuards } from "./rowGuards";
 import { getClientFields, INSPECTION_CHILD_TABLE_NAMES, TABLES } from "./tables";
 
 /** Turns edits of owned rows into outbox items. The caller serializes the calls. */
 export function createRowEditor(dependencies) {
   const { member, services, rowStore, cache, loader, mediaFiles } = dependencies;
-  const { outbox, uploads, conflicts, unsentWork } = dependencies;
-
-  async function requireOwnRow(table, id) {
-    const row = await loader.loadRow(table, id);
-    // A conflict is stored before its tombstone, and the app can be terminated in between.
-    if (!row || conflicts.getRecord(getDeletionConflictId(id))) {
-      throw new AppError(`Row ${id} of ${table} does not exist`, { code: "not-found" });
-    }
-    if (row.ownerId !== member.id) {
-      throw new AppError(`Row ${id} of ${table} has ownerId ${row.ownerId}`, {
-        code: "permission-denied",
-        userMessage: "Only the person who created this record can change it.",
-      });
-    }
-    return row;
-  }
-
-  async function requireWritableRow(table, id, op) {
-    const { inspectionId } = await requireOwnRow(table, id);
-    if (TABLES[table].parentField) {
-      await requireOwnRow("inspections", inspectionId);
-      // An unsent row is cached at start-up without its server version, which holds the lock.
-      await loader.loadChildRows(table, inspectionId);
-    }
-    const row = await requireOwnRow(table, id);
-    const lockError = findLockError(table, row, op);
-    if (lockError) {
-      throw lockError;
-    }
-    return row;
-  }
+  const { outbox, uploads, unsentWork } = dependencies;
+  const { requireOwnRow, requireWritableRow } = createRowGuards(dependencies);
 
   async function saveRow(table, row, childVersions) {
     const serverRow = cache.getServerRow(table, row.id);

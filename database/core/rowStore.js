@@ -34,17 +34,7 @@ function getOrderIndexBucket(inspectionId) {
   return { table: "orders", name: `byInspection${bucketIndex}` };
 }
 
-/**
- * Stores the last known server version of each row. Rows are hashed into a fixed number of buckets,
- * because iOS rewrites its list of all keys whenever one is added.
- */
-export function createRowStore({ values, uid, onUnreadableChunk }) {
-  const { readBucket, updateBucket, removeAllBuckets } = createBucketStore(
-    values,
-    onUnreadableChunk,
-  );
-  const enqueueWrite = createTaskQueue();
-
+function createRowReader({ readBucket }) {
   async function readRow(table, id) {
     const rows = await readBucket(getRowBucket(table, id));
     return rows.find((row) => row.id === id) ?? null;
@@ -82,6 +72,12 @@ export function createRowStore({ values, uid, onUnreadableChunk }) {
   function readRecentRows(table) {
     return hasRecentRows(table) ? readBucket(getRecentBucket(table)) : readTable(table);
   }
+
+  return { readRow, readChildRows, readRecentRows, readTable, scanTable };
+}
+
+function createRowWriter({ updateBucket, removeAllBuckets }, uid) {
+  const enqueueWrite = createTaskQueue();
 
   /** Resolves to all rows of the updated buckets. */
   async function updateBuckets(rows, getBucket) {
@@ -125,13 +121,17 @@ export function createRowStore({ values, uid, onUnreadableChunk }) {
   }
 
   return {
-    readRow,
-    readChildRows,
-    readRecentRows,
-    readTable,
-    scanTable,
     writeRows: (table, rows) => enqueueWrite(() => writeRows(table, rows)),
     removeChildRows: (table, parentId) => enqueueWrite(() => removeChildRows(table, parentId)),
     removeAllRows: () => enqueueWrite(removeAllBuckets),
   };
+}
+
+/**
+ * Stores the last known server version of each row. Rows are hashed into a fixed number of buckets,
+ * because iOS rewrites its list of all keys whenever one is added.
+ */
+export function createRowStore({ values, uid, onUnreadableChunk }) {
+  const bucketStore = createBucketStore(values, onUnreadableChunk);
+  return { ...createRowReader(bucketStore), ...createRowWriter(bucketStore, uid) };
 }

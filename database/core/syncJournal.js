@@ -1,8 +1,8 @@
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
 
+import { buildFailureState } from "./retryState";
 import { createTombstoneWriter } from "./tombstones";
-import { buildFailureState } from "./unsentWork";
 
 /** Records what sync has sent and received. */
 export function createSyncJournal(dependencies) {

@@ -1,6 +1,6 @@
 import maxBy from "lodash/maxBy";
 
-import { buildConflict } from "./conflictResolver";
+import { buildConflict } from "./conflicts";
 import { INSPECTION_CHILD_TABLE_NAMES, TABLES } from "./tables";
 
 /** Applies deletions that the server has confirmed. The caller serializes the calls. */

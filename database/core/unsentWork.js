@@ -2,19 +2,9 @@ import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 
-import { AppError, getUserMessage } from "../../domain/errors";
-import { INITIAL_RETRY_STATE } from "./outbox";
-
-/** Returns the changes that record a failed attempt on an outbox item or upload. */
-export function buildFailureState(record, error, isFailed) {
-  const lastError = {
-    code: error.code ?? "unknown",
-    reason: error.reason ?? null,
-    userMessage: getUserMessage(error),
-    details: error.details ?? null,
-  };
-  return { attempts: record.attempts + 1, lastError, isFailed };
-}
+import { AppError } from "../../domain/errors";
+import { listUnsentWork } from "./listUnsentWork";
+import { INITIAL_RETRY_STATE } from "./retryState";
 
 /** Lists, retries and discards outbox items, uploads and conflicts. The caller serializes writes. */
 export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
@@ -29,42 +19,10 @@ export function createUnsentWork({ outbox, uploads, conflicts, mediaFiles }) {
       .filter((record) => record.rowId === rowId || record.inspectionId === rowId);
   }
 
-  /**
-   * Returns `{ items, uploads, conflicts, unreadableRecords }`. A record under a deleted row is
-   * omitted, and so never sent: the conflict, or the pending deletion, represents it.
-   */
-  function listUnsentWork() {
-    const deletions = conflicts.getRecords().filter((conflict) => conflict.kind === "deleted");
-    const remotelyDeletedIds = new Set(deletions.map((conflict) => conflict.rowId));
-
-    function hasDeletedParent({ table, inspectionId }) {
-      const isDeletedLocally = outbox.hasPendingDeletion("inspections", inspectionId);
-      return table !== "inspections" && (isDeletedLocally || remotelyDeletedIds.has(inspectionId));
-    }
-
-    function isActive(record) {
-      const isDeleted = remotelyDeletedIds.has(record.rowId) || hasDeletedParent(record);
-      return record.op === "command" || !isDeleted;
-    }
-
-    const openConflicts = [
-      ...deletions.filter((conflict) => !hasDeletedParent(conflict)),
-      ...conflicts.getRecords().filter(isActive),
-    ];
-    return {
-      items: outbox.getItems().filter(isActive),
-      uploads: sortBy(uploads.getRecords().filter(isActive), "savedAt"),
-      conflicts: sortBy(openConflicts, "savedAt"),
-      unreadableRecords: Object.entries(recordSets).flatMap(([source, recordSet]) =>
-        recordSet.getUnreadableIds().map((id) => ({ source, id })),
-      ),
-    };
-  }
-
   function getUnsentWork() {
     const changeCount = sumBy(Object.values(recordSets), (records) => records.getChangeCount());
     if (snapshot?.changeCount !== changeCount) {
-      snapshot = { changeCount, unsentWork: listUnsentWork() };
+      snapshot = { changeCount, unsentWork: listUnsentWork(recordSets) };
     }
     return snapshot.unsentWork;
   }

@@ -64,6 +64,21 @@ export function translateAuthError(error) {
   return new AppError(error.message, { ...failure, cause: error });
 }
 
+export function translateFirestoreError(error) {
+  if (error.name !== "FirebaseError") {
+    return error;
+  }
+  // A request whose ID token cannot be refreshed rejects with Auth's error.
+  if (error.code.startsWith("auth/")) {
+    return translateAuthError(error);
+  }
+  return new AppError(error.message, { code: error.code, cause: error });
+}
+
+export function throwFirestoreError(error) {
+  throw translateFirestoreError(error);
+}
+
 function getCallableErrorCode(error) {
   const code = error.code?.replace("functions/", "") ?? "unknown";
   // The SDK reports both a lost connection and a crashed function as `internal`. Only the HTTP

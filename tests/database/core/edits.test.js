@@ -1,4 +1,4 @@
-import { buildConflict } from "../../../database/core/conflictResolver";
+import { buildConflict } from "../../../database/core/conflicts";
 import { buildInspection } from "../../support/factories/inspections";
 import { buildLab } from "../../support/factories/labs";
 import { buildTestOrder } from "../../support/factories/orders";
