@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton, pressOption, pressText, typeText } from "../support/interactions";
-import { renderApp, waitUntilSynced } from "../support/renderApp";
+import { getCurrentRoute, renderApp, waitUntilSynced } from "../support/renderApp";
+import { waitForServerNotification } from "../support/serverRows";
 import {
   answerMoldConditions,
   createAccount,
@@ -91,10 +92,11 @@ test("a new team inspects offline, orders from its lab and reads the results", a
   const labDevice = await createAccount();
   await joinOrganization("Priya Nair", labStaffCode);
   await pressText(orderNumber);
+  const { orderId } = getCurrentRoute().params;
   await markOrderReceived("Seal intact");
   await pressButton("Mark in analysis");
   const pdfBytes = await postResultsWithPdf(labDevice, ["2400", "310", "160"]);
-  await waitUntilSynced();
+  await waitForServerNotification(orderId, "results_posted");
 
   await renderApp({ device: inspectorDevice });
   await screen.findByRole("heading", { name: "New results" });

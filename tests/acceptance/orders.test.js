@@ -5,7 +5,11 @@ import { pressButton, pressText, typeText } from "../support/interactions";
 import { seedJob, submitOrderElsewhere } from "../support/orderScreens";
 import { addLab, callAs, findRows, readRow } from "../support/organization";
 import { renderApp, waitUntilSynced } from "../support/renderApp";
-import { waitForServerRow } from "../support/serverRows";
+import {
+  waitForServerNotification,
+  waitForServerRow,
+  waitForServerRows,
+} from "../support/serverRows";
 import {
   findInTimeline,
   markOrderReceived,
@@ -68,13 +72,11 @@ test("the lab's receipt notifies the inspector and appears in the timeline", asy
   await renderApp({ user: job.labStaff });
   await pressText(order.number);
   await markOrderReceived("Seal intact");
-  await waitUntilSynced();
 
-  await waitFor(async () =>
-    expect(
-      await findRows("recordedPushMessages", { to: pushToken, title: "Samples received" }),
-    ).toMatchObject([{ data: { orderId: order.id } }]),
-  );
+  await waitForServerRows("recordedPushMessages", { to: pushToken, title: "Samples received" }, [
+    { data: { orderId: order.id } },
+  ]);
+  await waitForServerNotification(order.id, "received");
   await renderApp({ device: inspectorDevice });
   await pressButton(/^Notifications, \d unread$/);
   await pressText("Samples received");
@@ -85,11 +87,7 @@ test("the lab's receipt notifies the inspector and appears in the timeline", asy
 test("the inspector reads the values and the PDF that the lab posted", async () => {
   const job = await seedJob({ specialty: "lead" });
   const order = await submitOrderElsewhere(job);
-  await callAs(job.labStaff, "markOrderReceived", {
-    orderId: order.id,
-    receivedAt: new Date().toISOString(),
-    sampleConditions: {},
-  });
+  await callAs(job.labStaff, "markOrderReceived", { orderId: order.id });
   const { device: labDevice } = await renderApp({ user: job.labStaff });
   await pressText(/^At the lab/);
   await pressText(order.number);

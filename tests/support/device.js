@@ -130,7 +130,6 @@ export async function createTestDevice({
   const device = {
     ...deviceServices,
     services: appProcess.services,
-    getOpeningListenerCount: () => device.services.remoteDatabase.getOpeningListenerCount(),
     moveDocumentDirectory,
 
     /** Airplane mode: requests fail, and the operating system reports it. */

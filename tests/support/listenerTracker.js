@@ -1,24 +1,24 @@
+import { getPullQueries } from "../../sync/pullQueries";
+
 /**
- * Returns `remoteDatabase` with `getOpeningListenerCount()`, the number of listeners that have no
- * server snapshot yet. The emulator can omit a commit that is concurrent with the start of a
- * listener, so a test waits for 0 before it writes a row that the device must receive.
+ * Returns `remoteDatabase` with `getRunningListenerCount()`, the number of open listeners that have
+ * received a server snapshot.
  */
 export function trackListeners(remoteDatabase) {
-  const openingListeners = new Set();
+  const runningListeners = new Set();
 
   function subscribeToRows(request, listener) {
     function handleRows(rows) {
-      openingListeners.delete(listener);
+      runningListeners.add(listener);
       listener.onRows(rows);
     }
 
-    openingListeners.add(listener);
     const unsubscribe = remoteDatabase.subscribeToRows(request, {
       ...listener,
       onRows: handleRows,
     });
     return () => {
-      openingListeners.delete(listener);
+      runningListeners.delete(listener);
       unsubscribe();
     };
   }
@@ -26,6 +26,16 @@ export function trackListeners(remoteDatabase) {
   return {
     ...remoteDatabase,
     subscribeToRows,
-    getOpeningListenerCount: () => openingListeners.size,
+    getRunningListenerCount: () => runningListeners.size,
   };
+}
+
+/**
+ * Asserts that `device` has a running listener for every pull query of `member`. The emulator can
+ * omit a commit that is concurrent with the start of a listener, so a test waits for this before it
+ * writes a row that the device must receive.
+ */
+export function expectListenersRunning(device, member) {
+  const listenerCount = device.services.remoteDatabase.getRunningListenerCount();
+  expect(listenerCount).toBe(getPullQueries(member).length);
 }

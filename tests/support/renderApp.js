@@ -4,6 +4,7 @@ import App from "../../app/App";
 import { hasMainRoute, navigateToRoute } from "../../dev/navigation";
 import { createTestDevice } from "./device";
 import { addFakeViews } from "./fakes/nativeViews";
+import { expectListenersRunning } from "./listenerTracker";
 
 const terminatedDevices = new WeakSet();
 let runningApp = null;
@@ -48,7 +49,8 @@ export async function waitUntilSynced() {
  * Starts the real app on `device`, or on a new device, and returns `{ device }`. One app runs at a
  * time, so a running one is terminated first; rendering on the same device again is a restart.
  *
- * With `user`, it signs in and waits for the first download. With `route`, it then opens that route.
+ * With `user`, it signs in and waits for the first download and the listeners. With `route`, it then
+ * opens that route.
  */
 export async function renderApp({ user, device: existingDevice, route, params } = {}) {
   terminateApp();
@@ -68,7 +70,7 @@ export async function renderApp({ user, device: existingDevice, route, params } 
 
   if (user) {
     await waitUntilSynced();
-    await waitFor(() => expect(device.getOpeningListenerCount()).toBe(0));
+    await waitFor(() => expectListenersRunning(device, user.member));
   }
   if (route) {
     await navigateTo(route, params);

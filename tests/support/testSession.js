@@ -1,5 +1,6 @@
 import { createSession } from "../../sync/session";
 import { createTestDevice } from "./device";
+import { expectListenersRunning } from "./listenerTracker";
 import { waitUntil } from "./waitUntil";
 
 const stopFunctions = [];
@@ -32,7 +33,7 @@ export async function startTestSession({ device: existingDevice, overrideService
     statuses,
     getState,
     waitForState: (fields) => waitUntil(() => expect(getState()).toMatchObject(fields)),
-    waitUntilListening: () => waitUntil(() => expect(device.getOpeningListenerCount()).toBe(0)),
+    waitUntilListening: () => waitUntil(() => expectListenersRunning(device, getState().member)),
     waitForSyncStatus: (fields) =>
       waitUntil(() => expect(getState().account.syncEngine.getStatus()).toMatchObject(fields)),
 

@@ -195,6 +195,7 @@ describe("membership changes", () => {
     session.device.network.setOnline(true);
     await session.waitForState({ status: "deactivated" });
     await session.getState().account.syncEngine.syncNow();
+    await session.waitUntilListening();
 
     await updateInspector({ isActive: true });
 
