@@ -12,10 +12,12 @@ const NEXT_KEY_PROPS = {
   submitBehavior: "submit",
   onSubmitEditing: () => KeyboardController.setFocusTo("next"),
 };
+const DONE_KEY_PROPS = { enterKeyHint: "done", submitBehavior: "blurAndSubmit" };
 
 /**
  * `unit` and the `right` element sit inside the outline; other props go to the TextInput.
- * The return key moves to the next input, unless the field is `multiline` or has `onSubmitEditing`.
+ * Unless the field is `multiline` or has `onSubmitEditing`, the return key moves to the next input
+ * or, with `isLastInput`, closes the keyboard.
  */
 function TextField({
   label,
@@ -26,16 +28,18 @@ function TextField({
   isRequired,
   unit,
   right,
+  isLastInput,
   ...inputProps
 }) {
-  const hasNextKey = !inputProps.multiline && !inputProps.onSubmitEditing;
+  const hasOwnReturnKey = inputProps.multiline || Boolean(inputProps.onSubmitEditing);
+  const returnKeyProps = isLastInput ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
   const accessibilityHint = [unit, isRequired && "Required", error].filter(Boolean).join(". ");
   return (
     <FieldFrame label={label} isRequired={isRequired} hint={hint} error={error}>
       <TextBox
         aria-label={label}
         accessibilityHint={accessibilityHint}
-        {...(hasNextKey && NEXT_KEY_PROPS)}
+        {...(!hasOwnReturnKey && returnKeyProps)}
         {...inputProps}
         value={value ?? ""}
         onChangeText={onChange}

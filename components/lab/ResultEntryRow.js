@@ -29,6 +29,7 @@ function ResultEntryRow({
   evaluation,
   inspectionNumber,
   isSubmitted,
+  isLastInput,
   onInputMount,
   onChangeInput,
   onNext,
@@ -60,7 +61,7 @@ function ResultEntryRow({
             input={entry.inputs[0]}
             method={line.method}
             hasError={Boolean(visibleError)}
-            enterKeyHint="next"
+            enterKeyHint={isLastInput ? "done" : "next"}
             submitBehavior="submit"
             onChange={(changes) => onChangeInput(sampleId, 0, changes)}
             onFocus={() => setIsFocused(true)}

@@ -70,6 +70,7 @@ export default function AnalysisEditorSheet({
           />
           <TextField
             label="Default unit"
+            isLastInput
             autoCapitalize="none"
             autoCorrect={false}
             {...form.getField("defaultUnit")}

@@ -15,6 +15,7 @@ export default function LabDetailFields({ form }) {
       />
       <TextField
         label="Accreditations"
+        isLastInput
         hint="Separate them with commas: AIHA EMLAP, NVLAP"
         autoCapitalize="characters"
         autoCorrect={false}

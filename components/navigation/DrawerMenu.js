@@ -31,7 +31,7 @@ export default function DrawerMenu({ routes, activeRouteName, onSelect }) {
   };
 
   return (
-    <View aria-hidden={!isOpen} style={styles.menu}>
+    <View testID="drawer-menu" aria-hidden={!isOpen} style={styles.menu}>
       {isOpen && <StatusBar style="light" />}
       <View style={[styles.header, { paddingTop: insets.top + SPACING.lg }]}>
         <BrandMark />

@@ -12,7 +12,6 @@ export default function DrawerMenuItem({ title, icon, counter, isActive, onPress
   const hasCount = counter?.count > 0;
   return (
     <Touchable
-      role="menuitem"
       aria-label={title}
       // Android keeps the previous value when it becomes undefined.
       aria-valuetext={hasCount ? `${counter.count} ${counter.description}` : ""}

@@ -24,7 +24,7 @@ const KEYBOARD_PROPS = {
 };
 
 /** One template field bound to a form store. A missing answer is marked only once `isSubmitted`. */
-function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus }) {
+function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus, isLastInput }) {
   const state = useFieldState(store, fieldKey);
   const { field, answer, value } = state;
   const error = state.isMissing && !isSubmitted ? null : state.error;
@@ -52,6 +52,7 @@ function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus }) {
         keypad={acceptsNegative ? "signed" : "decimal"}
         isSubmitted={isSubmitted}
         autoFocus={autoFocus}
+        isLastInput={isLastInput}
       />
     );
   }
@@ -63,6 +64,7 @@ function AnswerField({ store, fieldKey, isSubmitted, isReadOnly, autoFocus }) {
         value={String(answer ?? "")}
         multiline={field.multiline === true}
         autoFocus={autoFocus}
+        isLastInput={isLastInput}
       />
     );
   }

@@ -5,6 +5,7 @@ import { Fragment, useMemo, useSyncExternalStore } from "react";
 import FieldRow from "../form/FieldRow";
 import Card from "../ui/Card";
 import AnswerField from "./AnswerField";
+import { findLastInputKey } from "./lastInput";
 
 // The longest label that fits on one line of half a card.
 const MAX_PAIRED_LABEL_LENGTH = 16;
@@ -37,17 +38,22 @@ function groupIntoLines(fields) {
   return lines;
 }
 
-/** The visible ones of `fields` in a card. With `mountedKeys`, only those fields are rendered. */
+/**
+ * The visible ones of `fields` in a card. A form of several cards passes `mountedKeys`, the only
+ * fields to render, and the `lastInputKey` of the whole form.
+ */
 export default function AnswerFieldsCard({
   store,
   fields,
   mountedKeys,
+  lastInputKey,
   autoFocusKey,
   ...fieldProps
 }) {
   const visibleKeys = useSyncExternalStore(store.subscribe, store.getVisibleKeys);
   const fragments = useMemo(() => chunk(groupIntoLines(fields), LINES_PER_FRAGMENT), [fields]);
   const renderedKeys = mountedKeys ?? visibleKeys;
+  const lastKey = lastInputKey ?? findLastInputKey(fields, visibleKeys);
 
   function renderField({ key }) {
     return (
@@ -57,6 +63,7 @@ export default function AnswerFieldsCard({
         store={store}
         fieldKey={key}
         autoFocus={key === autoFocusKey}
+        isLastInput={key === lastKey}
       />
     );
   }

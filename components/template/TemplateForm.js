@@ -6,6 +6,7 @@ import { SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import SectionHeader from "../ui/SectionHeader";
 import AnswerFieldsCard from "./AnswerFieldsCard";
+import { findLastInputKey } from "./lastInput";
 import RepeatingSectionCard from "./RepeatingSectionCard";
 
 const FIELDS_PER_BATCH = 25;
@@ -34,6 +35,7 @@ function TemplateForm({ template, store, isSubmitted, isReadOnly, onOpenRow, onO
   const mountedCount = useMountedFieldCount(fields.length);
   // The screen can scroll only to an error that is mounted.
   const mountedKeys = isSubmitted ? visibleKeys : new Set([...visibleKeys].slice(0, mountedCount));
+  const lastInputKey = findLastInputKey(fields, visibleKeys);
   const cardProps = { store, isSubmitted, isReadOnly };
 
   return sections
@@ -54,7 +56,12 @@ function TemplateForm({ template, store, isSubmitted, isReadOnly, onOpenRow, onO
             onOpenRowList={onOpenRowList}
           />
         ) : (
-          <AnswerFieldsCard {...cardProps} fields={section.fields} mountedKeys={mountedKeys} />
+          <AnswerFieldsCard
+            {...cardProps}
+            fields={section.fields}
+            mountedKeys={mountedKeys}
+            lastInputKey={lastInputKey}
+          />
         )}
       </Fragment>
     ));

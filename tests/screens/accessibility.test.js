@@ -1,13 +1,14 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, Pressable, TextInput, View } from "react-native";
 
 import { auditControls, findStringsOutsideText } from "../support/accessibilityAudit";
+import { createTestDevice } from "../support/device";
 import { buildNotification } from "../support/factories/notifications";
-import { pressButton } from "../support/interactions";
+import { pressButton, pressText } from "../support/interactions";
 import { addLabOrder, postTypedResults } from "../support/labOrders";
 import { seedJob } from "../support/orderScreens";
-import { writeRows } from "../support/organization";
+import { createTestUser, writeRows } from "../support/organization";
 import { navigateTo, renderApp } from "../support/renderApp";
 import { FLOOR_WIPE } from "../support/resultFixtures";
 import { setOnline } from "../support/userFlows";
@@ -20,21 +21,45 @@ beforeAll(async () => {
   job = await seedJob();
 });
 
-/** Opens each of `routes`, which are `[name, params, text that shows once the screen has loaded]`. */
+/** Returns the violations on the current screen once it shows `loadedText`. */
+async function auditScreen(loadedText) {
+  await screen.findAllByText(loadedText);
+  const { controlCount, violations } = auditControls();
+  expect(controlCount).toBeGreaterThan(1);
+  return [...violations, ...findStringsOutsideText().map((text) => `"${text}" is outside Text`)];
+}
+
+/**
+ * Opens each of `routes`, which are `[name, params, text that shows once the screen has loaded]`.
+ * An optional fourth item is a function that opens a sheet of that screen.
+ */
 async function auditRoutes(user, routes) {
   await renderApp({ user });
   const allViolations = [];
-  for (const [name, params, loadedText] of routes) {
+  for (const [name, params, loadedText, openSheet] of routes) {
     // Opening a drawer route closes the previous stack screen.
     await navigateTo("Sync");
     await navigateTo(name, params);
-    await screen.findAllByText(loadedText);
-    const { controlCount, violations } = auditControls();
-    expect(controlCount).toBeGreaterThan(1);
-    const textViolations = findStringsOutsideText().map((text) => `"${text}" is outside Text`);
-    allViolations.push(...[...violations, ...textViolations].map((text) => `${name}: ${text}`));
+    if (openSheet) {
+      await openSheet();
+      await screen.findByRole("button", { name: "Close sheet" });
+    }
+    const violations = await auditScreen(loadedText);
+    allViolations.push(...violations.map((text) => `${name}: ${text}`));
   }
   return allViolations;
+}
+
+async function renderWelcomeScreen() {
+  const { email, password } = await createTestUser();
+  const device = await createTestDevice();
+  await device.services.auth.signIn(email, password);
+  await renderApp({ device });
+}
+
+async function openAnalysisEditor() {
+  await pressText("Mold");
+  await pressText("Direct examination");
 }
 
 describe("the audit", () => {
@@ -42,6 +67,20 @@ describe("the audit", () => {
     render(<Pressable onPress={jest.fn()} />);
 
     expect(auditControls().violations).toEqual(['"" has no role', '"" has no name']);
+  });
+
+  test("reports a role that VoiceOver does not speak", () => {
+    render(<Pressable role="menuitem" aria-label="Home" onPress={jest.fn()} />);
+
+    expect(auditControls().violations).toEqual([
+      '"Home" has the role menuitem, which VoiceOver does not speak',
+    ]);
+  });
+
+  test("reports a Next key on the last input", () => {
+    render(<TextInput aria-label="Name" enterKeyHint="next" />);
+
+    expect(auditControls().violations).toEqual(['"Name" is the last input but has the Next key']);
   });
 
   test("reports a zero outside Text", () => {
@@ -67,6 +106,7 @@ describe("every control has a role, a name and a state", () => {
       ["Notifications", {}, notification.projectName],
       ["Sync", {}, /^Last sync/],
       ["Profile", {}, "Sign out"],
+      ["LicenseEditor", {}, "Save license"],
       ["SiteEditor", {}, "GPS pin"],
       ["InspectionSetup", {}, "Start inspection"],
       ["Inspection", params, "Complete"],
@@ -88,6 +128,7 @@ describe("every control has a role, a name and a state", () => {
     const violations = await auditRoutes(job.admin, [
       ["Admin", {}, "Members"],
       ["Members", {}, "Your team"],
+      ["OrganizationEditor", {}, "Save details"],
       ["InviteEditor", {}, "Role"],
       ["LabEditor", { labId: job.lab.id }, "Analyses"],
       ["TemplateEditor", { specialty: "mold" }, "Preview"],
@@ -108,6 +149,83 @@ describe("every control has a role, a name and a state", () => {
     ]);
 
     expect(violations).toEqual([]);
+  });
+
+  test("on the sign-in screen", async () => {
+    await renderApp();
+
+    expect(await auditScreen("Forgot password?")).toEqual([]);
+  });
+
+  test.each([
+    ["Forgot password?", "Send reset link"],
+    ["Use a sign-in code", "Sign-in code"],
+    ["Create an account", "Create account"],
+  ])("on the signed-out screen that %j opens", async (buttonName, loadedText) => {
+    await renderApp();
+
+    await pressButton(buttonName);
+
+    expect(await auditScreen(loadedText)).toEqual([]);
+  });
+
+  test("on the welcome screen", async () => {
+    await renderWelcomeScreen();
+
+    expect(await auditScreen("Welcome")).toEqual([]);
+  });
+
+  test.each([
+    ["Create an organization", "Create organization"],
+    ["Enter an invite code", "Join organization"],
+  ])("on the onboarding screen that %j opens", async (rowTitle, loadedText) => {
+    await renderWelcomeScreen();
+
+    await pressText(rowTitle);
+
+    expect(await auditScreen(loadedText)).toEqual([]);
+  });
+
+  test("in the drawer", async () => {
+    await renderApp({ user: job.admin });
+
+    await pressButton("Open menu");
+
+    expect(await auditScreen("Profile")).toEqual([]);
+  });
+
+  test("in an inspector's sheets", async () => {
+    const { inspector, params } = job;
+    const order = await addLabOrder(job, [FLOOR_WIPE]);
+
+    const violations = await auditRoutes(inspector, [
+      ["InspectionSetup", {}, /site/, () => pressButton("Site")],
+      ["Inspection", params, "Delete inspection", () => pressButton("More actions")],
+      ["SampleEditor", params, "Done", () => pressButton("Purpose")],
+      ["LicenseEditor", {}, "Done", () => pressButton("Expiration date")],
+      ["Label", { orderId: order.id }, "Print a copy", () => pressText("Chain of custody")],
+    ]);
+
+    expect(violations).toEqual([]);
+  });
+
+  test("in an admin's sheets", async () => {
+    const labParams = { labId: job.lab.id };
+
+    const violations = await auditRoutes(job.admin, [
+      ["LabEditor", labParams, "Analyses", () => pressButton("Add analysis")],
+      ["LabEditor", labParams, /^Default unit/, openAnalysisEditor],
+    ]);
+
+    expect(violations).toEqual([]);
+  });
+
+  test("in a confirmation dialog", async () => {
+    await renderApp({ user: job.admin, route: "LabEditor", params: { labId: job.lab.id } });
+
+    await pressButton("Archive lab");
+
+    expect(await auditScreen("Cancel")).toEqual([]);
   });
 });
 

@@ -1,6 +1,8 @@
 import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 
 const CHECKABLE_ROLES = ["checkbox", "radio", "switch"];
+// iOS has no trait or spoken state for other roles, such as "menuitem".
+const SPOKEN_ROLES = ["button", "link", "tab", ...CHECKABLE_ROLES];
 
 function isHostElement(node) {
   return typeof node.type === "string";
@@ -37,6 +39,7 @@ function getControlViolations(control) {
   const hasCheckedState = typeof accessibilityState?.checked === "boolean";
   const violations = [
     !role && control.type !== "TextInput" && "has no role",
+    role && !SPOKEN_ROLES.includes(role) && `has the role ${role}, which VoiceOver does not speak`,
     !name && "has no name",
     CHECKABLE_ROLES.includes(role) && !hasCheckedState && "has no checked state",
     isNested && "is inside an accessible element, which hides it from VoiceOver",
@@ -45,12 +48,22 @@ function getControlViolations(control) {
   return violations.filter(Boolean).map((violation) => `"${name}" ${violation}`);
 }
 
+function getReturnKeyViolations(controls) {
+  const lastInput = controls.findLast((control) => control.type === "TextInput");
+  const hasNextKey = lastInput?.props.enterKeyHint === "next";
+  return hasNextKey ? [`"${getLabel(lastInput)}" is the last input but has the Next key`] : [];
+}
+
 /** Checks each pressable and text input that a screen reader can reach on the current screen. */
 export function auditControls() {
   const controls = screen.UNSAFE_root.findAll(isControl).filter(
     (control) => control.props.accessible !== false && !isHiddenFromAccessibility(control),
   );
-  return { controlCount: controls.length, violations: controls.flatMap(getControlViolations) };
+  const violations = [
+    ...controls.flatMap(getControlViolations),
+    ...getReturnKeyViolations(controls),
+  ];
+  return { controlCount: controls.length, violations };
 }
 
 /** Returns the strings that are outside a Text element, which only a browser can display. */

@@ -23,7 +23,7 @@ export function setOnline(device, isOnline) {
 
 export async function openDrawerScreen(title) {
   await pressButton("Open menu");
-  await pressByRole("menuitem", title);
+  await pressButton(title);
 }
 
 /** A tab's name ends with its row count when it has rows. */

@@ -41,6 +41,7 @@ function InviteForm({ onCreate }) {
       <Card>
         <TextField
           label="Their name"
+          isLastInput
           isRequired
           autoCapitalize="words"
           autoCorrect={false}

@@ -13,6 +13,7 @@ import Screen from "../../../components/ui/Screen";
 import { useFeedback } from "../../../context/FeedbackContext";
 import { useResultDraft } from "../../../context/ResultDraftContext";
 import { useServices } from "../../../context/ServicesContext";
+import { hasSingleValue } from "../../../domain/results/resultDraft";
 import { useResultInputFocus } from "../../../hooks/useResultInputFocus";
 import { formatCount } from "../../../utils/format";
 
@@ -59,6 +60,7 @@ export default function ResultListScreen({ navigation }) {
   const { haptics } = useServices();
   const listRef = useRef(null);
   const { registerInput, focusNextInput } = useResultInputFocus(listRef, evaluations);
+  const lastInputEvaluation = evaluations.findLast(hasSingleValue);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const openSample = useCallback(
     (sampleId) => {
@@ -120,6 +122,7 @@ export default function ResultListScreen({ navigation }) {
             evaluation={evaluation}
             inspectionNumber={order.inspectionNumber}
             isSubmitted={isSubmitted}
+            isLastInput={evaluation === lastInputEvaluation}
             onInputMount={registerInput}
             onChangeInput={updateInput}
             onNext={focusNextInput}

@@ -72,6 +72,7 @@ function LicenseForm({ license, memberId }) {
         />
         <TextField
           label="Issued by"
+          isLastInput
           isRequired
           placeholder="State agency or EPA"
           autoCapitalize="words"

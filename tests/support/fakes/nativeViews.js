@@ -50,6 +50,7 @@ function FakeDateTimePicker({ value, onChange, renderSheet }) {
   return renderSheet(
     <TextInput
       testID="date-time-picker"
+      aria-label="Date and time picker"
       value={value.toISOString()}
       onChangeText={(text) => onChange(parseISO(text))}
     />,
