@@ -1,6 +1,7 @@
 import { Fragment, useState } from "react";
 
 import { setAnalysis, setSelection } from "../../domain/orders/orderDraft";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { formatNumber } from "../../utils/format";
 import FieldError from "../form/FieldError";
 import Button from "../ui/Button";
@@ -12,6 +13,7 @@ import DraftSampleRow from "./DraftSampleRow";
 
 const MAX_INLINE_ROW_COUNT = 8;
 const COLLAPSED_ROW_COUNT = 3;
+const SET_ALL_LABEL = "Set analysis for all";
 
 /**
  * The samples of an order draft. With `onShowAll` it is a card that collapses a long list, so that
@@ -19,10 +21,12 @@ const COLLAPSED_ROW_COUNT = 3;
  */
 export default function DraftSampleList({ orderDraft, error, onShowAll }) {
   const { draft, saveDraft, items, inspection } = orderDraft;
+  const isNarrowLayout = useIsNarrowLayout();
   const [sheetItems, setSheetItems] = useState(null);
   const selectedItems = items.filter((item) => item.isSelected);
   const isCollapsed = items.length > MAX_INLINE_ROW_COUNT;
   const hasChoice = selectedItems.some((item) => item.offeredAnalyses.length > 1);
+  const actionTitle = isNarrowLayout ? "Set analysis" : SET_ALL_LABEL;
 
   function renderItem(item) {
     return (
@@ -39,7 +43,8 @@ export default function DraftSampleList({ orderDraft, error, onShowAll }) {
   const header = (
     <SectionHeader
       title={`Samples · ${formatNumber(selectedItems.length)} of ${formatNumber(items.length)}`}
-      actionTitle={hasChoice && "Set analysis for all"}
+      actionTitle={hasChoice && actionTitle}
+      actionLabel={SET_ALL_LABEL}
       onAction={() => setSheetItems(selectedItems)}
     />
   );

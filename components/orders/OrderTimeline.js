@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { useNow } from "../../hooks/useNow";
 import { useOrderTimeline } from "../../hooks/useOrders";
 import { SPACING } from "../../styles/theme";
@@ -9,6 +10,7 @@ import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 
 function TimelineEntry({ entry, now }) {
+  const isNarrowLayout = useIsNarrowLayout();
   const isCancellation = entry.status === "cancelled";
   return (
     <View accessible style={styles.entry}>
@@ -18,7 +20,7 @@ function TimelineEntry({ entry, now }) {
         color={isCancellation ? "neutral" : "success"}
       />
       <View style={styles.text}>
-        <View style={styles.heading}>
+        <View style={!isNarrowLayout && styles.headingRow}>
           <AppText variant="label">{entry.title}</AppText>
           <AppText variant="detail" color="mutedText">
             {formatRelativeDateTime(entry.at, now)}
@@ -47,7 +49,7 @@ export default function OrderTimeline({ order }) {
 const styles = StyleSheet.create({
   entry: { flexDirection: "row", gap: SPACING.md },
   text: { flex: 1 },
-  heading: {
+  headingRow: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",

@@ -9,6 +9,7 @@ import {
   SAMPLE_TYPE_LABELS,
   SURFACE_TYPE_LABELS,
 } from "../../domain/samples/types";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
 import Chip from "../ui/Chip";
@@ -37,7 +38,13 @@ function describeSample({ sampleCode, type, surfaceType, material, purpose, loca
 
 function SampleRow({ sample, isDuplicate }) {
   const navigation = useNavigation();
-  const quantity = isDuplicate ? null : formatSampleQuantity(sample);
+  const isNarrowLayout = useIsNarrowLayout();
+  const quantity = formatSampleQuantity(sample);
+  const quantityText = quantity && (
+    <AppText variant={isNarrowLayout ? "label" : "strong"} isTabular>
+      {quantity}
+    </AppText>
+  );
 
   function openSample() {
     navigation.navigate("SampleEditor", { inspectionId: sample.inspectionId, sampleId: sample.id });
@@ -48,14 +55,7 @@ function SampleRow({ sample, isDuplicate }) {
       {...(isFieldBlank(sample) ? FIELD_BLANK_TILE : TILES_BY_TYPE[sample.type])}
       title={getSampleTitle(sample)}
       subtitle={describeSample(sample)}
-      chip={isDuplicate && <Chip tone="danger" icon="copy-outline" label="Same ID" />}
-      right={
-        quantity && (
-          <AppText variant="strong" isTabular>
-            {quantity}
-          </AppText>
-        )
-      }
+      chip={isDuplicate ? <Chip tone="danger" icon="copy-outline" label="Same ID" /> : quantityText}
       onPress={openSample}
     />
   );

@@ -2,6 +2,15 @@ import { StyleSheet, Text } from "react-native";
 
 import { FONTS, getColor, useTheme } from "../../styles/theme";
 
+const NO_BREAK_SPACE = "\u00A0";
+// A space before a separator dot, or between a number and "AM", "PM" or a unit such as "f/cc".
+const UNBREAKABLE_SPACE_PATTERN = / (?=· )|(?<=\d) (?=[AP]M\b|\S+\/)/g;
+
+/** Keeps a wrapped line from starting with a separator, or with the suffix of a number. */
+function insertNoBreakSpaces(text) {
+  return text.replace(UNBREAKABLE_SPACE_PATTERN, NO_BREAK_SPACE);
+}
+
 /**
  * `color` is a key of the theme's colours ("mutedText") or a tone ("danger").
  * `weight` ("regular", "medium", "semibold" or "bold") overrides the weight of `variant`.
@@ -13,6 +22,7 @@ export default function AppText({
   isTabular = false,
   isCentered = false,
   style,
+  children,
   ...textProps
 }) {
   const theme = useTheme();
@@ -27,7 +37,9 @@ export default function AppText({
         isCentered && styles.centered,
         style,
       ]}
-    />
+    >
+      {typeof children === "string" ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }
 

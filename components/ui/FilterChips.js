@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 
 import { createThemedStyles, RADIUS, SPACING, TOUCH_TARGET } from "../../styles/theme";
@@ -7,6 +8,20 @@ import Touchable from "./Touchable";
 /** A single choice among `options`, each `{ value, label }`, in a row that scrolls sideways. */
 export default function FilterChips({ label, options, value, onChange }) {
   const styles = useStyles();
+  const listRef = useRef(null);
+  const [listWidth, setListWidth] = useState(0);
+  const selectedIndex = options.findIndex((option) => option.value === value);
+
+  // Centering the selected chip also reveals its neighbors.
+  useEffect(() => {
+    if (listWidth > 0 && selectedIndex !== -1) {
+      listRef.current.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+    }
+  }, [listWidth, selectedIndex]);
+
+  function scrollToUnmeasuredChip({ index, averageItemLength }) {
+    listRef.current.scrollToOffset({ offset: index * averageItemLength });
+  }
 
   function renderChip({ item: option }) {
     const isSelected = option.value === value;
@@ -28,12 +43,15 @@ export default function FilterChips({ label, options, value, onChange }) {
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       role="radiogroup"
       aria-label={label}
       data={options}
       keyExtractor={(option) => String(option.value)}
       renderItem={renderChip}
+      onLayout={(event) => setListWidth(event.nativeEvent.layout.width)}
+      onScrollToIndexFailed={scrollToUnmeasuredChip}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

@@ -37,8 +37,9 @@ export default function ScreenHeader({ title, subtitle, isEditor, badge, action 
             role="heading"
             variant={isNarrowLayout ? "strong" : "heading"}
             weight="bold"
-            numberOfLines={1}
+            numberOfLines={isNarrowLayout ? 2 : 1}
             maxFontSizeMultiplier={1.5}
+            style={isNarrowLayout && styles.narrowTitle}
           >
             {title}
           </AppText>
@@ -69,5 +70,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.xs,
   },
   barWithoutAction: { paddingRight: SPACING.lg },
-  titles: { flex: 1, paddingRight: SPACING.sm },
+  titles: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
+  narrowTitle: { lineHeight: 19 },
 }));

@@ -52,8 +52,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     padding: SPACING.md,
-    outlineStyle: "solid",
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: FONTS.regular,
     fontSize: 16,

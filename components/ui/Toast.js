@@ -10,7 +10,7 @@ export default function Toast({ tone, message }) {
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
+    <View testID="toast" style={[styles.container, { top: insets.top + SPACING.xs }]}>
       <View accessible role="alert" style={[styles.toast, { backgroundColor: tones[tone].text }]}>
         <Icon name={tone === "success" ? "checkmark-circle" : "alert-circle"} color="onPrimary" />
         <AppText variant="label" color="onPrimary" style={styles.message}>

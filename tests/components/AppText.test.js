@@ -1,0 +1,16 @@
+import { render, screen } from "@testing-library/react-native";
+
+import AppText from "../../components/ui/AppText";
+
+test.each([
+  ["Side A · Wall", ["Side", "A ·", "Wall"]],
+  ["Today, 3:05 PM", ["Today,", "3:05 PM"]],
+  ["Limit 0.01 f/cc", ["Limit", "0.01 f/cc"]],
+  ["418 Linden Avenue", ["418", "Linden", "Avenue"]],
+])("%j can wrap only between %j", (text, expectedSegments) => {
+  render(<AppText>{text}</AppText>);
+
+  const segments = screen.getByText(text).props.children.split(" ");
+
+  expect(segments.map((segment) => segment.replaceAll("\u00A0", " "))).toEqual(expectedSegments);
+});
