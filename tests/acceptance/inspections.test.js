@@ -1,14 +1,13 @@
-import { randomUUID } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildAnswers } from "../support/factories/answers";
-import { buildLicense } from "../support/factories/licenses";
 import { buildJpegBytes } from "../support/fileContents";
 import { seedInspection, waitForServerInspection } from "../support/formScreens";
 import { pressButton, pressOption, typeText } from "../support/interactions";
-import { createTestOrganization, writeRows } from "../support/organization";
+import { createTestOrganization } from "../support/organization";
 import { takePhoto } from "../support/photos";
 import { renderApp } from "../support/renderApp";
+import { addLicense } from "../support/server/records";
 import {
   answerMoldConditions,
   createAccount,
@@ -20,13 +19,9 @@ import {
 
 /** Stores a draft and the inspector's `licenses` in a new organization, and opens it from Home. */
 async function openDraft({ licenses = [], ...inspectionFields }) {
-  const { orgId, inspector } = await createTestOrganization({ hasLab: false });
-  const ownership = { orgId, ownerId: inspector.uid, memberId: inspector.uid };
+  const { inspector } = await createTestOrganization({ hasLab: false });
   const inspection = await seedInspection(inspector, inspectionFields);
-  await writeRows(
-    "licenses",
-    licenses.map((fields) => buildLicense({ ...ownership, id: randomUUID(), ...fields })),
-  );
+  await Promise.all(licenses.map((fields) => addLicense(inspector, fields)));
   const { device } = await renderApp({ user: inspector });
   await pressButton(/Continue draft/);
   return { device, inspection };

@@ -1,10 +1,11 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import times from "lodash/times";
 
 import { pressOption, pressText, selectOption, typeText } from "../support/interactions";
 import { findRows } from "../support/organization";
 import { navigateBack } from "../support/renderApp";
 import { completeForm, createReport, startJob } from "../support/scenarios/jobSteps";
+import { waitForServerRows } from "../support/serverRows";
 
 const READINGS = times(12, (index) => ({
   location: `Room ${101 + index}`,
@@ -49,11 +50,9 @@ test("an indoor-air survey of twelve rooms completes and reports with no order",
   await addReadings();
   await completeForm();
 
-  await waitFor(async () =>
-    expect(await findRows("inspections", { orgId: job.orgId })).toMatchObject([
-      { status: "completed", answers: { readings: READINGS } },
-    ]),
-  );
+  await waitForServerRows("inspections", { orgId: job.orgId }, [
+    { status: "completed", answers: { readings: READINGS } },
+  ]);
   expect(await findRows("orders", { orgId: job.orgId })).toEqual([]);
 
   await pressText("Report");

@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 
 import { extractAccessCode } from "../../domain/accounts";
 import { STARTER_ANALYSES } from "../../domain/starterAnalyses";
-import { buildLicense } from "../support/factories/licenses";
 import {
   pickDate,
   pressButton,
@@ -18,9 +17,9 @@ import {
   createTestOrganization,
   createTestUser,
   findRows,
-  writeRows,
 } from "../support/organization";
 import { navigateBack, navigateTo, renderApp } from "../support/renderApp";
+import { addLicense } from "../support/server/records";
 import { waitForServerRow } from "../support/serverRows";
 import { setOnline } from "../support/userFlows";
 
@@ -229,18 +228,10 @@ describe("members", () => {
 });
 
 describe("licenses", () => {
-  function buildInspectorLicense(overrides) {
-    const { orgId, inspector } = team;
-    const ids = { id: randomUUID(), orgId, ownerId: inspector.uid, memberId: inspector.uid };
-    return buildLicense({ ...ids, ...overrides });
-  }
-
   test("lists expiring licenses first", async () => {
-    await writeRows("licenses", [
-      buildInspectorLicense({ kind: "Kind valid", expiresOn: "2031-01-01" }),
-      buildInspectorLicense({ kind: "Kind expired", expiresOn: "2029-12-01" }),
-      buildInspectorLicense({ kind: "Kind expiring", expiresOn: "2030-01-20" }),
-    ]);
+    await addLicense(team.inspector, { kind: "Kind valid", expiresOn: "2031-01-01" });
+    await addLicense(team.inspector, { kind: "Kind expired", expiresOn: "2029-12-01" });
+    await addLicense(team.inspector, { kind: "Kind expiring", expiresOn: "2030-01-20" });
     const { device } = await renderAsAdmin();
     device.setTime("2030-01-08T15:00:00Z");
 
@@ -267,8 +258,7 @@ describe("licenses", () => {
   });
 
   test("deletes another member's license", async () => {
-    const license = buildInspectorLicense();
-    await writeRows("licenses", [license]);
+    const license = await addLicense(team.inspector);
     await renderAsAdmin("LicenseEditor", { licenseId: license.id });
 
     await pressButton("Delete license");

@@ -6,7 +6,7 @@ import { buildInspection } from "../support/factories/inspections";
 import { buildNotification } from "../support/factories/notifications";
 import { buildTestOrder } from "../support/factories/orders";
 import { pressButton, pressText } from "../support/interactions";
-import { createTestOrganization, findRows, readRow, writeRows } from "../support/organization";
+import { createTestOrganization, readRow, writeRows } from "../support/organization";
 import {
   getCurrentRoute,
   navigateBack,
@@ -14,7 +14,7 @@ import {
   restartApp,
   waitUntilSignedIn,
 } from "../support/renderApp";
-import { waitForServerRow } from "../support/serverRows";
+import { waitForServerRow, waitForServerRows } from "../support/serverRows";
 
 let orgId;
 let inspector;
@@ -79,9 +79,7 @@ test("marks all read on the server", async () => {
 
   await pressButton("Mark all read");
 
-  await waitFor(async () =>
-    expect(await findRows("notifications", { orgId, readAt: null })).toEqual([]),
-  );
+  await waitForServerRows("notifications", { orgId, readAt: null }, []);
 });
 
 test.each([

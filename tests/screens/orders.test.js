@@ -34,13 +34,7 @@ async function openSubmittedOrder(route) {
 }
 
 function markReceived(job, order, receipt) {
-  const payload = {
-    orderId: order.id,
-    receivedNote: null,
-    sampleConditions: {},
-    receivedAt: new Date().toISOString(),
-  };
-  return act(() => callAs(job.labStaff, "markOrderReceived", { ...payload, ...receipt }));
+  return act(() => callAs(job.labStaff, "markOrderReceived", { orderId: order.id, ...receipt }));
 }
 
 /** Presses the button, then the one with the same title in its confirmation. */
@@ -139,7 +133,7 @@ describe("a submitted order", () => {
     await waitForServerRow("orders", order.id, { status: "cancelled" });
   });
 
-  test("shows the receipt and a damaged sample immediately, and can no longer be cancelled", async () => {
+  test("shows the receipt and a damaged sample immediately", async () => {
     const { job, order } = await openSubmittedOrder("OrderDetail");
 
     await markReceived(job, order, {
@@ -149,7 +143,15 @@ describe("a submitted order", () => {
 
     expect(await screen.findByText("Damaged: 02")).toBeOnTheScreen();
     expect(await screen.findByText("Priya Nair · Bag torn")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Cancel order" })).toBeNull();
+  });
+
+  test("cannot be cancelled once the lab has received it", async () => {
+    const { job, order } = await openSubmittedOrder("OrderDetail");
+    await screen.findByRole("button", { name: "Cancel order" });
+
+    await markReceived(job, order);
+
+    await waitFor(() => expect(screen.queryByRole("button", { name: "Cancel order" })).toBeNull());
   });
 
   test("reports that an offline cancellation was rejected after receipt", async () => {

@@ -1,11 +1,10 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { takeConsoleErrors } from "../support/consoleErrors";
 import { createTestDevice } from "../support/device";
-import { buildInspection } from "../support/factories/inspections";
 import { pressButton, pressByRole, typeText } from "../support/interactions";
-import { createTestOrganization, findRows, writeRows } from "../support/organization";
+import { createTestOrganization } from "../support/organization";
 import { finishStamping, takePhoto } from "../support/photos";
 import {
   navigateBack,
@@ -14,6 +13,8 @@ import {
   restartApp,
   waitUntilSynced,
 } from "../support/renderApp";
+import { addInspection } from "../support/server/records";
+import { waitForServerRows } from "../support/serverRows";
 
 let team;
 let inspectionId;
@@ -25,11 +26,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  const { orgId, inspector } = team;
-  inspectionId = randomUUID();
-  await writeRows("inspections", [
-    buildInspection({ id: inspectionId, orgId, ownerId: inspector.uid }),
-  ]);
+  ({ id: inspectionId } = await addInspection(team.inspector));
   photosTab = { route: "Inspection", params: { inspectionId, screen: "PhotosTab" } };
   device = await createTestDevice();
 });
@@ -191,7 +188,7 @@ describe("a picture is preserved", () => {
     await pressButton("Retry Photo");
     await finishStamping();
 
-    await waitFor(async () => expect(await findRows("photos", { inspectionId })).toHaveLength(1));
+    await waitForServerRows("photos", { inspectionId }, [{ deleted: false }]);
     expect(takeConsoleErrors()).toEqual([expect.stringContaining("Out of memory")]);
   });
 
@@ -230,9 +227,7 @@ describe("viewer", () => {
 
     await pressButton("Close sheet");
 
-    await waitFor(async () => {
-      expect(await findRows("photos", { inspectionId })).toMatchObject([{ caption: "North wall" }]);
-    });
+    await waitForServerRows("photos", { inspectionId }, [{ caption: "North wall" }]);
   });
 
   test("deletes a photo and its file after confirmation", async () => {

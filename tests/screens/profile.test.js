@@ -1,32 +1,23 @@
 import { screen } from "@testing-library/react-native";
-import { randomUUID } from "node:crypto";
 
 import { createTestDevice } from "../support/device";
-import { buildLicense } from "../support/factories/licenses";
 import { pickDate, pressButton, pressText, typeText } from "../support/interactions";
-import { createTestOrganization, readRow, writeRows } from "../support/organization";
+import { createTestOrganization, readRow } from "../support/organization";
 import { renderApp } from "../support/renderApp";
+import { addLicense } from "../support/server/records";
 import { waitForServerRow } from "../support/serverRows";
 import { addInspection, addPhoto, hasMediaFile } from "../support/sync/fieldWork";
 import { startSyncClient } from "../support/sync/syncClient";
 import { setOnline } from "../support/userFlows";
 
-let orgId;
 let inspector;
 let labStaff;
 
 beforeEach(async () => {
-  ({ orgId, inspector, labStaff } = await createTestOrganization());
+  ({ inspector, labStaff } = await createTestOrganization());
 });
 
-async function storeLicense() {
-  const { uid } = inspector;
-  const license = buildLicense({ id: randomUUID(), orgId, ownerId: uid, memberId: uid });
-  await writeRows("licenses", [license]);
-  return license;
-}
-
-async function addLicense() {
+async function saveNewLicense() {
   await pressButton("Add license");
   await typeText("License type", "Mold Assessor");
   await typeText("License number", "MA-5");
@@ -41,13 +32,13 @@ test("adds a license offline and warns about its expiry", async () => {
   await renderApp({ user: inspector, device, route: "Profile" });
   await setOnline(device, false);
 
-  await addLicense();
+  await saveNewLicense();
 
   expect(await screen.findByText("12 days left")).toBeOnTheScreen();
 });
 
 test("edits a license", async () => {
-  const license = await storeLicense();
+  const license = await addLicense(inspector);
   await renderApp({ user: inspector, route: "Profile" });
 
   await pressText("Asbestos Inspector");
@@ -58,7 +49,7 @@ test("edits a license", async () => {
 });
 
 test("deletes a license after a confirmation that names it", async () => {
-  await storeLicense();
+  await addLicense(inspector);
   await renderApp({ user: inspector, route: "Profile" });
 
   await pressText("Asbestos Inspector");
@@ -79,7 +70,7 @@ test("shows lab staff their lab and no licenses", async () => {
 test("counts unsent work before signing out", async () => {
   const { device } = await renderApp({ user: inspector, route: "Profile" });
   await setOnline(device, false);
-  await addLicense();
+  await saveNewLicense();
 
   await pressButton("Sign out");
   expect(screen.getByText("Sign out with 1 unsent change?")).toBeOnTheScreen();

@@ -14,7 +14,7 @@ import {
 } from "../support/interactions";
 import { writeRows } from "../support/organization";
 import { getCurrentRoute, navigateBack, restartApp } from "../support/renderApp";
-import { expectServerSamples, openSamplesTab } from "../support/sampleScreens";
+import { openSamplesTab, waitForServerSamples } from "../support/sampleScreens";
 
 const renderFieldFrame = jest.spyOn(FieldFrameModule, "default");
 
@@ -53,7 +53,7 @@ describe("a new sample", () => {
     await pressButton("Boiler room");
     await pressButton("Save & next");
 
-    await expectServerSamples(inspectionId, [
+    await waitForServerSamples(inspectionId, [
       { sampleCode: "01A" },
       { sampleCode: "01B", type: "bulk", locationDesc: "Boiler room", material: "Pipe wrap" },
     ]);
@@ -80,7 +80,7 @@ describe("a new sample", () => {
 
     await pressButton("Save");
 
-    await expectServerSamples(inspectionId, [
+    await waitForServerSamples(inspectionId, [
       { surfaceType: "sill", length: 24.125, width: 3.25, areaCm2: 505.8457625 },
     ]);
   });
@@ -93,7 +93,7 @@ describe("a new sample", () => {
 
     await pressButton("Save");
 
-    await expectServerSamples(inspectionId, [
+    await waitForServerSamples(inspectionId, [
       { purpose: "field_blank", cassetteSerialNumber: "34871162", flowLpm: null },
     ]);
   });
@@ -140,7 +140,7 @@ describe("unsaved entries", () => {
     await typeText("Location", "Attic");
     await pressButton("Save");
 
-    await expectServerSamples(inspectionId, [{ id: sampleId }]);
+    await waitForServerSamples(inspectionId, [{ id: sampleId }]);
   });
 
   test("discarding a change that Back preserved restores the stored value", async () => {
@@ -167,7 +167,7 @@ describe("unsaved entries", () => {
 
     await pressButton("Save");
 
-    await expectServerSamples(inspectionId, [{ locationDesc: "Attic" }]);
+    await waitForServerSamples(inspectionId, [{ locationDesc: "Attic" }]);
   });
 });
 
@@ -184,7 +184,7 @@ describe("a stored sample", () => {
 
     await pressButton("Save");
 
-    await expectServerSamples(inspectionId, [
+    await waitForServerSamples(inspectionId, [
       { notes: "Door open", startAt, stopAt, volumeL: 150 },
     ]);
   });
@@ -201,7 +201,7 @@ describe("a stored sample", () => {
 
     await pressButton("Save");
 
-    await expectServerSamples(inspectionId, [{ notes: "Door open", ...stopFields }]);
+    await waitForServerSamples(inspectionId, [{ notes: "Door open", ...stopFields }]);
   });
 
   test("is deleted after a confirmation", async () => {
@@ -212,7 +212,7 @@ describe("a stored sample", () => {
     await pressButton("Delete");
 
     expect(await screen.findByText("No samples yet")).toBeOnTheScreen();
-    await expectServerSamples(inspectionId, []);
+    await waitForServerSamples(inspectionId, []);
   });
 
   test.each([

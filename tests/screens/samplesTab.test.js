@@ -12,7 +12,7 @@ import {
 import { pressButton, pressOption, pressText, typeText } from "../support/interactions";
 import { findRows, writeRows } from "../support/organization";
 import { getCurrentRoute, restartApp } from "../support/renderApp";
-import { expectServerSamples, openSamplesTab } from "../support/sampleScreens";
+import { openSamplesTab, waitForServerSamples } from "../support/sampleScreens";
 
 const renderPumpCard = jest.spyOn(PumpCardModule, "default");
 const renderSampleList = jest.spyOn(SampleListModule, "default");
@@ -90,7 +90,7 @@ describe("pumps", () => {
       startAt: expect.any(String),
       stopAt: null,
     };
-    await expectServerSamples(inspectionId, [
+    await waitForServerSamples(inspectionId, [
       runningFields,
       { ...runningFields, locationDesc: "Gym" },
     ]);
@@ -136,7 +136,7 @@ describe("pumps", () => {
 
   test("stopping the pump on another device cancels this device's reminder", async () => {
     const { device, inspectionId } = await startPump();
-    await expectServerSamples(inspectionId, [{ stopAt: null }]);
+    await waitForServerSamples(inspectionId, [{ stopAt: null }]);
     const [sample] = await findRows("samples", { inspectionId });
     expect(device.notifications.getReminders()).toHaveLength(1);
 
@@ -148,7 +148,7 @@ describe("pumps", () => {
 
   test("a reminder that sign-out cancelled returns when the account opens again", async () => {
     const { device, inspectionId } = await startPump();
-    await expectServerSamples(inspectionId, [{ stopAt: null }]);
+    await waitForServerSamples(inspectionId, [{ stopAt: null }]);
     await device.notifications.clearNotifications();
 
     await restartApp();

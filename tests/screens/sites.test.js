@@ -1,12 +1,11 @@
-import { randomUUID } from "node:crypto";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { buildSite } from "../support/factories/sites";
 import { seedInspection } from "../support/formScreens";
 import { pressButton, pressText, typeText } from "../support/interactions";
-import { createTestOrganization, findRows, writeRows } from "../support/organization";
+import { createTestOrganization } from "../support/organization";
 import { navigateBack, renderApp } from "../support/renderApp";
-import { waitForServerRow } from "../support/serverRows";
+import { addSite } from "../support/server/records";
+import { waitForServerRow, waitForServerRows } from "../support/serverRows";
 
 async function openSiteEditor() {
   const { orgId, inspector } = await createTestOrganization({ hasLab: false });
@@ -16,14 +15,7 @@ async function openSiteEditor() {
 
 async function openSiteDetail({ ownerRole }) {
   const team = await createTestOrganization({ hasLab: false });
-  const { uid, member } = team[ownerRole];
-  const site = buildSite({
-    id: randomUUID(),
-    orgId: team.orgId,
-    ownerId: uid,
-    ownerName: member.displayName,
-  });
-  await writeRows("sites", [site]);
+  const site = await addSite(team[ownerRole]);
   const { device } = await renderApp({
     user: team.inspector,
     route: "SiteDetail",
@@ -41,11 +33,9 @@ describe("site editor", () => {
     await pressButton("Use my location");
     await pressButton("Save site");
 
-    await waitFor(async () =>
-      expect(await findRows("sites", { orgId })).toMatchObject([
-        { name: "Canal Warehouse", lat: 40.7128, lng: -74.006 },
-      ]),
-    );
+    await waitForServerRows("sites", { orgId }, [
+      { name: "Canal Warehouse", lat: 40.7128, lng: -74.006 },
+    ]);
   });
 
   test("shows a missing address at its field", async () => {
@@ -80,12 +70,9 @@ describe("site editor", () => {
 
 describe("site list", () => {
   test.each(["canal", "wharf road"])("a search for %j finds a site", async (query) => {
-    const { orgId, inspector } = await createTestOrganization({ hasLab: false });
-    const ownership = { orgId, ownerId: inspector.uid };
-    await writeRows("sites", [
-      buildSite({ ...ownership, id: randomUUID(), name: "Canal Mill", address: "12 Wharf Road" }),
-      buildSite({ ...ownership, id: randomUUID(), name: "Harbor Lofts", address: "3 Pier Lane" }),
-    ]);
+    const { inspector } = await createTestOrganization({ hasLab: false });
+    await addSite(inspector, { name: "Canal Mill", address: "12 Wharf Road" });
+    await addSite(inspector, { name: "Harbor Lofts", address: "3 Pier Lane" });
     await renderApp({ user: inspector, route: "Sites" });
 
     await typeText("Search sites", query);

@@ -1,23 +1,13 @@
 import { waitFor } from "@testing-library/react-native";
-import { randomUUID } from "node:crypto";
 
-import { buildInspection } from "./factories/inspections";
-import { buildSite } from "./factories/sites";
-import { readRow, writeRows } from "./organization";
+import { readRow } from "./organization";
 import { renderApp } from "./renderApp";
+import { addInspection, addSite } from "./server/records";
 
 /** Stores an inspection that `owner` owns, with its site, on the server. */
 export async function seedInspection(owner, overrides) {
-  const ownership = { orgId: owner.member.orgId, ownerId: owner.uid };
-  const site = buildSite({ ...ownership, id: randomUUID() });
-  const inspection = buildInspection({
-    ...ownership,
-    id: randomUUID(),
-    siteId: site.id,
-    ...overrides,
-  });
-  await Promise.all([writeRows("sites", [site]), writeRows("inspections", [inspection])]);
-  return inspection;
+  const site = await addSite(owner);
+  return addInspection(owner, { siteId: site.id, ...overrides });
 }
 
 /** Seeds an inspection of `user` and opens its Form tab on a new device. */

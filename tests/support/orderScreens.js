@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { getOfferedAnalyses } from "../../domain/orders/analyses";
-import { buildOrder, buildSampleLine } from "../../domain/orders/buildOrder";
 import { buildWipeSample } from "./factories/samples";
 import { seedInspection } from "./formScreens";
 import { drawSignature, pressButton, pressText } from "./interactions";
 import { callAs, createTestOrganization, writeRows } from "./organization";
-import { uploadMedia } from "./server/records";
+import { createSignedOrder } from "./server/records";
 
 /**
  * Stores an inspection and its samples in a new organization. The default is three lead wipes, for
@@ -38,21 +36,8 @@ export async function submitOrderElsewhere(
   job,
   { samples = job.samples, lab = job.lab, number = "NGE-270108-Z901" } = {},
 ) {
-  const { inspector, inspection, organization } = job;
-  const [analysis] = getOfferedAnalyses(lab, inspection.specialty, samples[0].type);
-  const order = buildOrder({
-    id: randomUUID(),
-    number,
-    organization,
-    inspection,
-    lab,
-    member: inspector.member,
-    sampleLines: samples.map((sample) => buildSampleLine({ sample, analysis })),
-    turnaround: "standard",
-    signatureImageKey: await uploadMedia(inspector, "signature"),
-    relinquishedAt: new Date().toISOString(),
-    createdAt: Date.now(),
-  });
+  const { inspector, inspection } = job;
+  const order = await createSignedOrder({ ...job, lab }, { inspection, samples, number });
   await callAs(inspector, "submitOrder", { order });
   return order;
 }

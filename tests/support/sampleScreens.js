@@ -38,7 +38,7 @@ export async function openSamplesTab({
 }
 
 /** Waits until the server's samples of the inspection, in code order, match `expectedSamples`. */
-export function expectServerSamples(inspectionId, expectedSamples) {
+export function waitForServerSamples(inspectionId, expectedSamples) {
   return waitFor(async () => {
     const rows = await findRows("samples", { inspectionId, deleted: false });
     expect(sortBySampleCode(rows)).toMatchObject(expectedSamples);

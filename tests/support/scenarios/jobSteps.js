@@ -1,14 +1,12 @@
-import { randomUUID } from "node:crypto";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTestDevice } from "../device";
 import { getDocumentText } from "../exportContext";
-import { buildLicense } from "../factories/licenses";
-import { buildSite } from "../factories/sites";
 import { pressButton, pressByRole, pressOption, pressText } from "../interactions";
 import { signOrder } from "../orderScreens";
-import { createTestOrganization, findRows, writeRows } from "../organization";
+import { createTestOrganization, findRows } from "../organization";
 import { renderApp } from "../renderApp";
+import { addLicense, addSite } from "../server/records";
 import { openDrawerScreen } from "../userFlows";
 
 // Reference limits depend on the collection date, so every job uses this local date.
@@ -22,12 +20,8 @@ export function setJobTime(job, time) {
 /** Signs an inspector in and starts an inspection. Resolves to the `job` that other steps take. */
 export async function startJob({ specialtyLabel, siteName, licenseKind }) {
   const team = await createTestOrganization();
-  const { uid } = team.inspector;
-  const ownership = { orgId: team.orgId, ownerId: uid };
-  await writeRows("sites", [buildSite({ ...ownership, id: randomUUID(), name: siteName })]);
-  await writeRows("licenses", [
-    buildLicense({ ...ownership, id: randomUUID(), memberId: uid, kind: licenseKind }),
-  ]);
+  await addSite(team.inspector, { name: siteName });
+  await addLicense(team.inspector, { kind: licenseKind });
   const job = { ...team, inspectorDevice: await createTestDevice() };
   setJobTime(job, "08:00");
   await renderApp({ user: team.inspector, device: job.inspectorDevice });

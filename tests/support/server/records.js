@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { requestMediaAs } from "../../../dev/emulatorAdmin";
 import { buildMediaKey } from "../../../domain/media";
+import { getOfferedAnalyses } from "../../../domain/orders/analyses";
 import { buildOrder, buildSampleLine } from "../../../domain/orders/buildOrder";
 import { buildInspection } from "../factories/inspections";
 import { buildLicense } from "../factories/licenses";
@@ -73,22 +74,26 @@ export async function addOwnedRow(table, inspection, overrides) {
   return row;
 }
 
+export function addSite({ uid, member }, overrides) {
+  const fields = { ownerName: member.displayName, ...overrides };
+  return addOwnedRow("sites", { orgId: member.orgId, ownerId: uid }, fields);
+}
+
+export function addLicense({ uid, member }, overrides) {
+  return addOwnedRow("licenses", { orgId: member.orgId, ownerId: uid }, overrides);
+}
+
 export function addInspection({ uid, member }, overrides) {
   return addOwnedRow("inspections", { orgId: member.orgId, ownerId: uid }, overrides);
 }
 
-/** Stores an inspection, its samples and a signature. Resolves to them with a queued `order`. */
-export async function prepareOrder(team, { sampleCount = 2, sampleFields = {} } = {}) {
+/** Uploads a signature. Resolves to a queued order of `samples` for the lab's first analysis. */
+export async function createSignedOrder(team, { inspection, samples, number }) {
   const { organization, lab, inspector } = team;
-  const inspection = await addInspection(inspector);
-  const samples = Array.from({ length: sampleCount }, (_, index) =>
-    buildOwnedRow("samples", inspection, { sampleCode: `S-${index + 1}`, ...sampleFields }),
-  );
-  await writeRows("samples", samples);
-  const analysis = lab.analyses.find(({ code }) => code === "SPORE");
-  const order = buildOrder({
+  const [analysis] = getOfferedAnalyses(lab, inspection.specialty, samples[0].type);
+  return buildOrder({
     id: randomUUID(),
-    number: "NGE-270108-A302",
+    number,
     organization,
     inspection,
     lab,
@@ -99,6 +104,16 @@ export async function prepareOrder(team, { sampleCount = 2, sampleFields = {} } 
     relinquishedAt: "2027-01-08T15:42:00.000Z",
     createdAt: Date.parse("2027-01-08T15:42:00.000Z"),
   });
+}
+
+/** Stores an inspection, its samples and a signature. Resolves to them with a queued `order`. */
+export async function prepareOrder(team, { sampleCount = 2, sampleFields = {} } = {}) {
+  const inspection = await addInspection(team.inspector);
+  const samples = Array.from({ length: sampleCount }, (_, index) =>
+    buildOwnedRow("samples", inspection, { sampleCode: `S-${index + 1}`, ...sampleFields }),
+  );
+  await writeRows("samples", samples);
+  const order = await createSignedOrder(team, { inspection, samples, number: "NGE-270108-A302" });
   return { inspection, samples, order };
 }
 
