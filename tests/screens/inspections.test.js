@@ -1,25 +1,18 @@
-import { randomUUID } from "node:crypto";
 import { screen, within } from "@testing-library/react-native";
 
-import { buildInspection } from "../support/factories/inspections";
-import { buildLicense } from "../support/factories/licenses";
 import { pickDate, pressButton, pressByRole, pressOption, typeText } from "../support/interactions";
-import { createTestOrganization, writeRows } from "../support/organization";
+import { createTestOrganization } from "../support/organization";
 import { navigateTo, renderApp } from "../support/renderApp";
+import { addInspection, addLicense } from "../support/server/records";
 import { waitForServerRow } from "../support/serverRows";
 
 /** Signs an inspector in who owns one inspection for each of `inspections`, and `licenses`. */
 async function renderWithRows({ inspections = [{}], licenses = [] } = {}) {
-  const { orgId, inspector } = await createTestOrganization({ hasLab: false });
-  const ownership = { orgId, ownerId: inspector.uid };
-  const inspectionRows = inspections.map((fields) =>
-    buildInspection({ id: randomUUID(), ...ownership, ...fields }),
+  const { inspector } = await createTestOrganization({ hasLab: false });
+  const inspectionRows = await Promise.all(
+    inspections.map((fields) => addInspection(inspector, fields)),
   );
-  const licenseRows = licenses.map((fields) =>
-    buildLicense({ id: randomUUID(), ...ownership, memberId: inspector.uid, ...fields }),
-  );
-  await writeRows("inspections", inspectionRows);
-  await writeRows("licenses", licenseRows);
+  await Promise.all(licenses.map((fields) => addLicense(inspector, fields)));
   await renderApp({ user: inspector });
   return { inspectionId: inspectionRows[0]?.id };
 }

@@ -33,7 +33,16 @@ function storeNotification(overrides) {
   return storeOwnRow("notifications", buildNotification, overrides);
 }
 
-test("opens the order of a tapped row and marks only that order's notifications read", async () => {
+test("opens the order of a tapped row", async () => {
+  await storeNotification({ orderId: "order-1", status: "received" });
+  await renderApp({ user: inspector, route: "Notifications" });
+
+  await pressText("Samples received");
+
+  expect(getCurrentRoute()).toMatchObject({ name: "OrderDetail", params: { orderId: "order-1" } });
+});
+
+test("marks only the notifications of the opened order read", async () => {
   await storeNotification({ orderId: "order-1", status: "submitted" });
   await storeNotification({ orderId: "order-1", status: "received" });
   await storeNotification({ orderId: "order-2", status: "in_analysis" });
@@ -41,10 +50,6 @@ test("opens the order of a tapped row and marks only that order's notifications 
   await screen.findByText("Unread · 3");
 
   await pressText("Samples received");
-  expect(getCurrentRoute()).toMatchObject({
-    name: "OrderDetail",
-    params: { orderId: "order-1" },
-  });
   await navigateBack();
 
   expect(await screen.findByText("Unread · 1")).toBeOnTheScreen();

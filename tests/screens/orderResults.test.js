@@ -54,22 +54,29 @@ test("an earlier revision stays readable and is marked superseded", async () => 
   expect(screen.getByText("Superseded by revision 2")).toBeOnTheScreen();
 });
 
-test("charts indoor against outdoor spores, and no number for an overloaded trap", async () => {
-  const { inspector, labStaff, order } = await createLabOrder([
-    SPORE_TRAP,
-    SPORE_TRAP,
-    OUTDOOR_SPORE_TRAP,
-  ]);
-  await postTypedResults(labStaff, order, ["2400", "overloaded", "160"]);
-  await openOrder(inspector, order);
-  expect(
-    await screen.findByLabelText("Total spores: 2,400 indoors, 160 outdoors"),
-  ).toBeOnTheScreen();
+describe("the spore chart", () => {
+  beforeEach(async () => {
+    const { inspector, labStaff, order } = await createLabOrder([
+      SPORE_TRAP,
+      SPORE_TRAP,
+      OUTDOOR_SPORE_TRAP,
+    ]);
+    await postTypedResults(labStaff, order, ["2400", "overloaded", "160"]);
+    await openOrder(inspector, order);
+  });
 
-  await pressByRole("radio", "02 · Room 102");
+  test("compares indoor with outdoor counts", async () => {
+    expect(
+      await screen.findByLabelText("Total spores: 2,400 indoors, 160 outdoors"),
+    ).toBeOnTheScreen();
+  });
 
-  expect(screen.queryByLabelText(/^Total spores/)).toBeNull();
-  expect(screen.getByText(/^Not analyzed \(overloaded\)/)).toBeOnTheScreen();
+  test("has no number for an overloaded trap", async () => {
+    await pressByRole("radio", "02 · Room 102");
+
+    expect(screen.queryByLabelText(/^Total spores/)).toBeNull();
+    expect(screen.getByText(/^Not analyzed \(overloaded\)/)).toBeOnTheScreen();
+  });
 });
 
 test("an area's rollup includes a positive from another order", async () => {

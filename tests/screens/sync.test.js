@@ -13,25 +13,25 @@ import {
 import { rejectRequest } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 
-let phone;
+let client;
 
 beforeEach(async () => {
   const { inspector } = await createTestOrganization();
-  phone = await startSyncClient(inspector);
+  client = await startSyncClient(inspector);
 });
 
-/** Starts the app on the storage that `phone` has prepared, and opens Sync through the badge. */
+/** Starts the app on the storage that `client` has prepared, and opens Sync through the badge. */
 async function openSyncScreen(badgeLabel) {
-  await phone.close();
-  await renderApp({ device: phone.device });
+  await client.close();
+  await renderApp({ device: client.device });
   await pressButton(badgeLabel);
 }
 
 test("lists pending work by name, and nothing once it is sent", async () => {
-  phone.setOnline(false);
-  const inspection = await addInspection(phone, { number: "270108-A301" });
-  await addSample(phone, inspection, { sampleCode: "270108-A301-01" });
-  await addPhoto(phone, inspection, { caption: "North wall" });
+  client.setOnline(false);
+  const inspection = await addInspection(client, { number: "270108-A301" });
+  await addSample(client, inspection, { sampleCode: "270108-A301-01" });
+  await addPhoto(client, inspection, { caption: "North wall" });
 
   await openSyncScreen("Offline · pending 3");
 
@@ -40,13 +40,13 @@ test("lists pending work by name, and nothing once it is sent", async () => {
   expect(screen.getByText("North wall")).toBeVisible();
   expect(screen.getByLabelText("To send: 2")).toBeVisible();
 
-  phone.setOnline(true);
+  client.setOnline(true);
 
   expect(await screen.findByText("Nothing to send")).toBeVisible();
 });
 
 test("Sync now shows an error when the server cannot be reached", async () => {
-  phone.setOnline(false);
+  client.setOnline(false);
   await openSyncScreen("Offline");
 
   await pressButton("Sync now");
@@ -55,9 +55,9 @@ test("Sync now shows an error when the server cannot be reached", async () => {
 });
 
 test("Retry sends a rejected item", async () => {
-  phone.interceptNext("updateRows", rejectRequest);
-  const site = await addSite(phone, { name: "Canal Warehouse" });
-  await phone.syncNow();
+  client.interceptNext("updateRows", rejectRequest);
+  const site = await addSite(client, { name: "Canal Warehouse" });
+  await client.syncNow();
   await openSyncScreen("Failed 1");
   expect(await screen.findByText(/isn't allowed/)).toBeVisible();
 
@@ -68,10 +68,10 @@ test("Retry sends a rejected item", async () => {
 });
 
 test("Discard names the unsent children that are removed with an inspection", async () => {
-  phone.interceptNext("updateRows", rejectRequest);
-  const inspection = await addInspection(phone, { number: "270108-A301" });
-  await Promise.all([addSample(phone, inspection), addSample(phone, inspection)]);
-  await phone.syncNow();
+  client.interceptNext("updateRows", rejectRequest);
+  const inspection = await addInspection(client, { number: "270108-A301" });
+  await Promise.all([addSample(client, inspection), addSample(client, inspection)]);
+  await client.syncNow();
   await openSyncScreen("Failed 1");
 
   await pressButton("Discard Inspection 270108-A301");
@@ -83,10 +83,10 @@ test("Discard names the unsent children that are removed with an inspection", as
 });
 
 test("a rejected order reports that its label is void", async () => {
-  const inspection = await addInspection(phone);
-  phone.interceptNext("submitOrder", rejectRequest);
-  const order = await submitOrder(phone, inspection, [await addSample(phone, inspection)]);
-  await phone.syncNow();
+  const inspection = await addInspection(client);
+  client.interceptNext("submitOrder", rejectRequest);
+  const order = await submitOrder(client, inspection, [await addSample(client, inspection)]);
+  await client.syncNow();
 
   await openSyncScreen("Failed 1");
 
@@ -95,14 +95,14 @@ test("a rejected order reports that its label is void", async () => {
 });
 
 test("compares the two versions of a conflict, and restores the replaced one", async () => {
-  const inspection = await addInspection(phone, { number: "270108-A301" });
-  await phone.syncNow();
-  phone.setOnline(false);
-  await phone.database.updateRow("inspections", inspection.id, { answers: { humidity: 60 } });
+  const inspection = await addInspection(client, { number: "270108-A301" });
+  await client.syncNow();
+  client.setOnline(false);
+  await client.database.updateRow("inspections", inspection.id, { answers: { humidity: 60 } });
   await writeRows("inspections", [
     { ...inspection, answers: { humidity: 45 }, updatedAt: Date.now() + 60_000 },
   ]);
-  await phone.reconnect();
+  await client.reconnect();
   await openSyncScreen("Review 1");
   expect(await screen.findByText(/^45 ?%$/)).toBeVisible();
   expect(screen.getByText(/^60 ?%$/)).toBeVisible();
@@ -116,12 +116,12 @@ test("compares the two versions of a conflict, and restores the replaced one", a
 });
 
 test("restores the unsent work of a deleted inspection as a new draft", async () => {
-  const inspection = await addInspection(phone, { number: "270108-A301" });
-  await phone.syncNow();
-  phone.setOnline(false);
-  await addSample(phone, inspection, { locationDesc: "Attic" });
+  const inspection = await addInspection(client, { number: "270108-A301" });
+  await client.syncNow();
+  client.setOnline(false);
+  await addSample(client, inspection, { locationDesc: "Attic" });
   await writeRows("inspections", [{ ...inspection, deleted: true }]);
-  await phone.reconnect();
+  await client.reconnect();
   await openSyncScreen("Review 1");
   expect(await screen.findByText(/unsent work: 1 sample/)).toBeVisible();
 
