@@ -25,12 +25,19 @@ export function createBatchCommitter({ services, connection, journal }) {
     return connection.runRequest(() => services.remoteDatabase.findRows(table, filters));
   }
 
+  /** Stores the conflicts of `plans`, and resolves to those that were not stored before. */
+  async function saveConflicts(plans) {
+    const conflicts = plans.map((plan) => plan.conflict).filter(Boolean);
+    const outcomes = await Promise.all(conflicts.map((conflict) => journal.saveConflict(conflict)));
+    return conflicts.filter((conflict, index) => outcomes[index]);
+  }
+
   return async function commitBatch(items) {
     const supersededDeletions = await findDeletionsOfUnseenChildren(items, findServerRows);
     const targets = buildTargets(items);
     let plans = [];
+    let newConflicts = [];
     let isAbandoned = false;
-    const getConflicts = () => plans.map((plan) => plan.conflict).filter(Boolean);
 
     async function planWrites(serverRows) {
       if (isAbandoned) {
@@ -45,7 +52,7 @@ export function createBatchCommitter({ services, connection, journal }) {
         }),
       );
       // The replaced versions are stored before the commit, whose response may never arrive.
-      await Promise.all(getConflicts().map((conflict) => journal.saveConflict(conflict)));
+      newConflicts = await saveConflicts(plans);
       connection.assertAuthorized();
       return plans.map((plan) => plan.fields);
     }
@@ -56,7 +63,8 @@ export function createBatchCommitter({ services, connection, journal }) {
     } catch (error) {
       isAbandoned = true;
       if (isPermanentError(error)) {
-        await Promise.all(getConflicts().map((conflict) => journal.removeConflict(conflict)));
+        // A conflict stored by an earlier attempt stays, because that attempt may have committed.
+        await Promise.all(newConflicts.map((conflict) => journal.removeConflict(conflict)));
       }
       throw error;
     }

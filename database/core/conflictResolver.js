@@ -30,13 +30,34 @@ function buildCopy({ table, payload }, newIds) {
 
 /** Restores or discards replaced versions. The caller serializes the calls. */
 export function createConflictResolver(dependencies) {
-  const { services, loader, conflicts, unsentWork, editor, mediaFiles } = dependencies;
+  const { services, cache, loader, conflicts, unsentWork, editor, mediaFiles } = dependencies;
+
+  /** Resolves to the IDs of an interrupted restore, unless its copy has been deleted since. */
+  async function loadReusableIds({ table, rowId, newIds = {} }) {
+    await loader.loadRow(table, newIds[rowId]);
+    return cache.isRowDeleted(table, newIds[rowId]) ? {} : newIds;
+  }
 
   // The new IDs are stored first, so that repeating an interrupted restore creates no duplicate.
   async function assignNewIds(conflict, records) {
     const newIds = Object.fromEntries(records.map(({ rowId }) => [rowId, services.createId()]));
-    await conflicts.updateRecord(conflict.id, { newIds: { ...newIds, ...conflict.newIds } });
+    const reusableIds = await loadReusableIds(conflict);
+    await conflicts.updateRecord(conflict.id, { newIds: { ...newIds, ...reusableIds } });
     return conflicts.getRecord(conflict.id).newIds;
+  }
+
+  async function saveCopy({ table, payload }, copy) {
+    if (TABLES[table].parentField) {
+      await loader.loadChildRows(table, copy.inspectionId);
+    }
+    // An interrupted restore saved this copy, and the user may have edited or deleted it since.
+    if ((await loader.loadRow(table, copy.id)) || cache.isRowDeleted(table, copy.id)) {
+      return;
+    }
+    if (table === "photos") {
+      await mediaFiles.copyFile(payload.remoteKey, copy.remoteKey);
+    }
+    await editor.createRow(table, copy);
   }
 
   // A tombstone is permanent, so deleted rows are restored under new IDs.
@@ -45,11 +66,7 @@ export function createConflictResolver(dependencies) {
     const records = [conflict, ...children];
     const newIds = await assignNewIds(conflict, records);
     for (const record of records) {
-      const copy = buildCopy(record, newIds);
-      if (record.table === "photos") {
-        await mediaFiles.copyFile(record.payload.remoteKey, copy.remoteKey);
-      }
-      await editor.createRow(record.table, copy);
+      await saveCopy(record, buildCopy(record, newIds));
     }
     for (const version of findOtherVersions(conflict.rowId, records)) {
       await conflicts.putRecord(buildConflict({ ...version, row: buildCopy(version, newIds) }));

@@ -87,7 +87,7 @@ function createDatabase(dependencies) {
     getTime: services.getTime,
     createId: services.createId,
     getRow: cache.getRow,
-    isRowDeleted: (table, id) => cache.getServerRow(table, id)?.deleted === true,
+    isRowDeleted: cache.isRowDeleted,
     getRowGroups: cache.getGroups,
     subscribeToRows: cache.subscribe,
     getLoadedKeys: loader.getLoadedKeys,

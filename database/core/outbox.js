@@ -5,8 +5,8 @@ import { INITIAL_RETRY_STATE } from "./retryState";
 import { getRowKey } from "./tables";
 
 /**
- * Opens the queue of unsent changes. An item's `id` is its sequence number. A row has at most one
- * `upsert` or `delete` item, whose `revision` counts its edits; `command` items are never merged.
+ * Opens the queue of unsent changes. An item's `id` is its sequence number. A row's edits merge into
+ * one `upsert` or `delete` item, whose `revision` counts them; `command` items are never merged.
  */
 export async function openOutbox({ values, getTime, reportError }) {
   const items = await openRecordSet({ values, name: "outbox", reportError });
@@ -19,6 +19,10 @@ export async function openOutbox({ values, getTime, reportError }) {
   function indexRowItems(changedItems) {
     for (const item of changedItems.filter(({ op }) => op !== "command")) {
       const rowKey = getRowKey(item.table, item.rowId);
+      // A row that was edited while its item was unreadable has two. The later one is current.
+      if (Number(rowItemsByRowKey.get(rowKey)?.id) > Number(item.id)) {
+        continue;
+      }
       if (items.getRecord(item.id)) {
         rowItemsByRowKey.set(rowKey, item);
       } else {

@@ -99,6 +99,7 @@ export function createRowCache({ outbox, member }) {
   return {
     getRow,
     getServerRow,
+    isRowDeleted: (table, id) => getServerRow(table, id)?.deleted === true,
     getGroups: groups.getGroups,
     getGroup: groups.getGroup,
     trackInspectionOrders: groups.trackInspectionOrders,

@@ -5,6 +5,20 @@ import { INITIAL_RETRY_STATE } from "./retryState";
 import { createRowGuards } from "./rowGuards";
 import { getClientFields, INSPECTION_CHILD_TABLE_NAMES, TABLES } from "./tables";
 
+const MILLISECONDS_PER_SECOND = 1000;
+
+/**
+ * Returns the `updatedAt` of an edit made at `time`, which is later than both versions before it.
+ * Sync identifies a version by this value. When `time` is not after the server's version, its
+ * milliseconds are therefore added, so that two devices do not derive the same one.
+ */
+function getNextUpdatedAt({ time, serverRow, unsentRow }) {
+  const serverUpdatedAt = serverRow?.updatedAt ?? 0;
+  const offsetMs = 1 + (time % MILLISECONDS_PER_SECOND);
+  const earliestTime = time > serverUpdatedAt ? time : serverUpdatedAt + offsetMs;
+  return Math.max(earliestTime, (unsentRow?.updatedAt ?? 0) + 1);
+}
+
 /** Turns edits of owned rows into outbox items. The caller serializes the calls. */
 export function createRowEditor(dependencies) {
   const { member, services, rowStore, cache, loader, mediaFiles } = dependencies;
@@ -13,10 +27,9 @@ export function createRowEditor(dependencies) {
 
   async function saveRow(table, row, childVersions) {
     const serverRow = cache.getServerRow(table, row.id);
-    const previousVersions = [serverRow, outbox.getRowItem(table, row.id)?.payload];
-    const previousTime = Math.max(...previousVersions.map((version) => version?.updatedAt ?? 0));
+    const unsentRow = outbox.getRowItem(table, row.id)?.payload;
     const payload = mapValues(getClientFields(table, row), (value) => value ?? null);
-    payload.updatedAt = Math.max(services.getTime(), previousTime + 1);
+    payload.updatedAt = getNextUpdatedAt({ time: services.getTime(), serverRow, unsentRow });
     await outbox.putRowItem(table, payload, { serverRow, childVersions });
     return cache.getRow(table, row.id);
   }
@@ -49,7 +62,7 @@ export function createRowEditor(dependencies) {
     if (await loader.loadRow(table, fields.id)) {
       return updateRow(table, fields.id, fields);
     }
-    if (cache.getServerRow(table, fields.id)?.deleted) {
+    if (cache.isRowDeleted(table, fields.id)) {
       throw new AppError(`Row ${fields.id} of ${table} is deleted`, { code: "not-found" });
     }
     const row = {

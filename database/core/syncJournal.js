@@ -55,8 +55,10 @@ export function createSyncJournal(dependencies) {
     }
     await enqueueEdit(async () => {
       // A row deleted before it reached the server is discarded with its unsent children.
-      for (const { item } of outcomes.filter((outcome) => !outcome.serverRow)) {
-        await unsentWork.discardRow(item.rowId);
+      for (const { item, serverRow } of outcomes) {
+        if (!serverRow && isCurrentRevision(item)) {
+          await unsentWork.discardRow(item.rowId);
+        }
       }
       await acknowledgeItems(outcomes.map((outcome) => outcome.item));
     });
@@ -81,6 +83,13 @@ export function createSyncJournal(dependencies) {
     return isDeleted;
   }
 
+  /** Returns whether `conflict` was not stored before. */
+  async function saveConflict(conflict) {
+    const isNew = conflicts.getRecord(conflict.id) === null;
+    await conflicts.putRecord(conflict);
+    return isNew;
+  }
+
   return {
     storeServerRows,
     completeRowPush,
@@ -91,7 +100,7 @@ export function createSyncJournal(dependencies) {
       recordUploadFailure,
       completeCommand: (item) => acknowledgeItems([item]),
       completeUpload,
-      saveConflict: conflicts.putRecord,
+      saveConflict,
       removeConflict: (conflict) => conflicts.removeRecords([conflict.id]),
     }),
   };

@@ -6,7 +6,7 @@ import {
   hasMediaFile,
   submitOrder,
 } from "../support/sync/fieldWork";
-import { dropResponse } from "../support/sync/requestFaults";
+import { dropRequest, dropResponse, rejectRequest } from "../support/sync/requestFaults";
 import { startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -74,6 +74,51 @@ test("the same edit on two devices is not a conflict", async () => {
   await phone.reconnect();
 
   expect(phone.getStatus()).toMatchObject({ state: "synced", conflictCount: 0 });
+});
+
+test("an edit is kept when both clocks are behind the version that two devices changed", async () => {
+  advanceClock(phone);
+  await setFindings(phone, "clock ahead");
+  await phone.syncNow();
+  await tablet.syncNow();
+  phone.setOnline(false);
+  const now = Date.now();
+  const stoppedClock = jest.spyOn(Date, "now").mockReturnValue(now);
+  phone.device.setTime("2025-06-02T12:00:00.100Z");
+  tablet.device.setTime("2025-06-02T12:00:00.600Z");
+  await setFindings(tablet, "tablet");
+  await setFindings(phone, "phone, first edit");
+  await phone.restart();
+  await setFindings(phone, "phone");
+  stoppedClock.mockRestore();
+  await tablet.syncNow();
+
+  await phone.reconnect();
+
+  const replacedVersions = phone.getUnsentWork().conflicts.map((conflict) => conflict.payload);
+  const versions = [await readRow("inspections", inspection.id), ...replacedVersions];
+  expect(versions.map(({ answers }) => answers.findings).sort()).toEqual(["phone", "tablet"]);
+});
+
+test("a rejected push keeps the version that an unanswered attempt may have replaced", async () => {
+  phone.setOnline(false);
+  const tabletVersion = await setFindings(tablet, "tablet");
+  advanceClock(phone);
+  await setFindings(phone, "phone");
+  const updateRows = jest.spyOn(phone.device.services.remoteDatabase, "updateRows");
+  for (const failCommit of [dropRequest, rejectRequest]) {
+    updateRows.mockImplementationOnce((_, planWrites) =>
+      planWrites([tabletVersion]).then(failCommit),
+    );
+  }
+
+  await phone.reconnect();
+  await phone.syncNow();
+
+  expect(phone.getUnsentWork()).toMatchObject({
+    items: [{ isFailed: true }],
+    conflicts: [{ payload: { answers: { findings: "tablet" } } }],
+  });
 });
 
 test("a deletion removes the inspection, its children and its files from another device", async () => {

@@ -148,6 +148,16 @@ test("restoring a deleted inspection carries over the unresolved conflicts of it
   expect(database.getRow("samples", rowId).locationDesc).toBe("Room 104");
 });
 
+test("a row saved again while its deletion is in flight stays queued", async () => {
+  await database.deleteRow("samples", "sample-1");
+  const [deletion] = await store.journal.beginRowPush(database.getUnsentWork().items.slice(-1));
+  await database.createRow("samples", buildAirSample({ id: "sample-1" }));
+
+  await store.journal.completeRowPush([{ item: deletion, serverRow: null }]);
+
+  expect(database.getUnsentWork().items.at(-1)).toMatchObject({ op: "upsert", rowId: "sample-1" });
+});
+
 test("a corrected command replaces the rejected one", async () => {
   await database.enqueueCommand("saveLab", { lab: buildLab({ name: "Brookfeld" }) });
   await store.journal.recordItemFailures(

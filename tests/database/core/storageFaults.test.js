@@ -63,6 +63,56 @@ describe("termination", () => {
   });
 });
 
+describe("a restore repeated after it copied the inspection and one of two samples", () => {
+  let database;
+  let conflict;
+  let copy;
+
+  beforeEach(async () => {
+    const inspection = buildInspection();
+    await store.journal.storeServerRows("inspections", [inspection]);
+    await addSample(store, inspection, { locationDesc: "Attic" });
+    await addSample(store, inspection, { locationDesc: "Basement" });
+    await store.journal.storeServerRows("inspections", [{ id: inspection.id, deleted: true }]);
+    [conflict] = store.database.getUnsentWork().conflicts;
+    store = await terminateDuring(3, () => store.database.restoreConflict(conflict.id));
+    database = store.database;
+    [copy] = await database.loadRows("inspections");
+  });
+
+  async function deleteAndAcknowledge(table, row) {
+    await database.deleteRow(table, row.id);
+    await store.journal.storeServerRows(table, [{ ...row, deleted: true }]);
+  }
+
+  test("keeps an edit of the copy", async () => {
+    await database.updateRow("inspections", copy.id, { answers: { findings: "Damp" } });
+
+    await database.restoreConflict(conflict.id);
+
+    expect(database.getRow("inspections", copy.id).answers).toEqual({ findings: "Damp" });
+  });
+
+  test("copies the second sample when the user deleted the copy of the first", async () => {
+    const [sample] = await database.loadChildRows("samples", copy.id);
+    await deleteAndAcknowledge("samples", sample);
+
+    await database.restoreConflict(conflict.id);
+
+    const samples = await database.loadChildRows("samples", copy.id);
+    expect(samples).toMatchObject([{ locationDesc: "Basement" }]);
+  });
+
+  test("copies both samples when the user deleted the incomplete inspection", async () => {
+    await deleteAndAcknowledge("inspections", copy);
+
+    await database.restoreConflict(conflict.id);
+
+    const [inspection] = await database.loadRows("inspections");
+    expect(await database.loadChildRows("samples", inspection.id)).toHaveLength(2);
+  });
+});
+
 test("an edit is rejected once its row's deletion is known, before the tombstone is stored", async () => {
   const site = await addSite(store);
   const { database } = await terminateDuring(1, () =>
@@ -130,6 +180,19 @@ test("an outbox item loads when it is retried after a transient read error", asy
   await database.reloadRecord(database.getUnsentWork().unreadableRecords[0]);
 
   expect(database.getRow("sites", site.id)).toEqual(site);
+});
+
+test("an outbox item that loads on a retry does not hide a later edit of its row", async () => {
+  await store.journal.storeServerRows("sites", [buildSite({ id: "site-1" })]);
+  await store.database.updateRow("sites", "site-1", { notes: "Earlier edit" });
+  store.storage.failReadsOf(findStorageKeys(store.storage, "/outbox/")[0]);
+  const { database } = await store.reopenStore();
+  store.storage.clearFaults();
+  await database.updateRow("sites", "site-1", { notes: "Later edit" });
+
+  await database.reloadRecord(database.getUnsentWork().unreadableRecords[0]);
+
+  expect(database.getRow("sites", "site-1").notes).toBe("Later edit");
 });
 
 test("a storage that cannot list its keys is not opened as empty", async () => {
