@@ -1,5 +1,5 @@
+import { buildSafeName } from "../utils/fileNames";
 import { buildCustodyHtml } from "./custody/buildCustodyHtml";
-import { buildSafeName } from "./fileNames";
 import { LABEL_PAGE, LETTER_PAGE } from "./html";
 import { buildLabelHtml } from "./label";
 import { buildReportHtml } from "./report/buildReportHtml";

@@ -1,8 +1,8 @@
 import { strToU8 } from "fflate";
 
 import { isOrderActive } from "../domain/orders/status";
+import { buildSafeName } from "../utils/fileNames";
 import { createCustodyPdf, createReportPdf, createSamplesCsv } from "./documentFiles";
-import { buildSafeName } from "./fileNames";
 import { writeZipFile } from "./zipFile";
 
 const MISSING_FILES_PATH = "Missing files.txt";

@@ -11,7 +11,7 @@ import {
 import { buildStarterRows, matchCsvRows } from "../domain/results/csvImport";
 import { getCsvSizeError, parseResultsCsv } from "../domain/results/parseResultsCsv";
 import { buildCsv } from "../exports/csv";
-import { buildSafeName } from "../exports/fileNames";
+import { buildSafeName } from "../utils/fileNames";
 import { useDatabase } from "./useDatabase";
 
 // Android file providers report several types for a .csv file.

@@ -12,7 +12,7 @@ export default function PhotoActions({ photo, uri, inspection, isOwner, onBefore
   const { deletePhoto } = usePhotoActions();
 
   function handleShare() {
-    const fileName = `${inspection.number} ${format(photo.takenAt, "yyyy-MM-dd HH.mm.ss")}.jpg`;
+    const fileName = `${inspection.number} ${format(photo.takenAt, "yyyy-MM-dd HH-mm-ss")}.jpg`;
     return sharing.shareFile(uri, { mimeType: "image/jpeg", fileName });
   }
 

@@ -1,8 +1,8 @@
 import { formatAddressInline } from "../../domain/orders/shippingLabel";
 import { isFieldBlank } from "../../domain/samples/types";
 import { SPECIALTY_LABELS } from "../../domain/specialties";
+import { buildSafeName } from "../../utils/fileNames";
 import { formatCount, formatDate } from "../../utils/format";
-import { buildSafeName } from "../fileNames";
 import { LETTER_PAGE, renderDocument } from "../html";
 import { describeLetterhead, formatLicense } from "../letterhead";
 import { buildSampleEntries } from "../sampleEntries";

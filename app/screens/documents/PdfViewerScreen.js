@@ -2,8 +2,8 @@ import PdfScreen from "../../../components/documents/PdfScreen";
 import EmptyState from "../../../components/ui/EmptyState";
 import Screen from "../../../components/ui/Screen";
 import { getUserMessage } from "../../../domain/errors";
-import { buildSafeName } from "../../../exports/fileNames";
 import { useMediaUri } from "../../../hooks/useMediaUri";
+import { buildSafeName } from "../../../utils/fileNames";
 
 const OFFLINE_MESSAGE = "Connect once to download it. After that it opens without signal.";
 
