@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { useFeedback } from "../../context/FeedbackContext";
 import { useServices } from "../../context/ServicesContext";
 import FieldFrame from "./FieldFrame";
 import PickerButton from "./PickerButton";
@@ -18,6 +19,7 @@ export default function DateTimePickerField({
   ...frameProps
 }) {
   const { DateTimePicker, getTime } = useServices();
+  const { showError } = useFeedback();
   // Null while the picker is closed.
   const [initialDate, setInitialDate] = useState(null);
 
@@ -50,6 +52,7 @@ export default function DateTimePickerField({
           value={date ?? initialDate}
           onChange={onPick}
           onDismiss={closePicker}
+          onError={showError}
           renderSheet={(content) => (
             <PickerSheet title={label} onClose={closePicker} onDone={handleDone}>
               {content}

@@ -21,16 +21,17 @@ async function pickWithDialogs(mode, value) {
   return date && mode === "datetime" ? openAndroidDialog("time", date) : date;
 }
 
-function DialogPicker({ mode, value, onChange, onDismiss }) {
+function DialogPicker({ mode, value, onChange, onDismiss, onError }) {
   const showDialogs = useEffectEvent(async () => {
     try {
       const date = await pickWithDialogs(mode, value);
       if (date) {
         onChange(date);
       }
-    } finally {
-      onDismiss();
+    } catch (error) {
+      onError(error);
     }
+    onDismiss();
   });
 
   useEffect(() => {
@@ -40,10 +41,21 @@ function DialogPicker({ mode, value, onChange, onDismiss }) {
   return null;
 }
 
-/** Open while mounted. `mode` is "date" or "datetime". A picked Date may have seconds. */
-export default function DateTimePicker({ mode, value, onChange, onDismiss, renderSheet }) {
+/**
+ * Open while mounted. `mode` is "date" or "datetime". A picked Date may have seconds. `onError`
+ * receives the error of an Android dialog that fails to open.
+ */
+export default function DateTimePicker({ mode, value, onChange, onDismiss, onError, renderSheet }) {
   if (Platform.OS === "android") {
-    return <DialogPicker mode={mode} value={value} onChange={onChange} onDismiss={onDismiss} />;
+    return (
+      <DialogPicker
+        mode={mode}
+        value={value}
+        onChange={onChange}
+        onDismiss={onDismiss}
+        onError={onError}
+      />
+    );
   }
   return renderSheet(
     <NativePicker

@@ -102,7 +102,7 @@ describe("PdfView", () => {
 describe("DateTimePicker", () => {
   function renderPicker(platform) {
     jest.replaceProperty(Platform, "OS", platform);
-    const handlers = { onChange: jest.fn(), onDismiss: jest.fn() };
+    const handlers = { onChange: jest.fn(), onDismiss: jest.fn(), onError: jest.fn() };
     render(
       <DateTimePicker
         mode="datetime"
@@ -145,5 +145,17 @@ describe("DateTimePicker", () => {
 
     await waitFor(() => expect(onDismiss).toHaveBeenCalled());
     expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test("closes with the error of an Android dialog that fails to open", async () => {
+    const error = new Error("Not attached to an Activity");
+    jest
+      .spyOn(DateTimePickerAndroid, "open")
+      .mockImplementation((options) => options.onError(error));
+
+    const { onDismiss, onError } = renderPicker("android");
+
+    await waitFor(() => expect(onDismiss).toHaveBeenCalled());
+    expect(onError).toHaveBeenCalledWith(error);
   });
 });
