@@ -41,11 +41,12 @@ describe("opened offline", () => {
     ({ session, database, inspection } = await openFixtureOffline());
   });
 
-  test("restores the session, five pending changes and the conflict", () => {
-    const { status, account } = session.getState();
+  test("restores the session", () => {
+    expect(session.getState().status).toBe("ready");
+  });
 
-    expect(status).toBe("ready");
-    expect(account.syncEngine.getStatus()).toMatchObject({
+  test("lists five pending changes and one conflict", () => {
+    expect(session.getState().account.syncEngine.getStatus()).toMatchObject({
       pendingCount: 5,
       failedCount: 0,
       conflictCount: 1,
@@ -67,15 +68,21 @@ describe("opened offline", () => {
     expect(session.errors).toEqual([]);
   });
 
-  test("reads the drafts and the unstamped picture", async () => {
-    const { loadCaptures } = createCaptureStore({ ...session.device.services, uid: user.uid });
-
+  test("reads the sample draft", async () => {
     expect(await database.readDraft(`samples:${inspection.id}`)).toMatchObject({
       new: { locationDesc: "Boiler room" },
     });
+  });
+
+  test("reads the order draft", async () => {
     expect(await database.readDraft(getOrderDraftKey(inspection.id))).toMatchObject({
       notes: "Call before analysis",
     });
+  });
+
+  test("reads the capture that has no watermark", async () => {
+    const { loadCaptures } = createCaptureStore({ ...session.device.services, uid: user.uid });
+
     expect(await loadCaptures()).toMatchObject([{ inspectionId: inspection.id }]);
   });
 
@@ -84,26 +91,50 @@ describe("opened offline", () => {
   });
 });
 
-test("sends the pending edit, sample, photo, order, deletion and restored version", async () => {
-  const { session, database, inspection } = await openFixtureOffline();
+describe("synced after its conflict is restored", () => {
   const orgId = organization.id;
-  await database.restoreConflict(database.getUnsentWork().conflicts[0].id);
+  let inspectionId;
+  let idToken;
 
-  session.device.network.setOnline(true);
-
-  await session.waitForSyncStatus({ state: "synced", conflictCount: 0 });
-  const [order] = await findRows("orders", { orgId, status: "submitted" });
-  const [photo] = await findRows("photos", { orgId, caption: "Gym wall" });
-  const idToken = await session.device.services.auth.getIdToken();
-  expect(await findRows("inspections", { orgId, deleted: false })).toMatchObject([
-    { id: inspection.id, answers: { findings: "Staining above the library window" } },
-  ]);
-  expect(await readRow("samples", order.sampleLines[0].sampleId)).toMatchObject({
-    locationDesc: "Gym",
-    orderId: order.id,
+  beforeAll(async () => {
+    const { session, database, inspection } = await openFixtureOffline();
+    await database.restoreConflict(database.getUnsentWork().conflicts[0].id);
+    session.device.network.setOnline(true);
+    await session.waitForSyncStatus({ state: "synced", conflictCount: 0 });
+    inspectionId = inspection.id;
+    idToken = await session.device.services.auth.getIdToken();
   });
-  expect((await requestMediaAs({ idToken }, "GET", photo.remoteKey)).status).toBe(200);
-  expect(await findRows("sites", { orgId })).toMatchObject([{ notes: "Gate code 4411" }]);
+
+  test("sends the edited answer", async () => {
+    expect(await readRow("inspections", inspectionId)).toMatchObject({
+      answers: { findings: "Staining above the library window" },
+    });
+  });
+
+  test("deletes the other inspection", async () => {
+    const inspections = await findRows("inspections", { orgId, deleted: false });
+
+    expect(inspections).toMatchObject([{ id: inspectionId }]);
+  });
+
+  test("submits the order of the new sample", async () => {
+    const [order] = await findRows("orders", { orgId, status: "submitted" });
+
+    expect(await readRow("samples", order.sampleLines[0].sampleId)).toMatchObject({
+      locationDesc: "Gym",
+      orderId: order.id,
+    });
+  });
+
+  test("uploads the photo", async () => {
+    const [photo] = await findRows("photos", { orgId, caption: "Gym wall" });
+
+    expect((await requestMediaAs({ idToken }, "GET", photo.remoteKey)).status).toBe(200);
+  });
+
+  test("sends the restored version", async () => {
+    expect(await findRows("sites", { orgId })).toMatchObject([{ notes: "Gate code 4411" }]);
+  });
 });
 
 test("the server serves a file that it stored in this format", async () => {
