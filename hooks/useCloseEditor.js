@@ -5,7 +5,8 @@ import { useDiscardGuard } from "./useDiscardGuard";
 
 /**
  * Guards unsaved changes, and returns `closeEditor(successMessage, navigate)` to call after a save.
- * `navigate` defaults to `goBack`. `guardOptions` are those of `useDiscardGuard`.
+ * `successMessage` is optional, and `navigate` defaults to `goBack`. `guardOptions` are those of
+ * `useDiscardGuard`.
  */
 export function useCloseEditor(isDirty, guardOptions) {
   const navigation = useNavigation();
@@ -13,7 +14,9 @@ export function useCloseEditor(isDirty, guardOptions) {
   const { releaseGuard } = useDiscardGuard(isDirty, guardOptions);
 
   return function closeEditor(successMessage, navigate = navigation.goBack) {
-    showSuccess(successMessage);
+    if (successMessage) {
+      showSuccess(successMessage);
+    }
     releaseGuard();
     // If the user left during a slow request, going back would close a different screen.
     if (navigation.isFocused()) {

@@ -25,6 +25,50 @@ const DISCARD_CONFIRMATION = {
   isDestructive: true,
 };
 
+function AnalysisFields({ form }) {
+  return (
+    <Card>
+      <TextField label="Analysis name" isRequired {...form.getField("name")} />
+      <FieldRow>
+        <TextField
+          label="Code"
+          isRequired
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...form.getField("code")}
+        />
+        <TextField
+          label="Default unit"
+          isLastInput
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...form.getField("defaultUnit")}
+        />
+      </FieldRow>
+      <SelectField
+        label="Specialty"
+        isRequired
+        isClearable={false}
+        options={SPECIALTY_OPTIONS}
+        {...form.getField("specialty")}
+      />
+      <MultiSelectField
+        label="Sample types"
+        hint="With none selected, it's offered for any sample."
+        options={SAMPLE_TYPE_OPTIONS}
+        {...form.getField("sampleTypes")}
+      />
+      <SelectField
+        label="Read results as"
+        placeholder="Plain values"
+        hint="Sets how results are shown and which limit they're compared with."
+        options={METHOD_OPTIONS}
+        {...form.getField("method")}
+      />
+    </Card>
+  );
+}
+
 /** Edits one analysis of an unsaved lab. It is open while mounted; a new one has no `onRemove`. */
 export default function AnalysisEditorSheet({
   analysis,
@@ -58,45 +102,7 @@ export default function AnalysisEditorSheet({
         </ButtonRow>
       }
     >
-      <Card>
-        <TextField label="Analysis name" isRequired {...form.getField("name")} />
-        <FieldRow>
-          <TextField
-            label="Code"
-            isRequired
-            autoCapitalize="characters"
-            autoCorrect={false}
-            {...form.getField("code")}
-          />
-          <TextField
-            label="Default unit"
-            isLastInput
-            autoCapitalize="none"
-            autoCorrect={false}
-            {...form.getField("defaultUnit")}
-          />
-        </FieldRow>
-        <SelectField
-          label="Specialty"
-          isRequired
-          isClearable={false}
-          options={SPECIALTY_OPTIONS}
-          {...form.getField("specialty")}
-        />
-        <MultiSelectField
-          label="Sample types"
-          hint="With none selected, it's offered for any sample."
-          options={SAMPLE_TYPE_OPTIONS}
-          {...form.getField("sampleTypes")}
-        />
-        <SelectField
-          label="Read results as"
-          placeholder="Plain values"
-          hint="Sets how results are shown and which limit they're compared with."
-          options={METHOD_OPTIONS}
-          {...form.getField("method")}
-        />
-      </Card>
+      <AnalysisFields form={form} />
     </Sheet>
   );
 }

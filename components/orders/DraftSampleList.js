@@ -15,6 +15,30 @@ const MAX_INLINE_ROW_COUNT = 8;
 const COLLAPSED_ROW_COUNT = 3;
 const SET_ALL_LABEL = "Set analysis for all";
 
+function getItemKey(item) {
+  return item.sample.id;
+}
+
+function SampleSummaryCard({ items, renderItem, onShowAll }) {
+  const isCollapsed = items.length > MAX_INLINE_ROW_COUNT;
+  const visibleItems = isCollapsed ? items.slice(0, COLLAPSED_ROW_COUNT) : items;
+
+  return (
+    <ListCard>
+      {visibleItems.map((item) => (
+        <Fragment key={getItemKey(item)}>{renderItem(item)}</Fragment>
+      ))}
+      {isCollapsed && (
+        <Button
+          variant="link"
+          title={`Show all ${formatNumber(items.length)} samples`}
+          onPress={onShowAll}
+        />
+      )}
+    </ListCard>
+  );
+}
+
 /**
  * The samples of an order draft. With `onShowAll` it is a card that collapses a long list, so that
  * the signature needs little scrolling. Without it, it is a virtualized list.
@@ -24,7 +48,6 @@ export default function DraftSampleList({ orderDraft, error, onShowAll }) {
   const isNarrowLayout = useIsNarrowLayout();
   const [sheetItems, setSheetItems] = useState(null);
   const selectedItems = items.filter((item) => item.isSelected);
-  const isCollapsed = items.length > MAX_INLINE_ROW_COUNT;
   const hasChoice = selectedItems.some((item) => item.offeredAnalyses.length > 1);
   const actionTitle = isNarrowLayout ? "Set analysis" : SET_ALL_LABEL;
 
@@ -55,18 +78,7 @@ export default function DraftSampleList({ orderDraft, error, onShowAll }) {
         <>
           {header}
           <FieldError message={error} />
-          <ListCard>
-            {(isCollapsed ? items.slice(0, COLLAPSED_ROW_COUNT) : items).map((item) => (
-              <Fragment key={getItemKey(item)}>{renderItem(item)}</Fragment>
-            ))}
-            {isCollapsed && (
-              <Button
-                variant="link"
-                title={`Show all ${formatNumber(items.length)} samples`}
-                onPress={onShowAll}
-              />
-            )}
-          </ListCard>
+          <SampleSummaryCard items={items} renderItem={renderItem} onShowAll={onShowAll} />
         </>
       ) : (
         <CardList rows={items} getRowKey={getItemKey} renderRow={renderItem} header={header} />
@@ -80,8 +92,4 @@ export default function DraftSampleList({ orderDraft, error, onShowAll }) {
       )}
     </>
   );
-}
-
-function getItemKey(item) {
-  return item.sample.id;
 }

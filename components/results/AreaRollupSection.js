@@ -8,7 +8,7 @@ import { formatCount, joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
 import Chip from "../ui/Chip";
 import ListRow from "../ui/ListRow";
-import PagedListCard from "../ui/PagedListCard";
+import PagedList from "../ui/PagedList";
 import SectionHeader from "../ui/SectionHeader";
 
 function AreaRollupRow({ rollup: { area, sampleCount, label, tone, note } }) {
@@ -43,7 +43,7 @@ export default function AreaRollupSection({ order }) {
   return (
     <>
       <SectionHeader title="Homogeneous areas" />
-      <PagedListCard
+      <PagedList
         rows={sortBy(rollups, isPlainNegative)}
         renderRow={(rollup) => <AreaRollupRow key={rollup.area.id} rollup={rollup} />}
       />

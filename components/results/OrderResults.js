@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useInterpretedOrder } from "../../hooks/useResults";
 import Banner from "../ui/Banner";
 import LoadingState from "../ui/LoadingState";
-import PagedListCard from "../ui/PagedListCard";
+import PagedList from "../ui/PagedList";
 import SectionHeader from "../ui/SectionHeader";
 import AreaRollupSection from "./AreaRollupSection";
 import InterpretedSampleRow from "./InterpretedSampleRow";
@@ -49,7 +49,7 @@ function RevisionResults({ order, onExport }) {
         actionTitle={canExport ? "Export" : null}
         onAction={onExport}
       />
-      <PagedListCard
+      <PagedList
         rows={samples}
         firstPageSize={FIRST_PAGE_SAMPLE_COUNT}
         renderRow={(sample) => (

@@ -12,7 +12,7 @@ function insertNoBreakSpaces(text) {
 }
 
 /**
- * `color` is a key of the theme's colours ("mutedText") or a tone ("danger").
+ * `color` is a key of the theme's colors ("mutedText") or a tone ("danger").
  * `weight` ("regular", "medium", "semibold" or "bold") overrides the weight of `variant`.
  */
 export default function AppText({

@@ -8,7 +8,7 @@ import OrderResults from "../../../components/results/OrderResults";
 import SyncBadge from "../../../components/sync/SyncBadge";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
-import PagedListCard from "../../../components/ui/PagedListCard";
+import PagedList from "../../../components/ui/PagedList";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
 import SectionHeader from "../../../components/ui/SectionHeader";
@@ -87,7 +87,7 @@ function LabOrder({ order }) {
         <>
           <LabOrderDetails order={order} />
           <SectionHeader title={`Samples · ${order.sampleLines.length}`} />
-          <PagedListCard
+          <PagedList
             rows={order.sampleLines}
             renderRow={(line) => (
               <LabSampleRow

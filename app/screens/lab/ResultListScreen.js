@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -10,10 +11,10 @@ import CardList from "../../../components/ui/CardList";
 import IconButton from "../../../components/ui/IconButton";
 import ProgressBar from "../../../components/ui/ProgressBar";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useResultDraft } from "../../../context/ResultDraftContext";
 import { useServices } from "../../../context/ServicesContext";
 import { hasSingleValue } from "../../../domain/results/resultDraft";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useResultInputFocus } from "../../../hooks/useResultInputFocus";
 import { formatCount } from "../../../utils/format";
 
@@ -24,20 +25,17 @@ const ENTRY_HINT =
 
 function DiscardDraftButton({ onDiscarded }) {
   const { order, discardDraft } = useResultDraft();
-  const { confirmAction } = useFeedback();
 
-  async function handlePress() {
-    const isConfirmed = await confirmAction({
-      title: "Discard this draft?",
-      message: `Everything entered for ${order.number} and not yet posted will be removed.`,
-      confirmTitle: "Discard",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const handlePress = useConfirmedAction({
+    title: "Discard this draft?",
+    message: `Everything entered for ${order.number} and not yet posted will be removed.`,
+    confirmTitle: "Discard",
+    isDestructive: true,
+    async onConfirm() {
       await discardDraft();
       onDiscarded();
-    }
-  }
+    },
+  });
 
   return <IconButton icon="trash-outline" label="Discard draft" size={22} onPress={handlePress} />;
 }
@@ -55,13 +53,11 @@ function EntryProgress({ evaluations }) {
   );
 }
 
-export default function ResultListScreen({ navigation }) {
+function EntryList({ listRef, isSubmitted }) {
+  const navigation = useNavigation();
   const { order, draft, evaluations, updateInput } = useResultDraft();
-  const { haptics } = useServices();
-  const listRef = useRef(null);
   const { registerInput, focusNextInput } = useResultInputFocus(listRef, evaluations);
   const lastInputEvaluation = evaluations.findLast(hasSingleValue);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const openSample = useCallback(
     (sampleId) => {
       Keyboard.dismiss();
@@ -69,6 +65,45 @@ export default function ResultListScreen({ navigation }) {
     },
     [navigation],
   );
+
+  return (
+    <CardList
+      ref={listRef}
+      hasFields
+      drawDistance={DRAW_DISTANCE}
+      rows={evaluations}
+      getRowKey={({ line }) => line.sampleId}
+      header={
+        <>
+          <StaleDraftBanner draft={draft} order={order} />
+          <AppText variant="detail" color="mutedText">
+            {ENTRY_HINT}
+          </AppText>
+        </>
+      }
+      renderRow={(evaluation) => (
+        // The key stops a recycled cell from carrying its focus over to another sample.
+        <ResultEntryRow
+          key={evaluation.line.sampleId}
+          evaluation={evaluation}
+          inspectionNumber={order.inspectionNumber}
+          isSubmitted={isSubmitted}
+          isLastInput={evaluation === lastInputEvaluation}
+          onInputMount={registerInput}
+          onChangeInput={updateInput}
+          onNext={focusNextInput}
+          onOpen={openSample}
+        />
+      )}
+    />
+  );
+}
+
+export default function ResultListScreen({ navigation }) {
+  const { order, evaluations } = useResultDraft();
+  const { haptics } = useServices();
+  const listRef = useRef(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
 
   function handleReview() {
     Keyboard.dismiss();
@@ -101,35 +136,7 @@ export default function ResultListScreen({ navigation }) {
         </ButtonRow>
       }
     >
-      <CardList
-        ref={listRef}
-        hasFields
-        drawDistance={DRAW_DISTANCE}
-        rows={evaluations}
-        getRowKey={({ line }) => line.sampleId}
-        header={
-          <>
-            <StaleDraftBanner draft={draft} order={order} />
-            <AppText variant="detail" color="mutedText">
-              {ENTRY_HINT}
-            </AppText>
-          </>
-        }
-        renderRow={(evaluation) => (
-          // The key stops a recycled cell from carrying its focus over to another sample.
-          <ResultEntryRow
-            key={evaluation.line.sampleId}
-            evaluation={evaluation}
-            inspectionNumber={order.inspectionNumber}
-            isSubmitted={isSubmitted}
-            isLastInput={evaluation === lastInputEvaluation}
-            onInputMount={registerInput}
-            onChangeInput={updateInput}
-            onNext={focusNextInput}
-            onOpen={openSample}
-          />
-        )}
-      />
+      <EntryList listRef={listRef} isSubmitted={isSubmitted} />
     </Screen>
   );
 }

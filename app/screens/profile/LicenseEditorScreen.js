@@ -6,9 +6,9 @@ import LicenseKindField from "../../../components/licenses/LicenseKindField";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import Card from "../../../components/ui/Card";
+import DeleteButton from "../../../components/ui/DeleteButton";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
-import { useFeedback } from "../../../context/FeedbackContext";
 import { useSession } from "../../../context/SessionContext";
 import { isLicenseValidOn, validateLicense } from "../../../domain/licenses";
 import { useCloseEditor } from "../../../hooks/useCloseEditor";
@@ -19,11 +19,40 @@ import { useToday } from "../../../hooks/useNow";
 
 const EMPTY_LICENSE = { kind: "", number: "", issuer: "", expiresOn: null };
 
-function LicenseForm({ license, memberId }) {
+function LicenseFields({ form, hasHolderField }) {
   const today = useToday();
+  const isExpired = form.values.expiresOn !== null && !isLicenseValidOn(form.values, today);
+
+  return (
+    <Card>
+      {hasHolderField && <LicenseHolderField {...form.getField("memberId")} />}
+      <LicenseKindField {...form.getField("kind")} />
+      <TextField
+        label="License number"
+        isRequired
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...form.getField("number")}
+      />
+      <TextField
+        label="Issued by"
+        isLastInput
+        isRequired
+        placeholder="State agency or EPA"
+        autoCapitalize="words"
+        {...form.getField("issuer")}
+      />
+      <DateField label="Expiration date" isRequired {...form.getField("expiresOn")} />
+      {isExpired && (
+        <Banner message="This license has expired, so it can't be attached to a new inspection." />
+      )}
+    </Card>
+  );
+}
+
+function LicenseForm({ license, memberId }) {
   const isOwn = useSession().user.uid === memberId;
   const { member: holder } = useMember(isOwn ? null : memberId);
-  const { confirmAction } = useFeedback();
   const { saveLicense, deleteLicense } = useLicenseActions();
   const form = useForm({
     initialValues: license ?? { ...EMPTY_LICENSE, memberId },
@@ -31,7 +60,6 @@ function LicenseForm({ license, memberId }) {
     onSubmit: handleSubmit,
   });
   const closeEditor = useCloseEditor(form.isDirty);
-  const isExpired = form.values.expiresOn !== null && !isLicenseValidOn(form.values, today);
   const ScreenFrame = isOwn ? Screen : AdminOnlyScreen;
 
   async function handleSubmit(values) {
@@ -40,16 +68,8 @@ function LicenseForm({ license, memberId }) {
   }
 
   async function handleDelete() {
-    const isConfirmed = await confirmAction({
-      title: `Delete ${license.kind} ${license.number}?`,
-      message: "Inspections that already list this license keep it.",
-      confirmTitle: "Delete",
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteLicense(license);
-      closeEditor("License deleted");
-    }
+    await deleteLicense(license);
+    closeEditor();
   }
 
   return (
@@ -60,35 +80,13 @@ function LicenseForm({ license, memberId }) {
       submitCount={form.submitCount}
       footer={<Button title="Save license" onPress={form.submit} />}
     >
-      <Card>
-        {memberId === null && <LicenseHolderField {...form.getField("memberId")} />}
-        <LicenseKindField {...form.getField("kind")} />
-        <TextField
-          label="License number"
-          isRequired
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.getField("number")}
-        />
-        <TextField
-          label="Issued by"
-          isLastInput
-          isRequired
-          placeholder="State agency or EPA"
-          autoCapitalize="words"
-          {...form.getField("issuer")}
-        />
-        <DateField label="Expiration date" isRequired {...form.getField("expiresOn")} />
-        {isExpired && (
-          <Banner message="This license has expired, so it can't be attached to a new inspection." />
-        )}
-      </Card>
+      <LicenseFields form={form} hasHolderField={memberId === null} />
       {license && (
-        <Button
-          title="Delete license"
-          variant="danger"
-          icon="trash-outline"
-          onPress={handleDelete}
+        <DeleteButton
+          noun="license"
+          question={`Delete ${license.kind} ${license.number}?`}
+          message="Inspections that already list this license keep it."
+          onDelete={handleDelete}
         />
       )}
     </ScreenFrame>

@@ -5,12 +5,21 @@ import ListCard from "./ListCard";
 
 const PAGE_SIZE = 50;
 
-/** A long list inside a scrolling screen, where it cannot be virtualized. `renderRow` sets keys. */
-export default function PagedListCard({ rows, renderRow, firstPageSize = 20 }) {
+/**
+ * A long read-only list inside a scrolling parent, where it cannot be virtualized. `renderRow` sets
+ * keys. The rows and the "Show more" button are the children of `Container`, which takes `style`.
+ */
+export default function PagedList({
+  rows,
+  renderRow,
+  firstPageSize = 20,
+  Container = ListCard,
+  style,
+}) {
   const [visibleCount, setVisibleCount] = useState(firstPageSize);
   const hiddenCount = rows.length - visibleCount;
   return (
-    <ListCard>
+    <Container style={style}>
       {rows.slice(0, visibleCount).map(renderRow)}
       {hiddenCount > 0 && (
         <Button
@@ -19,6 +28,6 @@ export default function PagedListCard({ rows, renderRow, firstPageSize = 20 }) {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-    </ListCard>
+    </Container>
   );
 }
