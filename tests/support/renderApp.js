@@ -10,7 +10,7 @@ const terminatedDevices = new WeakSet();
 let runningApp = null;
 
 /** Ends the running app as the operating system would, so that no later write takes effect. */
-export function terminateApp() {
+function terminateApp() {
   if (runningApp) {
     runningApp.device.terminateApp();
     terminatedDevices.add(runningApp.device);

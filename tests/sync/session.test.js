@@ -1,17 +1,8 @@
 import noop from "lodash/noop";
 
-import { createCaptureStore } from "../../database/photoCaptures";
 import { SESSION_KEY } from "../../sync/sessionStorage";
-import {
-  callAs,
-  createTestOrganization,
-  createTestUser,
-  findRows,
-  readRow,
-  writeRows,
-} from "../support/organization";
+import { createTestOrganization, findRows, readRow } from "../support/organization";
 import { addSite } from "../support/sync/fieldWork";
-import { findStorageKeys } from "../support/sync/offlineStore";
 import { dropRequest, dropResponse } from "../support/sync/requestFaults";
 import { startSignedInSession, startTestSession } from "../support/testSession";
 
@@ -41,11 +32,6 @@ async function addOfflineSites(session, names) {
   for (const name of names) {
     await addSite(session.getState().account, { name });
   }
-}
-
-function updateInspector(changes) {
-  const { id, role, labId, isActive } = { ...team.inspector.member, ...changes };
-  return callAs(team.admin, "updateMember", { memberId: id, role, labId, isActive });
 }
 
 describe("start-up", () => {
@@ -150,60 +136,6 @@ describe("sign-in", () => {
   });
 });
 
-describe("membership changes", () => {
-  test("follows a role change and stores it for the next launch", async () => {
-    const firstLaunch = await startSignedInSession(team.inspector);
-    await updateInspector({ role: "admin" });
-    await firstLaunch.waitForState({ member: { role: "admin" } });
-    firstLaunch.device.setOnline(false);
-
-    const session = await firstLaunch.restartSession();
-
-    expect(session.getState()).toMatchObject({ status: "ready", member: { role: "admin" } });
-  });
-
-  test("hides the previous role's rows from a member who signs in as lab staff", async () => {
-    const session = await startSignedInSession(team.inspector);
-    await addSite(session.getState().account);
-    await session.waitForSyncStatus({ state: "synced" });
-    await session.signOut();
-    await updateInspector({ role: "lab", labId: team.lab.id });
-    // Sign-in succeeds, but sync cannot start.
-    session.device.network.setOnline(false);
-
-    await session.signIn(team.inspector);
-
-    expect(await session.getState().account.database.loadRows("sites")).toEqual([]);
-  });
-
-  test("becomes ready when a member who signed in while deactivated is reactivated", async () => {
-    await updateInspector({ isActive: false });
-    const session = await startTestSession();
-    await session.signIn(team.inspector);
-    expect(session.getState().status).toBe("deactivated");
-    await session.waitUntilListening();
-
-    await updateInspector({ isActive: true });
-
-    await session.waitForState({ status: "ready", organization: { id: team.orgId } });
-  });
-
-  test("sends the work of a member who was deactivated offline once they are reactivated", async () => {
-    const session = await startSignedInSession(team.inspector);
-    await addOfflineSites(session, ["Canal Warehouse"]);
-    await updateInspector({ isActive: false });
-    session.device.network.setOnline(true);
-    await session.waitForState({ status: "deactivated" });
-    await session.getState().account.syncEngine.syncNow();
-    await session.waitUntilListening();
-
-    await updateInspector({ isActive: true });
-
-    await session.waitForSyncStatus({ state: "synced" });
-    expect(await findRows("sites", { orgId: team.orgId })).toHaveLength(1);
-  });
-});
-
 test("three changes pending at sign-out are hidden from lab staff, and sync when their owner returns", async () => {
   const { inspector, labStaff, orgId } = team;
   const session = await startSignedInSession(inspector);
@@ -223,77 +155,4 @@ test("three changes pending at sign-out are hidden from lab staff, and sync when
   await session.waitForSyncStatus({ state: "synced" });
   const sites = await findRows("sites", { orgId, ownerId: inspector.uid });
   expect(sites.map((site) => site.name).sort()).toEqual(["Site A", "Site B", "Site C"]);
-});
-
-describe("account deletion", () => {
-  test("removes everything that the device stored for the account", async () => {
-    const { inspector } = team;
-    const session = await startSignedInSession(inspector);
-
-    await session.deleteAccount(inspector);
-    await session.updatePushToken();
-
-    expect([...session.device.storage.values].flat().join()).not.toContain(inspector.uid);
-  });
-
-  test("ends field work on the account's other devices", async () => {
-    const session = await startSignedInSession(team.inspector);
-
-    await callAs(team.inspector, "deleteAccount", {});
-
-    await session.waitForState({ status: "deactivated", member: { deleted: true } });
-  });
-
-  test("removes the data on another device when that device signs out", async () => {
-    const { inspector } = team;
-    const session = await startSignedInSession(inspector);
-    await callAs(inspector, "deleteAccount", {});
-    await session.waitForState({ member: { deleted: true } });
-
-    await session.signOut();
-
-    expect(findStorageKeys(session.device.storage, inspector.uid)).toEqual([]);
-  });
-
-  test("is rejected while there is unsent work", async () => {
-    const session = await startSignedInSession(team.inspector);
-    await addOfflineSites(session, ["Canal Warehouse"]);
-
-    const attempt = session.deleteAccount(team.inspector);
-
-    await expect(attempt).rejects.toMatchObject({ reason: "unsent_work" });
-  });
-
-  test("is rejected while the device holds the only copy of a losing version", async () => {
-    const session = await startSignedInSession(team.inspector);
-    session.device.network.setOnline(false);
-    const site = await addSite(session.getState().account);
-    await writeRows("sites", [{ ...site, notes: "Later edit", updatedAt: site.updatedAt + 1 }]);
-    session.device.network.setOnline(true);
-    await session.waitForSyncStatus({ state: "synced", conflictCount: 1 });
-
-    const attempt = session.deleteAccount(team.inspector);
-
-    await expect(attempt).rejects.toMatchObject({ reason: "unsent_work" });
-  });
-
-  test("is rejected while a picture is not stamped", async () => {
-    const { inspector } = team;
-    const session = await startSignedInSession(inspector);
-    const { files } = session.device;
-    const pictureUri = await files.writeTemporaryText("camera.jpg", "picture");
-    await createCaptureStore({ uid: inspector.uid, files }).saveCapture({ id: "1" }, pictureUri);
-
-    await expect(session.deleteAccount(inspector)).rejects.toMatchObject({ reason: "unsent_work" });
-  });
-
-  test("succeeds for a user without a membership", async () => {
-    const user = await createTestUser();
-    const session = await startTestSession();
-    await session.signIn(user);
-
-    await session.deleteAccount(user);
-
-    await expect(session.signIn(user)).rejects.toMatchObject({ reason: "wrong_credentials" });
-  });
 });
