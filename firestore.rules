@@ -38,8 +38,23 @@ service cloud.firestore {
       return value is string && value.size() <= 200;
     }
 
+    // The pattern of domain/documentIds.js. The functions cannot order or purge any other ID.
+    function isDocumentId(value) {
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    function getDatePattern() {
+      return '[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])';
+    }
+
     function isCalendarDate(value) {
-      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+      return value is string && value.matches(getDatePattern());
+    }
+
+    // An ISO 8601 time in UTC.
+    function isInstant(value) {
+      return value is string
+        && value.matches(getDatePattern() + 'T([01][0-9]|2[0-3])(:[0-5][0-9]){2}([.][0-9]{3})?Z');
     }
 
     function isList(value, maxSize) {
@@ -54,6 +69,11 @@ service cloud.firestore {
     function hasOptionalNotes(row, field) {
       let value = row.get(field, null);
       return value == null || (value is string && value.size() <= 5000);
+    }
+
+    function hasOptionalInstant(row, field) {
+      let value = row.get(field, null);
+      return value == null || isInstant(value);
     }
 
     function hasOptionalNumber(row, field) {
@@ -99,6 +119,7 @@ service cloud.firestore {
       return isFieldMember(row.orgId)
         && row.ownerId == request.auth.uid
         && row.id == rowId
+        && isDocumentId(rowId)
         && row.createdAt is int
         && row.updatedAt is int
         && row.deleted is bool
@@ -171,7 +192,7 @@ service cloud.firestore {
           && isText(row.number)
           && isCalendarDate(row.date)
           && row.status in ['draft', 'completed']
-          && hasOptionalText(row, 'completedAt')
+          && hasOptionalInstant(row, 'completedAt')
           && row.answers is map
           && row.answers.size() <= 500
           && isList(row.licenseIds, 100)
@@ -207,11 +228,11 @@ service cloud.firestore {
           ]
           && hasOptionalText(row, 'locationDesc')
           && hasOptionalText(row, 'material')
-          && hasOptionalText(row, 'collectedAt')
+          && hasOptionalInstant(row, 'collectedAt')
           && hasOptionalFlow(row, 'flowLpm')
           && hasOptionalFlow(row, 'postCalibrationFlowLpm')
-          && hasOptionalText(row, 'startAt')
-          && hasOptionalText(row, 'stopAt')
+          && hasOptionalInstant(row, 'startAt')
+          && hasOptionalInstant(row, 'stopAt')
           && hasOptionalNumber(row, 'volumeL')
           && hasOptionalNumber(row, 'targetVolumeL')
           && hasOptionalText(row, 'cassetteSerialNumber')
@@ -274,7 +295,7 @@ service cloud.firestore {
         let segments = row.remoteKey.split('/');
         return segments.size() == 4
           && segments[0:3] == [row.orgId, 'photo', row.ownerId]
-          && segments[3].matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+          && isDocumentId(segments[3]);
       }
 
       function canWritePhoto(row) {
@@ -286,7 +307,7 @@ service cloud.firestore {
           && hasOwnMediaKey(row)
           && isUnchanged(row, 'remoteKey')
           && hasOptionalText(row, 'sampleId')
-          && isText(row.takenAt)
+          && isInstant(row.takenAt)
           && hasOptionalNumber(row, 'lat')
           && hasOptionalNumber(row, 'lng')
           && hasOptionalText(row, 'caption')
@@ -344,7 +365,7 @@ service cloud.firestore {
 
       function changesOnlyReadAt(row) {
         return row.diff(resource.data).affectedKeys().hasOnly(['readAt', 'syncedAt'])
-          && hasOptionalText(row, 'readAt')
+          && hasOptionalInstant(row, 'readAt')
           && row.syncedAt == request.time;
       }
 

@@ -1,8 +1,12 @@
 import { assertFails } from "@firebase/rules-unit-testing";
+import memoize from "lodash/memoize";
 import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
 
 import { createRemoteDatabase } from "../../services/firebase/remoteDatabase";
 import { getPullQueries } from "../../sync/pullQueries";
+import { findDeletionsOfUnseenChildren } from "../../sync/unseenChildren";
 import { findRows, writeRows } from "../support/organization";
 import {
   createActors,
@@ -12,7 +16,13 @@ import {
   isRequestAllowed,
   MEMBER_ACTORS,
 } from "../support/server/actors";
-import { addOwnedRow, createOrder, OWNED_TABLES } from "../support/server/records";
+import {
+  addInspection,
+  addOwnedRow,
+  buildOwnedRow,
+  createOrder,
+  OWNED_TABLES,
+} from "../support/server/records";
 import {
   createRowAs,
   deleteRowAs,
@@ -98,16 +108,74 @@ const OPERATIONS = {
   delete: (user, table, { id }) => deleteRowAs(user, table, id),
 };
 
+/** Asserts that `sendRequest(user)` succeeds for `expectedActors` and is denied to all others. */
+async function expectAllowedActors(expectedActors, sendRequest) {
+  const allowedActors = await findAllowedActors((actor) =>
+    isRequestAllowed(sendRequest(team.users[actor]), ["permission-denied"]),
+  );
+  expect(allowedActors).toEqual(new Set(expectedActors));
+}
+
+test("the matrix has every collection of firestore.rules", async () => {
+  const rules = await readFile(path.resolve(__dirname, "../../firestore.rules"), "utf8");
+  const clientTables = Object.keys(ALLOWED_ACTORS).filter(
+    (table) => ALLOWED_ACTORS[table] !== SERVER_ONLY,
+  );
+
+  const matchedTables = [...rules.matchAll(/match \/(\w+)\/{\w+} {/g)].map((match) => match[1]);
+
+  expect(new Set(matchedTables)).toEqual(new Set(clientTables));
+});
+
 describe.each(Object.keys(ALLOWED_ACTORS))("%s", (table) => {
   const cases = Object.keys(OPERATIONS).map((name) => [name, ALLOWED_ACTORS[table][name] ?? []]);
 
-  test.each(cases)("allows %s to exactly %j", async (operation, expectedActors) => {
-    const allowedActors = await findAllowedActors((actor) => {
-      const request = OPERATIONS[operation](team.users[actor], table, rowsByTable[table]);
-      return isRequestAllowed(request, ["permission-denied"]);
-    });
+  test.each(cases)("allows %s to exactly %j", (operation, expectedActors) =>
+    expectAllowedActors(expectedActors, (user) =>
+      OPERATIONS[operation](user, table, rowsByTable[table]),
+    ),
+  );
+});
 
-    expect(allowedActors).toEqual(new Set(expectedActors));
+const getOwnInspection = memoize((user) =>
+  addInspection({ uid: user?.uid ?? "signed-out", member: { orgId: team.orgId } }),
+);
+
+describe.each(OWNED_TABLES)("in %s, only inspectors and admins of the organization", (table) => {
+  test("create a row of their own", () =>
+    expectAllowedActors(FIELD_ACTORS, async (user) =>
+      createRowAs(user, table, buildOwnedRow(table, await getOwnInspection(user))),
+    ));
+
+  test("edit a row of their own", () =>
+    expectAllowedActors(FIELD_ACTORS, async (user) => {
+      const { id } = await addOwnedRow(table, await getOwnInspection(user));
+      return mergeRowAs(user, table, id, {});
+    }));
+});
+
+describe("the reads of a push", () => {
+  test.each(OWNED_TABLES)("allow any inspector or admin to get an absent row of %s", (table) =>
+    expectAllowedActors([...FIELD_ACTORS, "otherOrganization"], (user) =>
+      getRowAs(user, table, randomUUID()),
+    ),
+  );
+
+  test("allow the organization's inspectors and admins to list an inspection's children", () => {
+    const deletion = {
+      table: "inspections",
+      op: "delete",
+      rowId: rowsByTable.samples.inspectionId,
+      payload: { orgId: team.orgId },
+      childVersions: [],
+    };
+
+    return expectAllowedActors(FIELD_ACTORS, (user) =>
+      findDeletionsOfUnseenChildren(
+        [deletion],
+        createRemoteDatabase(getFirestoreAs(user)).findRows,
+      ),
+    );
   });
 });
 
