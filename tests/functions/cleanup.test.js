@@ -74,6 +74,25 @@ test.each([
   },
 );
 
+describe("with an inspection that cannot be purged", () => {
+  let photo;
+
+  beforeEach(async () => {
+    photo = await addOwnedRow("photos", await addUnpurgedTombstone(), { remoteKey: "malformed" });
+  });
+
+  afterEach(() => firestore.doc(`photos/${photo.id}`).delete());
+
+  test("removes an unused file before it reports the failure", async () => {
+    const mediaKey = await uploadMedia(team.inspector, "signature");
+    await setUploadAge(mediaKey, 8);
+
+    await expect(removeOrphanedData()).rejects.toThrow(`inspections/${photo.inspectionId}`);
+
+    expect(await getDownloadStatus(mediaKey)).toBe(404);
+  });
+});
+
 test("keeps the signature of an order and does not check it again", async () => {
   const { order } = await createOrder(team, "submitted");
   const mediaKey = order.signatureImageKey;
