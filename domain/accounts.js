@@ -95,9 +95,8 @@ const inviteRedemptionSchema = object({ code: accessCodeSchema, displayName: dis
 const newOrganizationSchema = object({
   displayName: displayNameSchema,
   name: organizationNameSchema,
-  orderNumberPrefix: string()
+  orderNumberPrefix: shortTextSchema
     .ensure()
-    .trim()
     .matches(ORDER_NUMBER_PREFIX_PATTERN, "Use 2 to 5 letters or numbers"),
 });
 

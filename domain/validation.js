@@ -10,8 +10,16 @@ export function getLengthMessage(maxLength) {
   return `Use at most ${formatNumber(maxLength)} characters`;
 }
 
+// yup's own trim() throws a TypeError for an array or an object.
+function trimText(value) {
+  return typeof value === "string" ? value.trim() : value;
+}
+
 function buildTextSchema(maxLength) {
-  return string().typeError("Enter text").trim().max(maxLength, getLengthMessage(maxLength));
+  return string()
+    .typeError("Enter text")
+    .transform(trimText)
+    .max(maxLength, getLengthMessage(maxLength));
 }
 
 export const shortTextSchema = buildTextSchema(MAX_SHORT_TEXT_LENGTH).nullable();

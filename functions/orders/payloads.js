@@ -1,6 +1,9 @@
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import mapValues from "lodash/mapValues";
 import { array, boolean, number, object, string } from "yup";
 
+import { isCalendarDate } from "../../domain/calendarDates";
 import { MAX_SHORT_TEXT_LENGTH } from "../../domain/limits";
 import { SAMPLE_CONDITION_LABELS } from "../../domain/orders/labels";
 import { validateReceipt } from "../../domain/results/validateReceipt";
@@ -15,16 +18,17 @@ const SAMPLE_CONDITIONS = Object.keys(SAMPLE_CONDITION_LABELS);
 
 const optionalTextSchema = string().nullable().max(MAX_SHORT_TEXT_LENGTH);
 const requiredTextSchema = optionalTextSchema.required();
+// datetime() checks only the form. It accepts "" and February 30, which no screen can format.
 const instantSchema = string()
   .datetime()
-  .test("instant", (text) => !text || !Number.isNaN(Date.parse(text)));
+  .test({ name: "instant", skipAbsent: true, test: (text) => isValid(parseISO(text)) });
 
 const licenseSchema = object({
   id: requiredTextSchema,
   kind: requiredTextSchema,
   number: requiredTextSchema,
   issuer: requiredTextSchema,
-  expiresOn: requiredTextSchema,
+  expiresOn: string().test("calendar-date", isCalendarDate),
 });
 
 // The other fields of a line are compared with the stored sample.
@@ -32,8 +36,8 @@ const sampleLineSchema = object({
   sampleId: requiredTextSchema,
   sampleCode: requiredTextSchema,
   homogeneousAreaCode: optionalTextSchema,
-  analysisCode: optionalTextSchema,
-  analysisName: optionalTextSchema,
+  analysisCode: requiredTextSchema,
+  analysisName: requiredTextSchema,
   method: optionalTextSchema,
   defaultUnit: optionalTextSchema,
 });

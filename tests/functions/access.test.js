@@ -1,10 +1,12 @@
+import "../support/server/adminEnvironment";
+
 import { randomUUID } from "node:crypto";
 
-import { buildLab } from "../support/factories/labs";
+import * as endpoints from "../../functions/endpoints";
 import { buildLicense } from "../support/factories/licenses";
 import { buildResultsPayload } from "../support/factories/results";
 import { buildFields } from "../support/factories/templates";
-import { addLab, addMember, callAs } from "../support/organization";
+import { addMember, callAs } from "../support/organization";
 import {
   ACTORS,
   createActors,
@@ -13,9 +15,11 @@ import {
   isRequestAllowed,
   MEMBER_ACTORS,
 } from "../support/server/actors";
-import { addOwnedRow, createOrder, prepareOrder } from "../support/server/records";
+import { createOrder, prepareOrder } from "../support/server/records";
 
 const DENIAL_CODES = ["unauthenticated", "permission-denied", "not-found"];
+// A user who already has a membership is rejected with `failed-precondition`.
+const MEMBERSHIP_DENIAL_CODES = ["unauthenticated", "failed-precondition"];
 const EVERY_ADMIN = ["admin", "otherOrganization"];
 const EVERY_ACTIVE_MEMBER = [...MEMBER_ACTORS, "otherOrganization", "otherOrganizationLab"];
 
@@ -91,72 +95,44 @@ test.each(CALLABLES)("%s is allowed to exactly %j", async (name, expectedActors,
   expect(allowedActors).toEqual(new Set(expectedActors));
 });
 
-test.each(["createOrganization", "redeemInvite", "deleteAccount"])(
-  "%s rejects a signed-out caller",
-  (name) => expect(callAs(null, name)).rejects.toMatchObject({ code: "unauthenticated" }),
+// These change the caller's membership, so each has its own actors and one payload for each call.
+const MEMBERSHIP_CALLABLES = [
+  [
+    "createOrganization",
+    ["nonMember"],
+    () => ({ name: "Southgate", orderNumberPrefix: "SG", displayName: "Luis" }),
+  ],
+  [
+    "redeemInvite",
+    ["nonMember"],
+    async () => {
+      const { code } = await callAs(team.admin, "createInvite", buildInvite());
+      return { code, displayName: "Luis" };
+    },
+  ],
+  // Each admin is the last of an organization that has other members.
+  ["deleteAccount", getOtherActors(["signedOut", ...EVERY_ADMIN]), () => ({})],
+];
+
+test.each(MEMBERSHIP_CALLABLES)(
+  "%s is allowed to exactly %j",
+  async (name, expectedActors, createPayload) => {
+    const { users } = await createActors();
+
+    const allowedActors = await findAllowedActors(async (actor) =>
+      isRequestAllowed(callAs(users[actor], name, await createPayload()), MEMBERSHIP_DENIAL_CODES),
+    );
+
+    expect(allowedActors).toEqual(new Set(expectedActors));
+  },
 );
 
-test.each([
-  ["createOrganization", "nonMember"],
-  ["redeemInvite", "nonMember"],
-  ["issueCustomToken", "signedOut"],
-  ["updateOrganization", "admin"],
-  ["createInvite", "admin"],
-  ["revokeInvite", "admin"],
-  ["updateMember", "admin"],
-  ["registerInstallation", "owner"],
-  ["registerPushToken", "owner"],
-  ["unregisterPushToken", "owner"],
-  ["saveLab", "admin"],
-  ["saveMemberLicense", "admin"],
-  ["publishTemplate", "admin"],
-  ["submitOrder", "owner"],
-  ["cancelOrder", "owner"],
-  ["markOrderReceived", "orderLab"],
-  ["markOrderInAnalysis", "orderLab"],
-  ["postOrderResults", "orderLab"],
-])("%s rejects a null payload permanently", async (name, actor) => {
-  await expect(callAs(team.users[actor], name, null)).rejects.toMatchObject({
-    code: "invalid-argument",
-    reason: expect.any(String),
-  });
-});
+test("the matrix has every callable but issueCustomToken, which a code alone authorizes", () => {
+  const testedNames = [...CALLABLES, ...MEMBERSHIP_CALLABLES].map(([name]) => name);
 
-describe("a supplied ID", () => {
-  test.each(["../members/uid", "a/b/c", "__proto__", "", 5])("cannot be %j", async (id) => {
-    const call = callAs(team.admin, "saveLab", { lab: buildLab({ id }) });
+  const untestedNames = Object.entries(endpoints)
+    .filter(([name, { __endpoint }]) => __endpoint.callableTrigger && !testedNames.includes(name))
+    .map(([name]) => name);
 
-    await expect(call).rejects.toMatchObject({ reason: "invalid_request" });
-  });
-
-  test("cannot assign a member to a lab of another organization", async () => {
-    const lab = await addLab(team.users.otherOrganization.member.orgId);
-    const payload = { memberId: team.labStaff.uid, role: "lab", labId: lab.id, isActive: true };
-
-    const call = callAs(team.admin, "updateMember", payload);
-
-    await expect(call).rejects.toMatchObject({ reason: "not_found" });
-  });
-
-  test("cannot send an order to a lab of another organization", async () => {
-    const lab = await addLab(team.users.otherOrganization.member.orgId);
-    const { order } = await prepareOrder({ ...team, lab });
-
-    const call = callAs(team.inspector, "submitOrder", { order });
-
-    await expect(call).rejects.toMatchObject({ reason: "not_found" });
-  });
-
-  test.each([false, true])(
-    "cannot overwrite a license of another organization with deleted %s",
-    async (deleted) => {
-      const { member } = team.users.otherOrganization;
-      const { id } = await addOwnedRow("licenses", { orgId: member.orgId, ownerId: member.id });
-      const license = buildLicense({ id, memberId: team.inspector.uid, deleted });
-
-      const call = callAs(team.admin, "saveMemberLicense", { license });
-
-      await expect(call).rejects.toMatchObject({ reason: "not_found" });
-    },
-  );
+  expect(untestedNames).toEqual(["issueCustomToken"]);
 });

@@ -151,6 +151,15 @@ test.each(["..", "../other", "a.b", "%2e%2e", ""])("rejects the key segment %j",
   expect(await getStatus("owner", "PUT", mediaKey, BYTES_BY_KIND.photo)).toBe(400);
 });
 
+test.each(["GET", "DELETE"])(
+  "rejects a lab's %s of a photo through .. in a key",
+  async (method) => {
+    const [orgId, , uid, id] = referencedKeys.photo.split("/");
+
+    expect(await getStatus("orderLab", method, `${orgId}/report/../photo/${uid}/${id}`)).toBe(400);
+  },
+);
+
 test("rejects a malformed ID token", async () => {
   const response = await requestMediaAs({ idToken: "malformed" }, "GET", referencedKeys.photo);
 

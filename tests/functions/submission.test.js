@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { MAX_NOTES_LENGTH, MAX_SAMPLES_PER_ORDER } from "../../domain/limits";
+import { buildLicense } from "../support/factories/licenses";
 import {
   addLab,
   callAs,
@@ -173,13 +174,22 @@ describe("submitOrder", () => {
     { projectName: { text: "School" } },
     { number: 5 },
     { relinquishedAt: "2027-13-45T00:00:00.000Z" },
+    { relinquishedAt: "2027-02-30T00:00:00.000Z" },
     { collectorLicenses: [{ kind: "Inspector" }] },
+    { collectorLicenses: [buildLicense({ expiresOn: "June" })] },
   ])("rejects the malformed fields %j", async (fields) => {
     const { order } = await prepareOrder(team);
 
     const call = submitOrder({ ...order, ...fields });
 
     await expect(call).rejects.toMatchObject({ reason: "invalid_request" });
+  });
+
+  test("rejects a line without the analysisName that the chain of custody prints", async () => {
+    const { order } = await prepareOrder(team);
+    order.sampleLines[0].analysisName = null;
+
+    await expect(submitOrder(order)).rejects.toMatchObject({ reason: "invalid_request" });
   });
 
   test("accepts at most 200 samples", async () => {
