@@ -27,13 +27,17 @@ function normalizeDigits(digits, decimalSeparator) {
   return `${integerDigits.replace(/\D/g, "")}.${fractionDigits}`;
 }
 
+function normalizeNumberText(text) {
+  return String(text).trim().replace(/[−–]/g, "-");
+}
+
 /**
  * Parses a number with either decimal separator and returns `{ value }` or `{ error }`.
  * `decimalSeparator` decides only ambiguous text such as "6,200"; when it is null, that text is an
  * error.
  */
 export function parseDecimal(text, decimalSeparator) {
-  const trimmedText = String(text).trim().replace(/[−–]/g, "-");
+  const trimmedText = normalizeNumberText(text);
   const match = trimmedText.length <= MAX_NUMBER_LENGTH && NUMBER_PATTERN.exec(trimmedText);
   if (!match) {
     return { error: INVALID_NUMBER_MESSAGE };
@@ -56,6 +60,13 @@ export function parseDecimal(text, decimalSeparator) {
   }
   // "-0" would otherwise be stored as negative zero.
   return { value: value === 0 ? 0 : value };
+}
+
+/** Returns the decimal places of `text`, which `parseDecimal` accepts: 3 for "0.010" or "1.0e-2". */
+export function countFractionDigits(text, decimalSeparator) {
+  const [, , digits, exponent = "e0"] = NUMBER_PATTERN.exec(normalizeNumberText(text));
+  const [, fractionDigits = ""] = normalizeDigits(digits, decimalSeparator).split(".");
+  return Math.max(fractionDigits.length - Number(exponent.slice(1)), 0);
 }
 
 /** Returns the input text that `parseDecimal` reads back as `value`; "" when `value` is absent. */

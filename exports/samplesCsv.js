@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 
 import { DISPOSITION_LABELS } from "../domain/results/findings";
 import { formatFindingValue, getFindingParts } from "../domain/results/formatFinding";
+import { formatResultText } from "../domain/results/parseResultText";
 import {
   SAMPLE_PURPOSE_LABELS,
   SAMPLE_TYPE_LABELS,
@@ -18,7 +19,7 @@ function formatInstant(instant) {
 /** Only a measured value is a number, so that "<5" is never summed or charted as 5. */
 function getResultCell(finding) {
   if (finding.qualifier === "measured") {
-    return finding.value;
+    return formatResultText(finding, ".");
   }
   const { valueText, unitText } = getFindingParts(finding);
   return unitText === finding.unit ? valueText : formatFindingValue(finding);

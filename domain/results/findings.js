@@ -9,13 +9,18 @@ export const DISPOSITION_LABELS = {
 
 export const NUMERIC_QUALIFIERS = ["measured", "below_detection_limit", "greater_than"];
 
+export const MAX_FRACTION_DIGIT_COUNT = 20;
+
 /**
  * Returns a finding in its stored shape. For `none_detected` and `trace`, `value` is an optional
- * upper bound, as in "ND <5".
+ * upper bound, as in "ND <5". Only a value that was reported with trailing zeros, which a number
+ * cannot hold, has a `fractionDigitCount`: 3 for "0.010".
  */
-export function createFinding({ qualifier, value, unit, analyte, layer, rating }) {
+export function createFinding(fields) {
+  const { qualifier, value, fractionDigitCount, unit, analyte, layer, rating } = fields;
   return {
     value: value ?? null,
+    ...(fractionDigitCount && { fractionDigitCount }),
     unit: unit ?? null,
     belowDetection: isBelowDetection(qualifier),
     qualifier,

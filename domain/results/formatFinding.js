@@ -1,19 +1,27 @@
 import { formatNumber } from "../../utils/format";
 import { formatUnitSuffix } from "../numbers";
-import { DISPOSITION_LABELS } from "./findings";
-
-// A reported value is never rounded: 0.0104 f/cc must not be displayed as the limit of 0.01.
-const MAX_FRACTION_DIGITS = 20;
+import { DISPOSITION_LABELS, MAX_FRACTION_DIGIT_COUNT } from "./findings";
 
 const LABELS_BY_QUALIFIER = { none_detected: "None detected", trace: "Trace" };
 const SIGNS_BY_QUALIFIER = { measured: "", below_detection_limit: "<", greater_than: ">" };
 
+// A reported value keeps every digit: neither 0.0104 nor 0.010 f/cc may be displayed as 0.01.
+function formatReportedValue({ value, fractionDigitCount }) {
+  const text = formatNumber(value, MAX_FRACTION_DIGIT_COUNT);
+  if (!fractionDigitCount) {
+    return text;
+  }
+  const [integerText, fractionDigits = ""] = text.split(".");
+  return `${integerText}.${fractionDigits.padEnd(fractionDigitCount, "0")}`;
+}
+
 /** Returns `{ valueText, unitText }`: "<2.5" and "µg/ft²", "Trace" and "(<1%)", "High" and null. */
-export function getFindingParts({ qualifier, value, unit, rating }) {
+export function getFindingParts(finding) {
+  const { qualifier, value, unit, rating } = finding;
   if (qualifier === "rating") {
     return { valueText: rating, unitText: null };
   }
-  const numberText = value === null ? null : formatNumber(value, MAX_FRACTION_DIGITS);
+  const numberText = value === null ? null : formatReportedValue(finding);
   const qualifierLabel = LABELS_BY_QUALIFIER[qualifier];
   if (qualifierLabel) {
     return {

@@ -1,8 +1,8 @@
 import { MAX_SHORT_TEXT_LENGTH } from "../limits";
-import { formatDecimalInput, parseDecimal } from "../numbers";
+import { countFractionDigits, formatDecimalInput, parseDecimal } from "../numbers";
 import { getLengthMessage, trimToNull } from "../validation";
 import { ASBESTOS_MINERALS, getNameKey } from "./analytes";
-import { createFinding, isBulkAsbestosMethod } from "./findings";
+import { createFinding, isBulkAsbestosMethod, MAX_FRACTION_DIGIT_COUNT } from "./findings";
 import { findKnownUnit, normalizeUnit, RATING_UNIT } from "./units";
 import { getFindingError } from "./validateResults";
 
@@ -47,7 +47,14 @@ function findDisposition(text) {
   return findMatchingKey(DISPOSITION_PATTERNS, letters.replace(/notanaly[sz]ed/, ""));
 }
 
-/** Parses "7.2" or "7.2 ug/ft2" into `{ value, unit }` or `{ error }`. */
+/** Returns null unless `numberText` has trailing zeros that its parsed `value` lacks. */
+function findFractionDigitCount(numberText, value, decimalSeparator) {
+  const typedCount = countFractionDigits(numberText, decimalSeparator);
+  const digitCount = Math.min(typedCount, MAX_FRACTION_DIGIT_COUNT);
+  return digitCount > countFractionDigits(String(value), ".") ? digitCount : null;
+}
+
+/** Parses "7.2" or "7.2 ug/ft2" into `{ value, fractionDigitCount, unit }` or `{ error }`. */
 function parseQuantity(text, unit, decimalSeparator) {
   const [, numberText, unitText] = QUANTITY_PATTERN.exec(text.trim()) ?? [];
   const inlineUnit = unitText ? findKnownUnit(unitText) : null;
@@ -58,7 +65,11 @@ function parseQuantity(text, unit, decimalSeparator) {
     return { error: `The result is in ${inlineUnit} but the unit is ${unit}` };
   }
   const { value, error } = parseDecimal(numberText, decimalSeparator);
-  return error ? { error } : { value, unit: unit ?? inlineUnit };
+  if (error) {
+    return { error };
+  }
+  const fractionDigitCount = findFractionDigitCount(numberText, value, decimalSeparator);
+  return { value, fractionDigitCount, unit: unit ?? inlineUnit };
 }
 
 function parseQualifiedValue(text, unit, decimalSeparator) {
@@ -119,14 +130,21 @@ export function parseResultText(input, decimalSeparator) {
 }
 
 /** Returns the text that `parseResultText` reads back as the value of `finding`. */
-export function formatResultText({ qualifier, value, rating }, decimalSeparator) {
+export function formatResultText(finding, decimalSeparator) {
+  const { qualifier, value, fractionDigitCount, rating } = finding;
   if (qualifier === "rating") {
     return rating;
   }
   if (value === null) {
     return qualifier === "trace" ? "Trace" : "ND";
   }
-  return INPUT_PREFIXES[qualifier] + formatDecimalInput(value, decimalSeparator);
+  const numberText = fractionDigitCount ? value.toFixed(fractionDigitCount) : String(value);
+  return INPUT_PREFIXES[qualifier] + formatDecimalInput(numberText, decimalSeparator);
+}
+
+/** Returns whether `text` starts with "ND", "BDL", "<RL" or another spelling of none detected. */
+export function isTextNoneDetected(text) {
+  return QUALIFIER_PATTERNS.none_detected.test(text);
 }
 
 /** Returns the state of the "below detection" flag, which is stored in the text itself. */

@@ -5,7 +5,7 @@ import { formatByteCount, joinParts } from "../../utils/format";
 import { MAX_RESULTS_CSV_BYTES } from "../limits";
 import { parseDecimal } from "../numbers";
 import { readCsvTable } from "./csvTable";
-import { parseResultText } from "./parseResultText";
+import { isTextNoneDetected, parseResultText } from "./parseResultText";
 import { normalizeUnit, RATING_UNIT } from "./units";
 
 // A tab or a bar is used with either decimal separator.
@@ -17,6 +17,8 @@ const PREFIXES_BY_FLAG = new Map([
   ["ND", "ND <"],
   [">", ">"],
 ]);
+// EPA's flag for a non-detect among other flags: "H,U" or "UJ*".
+const UNDETECTED_FLAG_PATTERN = /\bUJ?\b/i;
 
 /** Returns the message for a CSV file of `byteCount` bytes that is too large, or null. */
 export function getCsvSizeError(byteCount) {
@@ -63,13 +65,22 @@ function getCellError({ sampleCode, text, unit, analyte, layer, comment, isMisal
   return sampleCode === "" ? "Enter the Sample ID" : null;
 }
 
-/** Some labs export "<" in a column of its own. Any other flag is preserved in the comment. */
+/**
+ * Some labs export "<" or "U" in a column of its own, with the detection limit as the result. A
+ * flag outside PREFIXES_BY_FLAG can say more than its prefix, so the comment preserves it.
+ */
 function applyFlag({ flag, ...record }) {
+  const isPlainNumber = /^[\d.,]/.test(record.text);
   const prefix = PREFIXES_BY_FLAG.get(flag.toUpperCase());
-  if (prefix && /^[\d.,]/.test(record.text)) {
+  if (isPlainNumber && prefix) {
     return { ...record, text: prefix + record.text };
   }
-  return { ...record, comment: joinParts([record.comment, flag && `Lab flag ${flag}`]) };
+  const isNoneDetected = isTextNoneDetected(flag) || UNDETECTED_FLAG_PATTERN.test(flag);
+  return {
+    ...record,
+    text: isPlainNumber && isNoneDetected ? `ND <${record.text}` : record.text,
+    comment: joinParts([record.comment, flag && `Lab flag ${flag}`]),
+  };
 }
 
 function describeParseError(record, error) {

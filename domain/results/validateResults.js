@@ -11,7 +11,12 @@ import {
   MAX_SHORT_TEXT_LENGTH,
 } from "../limits";
 import { getJsonByteCount, getLengthMessage, hasErrors } from "../validation";
-import { DISPOSITION_LABELS, isBelowDetection, NUMERIC_QUALIFIERS } from "./findings";
+import {
+  DISPOSITION_LABELS,
+  isBelowDetection,
+  MAX_FRACTION_DIGIT_COUNT,
+  NUMERIC_QUALIFIERS,
+} from "./findings";
 import { isAsbestosPositive } from "./intervals";
 
 export const FINDING_COUNT_MESSAGE = `A sample can have at most ${MAX_FINDINGS_PER_SAMPLE} findings`;
@@ -19,11 +24,24 @@ export const FINDING_COUNT_MESSAGE = `A sample can have at most ${MAX_FINDINGS_P
 const DISPOSITIONS = Object.keys(DISPOSITION_LABELS);
 const QUALIFIERS = [...NUMERIC_QUALIFIERS, "none_detected", "trace", "rating"];
 const TEXT_FIELDS = ["unit", "analyte", "layer", "rating"];
-const FINDING_FIELDS = ["value", "belowDetection", "qualifier", ...TEXT_FIELDS];
+const FINDING_FIELDS = [
+  "value",
+  "fractionDigitCount",
+  "belowDetection",
+  "qualifier",
+  ...TEXT_FIELDS,
+];
 
 function isOptionalText(value, maxLength) {
   const text = value ?? "";
   return typeof text === "string" && text.length <= maxLength;
+}
+
+function isOptionalDigitCount(count) {
+  return (
+    count === undefined ||
+    (Number.isInteger(count) && count >= 1 && count <= MAX_FRACTION_DIGIT_COUNT)
+  );
 }
 
 function hasFindingShape(finding) {
@@ -31,6 +49,7 @@ function hasFindingShape(finding) {
     isPlainObject(finding) &&
     Object.keys(finding).every((field) => FINDING_FIELDS.includes(field)) &&
     QUALIFIERS.includes(finding.qualifier) &&
+    isOptionalDigitCount(finding.fractionDigitCount) &&
     finding.belowDetection === isBelowDetection(finding.qualifier)
   );
 }

@@ -41,6 +41,7 @@ test("reports that reportable lead below the action level is a hazard", async ()
 test.each([
   ["2400", "2400"],
   ["0", "0"],
+  ["0.010", "0.010"],
   ["<2.5", "<2.5"],
   ["ND", "None detected"],
   ["overloaded", ""],

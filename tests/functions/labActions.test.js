@@ -52,6 +52,8 @@ describe("markOrderReceived", () => {
     ["a sample outside the order", () => ({ sampleConditions: { constructor: "damaged" } })],
     ["an unknown condition", ({ id }) => ({ sampleConditions: { [id]: "lost" } })],
     ["a receivedAt that is no instant", () => ({ receivedAt: "yesterday" })],
+    ["an empty receivedAt", () => ({ receivedAt: "" })],
+    ["a receivedAt on February 30", () => ({ receivedAt: "2027-02-30T10:00:00.000Z" })],
     ["a note that is not text", () => ({ receivedNote: 5 })],
   ])("rejects %s", async (_, buildFields) => {
     const { order, samples } = await createOrder(team, "submitted");
@@ -97,6 +99,18 @@ describe("postOrderResults", () => {
       status: "results_posted",
       reports: [{ ...file, revision: 1, postedByName: "Priya Nair" }],
     });
+  });
+
+  test("stores the fractionDigitCount of a value with trailing zeros", async () => {
+    const { order } = await createOrder(team, "in_analysis", { sampleCount: 1 });
+    const { results } = buildResultsPayload(order);
+    results[0].findings = [buildFinding({ value: 0.01, fractionDigitCount: 3 })];
+
+    await postResults(order, { results });
+
+    expect(await findRows("results", { orderId: order.id })).toMatchObject([
+      { findings: [{ value: 0.01, fractionDigitCount: 3 }] },
+    ]);
   });
 
   test("changes nothing when every lab action is repeated", async () => {

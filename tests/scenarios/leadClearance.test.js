@@ -79,7 +79,7 @@ test("a lead clearance in 2027 evaluates each wipe by the action level of its su
   const screenText = getScreenText();
   expect(screenText).toContain("Kitchen 4.9 µg/ft² Action level 5 µg/ft² Detected, below level");
   expect(screenText).toContain("Any reportable lead on a floor or sill is a dust-lead hazard");
-  expect(screenText).toContain("Bedroom 5 µg/ft² Action level 5 µg/ft² At or above");
+  expect(screenText).toContain("Bedroom 5.0 µg/ft² Action level 5 µg/ft² At or above");
   expect(screenText).toContain("Hall <10 µg/ft² Action level 5 µg/ft² Indeterminate");
   expect(screenText).toContain("Kitchen window <9.2 µg/ft² Action level 40 µg/ft² Below level");
   expect(screenText).toContain("Bedroom window 100 µg/ft² Action level 100 µg/ft² At or above");

@@ -50,7 +50,7 @@ test("an earlier revision stays readable and is marked superseded", async () => 
 
   await pressByRole("radio", "Revision 1 · superseded");
 
-  expect(screen.getByText("0.01 f/cc")).toBeOnTheScreen();
+  expect(screen.getByText("0.010 f/cc")).toBeOnTheScreen();
   expect(screen.getByText("Superseded by revision 2")).toBeOnTheScreen();
 });
 

@@ -120,6 +120,30 @@ test("does not round a displayed value to its limit", () => {
   );
 });
 
+describe("trailing zeros", () => {
+  test.each([
+    ["0.010", "0.010 f/cc"],
+    ["0,010", "0.010 f/cc"],
+    ["1.0E-02", "0.010 f/cc"],
+    ["<0.0020", "<0.0020 f/cc"],
+    ["ND <5.0", "None detected (<5.0 f/cc)"],
+    ["1,200.0", "1,200.0 f/cc"],
+  ])("of %j are displayed as %j", (text, expectedText) => {
+    expect(formatFindingValue(parseText(text, "f/cc").finding)).toBe(expectedText);
+  });
+
+  test.each(["0.01", "100", "2,400", "1.20E3"])("add no stored field to %j", (text) => {
+    expect(parseText(text).finding).not.toHaveProperty("fractionDigitCount");
+  });
+
+  test.each([
+    [".", "2.400"],
+    [",", "2,400"],
+  ])("return to the editor with the decimal separator %j as %j", (separator, expectedText) => {
+    expect(formatResultText(parseText("2.400").finding, separator)).toBe(expectedText);
+  });
+});
+
 test("reads a formatted finding back unchanged under either decimal separator", () => {
   const findingArbitrary = fc.record({
     qualifier: fc.constantFrom(

@@ -224,3 +224,33 @@ test("asks for UTF-8 when the file is UTF-16", () => {
     { message: "This file can't be read. Save it as CSV UTF-8" },
   ]);
 });
+
+describe("the Qualifier column", () => {
+  function parseFlaggedResult(flag) {
+    return parseResultsCsv(`Sample ID,Result,Unit,Qualifier\nA,5,ppm,"${flag}"`).rows[0];
+  }
+
+  test.each([
+    ["<", "below_detection_limit"],
+    [">", "greater_than"],
+    ["U", "none_detected"],
+    ["nd", "none_detected"],
+    ["N.D.", "none_detected"],
+    ["BDL", "none_detected"],
+    ["<RL", "none_detected"],
+    ["H,U", "none_detected"],
+    ["U*", "none_detected"],
+    ["J", "measured"],
+    ["DUP", "measured"],
+  ])("with %j makes a number %s", (flag, qualifier) => {
+    expect(parseFlaggedResult(flag)).toMatchObject({ qualifier, value: 5 });
+  });
+
+  test.each([
+    ["U", null],
+    ["J", "Lab flag J"],
+    ["H,U", "Lab flag H,U"],
+  ])("with %j gives the comment %j", (flag, comment) => {
+    expect(parseFlaggedResult(flag).comment).toBe(comment);
+  });
+});

@@ -48,6 +48,9 @@ test.each([
   [{ unit: " " }, "Enter the unit"],
   [{ belowDetection: true }, "can't be read"],
   [{ qualifier: "constructor" }, "can't be read"],
+  [{ fractionDigitCount: "3" }, "can't be read"],
+  [{ fractionDigitCount: 0 }, "can't be read"],
+  [{ fractionDigitCount: 21 }, "can't be read"],
   [{ unknownField: 1 }, "can't be read"],
   [{ qualifier: "rating", value: null }, "Enter a rating"],
 ])("rejects a finding with %j", (overrides, message) => {
