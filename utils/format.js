@@ -60,10 +60,18 @@ const getNumberFormat = memoize(
   (maximumFractionDigits) => new Intl.NumberFormat("en-US", { maximumFractionDigits }),
 );
 
+// Hermes on iOS rounds a half to even, so Intl alone would give 112.2 there and 112.3 elsewhere.
+function roundHalfAwayFromZero(value, fractionDigitCount) {
+  // lodash scales the value first, which overflows to NaN for a very large integer.
+  if (Number.isInteger(value)) {
+    return value;
+  }
+  return Math.sign(value) * round(Math.abs(value), fractionDigitCount);
+}
+
 /** "1,200" or "0.54": grouped, rounded, and without trailing zeros. */
 export function formatNumber(value, maximumFractionDigits = 2) {
-  // Hermes on iOS rounds a half to even, so Intl alone would give 112.2 there and 112.3 elsewhere.
-  const roundedValue = Math.sign(value) * round(Math.abs(value), maximumFractionDigits);
+  const roundedValue = roundHalfAwayFromZero(value, maximumFractionDigits);
   const text = getNumberFormat(maximumFractionDigits).format(roundedValue);
   return text === "-0" ? "0" : text;
 }

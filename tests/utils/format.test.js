@@ -44,6 +44,10 @@ test.each([
   expect(formatNumber(value, 1)).toBe(expectedText);
 });
 
+test("formats a number that would overflow when scaled for rounding", () => {
+  expect(formatNumber(1e300, 20)).toBe(`1${",000".repeat(100)}`);
+});
+
 test.each([
   [0, "0 samples"],
   [1, "1 sample"],
