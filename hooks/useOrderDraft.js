@@ -10,10 +10,10 @@ import {
   EMPTY_ORDER_DRAFT,
   getAvailableLabs,
   getDraftWarnings,
-  groupUnorderedSamples,
   isSignatureCurrent,
   selectLab,
 } from "../domain/orders/orderDraft";
+import { groupSamples } from "../domain/samples/groupSamples";
 import { useDatabase } from "./useDatabase";
 import { useDraft } from "./useDraft";
 import { useHomogeneousAreas } from "./useHomogeneousAreas";
@@ -38,12 +38,12 @@ function useOrderSamples({ inspectionId, specialty, lab, draft }) {
   const { samples, isLoading: isLoadingSamples } = useSamples(inspectionId);
   const { areas, isLoading: isLoadingAreas } = useHomogeneousAreas(inspectionId);
   const { isSelectedBySampleId, analysisCodeBySampleId } = draft;
-  const sampleGroups = useMemo(() => groupUnorderedSamples(samples), [samples]);
+  const sampleGroups = useMemo(() => groupSamples(samples), [samples]);
 
   const derivedValues = useMemo(() => {
     const items = buildDraftItems({
       draft: { isSelectedBySampleId, analysisCodeBySampleId },
-      samples: sampleGroups.readySamples,
+      samples: sampleGroups.ready,
       lab,
       specialty,
     });

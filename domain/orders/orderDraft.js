@@ -1,11 +1,7 @@
 import isEqual from "lodash/isEqual";
-import partition from "lodash/partition";
 
 import { formatCount } from "../../utils/format";
 import { MAX_SAMPLES_PER_ORDER } from "../limits";
-import { findDuplicateSampleIds, sortBySampleCode } from "../samples/codes";
-import { isPumpRunning } from "../samples/measurements";
-import { isSampleOrdered } from "../samples/types";
 import { getSamplingWarnings } from "../samples/warnings";
 import { getOfferedAnalyses } from "./analyses";
 import { buildSampleLine } from "./buildOrder";
@@ -39,25 +35,13 @@ export function buildDraftFromOrder({ labId, sampleLines, turnaround, isPositive
   };
 }
 
-/** Splits the unordered `samples` into those that can be ordered and those that cannot yet. */
-export function groupUnorderedSamples(samples) {
-  const duplicateIds = findDuplicateSampleIds(samples);
-  const unorderedSamples = sortBySampleCode(samples.filter((sample) => !isSampleOrdered(sample)));
-  const [runningSamples, stoppedSamples] = partition(unorderedSamples, isPumpRunning);
-  const [duplicateSamples, readySamples] = partition(stoppedSamples, (sample) =>
-    duplicateIds.has(sample.id),
-  );
-  return { readySamples, runningSamples, duplicateSamples };
-}
-
-/** Returns a sentence for each reason why some of the samples cannot be ordered yet. */
-export function describeBlockedSamples({ runningSamples, duplicateSamples }) {
-  const runningText = formatCount(runningSamples.length, "sample");
-  const duplicateText = formatCount(duplicateSamples.length, "sample");
+/** Returns a sentence for each reason why samples from `groupSamples` cannot be ordered yet. */
+export function describeBlockedSamples({ running, duplicate }) {
+  const runningText = formatCount(running.length, "sample");
+  const duplicateText = formatCount(duplicate.length, "sample");
   return [
-    runningSamples.length > 0 && `${runningText} can't be ordered until you stop the pump.`,
-    duplicateSamples.length > 0 &&
-      `${duplicateText} can't be ordered until you change a duplicate ID.`,
+    running.length > 0 && `${runningText} can't be ordered until you stop the pump.`,
+    duplicate.length > 0 && `${duplicateText} can't be ordered until you change a duplicate ID.`,
   ].filter(Boolean);
 }
 

@@ -1,5 +1,6 @@
 import { formatCount } from "../../utils/format";
 import { TURNAROUND_LABELS } from "./labels";
+import { isRushOrder } from "./status";
 
 // The most text that fits above the QR code at the regular type size.
 const MAX_REGULAR_NAME_LENGTH = 44;
@@ -32,7 +33,7 @@ export function describeShippingLabel(order) {
     addressLines.some((line) => line.length > MAX_REGULAR_LINE_LENGTH) ||
     order.labName.length > MAX_REGULAR_NAME_LENGTH ||
     order.organizationName.length + senderAddress.length > 2 * MAX_REGULAR_NAME_LENGTH;
-  const isRush = order.turnaround !== "standard";
+  const isRush = isRushOrder(order);
   return {
     senderName: order.organizationName,
     senderAddress,

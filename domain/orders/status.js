@@ -5,3 +5,7 @@ export function isOrderActive(order) {
 export function isAwaitingResults(order) {
   return isOrderActive(order) && order.status !== "results_posted";
 }
+
+export function isRushOrder(order) {
+  return order.turnaround !== "standard";
+}

@@ -1,5 +1,8 @@
 import { isFieldBlank } from "../samples/types";
 
+export const PCM_CLEARANCE_FIBERS_PER_CC = 0.01;
+export const LEAD_PAINT_MILLIGRAMS_PER_CM2 = 1;
+
 const DUST_RULE_DATE = "2026-01-12";
 const WATER_RULE_DATE = "2027-11-01";
 
@@ -28,7 +31,7 @@ const PCM_CLEARANCE_LIMIT = {
   text: "Clearance limit 0.01 f/cc",
   citation: "40 CFR 763.90(i)",
   substance: "fibers",
-  thresholds: [{ value: 0.01, unit: "f/cc" }],
+  thresholds: [{ value: PCM_CLEARANCE_FIBERS_PER_CC, unit: "f/cc" }],
 };
 
 const TEM_CLEARANCE_LIMIT = {
@@ -46,7 +49,7 @@ const LEAD_PAINT_LIMIT = {
   substance: "lead",
   thresholds: [
     { value: 0.5, unit: "%" },
-    { value: 1, unit: "mg/cm²" },
+    { value: LEAD_PAINT_MILLIGRAMS_PER_CM2, unit: "mg/cm²" },
   ],
   isInclusive: true,
 };

@@ -2,6 +2,7 @@ import partition from "lodash/partition";
 
 import { formatCount } from "../../utils/format";
 import { formatSamplingProgress, getSamplingProgress } from "../homogeneousAreas";
+import { PCM_CLEARANCE_FIBERS_PER_CC } from "../results/referenceLimits";
 import { formatCodeList } from "./codes";
 import {
   calculateFlowDrift,
@@ -14,7 +15,6 @@ export const LOW_VOLUME_MESSAGE = "PCM clearance needs at least 270 L of air.";
 
 const MIN_ASBESTOS_BLANK_COUNT = 2;
 const AIR_SAMPLES_PER_BLANK = 10;
-const PCM_CLEARANCE_FIBERS_PER_CC = 0.01;
 
 /** Returns `[fieldBlanks, otherSamples]` among the `samples` of `type`. */
 function partitionBlanks(samples, type) {

@@ -1,5 +1,6 @@
 import { SAMPLE_CONDITION_LABELS, TURNAROUND_LABELS } from "../../domain/orders/labels";
 import { formatAddressInline } from "../../domain/orders/shippingLabel";
+import { isRushOrder } from "../../domain/orders/status";
 import { formatSampleQuantity } from "../../domain/samples/measurements";
 import {
   SAMPLE_PURPOSE_LABELS,
@@ -17,7 +18,7 @@ const POSITIVE_STOP_TEXT =
   "Positive stop: after the first positive sample of a homogeneous area, do not analyze the rest.";
 
 function describeDetails(order) {
-  const isRush = order.turnaround !== "standard";
+  const isRush = isRushOrder(order);
   const project = {
     caption: "Project",
     name: order.projectName,

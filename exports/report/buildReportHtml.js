@@ -28,6 +28,18 @@ export function getReportName({ specialty, answers }) {
   return `${subject} ${activityName} report`;
 }
 
+function describeTitleBlock({ inspection, siteName, siteAddress }, now) {
+  return {
+    siteName,
+    siteAddress: formatAddressInline(siteAddress),
+    clientName: inspection.answers.client ?? null,
+    inspectionDate: formatDate(inspection.date),
+    reportDate: formatDate(now),
+    inspectorName: inspection.inspectorName,
+    licenses: inspection.licenses.map(formatLicense),
+  };
+}
+
 function describeScope({ organization, inspection, siteName }, entries) {
   const sampleCount = entries.length;
   const blankCount = entries.filter(({ sample }) => isFieldBlank(sample)).length;
@@ -55,6 +67,7 @@ export function buildReportHtml({ record, imagesByPhotoId, now }) {
     partials: REPORT_PARTIALS,
     view: {
       ...describeLetterhead(organization),
+      ...describeTitleBlock(record, now),
       ...overview,
       ...describeForm(template, inspection.answers),
       ...describeSamples(entries),
@@ -67,13 +80,6 @@ export function buildReportHtml({ record, imagesByPhotoId, now }) {
         inspection.number,
       ]),
       reportName,
-      siteName: record.siteName,
-      siteAddress: formatAddressInline(record.siteAddress),
-      clientName: inspection.answers.client ?? null,
-      inspectionDate: formatDate(inspection.date),
-      reportDate: formatDate(now),
-      inspectorName: inspection.inspectorName,
-      licenses: inspection.licenses.map(formatLicense),
       scopeText: describeScope(record, entries),
       highlights: listHighlights({ template, answers: inspection.answers, areas, entries }),
       areas,

@@ -2,10 +2,9 @@ import lowerFirst from "lodash/lowerFirst";
 
 import { getFieldStates } from "../../domain/forms/fieldStates";
 import { formatResultLines } from "../../domain/results/formatFinding";
+import { LEAD_PAINT_MILLIGRAMS_PER_CM2 } from "../../domain/results/referenceLimits";
 import { getSampleTitle, SURFACE_TYPE_LABELS } from "../../domain/samples/types";
 import { formatCount } from "../../utils/format";
-
-const LEAD_PAINT_MILLIGRAMS_PER_CM2 = 1;
 
 // Answers of the built-in templates that matter whatever the lab finds.
 const ADVERSE_ANSWERS = [

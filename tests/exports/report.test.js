@@ -69,13 +69,16 @@ test("reports that the form's template is not downloaded", () => {
   );
 });
 
-test("prints visible answers and omits hidden ones", () => {
-  const text = getReportText(
-    buildMoldRecord({ answers: { visibleGrowth: false, areaAffected: 12 } }),
-  );
+test("prints an answer of No", () => {
+  const record = buildMoldRecord({ answers: { visibleGrowth: false } });
 
-  expect(text).toContain("Visible growth? No");
-  expect(text).not.toContain("Area affected");
+  expect(getReportText(record)).toContain("Visible growth? No");
+});
+
+test("omits a hidden answer", () => {
+  const record = buildMoldRecord({ answers: { visibleGrowth: false, areaAffected: 12 } });
+
+  expect(getReportText(record)).not.toContain("Area affected");
 });
 
 test("states the assumption of a calculated answer", () => {

@@ -9,7 +9,8 @@ import ListCard from "../../../components/ui/ListCard";
 import ListRow from "../../../components/ui/ListRow";
 import NoRecordsState from "../../../components/ui/NoRecordsState";
 import Screen from "../../../components/ui/Screen";
-import { describeBlockedSamples, groupUnorderedSamples } from "../../../domain/orders/orderDraft";
+import { describeBlockedSamples } from "../../../domain/orders/orderDraft";
+import { groupSamples } from "../../../domain/samples/groupSamples";
 import { useInspection } from "../../../hooks/useInspections";
 import { useInspectionOrders } from "../../../hooks/useOrders";
 import { useSamples } from "../../../hooks/useSamples";
@@ -18,7 +19,7 @@ import { formatCount } from "../../../utils/format";
 
 /** Returns an empty string when every sample is in an order. */
 function describeUnorderedSamples(sampleGroups) {
-  const readyCount = sampleGroups.readySamples.length;
+  const readyCount = sampleGroups.ready.length;
   const readyText = `${formatCount(readyCount, "sample is", "samples are")} ready to order.`;
   return [readyCount > 0 && readyText, ...describeBlockedSamples(sampleGroups)]
     .filter(Boolean)
@@ -31,8 +32,8 @@ export default function OrdersTab({ inspectionId }) {
   const { inspection, isOwner } = useInspection(inspectionId);
   const { orders, isLoading } = useInspectionOrders(inspectionId);
   const { samples } = useSamples(inspectionId);
-  const sampleGroups = useMemo(() => groupUnorderedSamples(samples), [samples]);
-  const canOrder = isOwner && sampleGroups.readySamples.length > 0;
+  const sampleGroups = useMemo(() => groupSamples(samples), [samples]);
+  const canOrder = isOwner && sampleGroups.ready.length > 0;
   const message = isOwner
     ? describeUnorderedSamples(sampleGroups)
     : `Only ${inspection?.inspectorName} can order this inspection's samples.`;

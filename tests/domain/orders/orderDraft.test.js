@@ -4,7 +4,6 @@ import {
   canUsePositiveStop,
   EMPTY_ORDER_DRAFT,
   getAvailableLabs,
-  groupUnorderedSamples,
   isSignatureCurrent,
   selectLab,
   setAnalysis,
@@ -17,7 +16,6 @@ import {
   buildAirSample,
   buildBulkSample,
   buildHomogeneousArea,
-  buildRunningSample,
 } from "../../support/factories/samples";
 
 const lab = buildLab();
@@ -32,38 +30,6 @@ function buildBulkSamples(sampleCount) {
     buildBulkSample({ id: `sample-${index + 1}`, sampleCode: String(index + 1) }),
   );
 }
-
-describe("groupUnorderedSamples", () => {
-  test("omits a sample that is already in an order", () => {
-    const groups = groupUnorderedSamples([buildAirSample({ orderId: "order-1" })]);
-
-    expect(groups).toEqual({ readySamples: [], runningSamples: [], duplicateSamples: [] });
-  });
-
-  test("sorts ready samples naturally", () => {
-    const samples = ["10", "2"].map((code) => buildBulkSample({ id: code, sampleCode: code }));
-
-    const { readySamples } = groupUnorderedSamples(samples);
-
-    expect(readySamples.map((sample) => sample.sampleCode)).toEqual(["2", "10"]);
-  });
-
-  test("separates a sample whose pump is running", () => {
-    const sample = buildRunningSample();
-
-    const groups = groupUnorderedSamples([sample]);
-
-    expect(groups).toMatchObject({ readySamples: [], runningSamples: [sample] });
-  });
-
-  test("separates a sample that has the code of an ordered sample", () => {
-    const sample = buildAirSample({ id: "sample-2" });
-
-    const groups = groupUnorderedSamples([buildAirSample({ orderId: "order-1" }), sample]);
-
-    expect(groups).toMatchObject({ readySamples: [], duplicateSamples: [sample] });
-  });
-});
 
 describe("the lab", () => {
   test("is unavailable when archived or without an analysis for the specialty", () => {

@@ -17,3 +17,11 @@ test("flags only the unordered one of two samples with the same code", () => {
 
   expect(groupSamples([ordered, unordered])).toMatchObject({ duplicate: [unordered], ready: [] });
 });
+
+test("sorts a group in natural code order", () => {
+  const samples = ["10", "2"].map((code) => buildAirSample({ id: code, sampleCode: code }));
+
+  const { ready } = groupSamples(samples);
+
+  expect(ready.map((sample) => sample.sampleCode)).toEqual(["2", "10"]);
+});
