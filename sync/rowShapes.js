@@ -1,3 +1,5 @@
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import isPlainObject from "lodash/isPlainObject";
 
 import { ORDER_STATUS_LABELS } from "../domain/orders/labels";
@@ -6,7 +8,7 @@ import { SPECIALTY_LABELS } from "../domain/specialties";
 
 const isText = (value) => typeof value === "string";
 const isDate = (value) =>
-  isText(value) && /^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value));
+  isText(value) && /^\d{4}-\d\d-\d\d/.test(value) && isValid(parseISO(value));
 const isOptionalDate = (value) => value === undefined || value === null || isDate(value);
 const isObjectArray = (value) =>
   Array.isArray(value) && value.every((entry) => typeof entry === "object" && entry !== null);
