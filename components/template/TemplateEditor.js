@@ -30,18 +30,13 @@ function renderHeaderAction({ hasDraft, discardDraft }, isTypingSource) {
   );
 }
 
-export default function TemplateEditor({ latestTemplate }) {
-  const editor = useTemplateEditor(latestTemplate);
-  const { template, errors, parseCurrentSource } = useTemplateSource(editor.source);
+/** `view` is a value of VIEW_OPTIONS. Returning to the source restores its `caret`. */
+function useEditorView() {
   const [view, setView] = useState("source");
   const [caret, setCaret] = useState({ offset: 0, isRequested: false });
   const [previewSubmitCount, setPreviewSubmitCount] = useState(0);
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  // The toolbar and footer would leave only a few lines of text above the keyboard.
-  const isTypingSource = view === "source" && keyboardHeight > 0;
 
-  function handleViewChange(nextView) {
-    parseCurrentSource();
+  function selectView(nextView) {
     setPreviewSubmitCount(0);
     setCaret({ ...caret, isRequested: caret.offset > 0 });
     setView(nextView);
@@ -50,6 +45,26 @@ export default function TemplateEditor({ latestTemplate }) {
   function moveCaretToError({ offset }) {
     setView("source");
     setCaret({ offset, isRequested: true });
+  }
+
+  function submitPreview() {
+    setPreviewSubmitCount(previewSubmitCount + 1);
+  }
+
+  return { view, caret, previewSubmitCount, selectView, setCaret, moveCaretToError, submitPreview };
+}
+
+export default function TemplateEditor({ latestTemplate }) {
+  const editor = useTemplateEditor(latestTemplate);
+  const { template, errors, parseCurrentSource } = useTemplateSource(editor.source);
+  const { view, caret, previewSubmitCount, ...viewActions } = useEditorView();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The toolbar and footer would leave only a few lines of text above the keyboard.
+  const isTypingSource = view === "source" && keyboardHeight > 0;
+
+  function handleViewChange(nextView) {
+    parseCurrentSource();
+    viewActions.selectView(nextView);
   }
 
   const viewSwitch = (
@@ -89,19 +104,19 @@ export default function TemplateEditor({ latestTemplate }) {
             <PublishNotice latestTemplate={latestTemplate} baseVersion={editor.baseVersion} />
           }
           onChange={editor.setSource}
-          onSelectError={moveCaretToError}
-          onCaretChange={setCaret}
+          onSelectError={viewActions.moveCaretToError}
+          onCaretChange={viewActions.setCaret}
         />
       )}
       {view === "preview" && template && (
         <TemplatePreview
           template={template}
           isSubmitted={previewSubmitCount > 0}
-          onSubmit={() => setPreviewSubmitCount(previewSubmitCount + 1)}
+          onSubmit={viewActions.submitPreview}
         />
       )}
       {view === "preview" && !template && (
-        <TemplateErrorList errors={errors} onSelect={moveCaretToError} />
+        <TemplateErrorList errors={errors} onSelect={viewActions.moveCaretToError} />
       )}
     </AdminOnlyScreen>
   );
