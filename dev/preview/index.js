@@ -10,6 +10,9 @@ import DeviceControls from "./DeviceControls";
 // The SDK logs each failed request, and the connectivity switch causes those on purpose.
 setLogLevel("silent");
 
+// A phone draws no outline around the focused control.
+document.head.insertAdjacentHTML("beforeend", "<style>:focus { outline: none; }</style>");
+
 async function startPreview() {
   const services = await createPreviewServices();
   const navigationRef = createNavigationContainerRef();

@@ -1,12 +1,21 @@
-import { waitUntilRendered } from "./variants";
+import { restartOffline } from "./phone";
+import { waitUntilRendered } from "./rendering";
 
 const SIGN_IN_TIMEOUT_MS = 90_000;
 const SIGNATURE_POINT_COUNT = 60;
+const MIN_TOAST_DURATION_MS = 2500;
 
 /** Runs in the page. */
 function scrollToElement(element) {
   element.style.scrollMarginTop = "14px";
   element.scrollIntoView({ container: "nearest" });
+}
+
+/** Runs in the page. */
+function disableLongTimers(minDelayMs) {
+  const startTimer = window.setTimeout;
+  window.setTimeout = (callback, delayMs, ...callbackArguments) =>
+    delayMs >= minDelayMs ? 0 : startTimer(callback, delayMs, ...callbackArguments);
 }
 
 /**
@@ -90,6 +99,7 @@ export function createActions(page) {
   return {
     signIn,
     waitUntilSynced,
+    restartOffline: () => restartOffline(page),
     navigateTo,
     pressButton,
     pressByRole: (role, name) => findByRole(role, name).click(),
@@ -105,6 +115,8 @@ export function createActions(page) {
     drawSignature,
     scanBarcode,
     setPermission,
+    /** Keeps every later toast open, since one would close before its last variant is captured. */
+    disableToastTimeout: () => page.evaluate(disableLongTimers, MIN_TOAST_DURATION_MS),
     setOnline: (isOnline) =>
       page.evaluate((value) => window.preview.services.network.setOnline(value), isOnline),
   };

@@ -42,11 +42,15 @@ function parseOptions() {
   const allAreas = readdirSync(SCENE_DIRECTORY).map((fileName) => path.parse(fileName).name);
   assertKnownNames("area", positionals, allAreas);
   assertKnownNames("variant", values.variant ?? [], Object.keys(VARIANTS));
+  const jobCount = Number(values.jobs);
+  if (!Number.isInteger(jobCount) || jobCount < 1) {
+    throw new Error(`--jobs must be a positive integer, received "${values.jobs}"`);
+  }
   return {
     areas: positionals.length > 0 ? positionals : allAreas,
     sceneNames: values.only,
     variantNames: values.variant,
-    jobCount: Number(values.jobs),
+    jobCount,
   };
 }
 

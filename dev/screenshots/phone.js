@@ -3,8 +3,7 @@ import { applyVariant, PIXEL_RATIO, replaceMediaQueryEvents } from "./variants";
 
 const ACTION_TIMEOUT_MS = 20_000;
 const BUNDLE_TIMEOUT_MS = 300_000;
-const FLUSH_POLL_INTERVAL_MS = 500;
-const MAX_FLUSH_DURATION_MS = 10_000;
+const CHANNEL_TERMINATION_PATTERN = /\/Listen\/channel\?.*TYPE=terminate/;
 
 // Libraries log these because they run in a browser with reduced motion.
 const LIBRARY_WARNING_PATTERN =
@@ -22,19 +21,6 @@ function collectProblems(page) {
     }
   });
   return problems;
-}
-
-/** Returns the set of the page's unanswered requests that add or remove Firestore listeners. */
-function trackListenRequests(page) {
-  const requests = new Set();
-  page.on("request", (request) => {
-    if (request.method() === "POST" && request.url().includes("/Listen/channel")) {
-      requests.add(request);
-    }
-  });
-  page.on("requestfinished", (request) => requests.delete(request));
-  page.on("requestfailed", (request) => requests.delete(request));
-  return requests;
 }
 
 /** Opens a page with empty storage. `problems` collects the app's console errors and warnings. */
@@ -55,7 +41,6 @@ export async function openPhone(browser, variant) {
     page,
     devTools: await context.newCDPSession(page),
     problems: collectProblems(page),
-    listenRequests: trackListenRequests(page),
   };
   await applyVariant(phone, variant);
   return phone;
@@ -73,19 +58,47 @@ export async function loadPreview(page) {
   await page.waitForFunction(() => Boolean(window.preview));
 }
 
-async function flushListenRequests({ page, listenRequests }) {
-  const deadline = Date.now() + MAX_FLUSH_DURATION_MS;
-  do {
-    await page.waitForTimeout(FLUSH_POLL_INTERVAL_MS);
-  } while (listenRequests.size > 0 && Date.now() < deadline);
+/**
+ * Runs in the page. Going offline makes the app remove its listeners. Firestore's channel is ordered,
+ * so the emulator has handled those removals once it answers a later read. The rules deny this read,
+ * which therefore leaves no target of its own.
+ */
+async function removeListeners() {
+  const { network, remoteDatabase } = window.preview.services;
+  await network.setOnline(false);
+  try {
+    await remoteDatabase.findRows("signInCodes", {});
+  } catch (error) {
+    if (error.code !== "permission-denied") {
+      throw error;
+    }
+  }
+  return true;
 }
 
-/** Stops the app's listeners first: the emulator keeps those of a closed page and slows down. */
-export async function closePhone(phone) {
-  const { page } = phone;
-  await page.evaluate(() => window.preview?.services.network.setOnline(false));
-  await flushListenRequests(phone);
-  await page.evaluate(() => window.preview?.services.remoteDatabase.resetConnection());
-  await flushListenRequests(phone);
-  await page.context().close();
+async function closeFirestoreChannel(page) {
+  // Unlike `evaluate`, `waitForFunction` has a timeout.
+  await page.waitForFunction(removeListeners);
+  await Promise.all([
+    page.waitForResponse(CHANNEL_TERMINATION_PATTERN),
+    page.evaluate(() => window.preview.services.remoteDatabase.resetConnection()),
+  ]);
+}
+
+/** Restarts the app on the same storage, with the network off. */
+export async function restartOffline(page) {
+  await closeFirestoreChannel(page);
+  await loadPreview(page);
+}
+
+/** Ends the app's listeners first: the emulator keeps those of a closed page and slows down. */
+export async function closePhone({ page }) {
+  try {
+    const hasLoaded = await page.evaluate(() => Boolean(window.preview));
+    if (hasLoaded) {
+      await closeFirestoreChannel(page);
+    }
+  } finally {
+    await page.context().close();
+  }
 }

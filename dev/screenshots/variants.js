@@ -1,3 +1,5 @@
+import { DARK_THEME, LIGHT_THEME } from "../../styles/palettes";
+
 export const PIXEL_RATIO = 2;
 
 const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -12,73 +14,45 @@ export const VARIANTS = {
 };
 export const DEFAULT_VARIANT_NAMES = ["light", "dark", "narrow"];
 
-const IDLE_DURATION_MS = 250;
-// A change of variant starts no storage read or request, so it settles sooner than an action.
-const VARIANT_IDLE_DURATION_MS = 80;
-const MAX_IDLE_WAIT_MS = 3000;
-
-/** Runs in the page. Resolves when the DOM has not changed for `idleDurationMs`. */
-function waitUntilDomIdle({ idleDurationMs, timeoutMs }) {
-  return new Promise((resolve) => {
-    let timer = setTimeout(resolve, idleDurationMs);
-    const observer = new MutationObserver(() => {
-      clearTimeout(timer);
-      timer = setTimeout(resolve, idleDurationMs);
-    });
-    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-    setTimeout(() => {
-      observer.disconnect();
-      resolve();
-    }, timeoutMs);
-  });
-}
-
-/** Runs in the page. A lazy image outside the viewport never loads. */
-function areVisibleImagesLoaded() {
-  return [...document.images].every(
-    (image) =>
-      image.complete || !image.checkVisibility() || image.getBoundingClientRect().top > innerHeight,
-  );
-}
-
-export async function waitUntilRendered(page, idleDurationMs = IDLE_DURATION_MS) {
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await page.locator('[data-testid="pdf-view"][aria-busy="true"]').waitFor({ state: "detached" });
-  await page.evaluate(waitUntilDomIdle, { idleDurationMs, timeoutMs: MAX_IDLE_WAIT_MS });
-  await page.waitForFunction(areVisibleImagesLoaded);
-}
-
 /**
- * Runs in the page. Chromium drops a media query's change event when a render reads `matches` first,
- * which leaves a screen half dark. The listeners are called on an event from `applyVariant` instead.
+ * Runs in the page. react-native-web's `useColorScheme` misses a change in two cases that a phone
+ * does not have: Chromium drops the event when a render reads `matches` first, and a component that
+ * rendered before the change can subscribe after it. So each listener is called when it subscribes,
+ * and again on an event from `applyVariant`.
  */
 export function replaceMediaQueryEvents() {
   const queriesByListener = new Map();
   MediaQueryList.prototype.addListener = function (listener) {
     queriesByListener.set(listener, this);
+    listener(this);
   };
   MediaQueryList.prototype.removeListener = (listener) => queriesByListener.delete(listener);
-  // React renders synchronously after an event of type "change", so a capture cannot come first.
+  // React renders synchronously after an event of type "change".
   window.variantEvents = new EventTarget();
   window.variantEvents.addEventListener("change", () => {
     [...queriesByListener].forEach(([listener, query]) => listener(query));
   });
 }
 
+/** Runs in the page. AppText sets its colour inline, where the browser stores it as `rgb()`. */
+function isTextColorAbsent(hexColor) {
+  const { style } = document.createElement("div");
+  style.color = hexColor;
+  return [...document.querySelectorAll("[style]")].every(
+    (element) => element.style.color !== style.color || !element.checkVisibility(),
+  );
+}
+
+/** Resolves once no text has the colour of the other theme. */
 export async function applyVariant({ page, devTools }, { viewport, insets, colorScheme }) {
+  const otherTheme = colorScheme === "dark" ? LIGHT_THEME : DARK_THEME;
   await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(
+    (scheme) => matchMedia(`(prefers-color-scheme: ${scheme})`).matches,
+    colorScheme,
+  );
   await page.evaluate(() => window.variantEvents?.dispatchEvent(new Event("change")));
-}
-
-/** Writes `<basePath>-<variant>.png` for each of `variantNames`, then restores the first variant. */
-export async function captureVariants(phone, { basePath, variantNames }) {
-  await waitUntilRendered(phone.page);
-  for (const variantName of variantNames) {
-    await applyVariant(phone, VARIANTS[variantName]);
-    await waitUntilRendered(phone.page, VARIANT_IDLE_DURATION_MS);
-    await phone.page.screenshot({ path: `${basePath}-${variantName}.png` });
-  }
-  await applyVariant(phone, VARIANTS[variantNames[0]]);
+  await page.waitForFunction(isTextColorAbsent, otherTheme.colors.text);
 }

@@ -1,8 +1,10 @@
 import { toCanvas } from "html-to-image";
 import { PDFDocument } from "pdf-lib/dist/pdf-lib.min.js";
 import { createCanvas, encodeCanvas } from "./images";
+import { findPageRanges } from "./pageBreaks";
 
 const PIXELS_PER_POINT = 96 / 72;
+const PIXEL_RATIO = 2;
 const NO_MARGINS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 async function loadFrame({ html, width, height }) {
@@ -22,15 +24,27 @@ async function loadFrame({ html, width, height }) {
 
 async function renderHtml(source) {
   const frame = await loadFrame(source);
-  const { documentElement } = frame.contentDocument;
+  const { documentElement, body } = frame.contentDocument;
   documentElement.style.scrollbarWidth = "none";
   const canvas = await toCanvas(documentElement, {
     height: documentElement.scrollHeight,
-    pixelRatio: 2,
+    pixelRatio: PIXEL_RATIO,
     backgroundColor: "white",
   });
+  const pageRanges = findPageRanges(body, frame.clientHeight);
   frame.remove();
-  return canvas;
+  return { canvas, pageRanges };
+}
+
+/** Returns a white canvas `pageHeight` pixels tall with one range of `canvas` at its top. */
+function drawPage(canvas, { top, bottom }, pageHeight) {
+  const context = createCanvas(canvas.width, pageHeight).getContext("2d");
+  context.fillStyle = "white";
+  context.fillRect(0, 0, canvas.width, pageHeight);
+  context.rect(0, 0, canvas.width, (bottom - top) * PIXEL_RATIO);
+  context.clip();
+  context.drawImage(canvas, 0, -top * PIXEL_RATIO);
+  return context.canvas;
 }
 
 /** Cuts one tall image into pages. A browser has no API that applies page breaks to a PDF file. */
@@ -39,16 +53,13 @@ async function buildPdf({ html, width, height, margins }) {
     width: width - margins.left - margins.right,
     height: height - margins.top - margins.bottom,
   };
-  const canvas = await renderHtml({ html, ...contentSize });
-  const sliceHeight = Math.ceil((canvas.width * contentSize.height) / contentSize.width);
+  const { canvas, pageRanges } = await renderHtml({ html, ...contentSize });
+  const pageHeight = Math.ceil(contentSize.height * PIXELS_PER_POINT * PIXEL_RATIO);
   const pdfDocument = await PDFDocument.create();
 
-  for (let offset = 0; offset < canvas.height; offset += sliceHeight) {
-    const context = createCanvas(canvas.width, sliceHeight).getContext("2d");
-    context.fillStyle = "white";
-    context.fillRect(0, 0, canvas.width, sliceHeight);
-    context.drawImage(canvas, 0, -offset);
-    const image = await pdfDocument.embedJpg(await encodeCanvas(context.canvas));
+  for (const pageRange of pageRanges) {
+    const jpegBytes = await encodeCanvas(drawPage(canvas, pageRange, pageHeight));
+    const image = await pdfDocument.embedJpg(jpegBytes);
     const page = pdfDocument.addPage([width, height]);
     page.drawImage(image, { x: margins.left, y: margins.bottom, ...contentSize });
   }

@@ -9,169 +9,177 @@ function createEmail() {
   return `sam.${randomUUID().slice(0, 6)}@blueridge.example`;
 }
 
-async function captureSignIn({ demo, capture, pressButton, typeText, waitForText, setOnline }) {
-  await capture("sign-in");
+async function captureSignIn({
+  demo,
+  captureScreen,
+  pressButton,
+  typeText,
+  waitForText,
+  setOnline,
+}) {
+  await captureScreen("sign-in");
   await typeText("Email", demo.users.inspector.email);
   await typeText("Password", "wrong-password");
   await pressButton("Sign in");
   await waitForText("Wrong email or password");
-  await capture("sign-in-wrong-password");
+  await captureScreen("sign-in-wrong-password");
   await pressButton("Forgot password?");
-  await capture("password-reset");
+  await captureScreen("password-reset");
   await pressButton("Send reset link");
   await waitForText("Check your email");
-  await capture("password-reset-sent");
+  await captureScreen("password-reset-sent");
   await pressButton("Done");
   await pressButton("Use a sign-in code");
   await typeText("Sign-in code", "7K3M-9Q0D");
   await pressButton("Sign in");
-  await capture("code-sign-in-error");
+  await captureScreen("code-sign-in-error");
   await pressButton("Back");
   await pressButton("Create an account");
-  await capture("create-account");
+  await captureScreen("create-account");
   await pressButton("Back");
   await setOnline(false);
   await typeText("Password", PASSWORD);
   await pressButton("Sign in");
   await waitForText("Can't reach the server, try again");
-  await capture("sign-in-offline");
+  await captureScreen("sign-in-offline");
 }
 
-async function captureNewOrganization(scene) {
-  const { capture, navigateTo, pressButton, pressText, typeText, waitForText } = scene;
-  await scene.signIn(await createAuthUser(createEmail(), PASSWORD));
+async function captureNewOrganization(phone) {
+  const { captureScreen, navigateTo, pressButton, pressText, typeText, waitForText } = phone;
+  await phone.signIn(await createAuthUser(createEmail(), PASSWORD));
   await waitForText("Welcome");
-  await capture("welcome");
+  await captureScreen("welcome");
   await pressText("Enter an invite code");
-  await capture("join-organization");
+  await captureScreen("join-organization");
   await pressButton("Back");
   await pressText("Create an organization");
   await typeText("Your name", LONG_NAME);
   await typeText("Organization name", "Blue Ridge Environmental Testing and Industrial Hygiene");
-  await capture("create-organization");
+  await captureScreen("create-organization");
   await pressButton("Create organization");
-  await scene.waitUntilSynced();
-  await scene.setPermission("notifications", "undetermined");
+  await phone.waitUntilSynced();
+  await phone.setPermission("notifications", "undetermined");
   for (const route of ["Admin", "Labs", "Licenses", "Profile", "Notifications"]) {
     await navigateTo(route);
-    await capture(`${route.toLowerCase()}-empty`);
+    await captureScreen(`${route.toLowerCase()}-empty`);
   }
 }
 
-async function captureMembers(scene) {
-  const { demo, capture, navigateTo, pressButton, pressOption, typeText, waitForText } = scene;
+async function captureMembers(phone) {
+  const { demo, captureScreen, navigateTo, pressButton, pressOption, typeText, waitForText } =
+    phone;
   await navigateTo("Admin");
-  await capture("admin");
+  await captureScreen("admin");
   await navigateTo("OrganizationEditor");
-  await capture("organization-editor");
+  await captureScreen("organization-editor");
   await navigateTo("InviteEditor");
   await typeText("Their name", "Sam Lee");
   await pressOption("Role", "Lab staff");
   await pressButton("Create invite code");
-  await capture("invite-editor-error");
+  await captureScreen("invite-editor-error");
   await pressButton("Lab");
-  await capture("invite-lab-picker");
-  await scene.pressText("Brookfield Analytical");
+  await captureScreen("invite-lab-picker");
+  await phone.pressText("Brookfield Analytical");
   await pressButton("Create invite code");
   await waitForText("Invite ready");
-  await capture("invite-code");
+  await captureScreen("invite-code");
   await navigateTo("Members");
   await waitForText("Open invites");
-  await scene.scrollToText("Open invites");
-  await capture("members");
+  await phone.scrollToText("Open invites");
+  await captureScreen("members");
   await navigateTo("MemberEditor", { memberId: demo.users.inspector.uid });
-  await capture("member-editor");
+  await captureScreen("member-editor");
   await pressButton("Deactivate member");
-  await capture("member-deactivation");
+  await captureScreen("member-deactivation");
   await pressButton("Deactivate");
   await waitForText("Deactivated");
-  await scene.pressText("Dana Reyes");
-  await capture("member-deactivated");
+  await phone.pressText("Dana Reyes");
+  await captureScreen("member-deactivated");
   await pressButton("Back");
-  await scene.setOnline(false);
+  await phone.setOnline(false);
   await typeText("Search", "zzz");
-  await capture("members-offline-no-match");
+  await captureScreen("members-offline-no-match");
 }
 
 async function captureLabsAndLicenses({
-  capture,
+  captureScreen,
   navigateTo,
   pressButton,
   pressText,
   scrollToText,
 }) {
   await navigateTo("Licenses");
-  await capture("licenses");
+  await captureScreen("licenses");
   await pressButton("Add license");
   await pressButton("Save license");
-  await capture("license-editor-errors");
+  await captureScreen("license-editor-errors");
   await navigateTo("Labs");
-  await capture("labs");
+  await captureScreen("labs");
   await pressText("Brookfield Analytical");
   await pressButton("Archive lab");
   await pressButton("Archive");
-  await capture("labs-archived");
+  await captureScreen("labs-archived");
   await pressText("Brookfield Analytical");
-  await capture("lab-editor-archived");
+  await captureScreen("lab-editor-archived");
   await pressButton("Restore");
   await pressButton("Add a lab");
-  await capture("lab-editor");
+  await captureScreen("lab-editor");
   await pressText("Mold");
   await scrollToText("Analyses");
-  await capture("lab-analyses");
+  await captureScreen("lab-analyses");
   await pressText("Direct examination");
-  await capture("analysis-editor");
+  await captureScreen("analysis-editor");
   await pressButton("Close sheet");
   await pressButton("Remove all Mold analyses");
   await pressButton("Add analysis");
-  await capture("analysis-picker");
+  await captureScreen("analysis-picker");
 }
 
-async function captureProfile(scene) {
-  const { page, demo, capture, navigateTo, pressButton, typeText, waitForText } = scene;
+async function captureProfile(phone) {
+  const { page, demo, captureScreen, navigateTo, pressButton, typeText, waitForText } = phone;
   await navigateTo("Notifications");
-  await capture("notifications");
-  await scene.setPermission("notifications", "denied");
-  await capture("notifications-denied");
+  await captureScreen("notifications");
+  await phone.setPermission("notifications", "denied");
+  await captureScreen("notifications-denied");
   await navigateTo("Profile");
-  await capture("profile");
+  await captureScreen("profile");
   await navigateTo("LicenseEditor", { memberId: demo.users.admin.uid });
-  await capture("admin-guard");
+  await captureScreen("admin-guard");
   await pressButton("Back");
   await navigateTo("SignInCode");
-  await capture("sign-in-code-intro");
+  await captureScreen("sign-in-code-intro");
   await pressButton("Create a code");
   await waitForText("Your sign-in code");
-  await capture("sign-in-code");
+  await captureScreen("sign-in-code");
   await navigateTo("Inspection", {
     inspectionId: demo.ids.inspections.moldDraft,
     screen: "PhotosTab",
   });
   await navigateTo("LicenseEditor", { licenseId: demo.ids.licenses.expired });
-  await capture("license-editor-expired");
-  await scene.setOnline(false);
+  await captureScreen("license-editor-expired");
+  await phone.setOnline(false);
   await typeText("License number", "RA-1042");
   await pressButton("Save license");
   await navigateTo("OfflineData");
   await waitForText("Photos and files");
-  await capture("offline-data");
+  await captureScreen("offline-data");
   await navigateTo("DeleteAccount");
-  await capture("delete-account-unsent");
+  await captureScreen("delete-account-unsent");
   await navigateTo("Profile");
   await pressButton("Sign out");
-  await capture("sign-out-unsent");
+  await captureScreen("sign-out-unsent");
   await pressButton("Stay signed in");
   await page.evaluate(() => window.preview.services.auth.signOut());
   await navigateTo("Home");
-  await capture("sign-in-banner");
+  await captureScreen("sign-in-banner");
   await pressButton("Sign in again");
-  await capture("sign-in-again");
+  await captureScreen("sign-in-again");
 }
 
 async function captureBlockedAccess({
   page,
   demo,
-  capture,
+  captureScreen,
   signIn,
   pressButton,
   waitForText,
@@ -191,7 +199,7 @@ async function captureBlockedAccess({
   });
   await signIn(user);
   await waitForText("Couldn't open your records");
-  await capture("session-failed");
+  await captureScreen("session-failed");
   await pressButton("Retry");
   await waitUntilSynced();
   await callAs(admin, "updateMember", {
@@ -201,17 +209,17 @@ async function captureBlockedAccess({
     isActive: false,
   });
   await waitForText("Your account is deactivated");
-  await capture("deactivated");
+  await captureScreen("deactivated");
   await callAs(user, "deleteAccount", {});
   await waitForText("This account was deleted");
-  await capture("account-deleted");
+  await captureScreen("account-deleted");
 }
 
-async function captureLabProfile({ capture, navigateTo }) {
+async function captureLabProfile({ captureScreen, navigateTo }) {
   await navigateTo("Profile");
-  await capture("profile-lab-staff");
+  await captureScreen("profile-lab-staff");
   await navigateTo("DeleteAccount");
-  await capture("delete-account");
+  await captureScreen("delete-account");
 }
 
 export const scenes = [

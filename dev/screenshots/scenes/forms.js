@@ -54,16 +54,23 @@ async function openDraft({ demo, navigateTo }, overrides) {
   await navigateTo("Inspection", { inspectionId: id });
 }
 
-async function captureMoldForm(scene) {
-  const { capture, pressButton, pressOption, scrollToText, selectOption, typeText, waitForText } =
-    scene;
-  await scene.navigateTo("Inspection", { inspectionId: scene.demo.ids.inspections.moldDraft });
+async function captureMoldForm(phone) {
+  const {
+    captureScreen,
+    pressButton,
+    pressOption,
+    scrollToText,
+    selectOption,
+    typeText,
+    waitForText,
+  } = phone;
+  await phone.navigateTo("Inspection", { inspectionId: phone.demo.ids.inspections.moldDraft });
   await scrollToText("Conditions");
-  await capture("mold-draft");
+  await captureScreen("mold-draft");
   await pressButton("Back");
-  await openDraft(scene, { specialty: "mold" });
+  await openDraft(phone, { specialty: "mold" });
   await waitForText("Scope");
-  await capture("mold-empty");
+  await captureScreen("mold-empty");
   await typeText("Client", "Springfield Public Schools");
   await selectOption("Assessment type", "Initial");
   await selectOption("Weather", "Cloudy");
@@ -73,18 +80,18 @@ async function captureMoldForm(scene) {
   await pressOption("Visible growth?", "Yes");
   await waitForText("7 of 9 required · Saved");
   await scrollToText("Conditions");
-  await capture("mold-conditions");
+  await captureScreen("mold-conditions");
   await pressButton("Complete");
   await waitForText("Enter the area affected");
-  await capture("mold-errors");
+  await captureScreen("mold-errors");
   await pressOption("Visible growth?", "No");
   await pressButton("Complete");
   await waitForText("Reopen");
-  await capture("mold-completed");
+  await captureScreen("mold-completed");
 }
 
-async function captureLeadForm(scene) {
-  const { capture, pressButton, pressText, scrollToText, typeText, waitForText } = scene;
+async function captureLeadForm(phone) {
+  const { captureScreen, pressButton, pressText, scrollToText, typeText, waitForText } = phone;
   const answers = {
     activity: "Risk assessment",
     xrfUsed: true,
@@ -93,29 +100,29 @@ async function captureLeadForm(scene) {
     calibrationAfter: 1.1,
     xrfReadings: buildXrfReadings(200),
   };
-  await openDraft(scene, { specialty: "lead", answers });
+  await openDraft(phone, { specialty: "lead", answers });
   await pressButton("Complete");
   await waitForText("License required");
-  await capture("lead-license-required");
+  await captureScreen("lead-license-required");
   await scrollToText("XRF readings");
-  await capture("lead-readings");
+  await captureScreen("lead-readings");
   await pressButton("Show all 200");
   await waitForText(/^200 entries/);
-  await capture("row-list");
+  await captureScreen("row-list");
   await typeText("Search", "garage");
-  await capture("row-list-no-match");
+  await captureScreen("row-list-no-match");
   await typeText("Search", "kitchen sill");
   await pressText(/^Kitchen/);
   await waitForText("Save & next");
-  await capture("row-editor");
+  await captureScreen("row-editor");
   await pressButton("Close");
   await pressButton("Add reading");
   await pressButton("Save & next");
-  await capture("row-editor-errors");
+  await captureScreen("row-editor-errors");
 }
 
-async function captureOtherForms(scene) {
-  const { capture, pressButton, pressText, scrollToText, waitForText } = scene;
+async function captureOtherForms(phone) {
+  const { captureScreen, pressButton, pressText, scrollToText, waitForText } = phone;
   const readings = ["Reception", "Exam room 2", "Open office by the copier"].map(
     (location, index) => ({
       rowId: randomUUID(),
@@ -133,64 +140,64 @@ async function captureOtherForms(scene) {
     supplyCo2: 780,
   };
   const complaint = { reason: "Complaint", symptoms: ["Headache", "Fatigue"] };
-  await openDraft(scene, {
+  await openDraft(phone, {
     specialty: "indoor_air",
     answers: { ...complaint, ...ventilation, readings },
   });
   await waitForText("Reported symptoms");
-  await capture("indoor-air");
+  await captureScreen("indoor-air");
   await scrollToText("Room readings");
-  await capture("indoor-air-readings");
+  await captureScreen("indoor-air-readings");
   await scrollToText("Ventilation");
-  await capture("indoor-air-division-by-zero");
+  await captureScreen("indoor-air-division-by-zero");
   await pressText("Exam room 2");
   await waitForText("Save & next");
-  await capture("indoor-air-reading");
+  await captureScreen("indoor-air-reading");
   await pressButton("Close");
 
-  await openDraft(scene, {
+  await openDraft(phone, {
     specialty: "asbestos",
     answers: { surveyType: "Clearance", yearBuilt: 1962 },
   });
   await scrollToText("Building");
-  await capture("asbestos");
+  await captureScreen("asbestos");
 
   const exposure = { concentration1: 150, duration1: 2, concentration2: 75, duration2: 2 };
-  await openDraft(scene, {
+  await openDraft(phone, {
     specialty: "other",
     answers: { assessmentType: "Worker exposure", ...exposure },
   });
   await scrollToText("Last calibrated");
-  await capture("other-exposure");
+  await captureScreen("other-exposure");
 
-  await openDraft(scene, { specialty: "mold", templateVersion: 9 });
+  await openDraft(phone, { specialty: "mold", templateVersion: 9 });
   await waitForText("Sync now");
-  await capture("template-not-downloaded");
+  await captureScreen("template-not-downloaded");
 
-  await writeRows("templates", [buildLongTemplate(scene.demo.users.inspector.member.orgId)]);
+  await writeRows("templates", [buildLongTemplate(phone.demo.users.inspector.member.orgId)]);
   await pressButton("Complete");
-  const errorElement = await scene.page.getByText("Enter the point 450").elementHandle();
-  await scene.page.waitForFunction(
+  const errorElement = await phone.page.getByText("Enter the point 450").elementHandle();
+  await phone.page.waitForFunction(
     (element) => element.getBoundingClientRect().top < innerHeight / 2,
     errorElement,
   );
-  await capture("long-form-error");
+  await captureScreen("long-form-error");
 }
 
-async function captureFailedSave(scene) {
-  const { page, capture, typeText, waitForText } = scene;
-  await openDraft(scene, { specialty: "mold" });
+async function captureFailedSave(phone) {
+  const { page, captureScreen, typeText, waitForText } = phone;
+  await openDraft(phone, { specialty: "mold" });
   await waitForText("Scope");
   await page.evaluate(() => {
     window.preview.services.storage.setItem = () => Promise.reject(new Error("The disk is full"));
   });
   await typeText("Client", "Springfield Public Schools");
   await waitForText("Retry");
-  await capture("save-failed");
+  await captureScreen("save-failed");
 }
 
-async function captureColleagueForm(scene) {
-  const { capture, pressText, waitForText } = scene;
+async function captureColleagueForm(phone) {
+  const { captureScreen, pressText, waitForText } = phone;
   const moistureReadings = [
     {
       rowId: randomUUID(),
@@ -208,18 +215,18 @@ async function captureColleagueForm(scene) {
     humidity: 60,
     moistureReadings,
   };
-  await openDraft(scene, { specialty: "mold", answers });
+  await openDraft(phone, { specialty: "mold", answers });
   await waitForText("Scope");
-  await capture("colleague");
+  await captureScreen("colleague");
   await pressText("Room 104");
   await waitForText("Reading 1");
-  await capture("colleague-row");
+  await captureScreen("colleague-row");
 }
 
-async function captureTemplateEditor(scene) {
+async function captureTemplateEditor(phone) {
   const {
     page,
-    capture,
+    captureScreen,
     navigateTo,
     pressButton,
     pressOption,
@@ -227,33 +234,33 @@ async function captureTemplateEditor(scene) {
     setOnline,
     typeText,
     waitForText,
-  } = scene;
+  } = phone;
   await navigateTo("Templates");
   await pressText("Mold");
   const source = await page.getByLabel("Template JSON").inputValue();
-  await capture("template-editor");
+  await captureScreen("template-editor");
   await typeText("Template JSON", source.replace('"key": "humidity"', '"key": "temperature"'));
   await pressOption("View", "Preview");
-  await capture("template-problems");
+  await captureScreen("template-problems");
   await pressText(/Duplicate key/);
-  await capture("template-editor-error");
+  await captureScreen("template-editor-error");
   await typeText("Template JSON", source.replace("Musty odor?", "Musty or earthy odor?"));
   await pressOption("View", "Preview");
-  await capture("template-preview");
+  await captureScreen("template-preview");
   await pressButton("Add reading");
-  await capture("template-preview-row");
+  await captureScreen("template-preview-row");
   await pressButton("Close sheet");
   await pressButton(/^Publish version/);
-  await capture("template-publish");
+  await captureScreen("template-publish");
   await pressButton("Publish");
-  await waitForText(/^Version 2 ·/);
+  await waitForText(/^Version 2\s·/);
   await pressText("Lead");
   await typeText("Template JSON", '{\n  "fields": [\n    { “key”: "room" }\n  ]\n}');
   await setOnline(false);
   await waitForText("1 problem");
-  await capture("template-editor-offline");
+  await captureScreen("template-editor-offline");
   await pressButton("Back");
-  await capture("templates");
+  await captureScreen("templates");
 }
 
 export const scenes = [

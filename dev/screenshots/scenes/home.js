@@ -19,52 +19,60 @@ export const scenes = [
   {
     name: "home",
     role: "inspector",
-    async run({ capture, pressButton, pressByRole, scrollToText, typeText }) {
-      await capture("home");
+    async run({ captureScreen, pressButton, pressByRole, scrollToText, typeText }) {
+      await captureScreen("home");
       await scrollToText("Recent inspections");
-      await capture("home-recent");
+      await captureScreen("home-recent");
       await pressButton("Open menu");
-      await capture("drawer");
-      await pressByRole("menuitem", "Inspections");
-      await capture("inspections");
+      await captureScreen("drawer");
+      await pressButton("Inspections");
+      await captureScreen("inspections");
       await pressByRole("radio", "Mold");
-      await capture("inspections-filtered");
+      await captureScreen("inspections-filtered");
       await typeText("Search inspections", "airport");
-      await capture("inspections-no-match");
+      await captureScreen("inspections-no-match");
     },
   },
   {
     name: "empty-organization",
     role: null,
-    async run({ capture, navigateTo, pressButton, signIn, waitUntilSynced }) {
+    async run({ captureScreen, navigateTo, pressButton, signIn, waitUntilSynced }) {
       await signIn(await createEmptyOrganization());
       await waitUntilSynced();
-      await capture("home-empty");
+      await captureScreen("home-empty");
       await navigateTo("Inspections");
-      await capture("inspections-empty");
+      await captureScreen("inspections-empty");
       await navigateTo("Sites");
-      await capture("sites-empty");
+      await captureScreen("sites-empty");
       await navigateTo("InspectionSetup");
       await pressButton("Start inspection");
-      await capture("setup-errors");
+      await captureScreen("setup-errors");
       await pressButton("Site");
-      await capture("site-picker-empty");
+      await captureScreen("site-picker-empty");
     },
   },
   {
     name: "sites",
     role: "inspector",
-    async run({ demo, capture, navigateTo, pressButton, setOnline, setPermission, typeText }) {
+    async run({
+      demo,
+      captureScreen,
+      navigateTo,
+      pressButton,
+      setOnline,
+      setPermission,
+      typeText,
+    }) {
       await navigateTo("Sites");
-      await capture("sites");
+      await captureScreen("sites");
       await navigateTo("SiteDetail", { siteId: demo.ids.sites.library });
-      await capture("site-detail");
+      await captureScreen("site-detail");
       await pressButton("Edit site");
-      await capture("site-editor");
+      await captureScreen("site-editor");
       await navigateTo("SiteDetail", { siteId: demo.ids.sites.daycare });
-      await capture("site-read-only");
+      await captureScreen("site-read-only");
       await navigateTo("SiteDetail", { siteId: randomUUID() });
-      await capture("site-missing");
+      await captureScreen("site-missing");
 
       await setOnline(false);
       await setPermission("location", "denied");
@@ -72,31 +80,40 @@ export const scenes = [
       await typeText("Name", "Maple Court");
       await pressButton("Use my location");
       await pressButton("Save site");
-      await capture("site-editor-errors");
+      await captureScreen("site-editor-errors");
       await pressButton("Close");
-      await capture("site-editor-discard");
+      await captureScreen("site-editor-discard");
     },
   },
   {
     name: "inspection-setup",
     role: "inspector",
-    async run({ demo, capture, pressButton, pressOption, pressText, typeText }) {
+    async run({
+      demo,
+      captureScreen,
+      disableToastTimeout,
+      pressButton,
+      pressOption,
+      pressText,
+      typeText,
+    }) {
       const site = await readRow("sites", demo.ids.sites.clinic);
       await writeRows("sites", [{ ...site, name: LONG_SITE_NAME, updatedAt: Date.now() }]);
       await pressButton("New inspection");
       await pressButton("Site");
-      await capture("site-picker");
+      await captureScreen("site-picker");
       await typeText("Search sites", "bartholomew");
       await pressText(LONG_SITE_NAME);
       await pressOption("Specialty", "Asbestos");
-      await capture("setup");
+      await captureScreen("setup");
       await pressButton("Start inspection");
       await pressButton("More actions");
-      await capture("inspection-menu");
+      await captureScreen("inspection-menu");
       await pressText("Delete inspection");
-      await capture("inspection-delete");
+      await captureScreen("inspection-delete");
+      await disableToastTimeout();
       await pressButton("Delete");
-      await capture("home-toast");
+      await captureScreen("home-toast", { hasToast: true });
     },
   },
 ];

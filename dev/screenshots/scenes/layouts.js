@@ -40,18 +40,18 @@ function lengthenNames(row) {
   return JSON.parse(json);
 }
 
-/** Captures each `[pictureName, routeName, params]` of `stops`, returning to `startRouteName`. */
-async function captureTour(phone, prefix, { startRouteName, stops }) {
-  for (const [pictureName, routeName, params] of stops) {
+/** Captures each `[pictureName, routeName, params]` of `routes`, returning to `startRouteName`. */
+async function captureRoutes(phone, prefix, { startRouteName, routes }) {
+  for (const [pictureName, routeName, params] of routes) {
     await phone.navigateTo(routeName, params);
-    await phone.capture(`${prefix}-${pictureName}`);
+    await phone.captureScreen(`${prefix}-${pictureName}`);
     await phone.navigateTo(startRouteName);
   }
 }
 
-function buildInspectorTour({ ids }) {
+function buildInspectorRoutes({ ids }) {
   const inspectionId = ids.inspections.moldDraft;
-  const stops = [
+  const routes = [
     ["home", "Home"],
     ["inspections", "Inspections"],
     ["sites", "Sites"],
@@ -71,11 +71,11 @@ function buildInspectorTour({ ids }) {
     ["notifications", "Notifications"],
     ["profile", "Profile"],
   ];
-  return { startRouteName: "Home", stops };
+  return { startRouteName: "Home", routes };
 }
 
-function buildAdminTour({ ids, users }) {
-  const stops = [
+function buildAdminRoutes({ ids, users }) {
+  const routes = [
     ["admin", "Admin"],
     ["members", "Members"],
     ["member", "MemberEditor", { memberId: users.labStaff.uid }],
@@ -83,20 +83,20 @@ function buildAdminTour({ ids, users }) {
     ["licenses", "Licenses"],
     ["colleague-form", "Inspection", { inspectionId: ids.inspections.moldDraft }],
   ];
-  return { startRouteName: "Admin", stops };
+  return { startRouteName: "Admin", routes };
 }
 
-function buildLabTour({ ids }) {
-  const stops = [
+function buildLabRoutes({ ids }) {
+  const routes = [
     ["lab-inbox", "LabInbox"],
     ["lab-order", "LabOrder", { orderId: ids.orders.submitted }],
     ["lab-receipt", "LabReceipt", { orderId: ids.orders.submitted }],
     ["result-entry", "ResultEntry", { orderId: ids.orders.leadInAnalysis }],
   ];
-  return { startRouteName: "LabInbox", stops };
+  return { startRouteName: "LabInbox", routes };
 }
 
-function buildLongNameScene(name, userName, buildTour) {
+function buildLongNameScene(name, userName, buildRoutes) {
   async function captureLongNames(phone) {
     const { orgId, users } = phone.demo;
     for (const table of NAMED_TABLES) {
@@ -105,15 +105,15 @@ function buildLongNameScene(name, userName, buildTour) {
     }
     await phone.signIn(users[userName]);
     await phone.waitUntilSynced();
-    await captureTour(phone, "long", buildTour(phone.demo));
+    await captureRoutes(phone, "long", buildRoutes(phone.demo));
     await phone.pressButton("Open menu");
-    await phone.capture(`${name}-drawer`);
+    await phone.captureScreen(`${name}-drawer`);
   }
   return { name, role: null, variantNames: ["narrow"], run: captureLongNames };
 }
 
 function captureTablet(phone) {
-  return captureTour(phone, "wide", buildInspectorTour(phone.demo));
+  return captureRoutes(phone, "wide", buildInspectorRoutes(phone.demo));
 }
 
 async function writeCopies(table, sourceId, buildOverrides) {
@@ -142,7 +142,7 @@ async function captureLongLists(phone) {
   async function captureScrolledList(name) {
     await phone.page.mouse.move(160, 400);
     await phone.page.mouse.wheel(0, 12_000);
-    await phone.capture(name);
+    await phone.captureScreen(name);
   }
 
   await phone.navigateTo("Sites");
@@ -153,13 +153,13 @@ async function captureLongLists(phone) {
   });
   await captureScrolledList("many-samples");
   await phone.navigateTo("OrderBuilder", { inspectionId: ids.inspections.moldDraft });
-  await phone.capture("many-samples-to-order");
+  await phone.captureScreen("many-samples-to-order");
 }
 
 export const scenes = [
-  buildLongNameScene("long-inspector", "inspector", buildInspectorTour),
-  buildLongNameScene("long-admin", "admin", buildAdminTour),
-  buildLongNameScene("long-lab", "labStaff", buildLabTour),
+  buildLongNameScene("long-inspector", "inspector", buildInspectorRoutes),
+  buildLongNameScene("long-admin", "admin", buildAdminRoutes),
+  buildLongNameScene("long-lab", "labStaff", buildLabRoutes),
   { name: "tablet", role: "inspector", variantNames: ["tablet"], run: captureTablet },
   { name: "long-lists", role: null, run: captureLongLists },
 ];

@@ -29,42 +29,42 @@ async function createAccount(phone, firstName) {
 }
 
 async function setUpOrganization(admin) {
-  await admin.capture("sign-in");
+  await admin.captureScreen("sign-in");
   await createAccount(admin, "morgan");
-  await admin.capture("welcome");
+  await admin.captureScreen("welcome");
   await admin.pressText("Create an organization");
   await admin.typeText("Your name", "Morgan Ellis");
   await admin.typeText("Organization name", "Blue Ridge Testing");
-  await admin.capture("organization");
+  await admin.captureScreen("organization");
   await admin.pressButton("Create organization");
   await admin.waitUntilSynced();
-  await admin.capture("home");
+  await admin.captureScreen("home");
 
   await admin.pressText("Add a lab");
   await admin.typeText("Lab name", LAB.name);
   await admin.typeText("Shipping address", LAB.shipAddress);
   await admin.typeText("Accreditations", LAB.accreditations.join(", "));
-  await admin.capture("lab");
+  await admin.captureScreen("lab");
   await admin.pressButton("Save lab");
-  await admin.capture("lab-saved");
+  await admin.captureScreen("lab-saved");
 
   await admin.pressText("Add contact details");
   await admin.typeText("Phone", "(540) 555-0142");
   await admin.typeText("Address", "18 Example Road\nRoanoke, VA 24011");
-  await admin.capture("contact-details");
+  await admin.captureScreen("contact-details");
   await admin.pressButton("Save details");
   await admin.waitForText("Details saved");
-  await admin.capture("contact-details-saved");
+  await admin.captureScreen("contact-details-saved");
 }
 
 async function createInviteCode(admin, inviteeName, roleLabel) {
   await admin.pressText("Invite your team");
   await admin.typeText("Their name", inviteeName);
   await admin.pressOption("Role", roleLabel);
-  await admin.capture("invite");
+  await admin.captureScreen("invite");
   await admin.pressButton("Create invite code");
   const code = await admin.page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
-  await admin.capture("invite-code");
+  await admin.captureScreen("invite-code");
   await admin.pressButton("Done");
   return code;
 }
@@ -74,10 +74,10 @@ async function joinOrganization(phone, displayName, inviteCode) {
   await phone.pressText("Enter an invite code");
   await phone.typeText("Your name", displayName);
   await phone.typeText("Invite code", inviteCode);
-  await phone.capture("join");
+  await phone.captureScreen("join");
   await phone.pressButton("Join organization");
   await phone.waitUntilSynced();
-  await phone.capture("joined");
+  await phone.captureScreen("joined");
 }
 
 async function startInspectionAtNewSite(inspector) {
@@ -85,22 +85,22 @@ async function startInspectionAtNewSite(inspector) {
   await inspector.typeText("Name", "Alder Street School");
   await inspector.typeText("Address", "55 Alder Street, Springfield, NJ 07081");
   await inspector.pressButton("Use my location");
-  await inspector.capture("site");
+  await inspector.captureScreen("site");
   await inspector.pressButton("Save site");
-  await inspector.capture("site-saved");
+  await inspector.captureScreen("site-saved");
   await inspector.pressButton("New inspection");
   await inspector.pressButton("Site");
-  await inspector.capture("site-picker");
+  await inspector.captureScreen("site-picker");
   await inspector.pressText("Alder Street School");
   await inspector.pressOption("Specialty", "Mold");
-  await inspector.capture("setup");
+  await inspector.captureScreen("setup");
   await inspector.pressButton("Start inspection");
 }
 
 async function completeMoldForm(inspector) {
   await inspector.typeText("Client", "Alder School District");
   await inspector.selectOption("Assessment type", "Initial");
-  await inspector.capture("form");
+  await inspector.captureScreen("form");
   await inspector.selectOption("Weather", "Clear");
   await inspector.typeText("Temperature", "75");
   await inspector.typeText("Humidity", "60");
@@ -108,16 +108,16 @@ async function completeMoldForm(inspector) {
   await inspector.pressOption("Visible growth?", "Yes");
   await inspector.typeText("Area affected", "12");
   await inspector.typeText("Growth locations", "Room 104, north wall");
-  await inspector.capture("form-answered");
+  await inspector.captureScreen("form-answered");
   await inspector.pressButton("Complete");
   await inspector.waitForText(/The form is locked/);
-  await inspector.capture("form-completed");
+  await inspector.captureScreen("form-completed");
 }
 
 async function logAirSamples(inspector) {
   const formatPickerTime = (date) => format(date, "yyyy-MM-dd'T'HH:mm");
   await inspector.pressByRole("tab", "Samples");
-  await inspector.capture("samples-empty");
+  await inspector.captureScreen("samples-empty");
   await inspector.pressButton("Add sample");
   for (const [index, { location, purpose }] of SAMPLES.entries()) {
     const stopTime = subMinutes(Date.now(), (SAMPLES.length - index) * PUMP_RUN_MINUTES);
@@ -128,30 +128,30 @@ async function logAirSamples(inspector) {
     await inspector.pickDate("Start", formatPickerTime(subMinutes(stopTime, PUMP_RUN_MINUTES)));
     await inspector.pickDate("Stop", formatPickerTime(stopTime));
     await inspector.waitForText("150 L");
-    await inspector.capture("sample");
+    await inspector.captureScreen("sample");
     await inspector.pressButton(index < SAMPLES.length - 1 ? "Save & next" : "Save");
   }
-  await inspector.capture("samples");
+  await inspector.captureScreen("samples");
 }
 
 /** Resolves to the order number on the label. */
 async function orderSamples(inspector) {
   await inspector.pressByRole("tab", "Orders");
-  await inspector.capture("orders-empty");
+  await inspector.captureScreen("orders-empty");
   await inspector.pressButton("New order");
-  await inspector.capture("order");
+  await inspector.captureScreen("order");
   await inspector.pressButton("Set analysis for all");
-  await inspector.capture("order-analyses");
+  await inspector.captureScreen("order-analyses");
   await inspector.pressText(/^Spore trap/);
   await inspector.pressText("Sign");
   await inspector.drawSignature();
-  await inspector.capture("signature");
+  await inspector.captureScreen("signature");
   await inspector.pressButton("Done");
-  await inspector.capture("order-signed");
+  await inspector.captureScreen("order-signed");
   await inspector.pressButton("Submit 3 samples");
   await inspector.waitForText(/^Queued/);
   await inspector.pressButton("Print");
-  await inspector.capture("label");
+  await inspector.captureScreen("label");
   return inspector.page
     .getByText(/^BRT-\d{6}-\w{4}$/)
     .last()
@@ -172,66 +172,66 @@ async function buildReportFile(orderNumber) {
 
 async function postResults(labStaff, orderNumber) {
   await labStaff.pressText(orderNumber);
-  await labStaff.capture("order");
+  await labStaff.captureScreen("order");
   await labStaff.pressButton("Mark received");
   await labStaff.typeText("Condition note", "Seal intact");
-  await labStaff.capture("receipt");
+  await labStaff.captureScreen("receipt");
   await labStaff.pressButton("Confirm receipt");
-  await labStaff.capture("order-received");
+  await labStaff.captureScreen("order-received");
   await labStaff.pressButton("Mark in analysis");
-  await labStaff.capture("order-in-analysis");
+  await labStaff.captureScreen("order-in-analysis");
   await labStaff.pressButton("Enter results");
   for (const [index, { sporeCount }] of SAMPLES.entries()) {
     await labStaff.typeText(new RegExp(`^Result for .*-0${index + 1}$`), String(sporeCount));
   }
-  await labStaff.capture("results");
+  await labStaff.captureScreen("results");
   await labStaff.pressButton("Review");
   await labStaff.waitUntilSynced();
   await labStaff.pickFile("Lab report", await buildReportFile(orderNumber));
   await labStaff.waitForText(/\.pdf$/);
-  await labStaff.capture("review");
+  await labStaff.captureScreen("review");
   await labStaff.pressButton("Post results");
   await labStaff.waitForText("Amend results");
   await labStaff.waitUntilSynced();
-  await labStaff.capture("order-posted");
+  await labStaff.captureScreen("order-posted");
 }
 
 async function readResults(inspector) {
   await inspector.pressButton("Back");
   await inspector.waitForText("Results posted");
-  await inspector.capture("orders");
+  await inspector.captureScreen("orders");
   await inspector.pressButton("Back");
-  await inspector.capture("home");
+  await inspector.captureScreen("home");
   await inspector.pressButton(/^Notifications/);
   await inspector.waitForText("Results posted");
-  await inspector.capture("notifications");
+  await inspector.captureScreen("notifications");
   await inspector.pressText("Results posted");
   await inspector.waitForText("2,400 spores/m³");
-  await inspector.capture("results");
+  await inspector.captureScreen("results");
   await inspector.scrollToText("Results");
-  await inspector.capture("results-by-sample");
+  await inspector.captureScreen("results-by-sample");
   await inspector.pressText("Lab report");
   await inspector.page.getByTestId("pdf-view").locator("canvas").waitFor();
-  await inspector.capture("lab-report");
+  await inspector.captureScreen("lab-report");
 }
 
-async function runMainJob(scene) {
+async function runMainJob(firstPhone) {
   let stepCount = 0;
 
   function numberCaptures(phone, userName) {
     function captureStep(name) {
       stepCount += 1;
-      return phone.capture(`${String(stepCount).padStart(2, "0")}-${userName}-${name}`);
+      return phone.captureScreen(`${String(stepCount).padStart(2, "0")}-${userName}-${name}`);
     }
-    return { ...phone, capture: captureStep };
+    return { ...phone, captureScreen: captureStep };
   }
 
-  const admin = numberCaptures(scene, "admin");
+  const admin = numberCaptures(firstPhone, "admin");
   await setUpOrganization(admin);
   const inspectorCode = await createInviteCode(admin, "Dana Reyes", "Inspector");
   const labStaffCode = await createInviteCode(admin, "Priya Nair", "Lab staff");
 
-  const inspector = numberCaptures(await scene.addPhone(), "inspector");
+  const inspector = numberCaptures(await firstPhone.addPhone(), "inspector");
   await joinOrganization(inspector, "Dana Reyes", inspectorCode);
   await inspector.setOnline(false);
   await startInspectionAtNewSite(inspector);
@@ -240,9 +240,9 @@ async function runMainJob(scene) {
   const orderNumber = await orderSamples(inspector);
   await inspector.setOnline(true);
   await inspector.waitUntilSynced();
-  await inspector.capture("label-submitted");
+  await inspector.captureScreen("label-submitted");
 
-  const labStaff = numberCaptures(await scene.addPhone(), "lab");
+  const labStaff = numberCaptures(await firstPhone.addPhone(), "lab");
   await joinOrganization(labStaff, "Priya Nair", labStaffCode);
   await postResults(labStaff, orderNumber);
 

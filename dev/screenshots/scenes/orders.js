@@ -26,7 +26,7 @@ async function copyInspection(sourceId, overrides) {
 }
 
 async function captureSigning({
-  capture,
+  captureScreen,
   drawSignature,
   pressButton,
   pressOption,
@@ -36,57 +36,57 @@ async function captureSigning({
   await pressOption("Turnaround", "24 h");
   await pressText("Sign");
   await pressButton("Done");
-  await capture("signature-error");
+  await captureScreen("signature-error");
   await drawSignature();
-  await capture("signature");
+  await captureScreen("signature");
   await pressButton("Done");
   await typeText("Notes for the lab", "Call with results");
-  await capture("builder-signed");
+  await captureScreen("builder-signed");
 }
 
-async function captureOfflineOrder(scene) {
-  const { capture, demo, navigateTo, pressButton, pressText, setOnline, waitForText } = scene;
+async function captureOfflineOrder(phone) {
+  const { captureScreen, demo, navigateTo, pressButton, pressText, setOnline, waitForText } = phone;
   const { inspectionId, samples } = await copyInspection(demo.ids.inspections.moldDraft);
   await navigateTo("Inspection", { inspectionId, screen: "OrdersTab" });
   await waitForText("New order");
-  await capture("tab-ready");
+  await captureScreen("tab-ready");
   await setOnline(false);
   await pressButton("New order");
-  await capture("builder");
+  await captureScreen("builder");
   await pressButton(/^Submit/);
-  await capture("builder-errors");
+  await captureScreen("builder-errors");
   await pressButton("Set analysis for all");
-  await capture("analysis-sheet");
+  await captureScreen("analysis-sheet");
   await pressText(/^Spore trap/);
-  await captureSigning(scene);
+  await captureSigning(phone);
   await pressButton(/^Submit/);
   await waitForText("SHIP TO");
-  await capture("label-queued");
+  await captureScreen("label-queued");
   await pressButton("Share");
-  await capture("label-share");
+  await captureScreen("label-share");
   await pressButton("Close sheet");
 
   const stoppedSample = samples.find((sample) => sample.stopAt);
   await writeRows("samples", [{ ...stoppedSample, locationDesc: "Attic", updatedAt: Date.now() }]);
   await setOnline(true);
   await waitForText("VOID");
-  await capture("label-rejected");
+  await captureScreen("label-rejected");
   await pressButton("Back");
-  await capture("tab-rejected");
+  await captureScreen("tab-rejected");
   await pressText("Rejected");
-  await capture("detail-rejected");
+  await captureScreen("detail-rejected");
   await pressButton("Discard order");
-  await capture("detail-discard");
+  await captureScreen("detail-discard");
 }
 
-async function captureBuilderStates({ capture, demo, navigateTo, pressButton, waitForText }) {
+async function captureBuilderStates({ captureScreen, demo, navigateTo, pressButton, waitForText }) {
   const { inspections } = demo.ids;
   await navigateTo("OrderBuilder", { inspectionId: inspections.asbestosDraft });
-  await capture("builder-asbestos");
+  await captureScreen("builder-asbestos");
   await navigateTo("OrderBuilder", { inspectionId: inspections.leadClearance });
-  await capture("builder-no-samples");
+  await captureScreen("builder-no-samples");
   await navigateTo("OrderBuilder", { inspectionId: inspections.water });
-  await capture("builder-read-only");
+  await captureScreen("builder-read-only");
 
   const { inspectionId } = await copyInspection(inspections.asbestosDemolition, {
     siteId: randomUUID(),
@@ -94,33 +94,40 @@ async function captureBuilderStates({ capture, demo, navigateTo, pressButton, wa
   });
   await navigateTo("OrderBuilder", { inspectionId });
   await waitForText("Show all 24 samples");
-  await capture("builder-many-samples");
+  await captureScreen("builder-many-samples");
   await pressButton("Show all 24 samples");
-  await capture("samples-to-order");
+  await captureScreen("samples-to-order");
 }
 
-async function captureOrders({ capture, demo, navigateTo, pressButton, scrollToText, typeText }) {
+async function captureOrders({
+  captureScreen,
+  demo,
+  navigateTo,
+  pressButton,
+  scrollToText,
+  typeText,
+}) {
   const { orders, inspections } = demo.ids;
   await navigateTo("Orders");
-  await capture("list");
+  await captureScreen("list");
   await typeText("Search orders", "zzz");
-  await capture("list-no-match");
+  await captureScreen("list-no-match");
   for (const name of ["submitted", "received", "leadPosted", "pcmAmended", "cancelled"]) {
     await navigateTo("OrderDetail", { orderId: orders[name] });
-    await capture(`detail-${name}`);
+    await captureScreen(`detail-${name}`);
     await scrollToText("Timeline");
-    await capture(`detail-${name}-timeline`);
+    await captureScreen(`detail-${name}-timeline`);
   }
   await navigateTo("OrderDetail", { orderId: orders.asbestosInAnalysis });
   await pressButton(/^Show all/);
-  await capture("detail-all-samples");
+  await captureScreen("detail-all-samples");
   await pressButton("Close sheet");
   await navigateTo("Inspection", { inspectionId: inspections.moldAssessment, screen: "OrdersTab" });
-  await capture("tab-orders");
+  await captureScreen("tab-orders");
 }
 
 async function captureDocuments({
-  capture,
+  captureScreen,
   demo,
   navigateTo,
   page,
@@ -132,28 +139,28 @@ async function captureDocuments({
   const { orders, inspections } = demo.ids;
   const waitForPdf = () => page.getByTestId("pdf-view").locator("canvas").first().waitFor();
   await navigateTo("Report", { inspectionId: inspections.moldDraft });
-  await capture("report-draft");
+  await captureScreen("report-draft");
   await pressButton("Back");
   await navigateTo("Report", { inspectionId: inspections.leadClearance });
-  await capture("report");
+  await captureScreen("report");
   await pressButton("Create report");
   await waitForPdf();
-  await capture("report-preview");
+  await captureScreen("report-preview");
   await pressButton("Back");
   await navigateTo("OrderDetail", { orderId: orders.leadPosted });
   await pressText("Lab report");
   await waitForPdf();
-  await capture("pdf-viewer");
+  await captureScreen("pdf-viewer");
 
   await setOnline(false);
   await navigateTo("OrderDetail", { orderId: orders.moldPosted });
   await pressText("Lab report");
   await waitForText("Retry");
-  await capture("pdf-viewer-offline");
+  await captureScreen("pdf-viewer-offline");
   await navigateTo("Report", { inspectionId: inspections.moldAssessment });
   await pressText("Whole inspection");
   await waitForText("Continue");
-  await capture("report-missing-files");
+  await captureScreen("report-missing-files");
   await pressButton("Cancel");
 
   // A printer that never finishes keeps the progress bar on screen.
@@ -162,11 +169,11 @@ async function captureDocuments({
   });
   await pressText("Whole inspection");
   await waitForText("Laying out the pages");
-  await capture("report-progress");
+  await captureScreen("report-progress", { isLoading: true });
 }
 
 /** A new organization, whose admin has logged samples before adding a lab. */
-async function captureEmptyStates({ capture, demo, navigateTo, signIn, waitUntilSynced }) {
+async function captureEmptyStates({ captureScreen, demo, navigateTo, signIn, waitUntilSynced }) {
   const orgId = randomUUID();
   const email = `${randomUUID()}@northgate.example`;
   const admin = await createMemberAccount({
@@ -186,11 +193,11 @@ async function captureEmptyStates({ capture, demo, navigateTo, signIn, waitUntil
   await signIn(admin);
   await waitUntilSynced();
   await navigateTo("Orders");
-  await capture("list-empty");
+  await captureScreen("list-empty");
   await navigateTo("OrderBuilder", { inspectionId });
-  await capture("builder-no-lab");
+  await captureScreen("builder-no-lab");
   await navigateTo("OrderDetail", { orderId: randomUUID() });
-  await capture("detail-missing");
+  await captureScreen("detail-missing");
 }
 
 export const scenes = [

@@ -9,67 +9,66 @@ export const scenes = [
   {
     name: "camera",
     role: "inspector",
-    async run(scene) {
-      const { demo, capture, navigateTo, pressButton, setOnline, setPermission } = scene;
+    async run(phone) {
+      const { demo, captureScreen, navigateTo, pressButton, setOnline, setPermission } = phone;
       const sampleParams = {
         inspectionId: demo.ids.inspections.moldDraft,
         sampleId: demo.ids.samples.moldDraft[2],
       };
-      await openPhotosTab(scene, "moldDraft");
-      await scene.waitForText("Spore trap in Room 104");
-      await scene.page.getByRole("progressbar").first().waitFor({ state: "hidden" });
-      await capture("grid");
+      await openPhotosTab(phone, "moldDraft");
+      await phone.waitForText("Spore trap in Room 104");
+      await captureScreen("grid");
 
       await setOnline(false);
       await navigateTo("Camera", sampleParams);
-      await capture("camera");
+      await captureScreen("camera");
       await pressButton("Shutter");
-      await scene.waitForText("Retake");
-      await capture("camera-review");
+      await phone.waitForText("Retake");
+      await captureScreen("camera-review");
       await pressButton("Keep photo");
       await setPermission("location", "denied");
-      await capture("camera-no-gps");
+      await captureScreen("camera-no-gps");
       await pressButton("Done");
-      await scene.waitForText("Upload pending");
-      await capture("grid-pending");
+      await phone.waitForText("Upload pending");
+      await captureScreen("grid-pending");
 
       await pressButton(/^Photo · Room 104, north wall/);
-      await capture("viewer");
+      await captureScreen("viewer");
       await pressButton("Add a caption");
-      await scene.typeText("Caption", "Growth behind the radiator supply pipe, north wall");
-      await capture("viewer-caption");
+      await phone.typeText("Caption", "Growth behind the radiator supply pipe, north wall");
+      await captureScreen("viewer-caption");
       await pressButton("Save");
-      await scene.page
+      await phone.page
         .getByRole("img", { name: /^Growth behind/ })
         .last()
         .dblclick();
-      await capture("viewer-zoomed");
+      await captureScreen("viewer-zoomed");
       await pressButton("Delete photo");
-      await capture("viewer-delete");
+      await captureScreen("viewer-delete");
 
-      await scene.page.reload();
-      await scene.waitForText(/^Offline/);
-      await scene.page.evaluate(() => {
+      await phone.restartOffline();
+      await phone.waitForText(/^Offline/);
+      await phone.page.evaluate(() => {
         window.preview.services.files.uploadFile = async () => ({ status: 400 });
       });
       await setOnline(true);
-      await openPhotosTab(scene, "moldDraft");
-      await scene.waitForText(/tap to retry/);
-      await capture("upload-failed");
+      await openPhotosTab(phone, "moldDraft");
+      await phone.waitForText(/tap to retry/);
+      await captureScreen("upload-failed");
       await navigateTo("SampleEditor", sampleParams);
-      await scene.scrollToText("Photos");
-      await capture("sample-photos");
+      await phone.scrollToText("Photos");
+      await captureScreen("sample-photos");
     },
   },
   {
     name: "states",
     role: "inspector",
-    async run(scene) {
-      const { page, capture, pressButton, setOnline, setPermission } = scene;
-      await openPhotosTab(scene, "indoorAir");
-      await capture("empty");
+    async run(phone) {
+      const { page, captureScreen, pressButton, setOnline, setPermission } = phone;
+      await openPhotosTab(phone, "indoorAir");
+      await captureScreen("empty");
       await setPermission("camera", "denied");
-      await capture("camera-denied");
+      await captureScreen("camera-denied");
       await pressButton("Open settings");
 
       await page.evaluate(() => {
@@ -81,16 +80,17 @@ export const scenes = [
       await pressButton("Shutter");
       await pressButton("Keep photo");
       await pressButton("Done");
-      await scene.waitForText(/tap to retry/);
-      await page.getByText(/It's kept in Photos/).waitFor({ state: "hidden" });
-      await capture("stamp-failed");
-      await pressButton("Back");
+      await phone.waitForText(/tap to retry/);
+      await captureScreen("stamp-failed");
+      await phone.navigateTo("Sync");
+      await phone.waitForText(/^This photo couldn't be stamped, so/);
+      await captureScreen("stamp-failed-in-sync");
 
       await setOnline(false);
-      await openPhotosTab(scene, "leadRiskAssessment");
-      await capture("colleague-offline");
+      await openPhotosTab(phone, "leadRiskAssessment");
+      await captureScreen("colleague-offline");
       await pressButton(/^Photo ·/);
-      await capture("viewer-offline");
+      await captureScreen("viewer-offline");
     },
   },
 ];

@@ -14,6 +14,11 @@ function buildTextFile(name, lines) {
   return { name, mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) };
 }
 
+function findFocusedResultInput(page, sampleNumber) {
+  const label = new RegExp(`^Result for .*-0?${sampleNumber}$`);
+  return page.getByLabel(label).and(page.locator(":focus"));
+}
+
 function postFromAnotherDevice(user, order) {
   const finding = createFinding({ qualifier: "below_detection_limit", value: 2.5, unit: "µg/ft²" });
   return callAs(user, "postOrderResults", {
@@ -32,40 +37,40 @@ export const scenes = [
   {
     name: "inbox",
     role: "labStaff",
-    async run({ demo, capture, navigateTo, pressButton, pressText, typeText, scanBarcode }) {
+    async run({ demo, captureScreen, navigateTo, pressButton, pressText, typeText, scanBarcode }) {
       const { orders } = demo.ids;
-      await capture("inbox");
+      await captureScreen("inbox");
       await pressText(/^At the lab/);
-      await capture("inbox-at-lab");
+      await captureScreen("inbox-at-lab");
       await pressText("Posted");
       await pressButton("Scan a label");
       await scanBarcode(orders.otherLab);
-      await capture("inbox-unknown-label");
+      await captureScreen("inbox-unknown-label");
       await pressButton("Dismiss");
       await typeText("Search", "ZZ-999");
-      await capture("inbox-no-match");
+      await captureScreen("inbox-no-match");
 
       await navigateTo("LabOrder", { orderId: orders.rushSubmitted });
-      await capture("order-submitted");
+      await captureScreen("order-submitted");
       await pressButton("Mark received");
       await typeText("Condition note", "Box crushed at one corner. Seal intact.");
       await pressText(/-01$/);
-      await capture("receipt-condition");
+      await captureScreen("receipt-condition");
       await pressText("Damaged");
-      await capture("receipt");
+      await captureScreen("receipt");
       await pressButton("Confirm receipt");
-      await capture("order-received");
+      await captureScreen("order-received");
       await navigateTo("LabOrder", { orderId: orders.cancelled });
-      await capture("order-cancelled");
+      await captureScreen("order-cancelled");
       await navigateTo("LabOrder", { orderId: orders.otherLab });
-      await capture("order-missing");
+      await captureScreen("order-missing");
     },
   },
   {
     name: "empty",
     role: "otherLabStaff",
-    async run({ capture }) {
-      await capture("inbox-empty");
+    async run({ captureScreen }) {
+      await captureScreen("inbox-empty");
     },
   },
   {
@@ -74,7 +79,7 @@ export const scenes = [
     async run({
       page,
       demo,
-      capture,
+      captureScreen,
       navigateTo,
       pressButton,
       pressText,
@@ -85,43 +90,41 @@ export const scenes = [
       await navigateTo("LabOrder", { orderId: demo.ids.orders.asbestosInAnalysis });
       await pressButton("Enter results");
       await typeText(/^Result for .*-01$/, "5% chrysotile");
-      await capture("entry-positive-stop");
+      await captureScreen("entry-positive-stop");
       // Next skips the six positive-stopped samples.
       await page.getByLabel(/^Result for .*-01$/).press("Enter");
-      await page
-        .getByLabel(/^Result for .*-08$/)
-        .and(page.locator(":focus"))
-        .fill("15abc");
+      await findFocusedResultInput(page, 8).fill("15abc");
       await pressButton("Review");
-      await capture("entry-errors");
-      await pressText(/^08 · /);
+      await captureScreen("entry-errors");
+      await pressText(/^08\s· /);
       await typeText("Layer for finding 1", "Sealant");
       await typeText("Result for finding 1", "ND");
-      await capture("sample");
+      await captureScreen("sample");
       await pressButton("Add layer");
       await typeText("Layer for finding 2", "Base coat");
       await pressButton("Add Chrysotile");
       await typeText("Result for finding 2", "4");
       await scrollToText("Status");
-      await capture("sample-layers");
+      await captureScreen("sample-layers");
       await pressButton("Done");
-      await capture("entry-layers");
+      await captureScreen("entry-layers");
 
       await pressButton("Review");
       await page.getByLabel(/^Result for .*-13$/).click();
       for (let sampleNumber = 13; sampleNumber <= 24; sampleNumber++) {
-        await page.locator("input:focus").fill("ND");
-        await page.keyboard.press("Enter", { delay: 100 });
+        const input = findFocusedResultInput(page, sampleNumber);
+        await input.fill("ND");
+        await input.press("Enter");
       }
       await pressButton("Review");
       await waitForText("Review results");
-      await capture("review-asbestos");
+      await captureScreen("review-asbestos");
     },
   },
   {
     name: "import",
     role: "labStaff",
-    async run({ demo, capture, navigateTo, pressButton, pickFile, setOnline, waitForText }) {
+    async run({ demo, captureScreen, navigateTo, pressButton, pickFile, setOnline, waitForText }) {
       const order = await readRow("orders", demo.ids.orders.leadInAnalysis);
       const buildCsvFile = (texts, extraRows = []) =>
         buildTextFile("Run 0108.csv", [
@@ -134,54 +137,54 @@ export const scenes = [
       await navigateTo("LabOrder", { orderId: order.id });
       await pressButton("Enter results");
       await pressButton("Import CSV");
-      await capture("import");
+      await captureScreen("import");
       await pickFile("CSV file", buildTextFile("Run 0108.csv", ["Sample ID,Result", "01,7.2"]));
-      await capture("import-file-error");
+      await captureScreen("import-file-error");
       await pickFile("CSV file", buildCsvFile(["7.2", "1,250"], ["QC-14;98;%"]));
-      await capture("import-row-errors");
+      await captureScreen("import-row-errors");
       await pickFile("CSV file", buildCsvFile(["7.2", "1250"]));
-      await capture("import-ready");
+      await captureScreen("import-ready");
       await pressButton(/^Import \d/);
-      await capture("entry-complete");
+      await captureScreen("entry-complete");
 
       await pressButton("Review");
       await pickFile("Lab report", buildTextFile("Notes.pdf", ["Not a PDF"]));
-      await capture("review-file-error");
+      await captureScreen("review-file-error");
       await pickFile("Lab report", REPORT_FILE);
-      await capture("review");
+      await captureScreen("review");
       await setOnline(false);
       await pressButton("Post results");
-      await capture("order-posted-offline");
+      await captureScreen("order-posted-offline");
 
       await postFromAnotherDevice(demo.users.labStaff, order);
       await setOnline(true);
       await waitForText("Not posted. Your draft is saved.");
-      await capture("order-rejected");
+      await captureScreen("order-rejected");
       await pressButton("Continue draft");
       await pressButton("Review");
       await pressButton("Post amendment");
-      await capture("review-amendment");
+      await captureScreen("review-amendment");
     },
   },
   {
     name: "inspector",
     role: "inspector",
-    async run({ demo, capture, navigateTo, pressText, scrollToText }) {
+    async run({ demo, captureScreen, navigateTo, pressText, scrollToText }) {
       const { orders } = demo.ids;
       await navigateTo("OrderDetail", { orderId: orders.leadPosted });
-      await capture("results-lead");
+      await captureScreen("results-lead");
       await navigateTo("OrderDetail", { orderId: orders.asbestosPosted });
-      await capture("results-asbestos-areas");
+      await captureScreen("results-asbestos-areas");
       await scrollToText("Results");
-      await capture("results-asbestos-samples");
+      await captureScreen("results-asbestos-samples");
       await navigateTo("OrderDetail", { orderId: orders.moldPosted });
-      await capture("results-mold-chart");
+      await captureScreen("results-mold-chart");
       await scrollToText("Results");
-      await capture("results-mold-samples");
+      await captureScreen("results-mold-samples");
       await navigateTo("OrderDetail", { orderId: orders.pcmAmended });
-      await capture("results-amended");
+      await captureScreen("results-amended");
       await pressText("Revision 1 · superseded");
-      await capture("results-superseded");
+      await captureScreen("results-superseded");
     },
   },
 ];

@@ -20,21 +20,21 @@ function openSample(phone, inspectionName, index) {
 
 async function captureScanner(phone) {
   await phone.pressButton("Scan barcode");
-  await phone.capture("scanner");
+  await phone.captureScreen("scanner");
   await phone.setPermission("camera", "denied");
-  await phone.capture("scanner-denied");
+  await phone.captureScreen("scanner-denied");
   await phone.setPermission("camera", "granted");
   await phone.scanBarcode("34871162");
 }
 
 async function capturePumps(phone) {
   await openSamplesTab(phone, "moldDraft");
-  await phone.capture("tab");
+  await phone.captureScreen("tab");
   await phone.pressButton("Add sample");
-  await phone.capture("editor-new");
+  await phone.captureScreen("editor-new");
   await phone.typeText("Flow rate", "31");
   await phone.pressButton("Save");
-  await phone.capture("editor-errors");
+  await phone.captureScreen("editor-errors");
 
   await phone.selectOption("Purpose", "Outdoor");
   await phone.typeText("Location", "Main entrance, upwind of the loading dock and the air intake");
@@ -43,68 +43,69 @@ async function capturePumps(phone) {
   await phone.pressButton("Start now");
   await captureScanner(phone);
   await phone.scrollToText("Pump");
-  await phone.capture("editor-running");
+  await phone.captureScreen("editor-running");
   await phone.setPermission("notifications", "denied");
-  await phone.capture("editor-notifications-denied");
+  await phone.scrollToText("Pump running");
+  await phone.captureScreen("editor-notifications-denied");
 
   await phone.pressButton("Close");
-  await phone.capture("tab-unsaved");
+  await phone.captureScreen("tab-unsaved");
   await phone.pressButton("Continue");
-  await phone.capture("editor-restored");
+  await phone.captureScreen("editor-restored");
   await phone.pressButton("Save");
-  await phone.capture("tab-two-pumps");
+  await phone.captureScreen("tab-two-pumps");
 
   await openSample(phone, "moldDraft", 0);
   await phone.typeText("Post-calibration flow", "13.9");
   await phone.scrollToText("Pump");
-  await phone.capture("editor-drift");
+  await phone.captureScreen("editor-drift");
   await phone.pressButton("Delete sample");
-  await phone.capture("editor-delete");
+  await phone.captureScreen("editor-delete");
 }
 
 async function captureAreas(phone) {
   await openSamplesTab(phone, "asbestosDraft");
-  await phone.capture("tab-asbestos");
+  await phone.captureScreen("tab-asbestos");
   await phone.pressOption("Show", "Areas");
-  await phone.capture("areas");
+  await phone.captureScreen("areas");
   await phone.pressButton("Add area");
   await phone.pressButton("Save");
-  await phone.capture("area-errors");
+  await phone.captureScreen("area-errors");
   await phone.typeText("Description", "White sprayed ceiling texture");
   await phone.pressOption("Class", "Surfacing");
   await phone.pressOption("Friable?", "Yes");
   await phone.typeText("Quantity", "6,200");
-  await phone.capture("area-editor");
+  await phone.captureScreen("area-editor");
   await phone.pressButton("Save & sample");
   await phone.waitForText("New sample");
-  await phone.capture("editor-bulk");
+  await phone.captureScreen("editor-bulk");
   await phone.pressButton("Homogeneous area");
-  await phone.capture("area-picker");
+  await phone.captureScreen("area-picker");
 }
 
 async function captureOtherStates(phone) {
   await openSamplesTab(phone, "leadClearance");
-  await phone.capture("tab-ordered");
+  await phone.captureScreen("tab-ordered");
   await phone.pressButton("Add sample");
   await phone.pressOption("Surface", "Sill");
   await phone.typeText("Length", "24 1/8");
   await phone.typeText("Width", "3 1/4");
   await phone.scrollToText("Material");
-  await phone.capture("editor-wipe");
+  await phone.captureScreen("editor-wipe");
   await openSample(phone, "asbestosClearance", 0);
-  await phone.capture("sample-ordered");
+  await phone.captureScreen("sample-ordered");
   await openSample(phone, "leadRiskAssessment", 0);
-  await phone.capture("sample-colleague");
+  await phone.captureScreen("sample-colleague");
   await openSamplesTab(phone, "leadRiskAssessment");
-  await phone.capture("tab-colleague");
+  await phone.captureScreen("tab-colleague");
   await phone.pressButton("Back");
   await openSamplesTab(phone, "asbestosDemolition");
   await phone.typeText("Search samples", "roof hatch");
-  await phone.capture("tab-no-match");
+  await phone.captureScreen("tab-no-match");
   await phone.pressButton("Back");
   await openSamplesTab(phone, "asbestosClearance");
   await phone.pressOption("Show", "Areas");
-  await phone.capture("areas-empty");
+  await phone.captureScreen("areas-empty");
 }
 
 async function capturePulledSamples(phone) {
@@ -114,7 +115,7 @@ async function capturePulledSamples(phone) {
   await writeRows("inspections", [{ ...inspection, id: inspectionId }]);
   await phone.navigateTo("Inspection", { inspectionId, screen: "SamplesTab" });
   await phone.waitForText("No samples yet");
-  await phone.capture("tab-empty");
+  await phone.captureScreen("tab-empty");
 
   const sample = await readRow("samples", samples.moldDraft[0]);
   // The last sample repeats the code of the first.
@@ -127,9 +128,9 @@ async function capturePulledSamples(phone) {
   }));
   await writeRows("samples", pulledSamples);
   await phone.waitForText("Rename before ordering");
-  await phone.capture("tab-duplicates");
+  await phone.captureScreen("tab-duplicates");
   await phone.navigateTo("SampleEditor", { inspectionId, sampleId: randomUUID() });
-  await phone.capture("sample-missing");
+  await phone.captureScreen("sample-missing");
 }
 
 async function captureColleagueArea(phone) {
@@ -138,7 +139,7 @@ async function captureColleagueArea(phone) {
     inspectionId: inspections.asbestosDraft,
     homogeneousAreaId: homogeneousAreas.asbestosDraft[0],
   });
-  await phone.capture("area-colleague");
+  await phone.captureScreen("area-colleague");
 }
 
 export const scenes = [

@@ -14,35 +14,38 @@ async function captureFirstDownload(phone) {
   await breakService(phone.page, { serviceName: "remoteDatabase", methodName: "fetchRows" });
   await phone.signIn(phone.demo.users.inspector);
   await phone.waitForText("Downloading your records");
-  await phone.capture("first-download");
+  await phone.captureScreen("first-download");
   await phone.setOnline(false);
   await phone.waitForText("Waiting for a connection");
-  await phone.capture("first-download-offline");
+  await phone.captureScreen("first-download-offline");
   await phone.navigateTo("Inspection", { inspectionId: phone.demo.ids.inspections.moldDraft });
-  await phone.capture("inspection-not-downloaded");
+  await phone.captureScreen("inspection-not-downloaded");
 }
 
-async function captureStorageFaults(phone) {
-  const { page, demo } = phone;
-  const writeFault = { serviceName: "storage", methodName: "setItem" };
-  await phone.navigateTo("SiteEditor", { siteId: demo.ids.sites.library });
+async function saveSiteWithFault(phone, errorMessage) {
+  await phone.navigateTo("SiteEditor", { siteId: phone.demo.ids.sites.library });
   await phone.typeText("Notes", "Keys are at the front desk.");
-  await breakService(page, { ...writeFault, errorMessage: "The disk is full" });
+  await breakService(phone.page, { serviceName: "storage", methodName: "setItem", errorMessage });
   await phone.pressButton("Save site");
-  await phone.waitForText(/^Couldn't save/);
-  await phone.capture("save-failed");
+}
 
-  await page.getByText(/^Couldn't save/).waitFor({ state: "hidden" });
-  await breakService(page, writeFault);
-  await phone.pressButton("Save site");
-  await phone.capture("saving");
+async function captureFailedSave(phone) {
+  await phone.disableToastTimeout();
+  await saveSiteWithFault(phone, "The disk is full");
+  await phone.captureScreen("save-failed", { hasToast: true });
+}
+
+async function captureSlowStorage(phone) {
+  const { page, demo } = phone;
+  await saveSiteWithFault(phone);
+  await phone.captureScreen("saving", { isLoading: true });
 
   await breakService(page, { serviceName: "storage", methodName: "getItem" });
   await phone.navigateTo("Inspection", {
     inspectionId: demo.ids.inspections.moldAssessment,
     screen: "SamplesTab",
   });
-  await phone.capture("loading");
+  await phone.captureScreen("loading", { isLoading: true });
 }
 
 async function captureLoadFailures(phone) {
@@ -54,24 +57,24 @@ async function captureLoadFailures(phone) {
   });
   await phone.navigateTo("Members");
   await phone.scrollToText("Retry");
-  await phone.capture("invites-failed");
+  await phone.captureScreen("invites-failed");
 
   const fileFault = { serviceName: "files", errorMessage: "Injected file failure" };
   await breakService(page, { ...fileFault, methodName: "listFiles" });
   await phone.navigateTo("OfflineData");
   await phone.waitForText("Retry");
-  await phone.capture("offline-data-failed");
+  await phone.captureScreen("offline-data-failed");
 
   await breakService(page, { ...fileFault, methodName: "readBytes" });
   await phone.navigateTo("OrderDetail", { orderId: demo.ids.orders.leadPosted });
   await phone.pressText("Lab report");
   await phone.waitForText("This PDF can't be shown");
-  await phone.capture("pdf-unreadable");
+  await phone.captureScreen("pdf-unreadable");
 }
 
 async function captureRecovery(phone) {
   await phone.page.evaluate(() => {
-    // React logs the injected render error, which would otherwise fail the scene.
+    // React logs the injected render error, which would otherwise fail the phone.
     console.error = () => {};
     window.preview.services.PdfView = () => {
       throw new Error("Injected render failure");
@@ -80,7 +83,7 @@ async function captureRecovery(phone) {
   await phone.navigateTo("OrderDetail", { orderId: phone.demo.ids.orders.leadPosted });
   await phone.pressText("Lab report");
   await phone.waitForText("This screen ran into a problem");
-  await phone.capture("recovery");
+  await phone.captureScreen("recovery");
   await phone.pressButton("Reopen Labbound");
   await phone.waitForText("Recent inspections");
 }
@@ -93,7 +96,7 @@ async function captureOrderChanges(phone) {
   ]);
   await phone.navigateTo("OrderBuilder", { inspectionId: inspections.moldDraft });
   await phone.pressText(/^(Change|Choose)$/);
-  await phone.capture("lab-picker");
+  await phone.captureScreen("lab-picker");
   await phone.pressText(lab.name);
   await phone.pressButton("Set analysis for all");
   await phone.pressText(/^Spore trap/);
@@ -103,7 +106,7 @@ async function captureOrderChanges(phone) {
   await phone.pressByRole("checkbox", /Boiler room/);
   await phone.waitForText("The order changed after you signed");
   await phone.scrollToText("Turnaround");
-  await phone.capture("signature-outdated");
+  await phone.captureScreen("signature-outdated");
 }
 
 async function captureCancellation(phone) {
@@ -112,13 +115,13 @@ async function captureCancellation(phone) {
   await phone.navigateTo("OrderDetail", { orderId });
   await phone.setOnline(false);
   await phone.pressButton("Cancel order");
-  await phone.capture("cancellation-confirm");
+  await phone.captureScreen("cancellation-confirm");
   await phone.pressButton("Cancel order");
   await phone.waitForText(/^The lab hasn't been told yet/);
   await phone.navigateTo("Home");
-  await phone.capture("home-offline");
+  await phone.captureScreen("home-offline");
   await phone.navigateTo("OrderDetail", { orderId });
-  await phone.capture("cancellation-pending");
+  await phone.captureScreen("cancellation-pending");
 
   await callAs(users.labStaff, "markOrderReceived", {
     orderId,
@@ -129,7 +132,7 @@ async function captureCancellation(phone) {
   await phone.setOnline(true);
   await phone.waitForText("This order wasn't cancelled");
   await phone.waitForText("Received");
-  await phone.capture("cancellation-rejected");
+  await phone.captureScreen("cancellation-rejected");
 }
 
 async function captureRejectedReceipt(phone) {
@@ -140,18 +143,19 @@ async function captureRejectedReceipt(phone) {
   await phone.pressButton("Mark received");
   await phone.pressButton("Confirm receipt");
   await phone.waitForText(/^Saved on this phone/);
-  await phone.capture("receipt-pending");
+  await phone.captureScreen("receipt-pending");
 
   await callAs(users.inspector, "cancelOrder", { orderId });
   await phone.setOnline(true);
   await phone.waitForText("Open Sync");
   await phone.waitForText("Cancelled by the inspector");
-  await phone.capture("receipt-rejected");
+  await phone.captureScreen("receipt-rejected");
 }
 
 export const scenes = [
   { name: "first-download", role: null, run: captureFirstDownload },
-  { name: "storage-faults", role: "inspector", run: captureStorageFaults },
+  { name: "failed-save", role: "inspector", run: captureFailedSave },
+  { name: "slow-storage", role: "inspector", run: captureSlowStorage },
   { name: "load-failures", role: "admin", run: captureLoadFailures },
   { name: "recovery", role: "inspector", run: captureRecovery },
   { name: "order-changes", role: "inspector", run: captureOrderChanges },

@@ -21,18 +21,18 @@ async function moveSample({ demo, navigateTo, typeText, pressButton }, inspectio
   await pressButton("Save");
 }
 
-async function makeOfflineEdits(scene) {
-  await renameSite(scene);
-  await scene.waitForButton("Offline · pending 1");
-  await moveSample(scene, "moldDraft");
-  await scene.waitForButton("Offline · pending 2");
-  await moveSample(scene, "asbestosDraft");
-  await scene.waitForButton("Offline · pending 3");
-  await scene.navigateTo("Camera", { inspectionId: scene.demo.ids.inspections.asbestosDraft });
-  await scene.pressButton("Shutter");
-  await scene.pressButton("Keep photo");
-  await scene.pressButton("Done");
-  await scene.waitForButton("Offline · pending 4");
+async function makeOfflineEdits(phone) {
+  await renameSite(phone);
+  await phone.waitForButton("Offline · pending 1");
+  await moveSample(phone, "moldDraft");
+  await phone.waitForButton("Offline · pending 2");
+  await moveSample(phone, "asbestosDraft");
+  await phone.waitForButton("Offline · pending 3");
+  await phone.navigateTo("Camera", { inspectionId: phone.demo.ids.inspections.asbestosDraft });
+  await phone.pressButton("Shutter");
+  await phone.pressButton("Keep photo");
+  await phone.pressButton("Done");
+  await phone.waitForButton("Offline · pending 4");
 }
 
 async function makeConflictingEdits({ ids }) {
@@ -59,36 +59,37 @@ export const scenes = [
   {
     name: "states",
     role: "inspector",
-    async run(scene) {
-      const { capture, navigateTo, pressButton, scrollToText, setOnline, waitForText } = scene;
+    async run(phone) {
+      const { captureScreen, navigateTo, pressButton, scrollToText, setOnline, waitForText } =
+        phone;
       await setOnline(false);
-      await makeOfflineEdits(scene);
+      await makeOfflineEdits(phone);
       await navigateTo("Sync");
-      await capture("offline");
+      await captureScreen("offline");
 
-      await makeConflictingEdits(scene.demo);
+      await makeConflictingEdits(phone.demo);
       await setOnline(true);
       await waitForText(/^This was deleted/);
       await waitForText("1 change not sent");
       await waitForText("Gate code 9020");
-      await capture("failed");
+      await captureScreen("failed");
       await scrollToText("Changed on two devices");
-      await capture("conflicts");
+      await captureScreen("conflicts");
 
       await pressButton(/^Discard Inspection/);
-      await capture("discard");
+      await captureScreen("discard");
       await pressButton("Discard");
       for (const label of [/^Discard Canal/, /^Discard Sample/]) {
         await pressButton(label);
         await pressButton("Discard");
       }
       await waitForText("Up to date");
-      await capture("synced");
+      await captureScreen("synced");
 
-      await startStalledDownload(scene);
+      await startStalledDownload(phone);
       await pressButton("Downloading");
       await waitForText(/^\d{2,} records downloaded/);
-      await capture("first-download");
+      await captureScreen("first-download", { isLoading: true });
     },
   },
 ];
