@@ -9,7 +9,7 @@ import TextBox from "../ui/TextBox";
 function Column({ caption, style, children }) {
   return (
     <View style={[styles.column, style]}>
-      <AppText aria-hidden variant="caption" weight="semibold">
+      <AppText aria-hidden variant="label">
         {caption}
       </AppText>
       {children}
@@ -61,7 +61,7 @@ export default function ResultValueFields({ name, input, method, onChange, ...va
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   column: { gap: SPACING.xs },
-  textColumn: { flexGrow: 1, flexBasis: 90 },
+  textColumn: { flexGrow: 1, flexBasis: 80 },
   flagColumn: { alignItems: "center" },
   unitInput: { paddingRight: 0 },
 });

@@ -28,6 +28,7 @@ export default function AnswerRow({ section, row, onPress }) {
         </View>
       }
       chip={row.hasError ? <Chip label="Check" tone="danger" icon="alert-circle" /> : readingText}
+      chipPosition="title"
       onPress={onPress}
     />
   );

@@ -8,9 +8,10 @@ import IconTile from "./IconTile";
 import Touchable from "./Touchable";
 
 /**
- * Leads with an icon tile (`icon`, `tone`) or any `left` element. `chip` and `right` end the row;
- * on a narrow screen `chip` moves below the text. A pressable row with neither shows a chevron;
- * `right={null}` hides it. `children` render below the subtitle.
+ * Leads with an icon tile (`icon`, `tone`) or any `left` element. `chip` and `right` end the row.
+ * `chipPosition="title"` leaves the full width to a long subtitle, and on a narrow screen `chip`
+ * moves below the text. A pressable row with neither shows a chevron; `right={null}` hides it.
+ * `children` render below the subtitle.
  */
 export default function ListRow({
   title,
@@ -20,6 +21,7 @@ export default function ListRow({
   titleColor,
   left,
   chip,
+  chipPosition = "end",
   right,
   onPress,
   isDisabled,
@@ -28,23 +30,34 @@ export default function ListRow({
 }) {
   const isNarrowLayout = useIsNarrowLayout();
   const hasChevron = Boolean(onPress) && !chip && right === undefined;
+  const position = isNarrowLayout ? "below" : chipPosition;
 
+  const titleText = (
+    <AppText variant="strong" color={isDisabled ? "mutedText" : titleColor} numberOfLines={3}>
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : left}
       <View style={styles.text}>
-        <AppText variant="strong" color={isDisabled ? "mutedText" : titleColor} numberOfLines={3}>
-          {title}
-        </AppText>
+        {position === "title" ? (
+          <View style={styles.titleRow}>
+            <View style={styles.text}>{titleText}</View>
+            {chip}
+          </View>
+        ) : (
+          titleText
+        )}
         {Boolean(subtitle) && (
           <AppText variant="detail" color="mutedText" numberOfLines={4}>
             {subtitle}
           </AppText>
         )}
         {children}
-        {isNarrowLayout && Boolean(chip) && <View style={styles.chipBelow}>{chip}</View>}
+        {position === "below" && Boolean(chip) && <View style={styles.chipBelow}>{chip}</View>}
       </View>
-      {!isNarrowLayout && chip}
+      {position === "end" && chip}
       {right}
       {hasChevron && <Icon name="chevron-forward" size={20} color="mutedText" />}
     </>
@@ -73,5 +86,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   chipBelow: { flexDirection: "row", marginTop: SPACING.xs },
 });
