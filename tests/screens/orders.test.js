@@ -123,6 +123,17 @@ describe("a submitted order", () => {
     expect(await screen.findAllByText("Floor · 1 ft²\nLead wipe, SW-846 7000B")).toHaveLength(3);
   });
 
+  test("lists its first five samples, and the rest after Show more", async () => {
+    const job = await seedJob({ sampleCount: 7 });
+    const order = await submitOrderElsewhere(job);
+    await renderApp({ user: job.inspector, route: "OrderDetail", params: { orderId: order.id } });
+    expect(await screen.findAllByText(/^0\d · Room/)).toHaveLength(5);
+
+    await pressButton("Show more (2 left)");
+
+    expect(screen.getAllByText(/^0\d · Room/)).toHaveLength(7);
+  });
+
   test("can be cancelled, which voids its label", async () => {
     const { order, params } = await openSubmittedOrder("OrderDetail");
 

@@ -119,9 +119,8 @@ async function captureOrders({
     await captureScreen(`detail-${name}-timeline`);
   }
   await navigateTo("OrderDetail", { orderId: orders.asbestosInAnalysis });
-  await pressButton(/^Show all/);
+  await pressButton(/^Show more/);
   await captureScreen("detail-all-samples");
-  await pressButton("Close sheet");
   await navigateTo("Inspection", { inspectionId: inspections.moldAssessment, screen: "OrdersTab" });
   await captureScreen("tab-orders");
 }
