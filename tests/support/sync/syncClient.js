@@ -24,6 +24,12 @@ export async function startSyncClient(user, options = {}) {
   const interceptors = [];
   const listeningQueryNames = new Set();
   const client = { device, user, requestNames: [], readRows: [], committedRows: [], errors: [] };
+  let handleForeground;
+
+  function subscribeToForeground(listener) {
+    handleForeground = listener;
+    return device.appState.subscribeToForeground(listener);
+  }
 
   function routeRequest(name, sendRequest) {
     client.requestNames.push(name);
@@ -33,11 +39,16 @@ export async function startSyncClient(user, options = {}) {
 
   async function openClientAccount() {
     const reportError = (error) => client.errors.push(error);
-    const services = interceptRequests({ ...device.services, reportError }, routeRequest, {
-      onRead: (table, rows) => client.readRows.push(...rows.map(({ id }) => ({ table, id }))),
-      onSnapshot: (name) => listeningQueryNames.add(name),
-      onCommit: (rows) => client.committedRows.push(...rows),
-    });
+    const appState = { ...device.appState, subscribeToForeground };
+    const services = interceptRequests(
+      { ...device.services, appState, reportError },
+      routeRequest,
+      {
+        onRead: (table, rows) => client.readRows.push(...rows.map(({ id }) => ({ table, id }))),
+        onSnapshot: (name) => listeningQueryNames.add(name),
+        onCommit: (rows) => client.committedRows.push(...rows),
+      },
+    );
     listeningQueryNames.clear();
     client.timers = createManualTimers();
     client.account = await openAccount({ services, member: user.member, timers: client.timers });
@@ -50,6 +61,8 @@ export async function startSyncClient(user, options = {}) {
     getStatus: () => client.account.syncEngine.getStatus(),
     getUnsentWork: () => client.database.getUnsentWork(),
     syncNow: () => client.account.syncEngine.syncNow(),
+    /** Runs the automatic sync, which pushes as `syncNow` does and leaves the pull to listeners. */
+    enterForeground: () => handleForeground(),
     setOnline: (isOnline) => device.network.setOnline(isOnline),
     /** Applies `intercept` to the next request named by `names`, a name or an array of them. */
     interceptNext: (names, intercept) => interceptors.push({ names: [names].flat(), intercept }),

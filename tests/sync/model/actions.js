@@ -1,5 +1,11 @@
 import { AppError } from "../../../domain/errors";
-import { addSample, buildReceipt, postResults, submitOrder } from "../../support/sync/fieldWork";
+import {
+  addPhoto,
+  addSample,
+  buildReceipt,
+  postResults,
+  submitOrder,
+} from "../../support/sync/fieldWork";
 import { appendToken, readTokens } from "./tokens";
 
 // An action receives `{ model, client, choice }` and the rows that its device shows. `choice` is an
@@ -33,6 +39,12 @@ function getConflictVersions(client, id) {
     .map((conflict) => conflict.payload);
 }
 
+async function loadChildren({ database }, inspectionId) {
+  const samples = await database.loadChildRows("samples", inspectionId);
+  const photos = await database.loadChildRows("photos", inspectionId);
+  return [...samples, ...photos];
+}
+
 const INSPECTION_ACTIONS = {
   editInspection: (context) => editRow(context, "inspections", context.inspection.id),
 
@@ -46,6 +58,9 @@ const INSPECTION_ACTIONS = {
   addSample: ({ model, client, inspection }) =>
     saveToken(model, inspection, (token) => addSample(client, inspection, { notes: token })),
 
+  addPhoto: ({ model, client, inspection }) =>
+    saveToken(model, inspection, (token) => addPhoto(client, inspection, { caption: token })),
+
   async deleteSample({ model, client, samples, choice }) {
     const sample = chooseRow(samples, choice);
     if (sample) {
@@ -55,10 +70,11 @@ const INSPECTION_ACTIONS = {
     }
   },
 
-  async deleteInspection({ model, client, inspection, samples }) {
+  async deleteInspection({ model, client, inspection }) {
+    const children = await loadChildren(client, inspection.id);
     const versions = getConflictVersions(client, inspection.id);
     await client.database.deleteRow("inspections", inspection.id);
-    markTokensRemoved(model, [inspection, ...samples, ...versions]);
+    markTokensRemoved(model, [inspection, ...children, ...versions]);
   },
 
   async submitOrder({ client, inspection, samples, choice }) {
@@ -96,9 +112,7 @@ const OTHER_ACTIONS = {
   async restoreConflict({ model, client, choice }) {
     const conflict = chooseRow(client.getUnsentWork().conflicts, choice);
     if (conflict) {
-      const children = conflict.payload.deleted
-        ? await client.database.loadChildRows("samples", conflict.rowId)
-        : [];
+      const children = conflict.payload.deleted ? await loadChildren(client, conflict.rowId) : [];
       markTokensRemoved(model, [
         client.database.getRow(conflict.table, conflict.rowId),
         ...children,

@@ -10,16 +10,21 @@ const WRITE_REQUEST_NAMES = [
 ];
 const REQUEST_TIMEOUT_MS = 60_000;
 
-async function runAndSync({ client, runAction }) {
+// An order uploads its signature first, so most faults skip uploads in order to reach the callable.
+function getRequestNames(choice) {
+  return choice < 3 ? [...WRITE_REQUEST_NAMES, "putMedia"] : WRITE_REQUEST_NAMES;
+}
+
+async function runAndSync({ runAction, runSync }) {
   await runAction();
-  await client.syncNow();
+  await runSync();
 }
 
 /** With an odd `choice` the device then stays offline, so other steps come before its retry. */
 function createRequestFault(intercept) {
   return function injectFault(context) {
     const { client, choice } = context;
-    client.interceptNext(WRITE_REQUEST_NAMES, (sendRequest) => {
+    client.interceptNext(getRequestNames(choice), (sendRequest) => {
       client.setOnline(choice % 2 === 0);
       return intercept(sendRequest);
     });
@@ -27,7 +32,7 @@ function createRequestFault(intercept) {
   };
 }
 
-/** Each runs one step, given `{ client, choice, runAction }`. */
+/** Each runs one step, given `{ client, choice, runAction, runSync }`. */
 export const FAULTS = {
   none: runAndSync,
   noSync: ({ runAction }) => runAction(),
@@ -41,11 +46,12 @@ export const FAULTS = {
     return runAndSync(context);
   },
 
-  async neverSettles({ client, runAction }) {
+  async neverSettles(context) {
+    const { client } = context;
     const gate = createResponseGate();
     client.interceptNext(WRITE_REQUEST_NAMES, gate.interceptRequest);
     gate.arrival.then(() => client.timers.advanceTime(REQUEST_TIMEOUT_MS));
-    await runAndSync({ client, runAction });
+    await runAndSync(context);
   },
 
   async termination(context) {
@@ -54,12 +60,12 @@ export const FAULTS = {
     await context.client.restart();
   },
 
-  async fullDisk({ client, choice, runAction }) {
+  async fullDisk({ client, choice, runAction, runSync }) {
     const { storage } = client.device;
     storage.setDiskFull(choice % 2 === 0);
     await runAction();
     storage.setDiskFull(true);
-    await client.syncNow();
+    await runSync();
     storage.setDiskFull(false);
   },
 };

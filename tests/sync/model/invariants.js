@@ -1,10 +1,20 @@
 import range from "lodash/range";
 import sortBy from "lodash/sortBy";
 
+import { requestMediaAs } from "../../../dev/emulatorAdmin";
 import { findRows } from "../../support/organization";
 import { findStorageKeys } from "../../support/sync/offlineStore";
 import { readTokens } from "./tokens";
 
+const MODEL_TABLES = [
+  "inspections",
+  "samples",
+  "photos",
+  "orders",
+  "statusEvents",
+  "results",
+  "notifications",
+];
 const LAB_STATUSES = ["submitted", "received", "in_analysis"];
 
 /** Returns every change that led to the state of `order`, as "status/revision". */
@@ -68,18 +78,20 @@ export async function checkStep(model) {
 }
 
 export async function readServerState({ orgId }) {
-  const tables = ["inspections", "samples", "orders", "statusEvents", "results", "notifications"];
-  const entries = tables.map(async (table) => [table, await findRows(table, { orgId })]);
+  const entries = MODEL_TABLES.map(async (table) => [table, await findRows(table, { orgId })]);
   return Object.fromEntries(await Promise.all(entries));
 }
 
 function getLiveRows(server) {
   const inspections = server.inspections.filter((row) => !row.deleted);
   const inspectionIds = inspections.map((row) => row.id);
-  const samples = server.samples.filter(
-    (row) => !row.deleted && inspectionIds.includes(row.inspectionId),
-  );
-  return { inspections, inspectionIds, samples };
+  const isLive = (row) => !row.deleted && inspectionIds.includes(row.inspectionId);
+  return {
+    inspections,
+    inspectionIds,
+    samples: server.samples.filter(isLive),
+    photos: server.photos.filter(isLive),
+  };
 }
 
 function getRowsVisibleInSync(client) {
@@ -89,8 +101,13 @@ function getRowsVisibleInSync(client) {
 
 /** A saved edit is on the server, visible in Sync, or removed by a later choice of the user. */
 export function checkNoEditLost(model, server) {
-  const { inspections, inspectionIds, samples } = getLiveRows(server);
-  const retainedRows = [...inspections, ...samples, ...model.clients.flatMap(getRowsVisibleInSync)];
+  const { inspections, inspectionIds, samples, photos } = getLiveRows(server);
+  const retainedRows = [
+    ...inspections,
+    ...samples,
+    ...photos,
+    ...model.clients.flatMap(getRowsVisibleInSync),
+  ];
   const accountedTokens = new Set([...retainedRows.flatMap(readTokens), ...model.removedTokens]);
   const committedTokens = model.clients
     .flatMap((client) => client.committedRows)
@@ -101,6 +118,14 @@ export function checkNoEditLost(model, server) {
   expect(
     model.savedEdits.filter((edit) => !accountedTokens.has(edit.token) && !wasPurged(edit)),
   ).toEqual([]);
+}
+
+/** The server has the file of every photo that it lists. */
+export async function checkPhotoFiles({ clients: [phone] }, server) {
+  for (const { remoteKey } of getLiveRows(server).photos) {
+    const { status } = await requestMediaAs(phone.user, "GET", remoteKey);
+    expect({ remoteKey, status }).toEqual({ remoteKey, status: 200 });
+  }
 }
 
 function expectSameRows(deviceRows, serverRows) {
@@ -127,6 +152,7 @@ function applyClaims(rowsByTable, orders) {
     ),
   );
   return {
+    ...rowsByTable,
     inspections: rowsByTable.inspections.map(applyOrderCount),
     samples: rowsByTable.samples.map((sample) =>
       sample.orderId ? sample : { ...sample, ...claimsBySampleId.get(sample.id) },
@@ -134,27 +160,32 @@ function applyClaims(rowsByTable, orders) {
   };
 }
 
-/** A device shows the server's rows, except for its rejected changes and the orders they block. */
-export async function checkConvergence(client, server) {
-  const { database } = client;
-  const rejectedRowIds = client
-    .getUnsentWork()
-    .items.filter((item) => item.op === "upsert" || item.name === "submitOrder")
-    .map((item) => item.rowId);
-  const deviceRowsByTable = {
+async function loadDeviceRows({ database, user }, server) {
+  const orderRowsByTable = {
     orders: await database.loadRows("orders"),
     statusEvents: await loadChildren(database, "statusEvents", server.orders),
     results: await loadChildren(database, "results", server.orders),
   };
-  if (client.user.member.role !== "lab") {
-    deviceRowsByTable.inspections = await database.loadRows("inspections");
-    deviceRowsByTable.samples = await loadChildren(
-      database,
-      "samples",
-      deviceRowsByTable.inspections,
-    );
-    deviceRowsByTable.notifications = await database.loadRows("notifications");
+  if (user.member.role === "lab") {
+    return orderRowsByTable;
   }
+  const inspections = await database.loadRows("inspections");
+  return {
+    ...orderRowsByTable,
+    inspections,
+    samples: await loadChildren(database, "samples", inspections),
+    photos: await loadChildren(database, "photos", inspections),
+    notifications: await database.loadRows("notifications"),
+  };
+}
+
+/** A device shows the server's rows, except for its rejected changes and the orders they block. */
+export async function checkConvergence(client, server) {
+  const rejectedRowIds = client
+    .getUnsentWork()
+    .items.filter((item) => item.op === "upsert" || item.name === "submitOrder")
+    .map((item) => item.rowId);
+  const deviceRowsByTable = await loadDeviceRows(client, server);
   const blockedOrders = client
     .getUnsentWork()
     .items.filter((item) => item.name === "submitOrder" && !item.isFailed)

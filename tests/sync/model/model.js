@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { addLab, createTestOrganization, writeRows } from "../../support/organization";
 import { addInspection, addSample } from "../../support/sync/fieldWork";
 import { createSignedInDevice, startSyncClient } from "../../support/sync/syncClient";
+import { waitUntil } from "../../support/waitUntil";
 import { observeClient } from "./invariants";
 
 const CLOCK_SKEW_MS = 10 * 60_000;
@@ -58,8 +59,11 @@ export async function startModel(participants) {
   const [phone, tablet] = model.clients;
   const inspection = await addInspection(phone);
   await Promise.all([addSample(phone, inspection), addSample(phone, inspection)]);
-  await phone.syncNow();
-  await tablet.syncNow();
+  await phone.enterForeground();
+  await waitUntil(async () => {
+    expect(await tablet.database.loadRows("inspections")).toHaveLength(1);
+    expect(await tablet.database.loadChildRows("samples", inspection.id)).toHaveLength(2);
+  });
   await Promise.all([phone, tablet].map((client) => client.database.issueNumberSuffix()));
   return model;
 }

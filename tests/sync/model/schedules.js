@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { getReadyItems } from "../../../sync/dependencies";
+import { getSeparateUploads } from "../../../sync/syncStatus";
 import { waitUntil } from "../../support/waitUntil";
 import { performAction } from "./actions";
 import { FAULTS } from "./faults";
@@ -8,6 +9,7 @@ import {
   checkConvergence,
   checkNoEditLost,
   checkOrderRecords,
+  checkPhotoFiles,
   checkStep,
   readServerState,
 } from "./invariants";
@@ -19,6 +21,7 @@ const ACTION_WEIGHTS = {
   editInspection: 4,
   editSample: 5,
   addSample: 3,
+  addPhoto: 2,
   deleteSample: 1,
   deleteInspection: 1,
   submitOrder: 5,
@@ -40,6 +43,9 @@ const FAULT_WEIGHTS = {
   fullDisk: 1,
 };
 
+// The method of the client that starts a step's sync.
+const TRIGGER_WEIGHTS = { enterForeground: 7, syncNow: 1 };
+
 function buildWeightedArbitrary(weightsByValue) {
   const options = Object.entries(weightsByValue).map(([value, weight]) => ({
     arbitrary: fc.constant(value),
@@ -52,6 +58,7 @@ const stepArbitrary = fc.record(
   {
     action: buildWeightedArbitrary(ACTION_WEIGHTS),
     fault: buildWeightedArbitrary(FAULT_WEIGHTS),
+    trigger: buildWeightedArbitrary(TRIGGER_WEIGHTS),
     deviceChoice: fc.nat(5),
     choice: fc.nat(9),
   },
@@ -73,7 +80,8 @@ function chooseClient({ clients }, { action, deviceChoice }) {
 async function runStep(model, step) {
   const client = chooseClient(model, step);
   const runAction = () => performAction(model, client, step);
-  await FAULTS[step.fault]({ client, choice: step.choice, runAction });
+  const runSync = client[step.trigger];
+  await FAULTS[step.fault]({ client, choice: step.choice, runAction, runSync });
   client.clearInterceptors();
   await checkStep(model);
 }
@@ -83,6 +91,7 @@ function drainOutbox(client) {
   return waitUntil(async () => {
     await client.reconnect();
     expect(getReadyItems(client.getUnsentWork().items)).toEqual([]);
+    expect(getSeparateUploads(client.getUnsentWork())).toEqual([]);
     expect(client.getStatus().pullErrorMessage).toBeNull();
   });
 }
@@ -125,6 +134,7 @@ export async function runSchedule(participants, steps) {
       server = await waitForConvergence(model);
     }
     checkNoEditLost(model, server);
+    await checkPhotoFiles(model, server);
   } finally {
     await Promise.all(model.clients.map((client) => client.close()));
   }

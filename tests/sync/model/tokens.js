@@ -1,6 +1,6 @@
-/** Returns the edit tokens in `row`: an inspection's findings, or a sample's notes. */
+/** Returns the edit tokens in `row`: its findings, notes or caption. */
 export function readTokens(row) {
-  const text = row?.answers?.findings ?? row?.notes ?? "";
+  const text = row?.answers?.findings ?? row?.notes ?? row?.caption ?? "";
   return text.split(" ").filter(Boolean);
 }
 
