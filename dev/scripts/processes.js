@@ -29,7 +29,7 @@ export function runCommand(command, commandArguments, options) {
   return waitForExit(startProcess(command, commandArguments, options));
 }
 
-async function stopProcess(child) {
+export async function stopProcess(child) {
   child.kill("SIGINT");
   await once(child, "exit");
 }
