@@ -5,10 +5,14 @@ import { FONTS, getColor, useTheme } from "../../styles/theme";
 const NO_BREAK_SPACE = "\u00A0";
 // A space before a separator dot, or between a number and "AM", "PM" or a unit such as "f/cc".
 const UNBREAKABLE_SPACE_PATTERN = / (?=· )|(?<=\d) (?=[AP]M\b|\S+\/)/g;
+// A space between a state and its ZIP code, or before the number of a suite or unit.
+const ADDRESS_SPACE_PATTERN = /(?<=\b[A-Z]{2}) (?=\d{5}\b)|(?<=Suite|Unit) (?=\d)/g;
 
-/** Keeps a wrapped line from starting with a separator, or with the suffix of a number. */
+/** Keeps a wrapped line from starting with a separator, a number's suffix or an address number. */
 function insertNoBreakSpaces(text) {
-  return text.replace(UNBREAKABLE_SPACE_PATTERN, NO_BREAK_SPACE);
+  return text
+    .replace(UNBREAKABLE_SPACE_PATTERN, NO_BREAK_SPACE)
+    .replace(ADDRESS_SPACE_PATTERN, NO_BREAK_SPACE);
 }
 
 /**

@@ -7,6 +7,8 @@ test.each([
   ["Today, 3:05 PM", ["Today,", "3:05 PM"]],
   ["Limit 0.01 f/cc", ["Limit", "0.01 f/cc"]],
   ["418 Linden Avenue", ["418", "Linden", "Avenue"]],
+  ["Kearny, NJ 07032", ["Kearny,", "NJ 07032"]],
+  ["Meridian Plaza, Suite 210", ["Meridian", "Plaza,", "Suite 210"]],
 ])("%j can wrap only between %j", (text, expectedSegments) => {
   render(<AppText>{text}</AppText>);
 
