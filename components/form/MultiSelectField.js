@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 import OptionButton from "../ui/OptionButton";
 import FieldFrame from "./FieldFrame";
 
+const CELL_PADDING = 3;
+
 /** `value` is an array of option values or null. `onChange` receives them in the options' order. */
 function MultiSelectField({ options, value, onChange, ...frameProps }) {
   const selectedValues = value ?? [];
@@ -19,15 +21,16 @@ function MultiSelectField({ options, value, onChange, ...frameProps }) {
     <FieldFrame {...frameProps}>
       <View role="group" aria-label={frameProps.label} style={styles.options}>
         {options.map((option) => (
-          <OptionButton
-            key={option.value}
-            role="checkbox"
-            label={option.label}
-            isSelected={selectedValues.includes(option.value)}
-            hasError={Boolean(frameProps.error)}
-            style={styles.option}
-            onPress={() => toggleOption(option.value)}
-          />
+          <View key={option.value} style={styles.cell}>
+            <OptionButton
+              role="checkbox"
+              label={option.label}
+              isSelected={selectedValues.includes(option.value)}
+              hasError={Boolean(frameProps.error)}
+              style={styles.option}
+              onPress={() => toggleOption(option.value)}
+            />
+          </View>
         ))}
       </View>
     </FieldFrame>
@@ -37,7 +40,8 @@ function MultiSelectField({ options, value, onChange, ...frameProps }) {
 export default memo(MultiSelectField);
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  options: { flexDirection: "row", flexWrap: "wrap", margin: -CELL_PADDING },
   // Two columns, except that a longer label takes a whole row.
-  option: { flexGrow: 1, minWidth: "48.8%", justifyContent: "flex-start" },
+  cell: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: CELL_PADDING },
+  option: { justifyContent: "flex-start" },
 });
