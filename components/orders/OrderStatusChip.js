@@ -11,11 +11,17 @@ const STATUS_TONES = {
   cancelled: "neutral",
 };
 
-export default function OrderStatusChip({ order }) {
+export default function OrderStatusChip({ order, isOutlined }) {
   const { isRejected } = useOrderCommand(order);
 
   if (isRejected) {
-    return <Chip label="Rejected" tone="danger" />;
+    return <Chip label="Rejected" tone="danger" isOutlined={isOutlined} />;
   }
-  return <Chip label={ORDER_STATUS_LABELS[order.status]} tone={STATUS_TONES[order.status]} />;
+  return (
+    <Chip
+      label={ORDER_STATUS_LABELS[order.status]}
+      tone={STATUS_TONES[order.status]}
+      isOutlined={isOutlined}
+    />
+  );
 }

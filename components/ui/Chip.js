@@ -1,15 +1,28 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
+import { getOutlinedFill, RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** A status pill. With `onPress` it is a button with a full-size touch target. */
-export default function Chip({ label, tone = "neutral", icon, onPress, ...touchableProps }) {
+/**
+ * A status pill. With `onPress` it is a button with a full-size touch target. Pass `isOutlined`
+ * when it is directly on a screen's background.
+ */
+export default function Chip({
+  label,
+  tone = "neutral",
+  icon,
+  isOutlined = false,
+  onPress,
+  ...touchableProps
+}) {
   const { tones } = useTheme();
+  const fillStyle = isOutlined
+    ? getOutlinedFill(tones[tone])
+    : { backgroundColor: tones[tone].fill };
   const pill = (
-    <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.pill, fillStyle]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       {Boolean(label) && (
         <AppText

@@ -68,7 +68,7 @@ function OrderDetail({ order, isOwner }) {
   const isNarrowLayout = useIsNarrowLayout();
   const { isRejected } = useOrderCommand(order);
 
-  const statusChip = <OrderStatusChip order={order} />;
+  const statusChip = <OrderStatusChip order={order} isOutlined={isNarrowLayout} />;
   const labelButton = isOrderActive(order) && !order.receivedAt && (
     <Button
       title="Shipping label"
