@@ -8,7 +8,7 @@ export default function MissingTemplateState({ version }) {
       icon="cloud-download-outline"
       tone="neutral"
       title="This form hasn't downloaded"
-      message={`The inspection uses version ${version}, which arrives with the next sync. Its answers are safe.`}
+      message={`The answers are safe. Version ${version} of the form arrives with the next sync.`}
       actionTitle="Sync now"
       onAction={syncNow}
     />

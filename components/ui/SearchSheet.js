@@ -118,7 +118,12 @@ export default function SearchSheet({
       isScrollable={!isSearchable}
       footer={
         createTitle && (
-          <Button title={createTitle} icon="add" variant="secondary" onPress={handleCreate} />
+          <Button
+            title={createTitle}
+            icon="add"
+            variant={options.length === 0 ? "primary" : "secondary"}
+            onPress={handleCreate}
+          />
         )
       }
     >

@@ -22,7 +22,7 @@ export default function InspectionsScreen({ navigation }) {
     <NoRecordsState
       icon="clipboard-outline"
       title="No inspections yet"
-      message="Start one at a site. It works with or without signal."
+      message="Start your first one at a site. It works with or without signal."
     />
   );
 
