@@ -12,6 +12,7 @@ function createEmail() {
 async function captureSignIn({
   demo,
   captureScreen,
+  disableToastTimeout,
   pressButton,
   typeText,
   waitForText,
@@ -39,9 +40,10 @@ async function captureSignIn({
   await pressButton("Back");
   await setOnline(false);
   await typeText("Password", PASSWORD);
+  await disableToastTimeout();
   await pressButton("Sign in");
   await waitForText("Can't reach the server, try again");
-  await captureScreen("sign-in-offline");
+  await captureScreen("sign-in-offline", { hasToast: true });
 }
 
 async function captureNewOrganization(phone) {
@@ -85,7 +87,6 @@ async function captureMembers(phone) {
   await captureScreen("invite-code");
   await navigateTo("Members");
   await waitForText("Open invites");
-  await phone.scrollToText("Open invites");
   await captureScreen("members");
   await navigateTo("MemberEditor", { memberId: demo.users.inspector.uid });
   await captureScreen("member-editor");
