@@ -11,7 +11,7 @@ function describeIncompleteFile({ missingFileCount }) {
   return {
     title: `${formatCount(missingFileCount, "file isn't", "files aren't")} on this phone`,
     message:
-      "Photos, signatures and lab reports from other devices need a connection. If you continue, each missing one is marked as missing.",
+      "Photos, signatures and lab reports from other devices need a connection. If you continue, they are marked as missing.",
     confirmTitle: "Continue",
   };
 }

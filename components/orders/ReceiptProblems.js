@@ -3,13 +3,14 @@ import { getShortSampleCode } from "../../domain/samples/codes";
 import { formatCount } from "../../utils/format";
 import Banner from "../ui/Banner";
 
-/** Returns lines such as "Damaged: 02, 07". */
+/** Returns lines such as "Damaged: samples 02, 07". */
 function describeProblems({ sampleLines, sampleConditions, inspectionNumber }) {
   return Object.entries(SAMPLE_CONDITION_LABELS).flatMap(([condition, label]) => {
     const codes = sampleLines
       .filter((line) => sampleConditions[line.sampleId] === condition)
       .map((line) => getShortSampleCode(line.sampleCode, inspectionNumber));
-    return codes.length > 0 ? [`${label}: ${codes.join(", ")}`] : [];
+    const noun = codes.length === 1 ? "sample" : "samples";
+    return codes.length > 0 ? [`${label}: ${noun} ${codes.join(", ")}`] : [];
   });
 }
 

@@ -152,7 +152,7 @@ describe("a submitted order", () => {
       sampleConditions: { [job.samples[1].id]: "damaged" },
     });
 
-    expect(await screen.findByText("Damaged: 02")).toBeOnTheScreen();
+    expect(await screen.findByText("Damaged: sample 02")).toBeOnTheScreen();
     expect(await screen.findByText("Priya Nair · Bag torn")).toBeOnTheScreen();
   });
 
