@@ -18,11 +18,11 @@ function StatusLine({ icon, color, text }) {
   );
 }
 
-function RetryButton({ text, onPress }) {
+function RetryButton({ failureText, onPress }) {
   const { tones } = useTheme();
   return (
     <Touchable onPress={onPress} style={[styles.retry, { backgroundColor: tones.danger.fill }]}>
-      <StatusLine icon="refresh" color="danger" text={text} />
+      <StatusLine icon="refresh" color="danger" text={`${failureText} –\ntap to retry`} />
     </Touchable>
   );
 }
@@ -30,7 +30,7 @@ function RetryButton({ text, onPress }) {
 function UploadStatus({ photo }) {
   const { uploadState, retryUpload } = useUpload(photo.remoteKey);
   if (uploadState === "failed") {
-    return <RetryButton text="Upload failed – tap to retry" onPress={retryUpload} />;
+    return <RetryButton failureText="Upload failed" onPress={retryUpload} />;
   }
   if (uploadState === "pending") {
     return <StatusLine icon="cloud-upload-outline" color="warning" text="Upload pending" />;
@@ -41,7 +41,7 @@ function UploadStatus({ photo }) {
 function CaptureStatus({ capture }) {
   const { retryCapture } = useCaptureQueue();
   if (capture.isFailed) {
-    return <RetryButton text="Stamp failed – tap to retry" onPress={() => retryCapture(capture)} />;
+    return <RetryButton failureText="Stamp failed" onPress={() => retryCapture(capture)} />;
   }
   return <StatusLine icon="hourglass-outline" color="mutedText" text="Stamping" />;
 }
