@@ -64,7 +64,7 @@ export const scenes = [
     name: "states",
     role: "inspector",
     async run(phone) {
-      const { page, captureScreen, pressButton, setOnline, setPermission } = phone;
+      const { page, captureScreen, pressButton, setPermission } = phone;
       await openPhotosTab(phone, "indoorAir");
       await captureScreen("empty");
       await setPermission("camera", "denied");
@@ -85,7 +85,13 @@ export const scenes = [
       await phone.navigateTo("Sync");
       await phone.waitForText(/^This photo couldn't be stamped, so/);
       await captureScreen("stamp-failed-in-sync");
-
+    },
+  },
+  {
+    name: "offline",
+    role: "inspector",
+    async run(phone) {
+      const { captureScreen, pressButton, setOnline } = phone;
       await setOnline(false);
       await openPhotosTab(phone, "leadRiskAssessment");
       await captureScreen("colleague-offline");
