@@ -27,7 +27,7 @@ export default function SetupChecklist() {
         <ChecklistRow
           icon="flask-outline"
           title="Add a lab"
-          subtitle="Where you send your samples"
+          subtitle="Where you send samples"
           routeName="LabEditor"
           isDone={progress.hasLab}
         />

@@ -81,9 +81,7 @@ export default function AdminScreen({ navigation }) {
         <ListRow
           icon="flask-outline"
           title="Labs"
-          subtitle={
-            labs.length > 0 ? formatCount(labs.length, "lab") : "Where you send your samples"
-          }
+          subtitle={labs.length > 0 ? formatCount(labs.length, "lab") : "Where you send samples"}
           onPress={() => navigation.navigate("Labs")}
         />
         <ListRow

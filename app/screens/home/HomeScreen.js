@@ -19,7 +19,7 @@ function HomeContent() {
     return (
       <NoRecordsState
         icon="clipboard-outline"
-        title="Get ready for your first job"
+        title={"Get ready for your\u00A0first\u00A0job"}
         message="Your inspections and lab orders will appear here."
       >
         <SetupChecklist />
