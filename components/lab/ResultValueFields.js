@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   column: { gap: SPACING.xs },
   textColumn: { flexGrow: 1, flexBasis: 80 },
   flagColumn: { alignItems: "center" },
-  unitInput: { paddingRight: 0 },
+  // Leaves room for "spores/m³" on a narrow screen.
+  unitInput: { paddingLeft: SPACING.sm, paddingRight: 0 },
 });

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { describeNotification, describeProblemSamples } from "../../domain/notifications";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { createThemedStyles, RADIUS } from "../../styles/theme";
 import { formatRelativeDateTime, joinParts } from "../../utils/format";
 import AppText from "../ui/AppText";
@@ -17,13 +18,16 @@ const PROBLEM_TILE = { icon: "alert-circle-outline", tone: "warning" };
 
 export default function NotificationRow({ notification, now, onPress }) {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
   const { status, projectName, orderNumber, note, at, readAt } = notification;
   const problemText = describeProblemSamples(notification);
   const tile = problemText ? PROBLEM_TILE : TILES_BY_STATUS.get(status);
-  // No-break spaces make the time wrap as a whole on a narrow screen.
+  // No-break spaces make the time wrap as a whole.
   const timeText = formatRelativeDateTime(at, now).replace(/ /g, "\u00A0");
   const { title } = describeNotification(notification);
-  const caption = joinParts([orderNumber, timeText]);
+  const caption = isNarrowLayout
+    ? `${orderNumber}\n${timeText}`
+    : joinParts([orderNumber, timeText]);
   const label = joinParts([!readAt && "Unread", title, projectName, problemText, note, caption]);
 
   return (
