@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { DISPOSITION_LABELS } from "../../domain/results/findings";
 import { formatFindingName } from "../../domain/results/formatFinding";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { SPACING } from "../../styles/theme";
 import AppText from "../ui/AppText";
 import FindingList from "./FindingList";
@@ -9,9 +10,10 @@ import FindingValue from "./FindingValue";
 
 /**
  * One sample's `result`, which may be null. A single value sits beside `title`, and `chip` beside
- * `subtitle`; layers and taxa are listed below. Falsy `notes` are skipped.
+ * `subtitle` or, on a narrow screen, below it. Layers and taxa follow. Falsy `notes` are skipped.
  */
 export default function ResultRow({ title, subtitle, result, chip, notes = [] }) {
+  const isNarrowLayout = useIsNarrowLayout();
   const findings = result?.findings ?? [];
   const isSingleValue = findings.length === 1 && formatFindingName(findings[0]) === "";
   const isUnanalyzed = result !== null && result.disposition !== "analyzed";
@@ -31,7 +33,11 @@ export default function ResultRow({ title, subtitle, result, chip, notes = [] })
           )}
         </View>
         <View style={[styles.row, styles.secondRow]}>
-          <AppText variant="detail" color="mutedText" style={styles.text}>
+          <AppText
+            variant="detail"
+            color="mutedText"
+            style={isNarrowLayout ? styles.fullWidthText : styles.text}
+          >
             {subtitle}
           </AppText>
           {chip}
@@ -61,4 +67,5 @@ const styles = StyleSheet.create({
   },
   secondRow: { marginTop: 2 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  fullWidthText: { width: "100%" },
 });
