@@ -6,7 +6,6 @@ import { useTemplate } from "../../hooks/useTemplates";
 import { createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
 import { formatCount } from "../../utils/format";
 import AppText from "../ui/AppText";
-import DetailRow from "../ui/DetailRow";
 import { findRowDifferences } from "./rowDifferences";
 
 const MAX_DIFFERENCE_COUNT = 6;
@@ -16,6 +15,20 @@ function useCurrentRow({ table, rowId, inspectionId }) {
   const { row } = useRow(table, isChild ? null : rowId);
   const { rows: siblings } = useChildRows(table, isChild ? inspectionId : null);
   return row ?? siblings.find((sibling) => sibling.id === rowId);
+}
+
+function VersionRow({ label, value }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.version}>
+      <AppText variant="detail" color="mutedText" style={styles.versionLabel}>
+        {label}
+      </AppText>
+      <AppText variant="detail" weight="medium" style={styles.versionValue}>
+        {value ?? "Empty"}
+      </AppText>
+    </View>
+  );
 }
 
 /** Lists the fields in which the losing version of `conflict` differs from the current row. */
@@ -37,8 +50,8 @@ export default function VersionComparison({ conflict }) {
       {differences.slice(0, MAX_DIFFERENCE_COUNT).map(({ label, currentText, replacedText }) => (
         <View key={label}>
           <AppText variant="label">{label}</AppText>
-          <DetailRow label="Current" value={currentText ?? "Empty"} />
-          <DetailRow label="Replaced" value={replacedText ?? "Empty"} />
+          <VersionRow label="Current" value={currentText} />
+          <VersionRow label="Replaced" value={replacedText} />
         </View>
       ))}
       {hiddenCount > 0 && (
@@ -57,4 +70,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
   },
+  version: { flexDirection: "row", gap: SPACING.sm },
+  versionLabel: { minWidth: 68 },
+  versionValue: { flex: 1, minWidth: 0 },
 }));
