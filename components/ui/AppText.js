@@ -7,12 +7,15 @@ const NO_BREAK_SPACE = "\u00A0";
 const UNBREAKABLE_SPACE_PATTERN = / (?=· )|(?<=\d) (?=[AP]M\b|\S+\/)/g;
 // A space between a state and its ZIP code, or before the number of a suite or unit.
 const ADDRESS_SPACE_PATTERN = /(?<=\b[A-Z]{2}) (?=\d{5}\b)|(?<=Suite|Unit) (?=\d)/g;
+// The spaces in a citation such as "40 CFR 61.141".
+const CITATION_SPACE_PATTERN = /(?<=\d) (?=CFR )|(?<=CFR) (?=\d)/g;
 
-/** Keeps a wrapped line from starting with a separator, a number's suffix or an address number. */
+/** Prevents a line break at each space that one of the patterns above matches. */
 function insertNoBreakSpaces(text) {
   return text
     .replace(UNBREAKABLE_SPACE_PATTERN, NO_BREAK_SPACE)
-    .replace(ADDRESS_SPACE_PATTERN, NO_BREAK_SPACE);
+    .replace(ADDRESS_SPACE_PATTERN, NO_BREAK_SPACE)
+    .replace(CITATION_SPACE_PATTERN, NO_BREAK_SPACE);
 }
 
 /**

@@ -9,6 +9,7 @@ test.each([
   ["418 Linden Avenue", ["418", "Linden", "Avenue"]],
   ["Kearny, NJ 07032", ["Kearny,", "NJ 07032"]],
   ["Meridian Plaza, Suite 210", ["Meridian", "Plaza,", "Suite 210"]],
+  ["May be required (40 CFR 61.141)", ["May", "be", "required", "(40 CFR 61.141)"]],
 ])("%j can wrap only between %j", (text, expectedSegments) => {
   render(<AppText>{text}</AppText>);
 
