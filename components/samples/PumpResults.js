@@ -14,6 +14,7 @@ function ElapsedTimeRow({ startAt, isSaved }) {
   const now = useNow(1000);
   return (
     <CalculatedRow
+      icon="timer-outline"
       label="Pump running"
       inputs={!isSaved && "Not saved yet"}
       value={formatElapsedTime(startAt, now)}

@@ -5,11 +5,17 @@ import AppText from "./AppText";
 import Icon from "./Icon";
 
 /** A calculated `value`, already formatted with its unit. `inputs` describes what it came from. */
-export default function CalculatedRow({ label, inputs, value, tone = "info" }) {
+export default function CalculatedRow({
+  label,
+  inputs,
+  value,
+  tone = "info",
+  icon = "calculator-outline",
+}) {
   const { tones } = useTheme();
   return (
     <View accessible style={[styles.row, { backgroundColor: tones[tone].fill }]}>
-      <Icon name="calculator-outline" size={20} color={tone} />
+      <Icon name={icon} size={20} color={tone} />
       <View style={styles.text}>
         <AppText variant="detail" weight="medium" color={tone}>
           {label}
