@@ -29,7 +29,7 @@ export default function UnsentActionBanner({ order }) {
   return (
     <Banner
       tone="danger"
-      title="Your last change wasn't accepted"
+      title="Change not accepted"
       message={message}
       actionTitle="Open Sync"
       onAction={() => navigation.navigate("SyncDetail")}

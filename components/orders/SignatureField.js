@@ -11,7 +11,7 @@ function describeSignature(signature, isOutdated, now) {
     return { tone: "success", title: "Signed", subtitle, actionTitle: "Redo" };
   }
   if (isOutdated) {
-    const subtitle = "The order changed after you signed";
+    const subtitle = "The order has changed";
     return { tone: "warning", title: "Signature", subtitle, actionTitle: "Sign again" };
   }
   return {

@@ -21,7 +21,7 @@ import { navigateTo, renderApp, restartApp } from "../support/renderApp";
 import { setOnline } from "../support/userFlows";
 
 const SUBMITTED_TEXT = "The lab has this order and is waiting for the samples.";
-const OUTDATED_TEXT = "The order changed after you signed";
+const OUTDATED_TEXT = "The order has changed";
 const SIGNATURE_ERROR = "Sign to relinquish the samples";
 
 function openBuilder(job, user = job.inspector) {

@@ -58,7 +58,7 @@ async function capturePumps(phone) {
   await openSample(phone, "moldDraft", 0);
   await phone.typeText("Post-calibration flow", "13.9");
   await phone.scrollToText("Pump");
-  await phone.captureScreen("editor-drift");
+  await phone.captureScreen("editor-drift", { visibleText: "Flow drift" });
   await phone.pressButton("Delete sample");
   await phone.captureScreen("editor-delete");
 }

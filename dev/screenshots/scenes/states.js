@@ -56,8 +56,7 @@ async function captureLoadFailures(phone) {
     services.callFunction = () => Promise.reject(new Error("Injected function failure"));
   });
   await phone.navigateTo("Members");
-  await phone.scrollToText("Retry");
-  await phone.captureScreen("invites-failed");
+  await phone.captureScreen("invites-failed", { visibleText: "Retry" });
 
   const fileFault = { serviceName: "files", errorMessage: "Injected file failure" };
   await breakService(page, { ...fileFault, methodName: "listFiles" });
@@ -104,9 +103,9 @@ async function captureOrderChanges(phone) {
   await phone.drawSignature();
   await phone.pressButton("Done");
   await phone.pressByRole("checkbox", /Boiler room/);
-  await phone.waitForText("The order changed after you signed");
+  await phone.waitForText("The order has changed");
   await phone.scrollToText("Turnaround");
-  await phone.captureScreen("signature-outdated");
+  await phone.captureScreen("signature-outdated", { visibleText: "Sign again" });
 }
 
 async function captureCancellation(phone) {
