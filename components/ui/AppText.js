@@ -1,22 +1,7 @@
 import { StyleSheet, Text } from "react-native";
 
 import { FONTS, getColor, useTheme } from "../../styles/theme";
-
-const NO_BREAK_SPACE = "\u00A0";
-// A space before a separator dot, or between a number and "AM", "PM" or a unit such as "f/cc".
-const UNBREAKABLE_SPACE_PATTERN = / (?=· )|(?<=\d) (?=[AP]M\b|\S+\/)/g;
-// A space between a state and its ZIP code, or before the number of a suite or unit.
-const ADDRESS_SPACE_PATTERN = /(?<=\b[A-Z]{2}) (?=\d{5}\b)|(?<=Suite|Unit) (?=\d)/g;
-// The spaces in a citation such as "40 CFR 61.141".
-const CITATION_SPACE_PATTERN = /(?<=\d) (?=CFR )|(?<=CFR) (?=\d)/g;
-
-/** Prevents a line break at each space that one of the patterns above matches. */
-function insertNoBreakSpaces(text) {
-  return text
-    .replace(UNBREAKABLE_SPACE_PATTERN, NO_BREAK_SPACE)
-    .replace(ADDRESS_SPACE_PATTERN, NO_BREAK_SPACE)
-    .replace(CITATION_SPACE_PATTERN, NO_BREAK_SPACE);
-}
+import { insertNoBreakSpaces } from "../../utils/lineBreaks";
 
 /**
  * `color` is a key of the theme's colors ("mutedText") or a tone ("danger").
@@ -33,6 +18,8 @@ export default function AppText({
   ...textProps
 }) {
   const theme = useTheme();
+  // Selectable text is left unchanged, so that a copy equals what the user typed.
+  const isAdjustable = typeof children === "string" && !textProps.selectable;
   return (
     <Text
       {...textProps}
@@ -45,7 +32,7 @@ export default function AppText({
         style,
       ]}
     >
-      {typeof children === "string" ? insertNoBreakSpaces(children) : children}
+      {isAdjustable ? insertNoBreakSpaces(children) : children}
     </Text>
   );
 }
