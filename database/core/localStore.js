@@ -15,6 +15,7 @@ import { createRowCache } from "./rowCache";
 import { createRowEditor } from "./rowEditor";
 import { createRowLoader } from "./rowLoader";
 import { createRowStore } from "./rowStore";
+import { removeServerRows } from "./serverRowRemoval";
 import { createSyncJournal } from "./syncJournal";
 import { createUnsentWork } from "./unsentWork";
 import { openValueStore } from "./valueStore";
@@ -116,20 +117,13 @@ export async function openLocalStore({ services, member }) {
   const unsentWork = createUnsentWork({ ...state, mediaFiles });
   const dependencies = { ...state, ...rows, ...createEditQueue(), mediaFiles, unsentWork };
 
-  async function removeServerRows() {
-    // Only its row identifies a file as uploaded, so the files are removed first.
-    await mediaFiles.removeUploadedFiles();
-    await rows.rowStore.removeAllRows();
-    rows.cache.clearServerRows();
-  }
-
   return {
     database: createDatabase(dependencies),
     journal: createSyncJournal(dependencies),
     pullState: state.pullState,
     installation: state.installation,
     mediaFiles,
-    removeServerRows,
+    removeServerRows: () => removeServerRows(dependencies),
     /** Finishes the edits that are already queued, and rejects later writes. */
     close: () => dependencies.enqueueEdit(state.values.close),
   };
