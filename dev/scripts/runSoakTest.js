@@ -11,8 +11,8 @@ import { runCommand, runScript, stopProcess } from "./processes";
 
 const MAX_SEED = 1_000_000_000;
 const SCHEDULES_PER_BATCH = 50;
-// The Firestore emulator has no indexes, so it slows down as it fills.
-const BATCHES_PER_EMULATOR = 8;
+// The Firestore emulator slows down with the number of requests that it has served.
+const BATCHES_PER_EMULATOR = 4;
 const CONCURRENT_BATCH_COUNT = Math.min(availableParallelism(), 4);
 
 function parseOptions() {
