@@ -37,8 +37,8 @@ function updateRows(firestore, targets, planWrites) {
 
 // React Native gives the SDK no online event, so it would otherwise wait out its own backoff.
 async function resetConnection(firestore) {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
+  // The SDK runs calls in order. Enqueuing both at once keeps a read from failing between them.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }
 
 /** Runs the queries of sync/pullQueries.js, and the push transaction, against `firestore`. */

@@ -156,6 +156,16 @@ test("an unreachable server shows as offline, and recovers without a network eve
   expect(await readRow("sites", site.id)).toMatchObject({ name: site.name });
 });
 
+test("syncNow succeeds while a reconnection is resetting the Firestore connection", async () => {
+  const phone = await startSyncClient(inspector);
+  phone.setOnline(false);
+  phone.setOnline(true);
+
+  const { error } = await phone.syncNow();
+
+  expect(error).toBeNull();
+});
+
 test("a malformed row is skipped and reported, and the rest are stored", async () => {
   const [site] = await writeSitesOfAges([0]);
   await writeRows("sites", [{ id: randomUUID(), orgId, name: { first: "Canal" } }]);
