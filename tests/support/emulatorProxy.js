@@ -7,6 +7,9 @@ import { forwardListenRequests } from "./listenTargets";
 
 const GRPC_HEADERS = { ":status": 200, "content-type": "application/grpc" };
 const UNAVAILABLE_TRAILERS = { "grpc-status": 14, "grpc-message": "The test device is offline" };
+// The emulator can omit a commit from a target that is starting, and sends it when the SDK resumes
+// the call. This timeout is shorter than any test's wait for a row.
+const LISTEN_IDLE_TIMEOUT_MS = 10_000;
 
 /** Forwards one TCP connection to `port`, and returns a function that interrupts it. */
 function forwardConnection(socket, port) {
@@ -65,6 +68,7 @@ function forwardGrpcCall(stream, headers, session) {
   stream.respond(GRPC_HEADERS, { waitForTrailers: true });
   if (isListenCall) {
     stream.on("end", interruptCall);
+    stream.setTimeout(LISTEN_IDLE_TIMEOUT_MS, interruptCall);
   }
   responses.pipe(stream);
   return interruptCall;

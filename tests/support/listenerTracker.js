@@ -30,11 +30,7 @@ export function trackListeners(remoteDatabase) {
   };
 }
 
-/**
- * Asserts that `device` has a running listener for every pull query of `member`. The emulator can
- * omit a commit that is concurrent with the start of a listener, so a test waits for this before it
- * writes a row that the device must receive.
- */
+/** Asserts that `device` has a running listener for every pull query of `member`. */
 export function expectListenersRunning(device, member) {
   const listenerCount = device.services.remoteDatabase.getRunningListenerCount();
   expect(listenerCount).toBe(getPullQueries(member).length);
