@@ -54,14 +54,20 @@ function isNotable({ outcome, isReportable, result }) {
   return outcome === "exceeds" || outcome === "indeterminate" || isReportable || isUnanalyzed;
 }
 
+/** Appends the surface to the title, unless the title already ends with it. */
+function formatSampleSubject(sample) {
+  const title = getSampleTitle(sample);
+  const surface = sample.surfaceType !== "other" && SURFACE_TYPE_LABELS[sample.surfaceType];
+  if (!surface || title.toLowerCase().endsWith(surface.toLowerCase())) {
+    return title;
+  }
+  return `${title}, ${lowerFirst(surface)}`;
+}
+
 function describeSampleHighlight({ sample, interpretation }) {
   const { result, limit, outcome, outcomeLabel, note } = interpretation;
-  const surface = sample.surfaceType !== "other" && SURFACE_TYPE_LABELS[sample.surfaceType];
-  const subject = [getSampleTitle(sample), surface && lowerFirst(surface)]
-    .filter(Boolean)
-    .join(", ");
   const sentences = [
-    `${subject} (${sample.sampleCode}): ${formatResultLines(result).join("; ")}.`,
+    `${formatSampleSubject(sample)} (${sample.sampleCode}): ${formatResultLines(result).join("; ")}.`,
     outcome !== "not_applicable" && `${limit.text}: ${lowerFirst(outcomeLabel)}.`,
     note,
   ];

@@ -6,6 +6,7 @@ import {
   buildMoldRecord,
   buildPcmRecord,
 } from "../support/inspectionRecords";
+import { FLOOR_WIPE } from "../support/resultFixtures";
 
 const XRF_READINGS = [{ leadLoading: 0.9 }, { leadLoading: 1 }, { leadLoading: 4.2 }];
 
@@ -20,6 +21,12 @@ test.each([
   "Room 104, floor (270108-A301-04): <10 µg/ft². Action level 5 µg/ft²: indeterminate.",
 ])("a lead clearance lists %j", (expectedText) => {
   expect(getSummaryText(buildLeadRecord())).toContain(expectedText);
+});
+
+test("a location that ends with its surface does not repeat it", () => {
+  const typedResults = [[{ ...FLOOR_WIPE, locationDesc: "Kitchen Floor" }, "12"]];
+
+  expect(getSummaryText(buildLeadRecord({ typedResults }))).toContain("Kitchen Floor (270108");
 });
 
 test.each([
