@@ -10,7 +10,7 @@ function buildAnalysisOptions(items) {
     return {
       value: analysis.code,
       label: analysis.name,
-      description: joinParts([analysis.code, items.length > 1 && matchText]),
+      description: joinParts([`Code ${analysis.code}`, items.length > 1 && matchText]),
     };
   });
 }

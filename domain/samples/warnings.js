@@ -1,7 +1,7 @@
 import partition from "lodash/partition";
 
 import { formatCount } from "../../utils/format";
-import { formatSamplingProgress, getSamplingProgress } from "../homogeneousAreas";
+import { getSamplingProgress } from "../homogeneousAreas";
 import { PCM_CLEARANCE_FIBERS_PER_CC } from "../results/referenceLimits";
 import { formatCodeList } from "./codes";
 import {
@@ -85,7 +85,8 @@ function checkAreaMinimums({ homogeneousAreas, inspectionSamples }) {
   }
   const codeList = formatCodeList(incompleteAreas.map(({ area }) => area.code));
   if (incompleteAreas.length === 1) {
-    return `${codeList} has only ${formatSamplingProgress(incompleteAreas[0])}.`;
+    const [{ sampleCount, minimumCount }] = incompleteAreas;
+    return `${codeList} needs ${formatCount(minimumCount, "sample")} and has ${sampleCount}.`;
   }
   return `${formatCount(incompleteAreas.length, "area")} have too few samples: ${codeList}.`;
 }

@@ -20,7 +20,7 @@ const EMPTY_STATES = {
   to_receive: {
     icon: "file-tray-outline",
     title: "Nothing to receive",
-    message: "Orders sent to your lab will appear here.",
+    message: "Orders submitted to your lab will appear here.",
   },
   at_lab: {
     icon: "flask-outline",

@@ -71,10 +71,10 @@ function CsvFileCard({ fileName, error, onPick }) {
 function StarterFileCard({ onShare }) {
   return (
     <Card>
-      <AppText variant="strong">Start from a ready-made file</AppText>
+      <AppText variant="strong">Use the starter file</AppText>
       <AppText variant="detail" color="mutedText">
         {
-          "The starter file lists this order's samples. Fill in Result, add a row for each further layer or taxon, and save it as CSV UTF-8."
+          "It lists this order's samples. Fill in Result, add a row for each further layer or taxon, and save it as CSV UTF-8."
         }
       </AppText>
       <Button

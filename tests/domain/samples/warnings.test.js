@@ -107,7 +107,7 @@ describe("homogeneous areas", () => {
   test("names the one area that has too few samples", () => {
     const messages = getMessages("asbestos", [sample], { homogeneousAreas: [area] });
 
-    expect(messages).toEqual(["HA-01 has only 1 of 3 samples."]);
+    expect(messages).toEqual(["HA-01 needs 3 samples and has 1."]);
   });
 
   test("combines five incomplete areas in one warning", () => {
