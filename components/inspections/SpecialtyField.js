@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { SPECIALTIES, SPECIALTY_LABELS } from "../../domain/specialties";
+import { useIsNarrowLayout } from "../../hooks/useIsNarrowLayout";
 import { SPECIALTY_ICONS } from "../../styles/specialtyIcons";
 import { createThemedStyles, RADIUS, SPACING } from "../../styles/theme";
 import FieldFrame from "../form/FieldFrame";
@@ -10,6 +11,7 @@ import Touchable from "../ui/Touchable";
 
 export default function SpecialtyField({ value, error, onChange }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <FieldFrame label="Specialty" isRequired error={error}>
       <View role="radiogroup" aria-label="Specialty" style={styles.options}>
@@ -20,7 +22,11 @@ export default function SpecialtyField({ value, error, onChange }) {
             aria-label={SPECIALTY_LABELS[specialty]}
             aria-checked={specialty === value}
             onPress={() => onChange(specialty)}
-            style={[styles.option, specialty === value && styles.selected]}
+            style={[
+              styles.option,
+              !isNarrow && styles.equalWidth,
+              specialty === value && styles.selected,
+            ]}
           >
             <IconTile icon={SPECIALTY_ICONS[specialty]} tone={specialty} />
             <AppText variant="label" color={specialty === value ? "info" : "text"} isCentered>
@@ -45,6 +51,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.inputBorder,
     borderRadius: RADIUS.control,
   },
+  equalWidth: { flexBasis: "31%" },
   selected: {
     paddingVertical: SPACING.sm,
     borderWidth: 2,

@@ -49,7 +49,7 @@ export default function PhotoCamera({ inspection, sample, onError }) {
       <View style={styles.controls}>
         {shutter.reviewedCapture ? (
           <ButtonRow>
-            <Button title="Retake" variant="secondary" onPress={shutter.retakePhoto} />
+            <Button title="Retake" variant="onMedia" onPress={shutter.retakePhoto} />
             <Button title="Keep photo" onPress={shutter.keepPhoto} />
           </ButtonRow>
         ) : (

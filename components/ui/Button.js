@@ -23,6 +23,7 @@ const TEXT_COLORS = {
   danger: "danger",
   link: "primary",
   onBrand: "brand",
+  onMedia: "onMedia",
 };
 
 // Shared by all buttons: the second touch of a double tap can land on the next screen's main action.
@@ -105,6 +106,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   danger: { backgroundColor: tones.danger.fill, borderWidth: 1, borderColor: tones.danger.text },
   link: { minHeight: TOUCH_TARGET, paddingHorizontal: 0, gap: SPACING.xs },
   onBrand: { backgroundColor: colors.onBrand },
+  onMedia: { borderWidth: 1, borderColor: colors.inputBorder },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: SPACING.lg },
   pressed: { opacity: 0.6 },
   title: { flexShrink: 1 },

@@ -6,8 +6,8 @@ import { ErrorViewsContext } from "../../context/ErrorViewsContext";
 import { useGuardedAction } from "../../hooks/useGuardedAction";
 import { CONTENT_COLUMN, SPACING } from "../../styles/theme";
 
-// Room for the label and control above an error message.
-const ERROR_SCROLL_MARGIN = 160;
+// The height of the invalid field and the field before it, each with its label.
+const ERROR_SCROLL_MARGIN = 176;
 
 function measureTop(view, ancestorView) {
   return new Promise((resolve) => view.measureLayout(ancestorView, (left, top) => resolve(top)));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SPACING, TOUCH_TARGET, useTheme } from "../../styles/theme";
+import { RADIUS, SPACING, useTheme } from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
 
@@ -24,8 +24,7 @@ export default function Toast({ tone, message }) {
 const styles = StyleSheet.create({
   container: {
     position: "absolute",
-    // Leaves the Back, Close or menu button visible.
-    left: SPACING.xs + TOUCH_TARGET,
+    left: SPACING.sm,
     right: SPACING.sm,
     alignItems: "center",
     pointerEvents: "none",
