@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../../context/ServicesContext";
 import { CAMERA_SCENE_URI } from "./cameraScene";
+import { CASSETTE_SCENE_URI } from "./cassetteScene";
 import { createCanvas, encodeCanvas } from "./images";
 
 const PICTURE_WIDTH = 1800;
@@ -39,7 +40,7 @@ export default function CameraView({ ref, isTorchOn, zoom = 0, onReady, onBarcod
     <View style={[styles.frame, style]}>
       <img
         ref={imageRef}
-        src={CAMERA_SCENE_URI}
+        src={onBarcode ? CASSETTE_SCENE_URI : CAMERA_SCENE_URI}
         alt=""
         onLoad={() => onReady?.()}
         style={{

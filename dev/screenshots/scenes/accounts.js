@@ -55,9 +55,11 @@ async function captureNewOrganization(phone) {
   await captureScreen("join-organization");
   await pressButton("Back");
   await pressText("Create an organization");
+  await typeText("Your name", "Sam Lee");
+  await typeText("Organization name", "Blue Ridge Environmental");
+  await captureScreen("create-organization");
   await typeText("Your name", LONG_NAME);
   await typeText("Organization name", "Blue Ridge Environmental Testing and Industrial Hygiene");
-  await captureScreen("create-organization");
   await pressButton("Create organization");
   await phone.waitUntilSynced();
   await phone.setPermission("notifications", "undetermined");

@@ -162,13 +162,19 @@ async function captureOtherForms(phone) {
   await scrollToText("Building");
   await captureScreen("asbestos");
 
-  const exposure = { concentration1: 150, duration1: 2, concentration2: 75, duration2: 2 };
+  const exposure = {
+    concentration1: 150,
+    duration1: 2,
+    concentration2: 75,
+    duration2: 2,
+    concentrationUnit: "ppm",
+  };
   await openDraft(phone, {
     specialty: "other",
     answers: { assessmentType: "Worker exposure", ...exposure },
   });
-  await scrollToText("Last calibrated");
-  await captureScreen("other-exposure");
+  await scrollToText("Concentration unit");
+  await captureScreen("other-exposure", { visibleText: "8-hour TWA" });
 
   await openDraft(phone, { specialty: "mold", templateVersion: 9 });
   await waitForText("Sync now");

@@ -54,7 +54,7 @@ async function setUpOrganization(admin) {
   await admin.captureScreen("contact-details");
   await admin.pressButton("Save details");
   await admin.waitForText("Details saved");
-  await admin.captureScreen("contact-details-saved");
+  await admin.captureScreen("contact-details-saved", { visibleText: "Add contact details" });
 }
 
 async function createInviteCode(admin, inviteeName, roleLabel) {
@@ -147,7 +147,7 @@ async function orderSamples(inspector) {
   await inspector.drawSignature();
   await inspector.captureScreen("signature");
   await inspector.pressButton("Done");
-  await inspector.captureScreen("order-signed");
+  await inspector.captureScreen("order-signed", { visibleText: "Notes for the lab" });
   await inspector.pressButton("Submit 3 samples");
   await inspector.waitForText(/^Queued/);
   await inspector.pressButton("Print");

@@ -41,7 +41,7 @@ async function captureSigning({
   await captureScreen("signature");
   await pressButton("Done");
   await typeText("Notes for the lab", "Call with results");
-  await captureScreen("builder-signed");
+  await captureScreen("builder-signed", { visibleText: "Notes for the lab" });
 }
 
 async function captureOfflineOrder(phone) {

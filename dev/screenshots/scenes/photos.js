@@ -57,7 +57,7 @@ export const scenes = [
       await captureScreen("upload-failed");
       await navigateTo("SampleEditor", sampleParams);
       await phone.scrollToText("Photos");
-      await captureScreen("sample-photos");
+      await captureScreen("sample-photos", { visibleText: "Delete sample" });
     },
   },
   {

@@ -2,6 +2,7 @@ import { Buffer } from "node:buffer";
 import { randomUUID } from "node:crypto";
 
 import { createFinding } from "../../../domain/results/findings";
+import { getSuggestedUnit } from "../../../domain/results/units";
 import { callAs, readRow } from "../../emulatorAdmin";
 
 const REPORT_FILE = {
@@ -20,15 +21,15 @@ function findFocusedResultInput(page, sampleNumber) {
 }
 
 function postFromAnotherDevice(user, order) {
-  const finding = createFinding({ qualifier: "below_detection_limit", value: 2.5, unit: "µg/ft²" });
+  const finding = { qualifier: "below_detection_limit", value: 2.5 };
   return callAs(user, "postOrderResults", {
     orderId: order.id,
     commandId: randomUUID(),
     expectedRevision: 0,
-    results: order.sampleLines.map(({ sampleId }) => ({
-      sampleId,
+    results: order.sampleLines.map((line) => ({
+      sampleId: line.sampleId,
       disposition: "analyzed",
-      findings: [finding],
+      findings: [createFinding({ ...finding, unit: getSuggestedUnit(line) })],
     })),
   });
 }
@@ -105,7 +106,7 @@ export const scenes = [
       await pressButton("Add Chrysotile");
       await typeText("Result for finding 2", "4");
       await scrollToText("Status");
-      await captureScreen("sample-layers");
+      await captureScreen("sample-layers", { visibleText: "Add layer" });
       await pressButton("Done");
       await captureScreen("entry-layers");
 
@@ -130,7 +131,8 @@ export const scenes = [
         buildTextFile("Run 0108.csv", [
           "Sample ID;Result;Unit",
           ...order.sampleLines.map(
-            (line, index) => `${line.sampleCode};${texts[index] ?? "<2.5"};${line.defaultUnit}`,
+            (line, index) =>
+              `${line.sampleCode};${texts[index] ?? "<2.5"};${getSuggestedUnit(line)}`,
           ),
           ...extraRows,
         ]);

@@ -49,7 +49,7 @@ async function capturePumps(phone) {
   await phone.captureScreen("editor-notifications-denied");
 
   await phone.pressButton("Close");
-  await phone.captureScreen("tab-unsaved");
+  await phone.captureScreen("tab-unsaved", { visibleText: "Ready to order" });
   await phone.pressButton("Continue");
   await phone.captureScreen("editor-restored");
   await phone.pressButton("Save");
@@ -91,7 +91,7 @@ async function captureOtherStates(phone) {
   await phone.typeText("Length", "24 1/8");
   await phone.typeText("Width", "3 1/4");
   await phone.scrollToText("Material");
-  await phone.captureScreen("editor-wipe");
+  await phone.captureScreen("editor-wipe", { visibleText: "Details" });
   await openSample(phone, "asbestosClearance", 0);
   await phone.captureScreen("sample-ordered");
   await openSample(phone, "leadRiskAssessment", 0);
