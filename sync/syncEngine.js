@@ -4,6 +4,7 @@ import { createPuller } from "./pull";
 import { createPusher } from "./push";
 import { summarizeUnsentWork } from "./syncStatus";
 import { createSyncTimers } from "./syncTimers";
+import { createWorker } from "./worker";
 
 const MAX_PULL_DELAY_MS = 1000;
 
@@ -27,6 +28,12 @@ export function startSyncEngine(accountDependencies) {
   };
   const puller = createPuller(dependencies);
   const pusher = createPusher({ ...dependencies, puller });
+  const registrationWorker = createWorker({
+    runPass: () => registration.renewRegistration().then(emit),
+    canRun: connection.canSend,
+    onError: reportUnexpectedError,
+    timers,
+  });
   const syncTimers = createSyncTimers({
     connection,
     timers,
@@ -68,7 +75,7 @@ export function startSyncEngine(accountDependencies) {
       puller.stopStreams();
       return;
     }
-    registration.renewRegistration().then(emit, reportUnexpectedError);
+    registrationWorker.requestPass();
     await Promise.all([pusher.pushOutbox(), startPullAfterRowPush()]);
     if (connection.isListening()) {
       recordSyncTime();
@@ -137,6 +144,7 @@ export function startSyncEngine(accountDependencies) {
     connection.close();
     puller.stopStreams();
     pusher.cancelRetries();
+    registrationWorker.cancelRetry();
     syncTimers.clearTimers();
   }
 

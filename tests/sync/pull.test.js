@@ -5,7 +5,7 @@ import { buildSite } from "../support/factories/sites";
 import { createTestOrganization, readRow, writeRows } from "../support/organization";
 import { addInspection, addPhoto, addSite, hasMediaFile } from "../support/sync/fieldWork";
 import { findStorageKeys } from "../support/sync/offlineStore";
-import { createResponseGate } from "../support/sync/requestFaults";
+import { createResponseGate, dropResponse } from "../support/sync/requestFaults";
 import { createSignedInDevice, startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -223,19 +223,40 @@ test("a deactivation removes uploaded photos from the device and keeps unsent on
   expect(await hasMediaFile(phone, unsentPhoto.remoteKey)).toBe(true);
 });
 
-test("the first download lasts until the device can issue numbers offline", async () => {
-  const gate = createResponseGate();
-  const device = await createSignedInDevice(inspector);
-  device.network.setOnline(false);
-  const phone = await startSyncClient(inspector, { device, shouldDownload: false });
-  phone.interceptNext("registerInstallation", gate.interceptRequest);
-  phone.setOnline(true);
-  await phone.waitUntilListening();
-  expect(phone.getStatus().isFirstDownload).toBe(true);
+describe("a first download that awaits only the installation code", () => {
+  async function startUnregisteredClient(interceptRegistration) {
+    const device = await createSignedInDevice(inspector);
+    device.network.setOnline(false);
+    const phone = await startSyncClient(inspector, { device, shouldDownload: false });
+    phone.interceptNext("registerInstallation", interceptRegistration);
+    phone.setOnline(true);
+    await phone.waitUntilListening();
+    return phone;
+  }
 
-  gate.releaseResponse();
+  test("lasts until the code arrives", async () => {
+    const gate = createResponseGate();
+    const phone = await startUnregisteredClient(gate.interceptRequest);
+    expect(phone.getStatus().isFirstDownload).toBe(true);
 
-  await phone.waitForStatus({ isFirstDownload: false });
+    gate.releaseResponse();
+
+    await phone.waitForStatus({ isFirstDownload: false });
+  });
+
+  test("requests it again with backoff after two lost responses", async () => {
+    const gate = createResponseGate();
+    const phone = await startUnregisteredClient((sendRequest) =>
+      dropResponse(() => gate.interceptRequest(sendRequest)),
+    );
+    phone.interceptNext("registerInstallation", dropResponse);
+    gate.releaseResponse();
+    await waitUntil(() => expect(phone.timers.hasTimer(2000)).toBe(true));
+
+    phone.timers.advanceTime(2000);
+
+    await phone.waitForStatus({ isFirstDownload: false });
+  });
 });
 
 test("work made offline during a deactivation syncs after reactivation", async () => {
