@@ -9,15 +9,35 @@ const APP_TEST_DIRECTORIES = [
   "services/device",
 ];
 
-const ES_MODULE_PACKAGE_PREFIXES = [
-  "@expo",
+// Jest has to compile these packages. Expo's need its Babel preset, which compiles the app's code
+// too. SWC compiles the others several times as fast.
+const BABEL_PACKAGE_PREFIXES = ["@expo", "expo"];
+const SWC_PACKAGE_PREFIXES = [
   "@react-native",
   "@react-navigation",
   "@shopify/flash-list",
-  "expo",
   "jsonc-parser",
   "react-native",
   "standard-navigation",
+];
+
+// Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
+const INJECTED_GLOBALS = [
+  "Array",
+  "Boolean",
+  "Error",
+  "JSON",
+  "Map",
+  "Math",
+  "Number",
+  "Object",
+  "Promise",
+  "Reflect",
+  "RegExp",
+  "Set",
+  "String",
+  "Uint8Array",
+  "WeakMap",
 ];
 
 // jest-expo replaces `fetch` with a mock unless this is set, and the tests call real emulators.
@@ -27,11 +47,29 @@ process.env.METADATA_SERVER_DETECTION = "none";
 // A zone with daylight saving time and a negative offset exposes calendar-date mistakes.
 process.env.TZ = "America/New_York";
 
+function createSwcTransform(parser) {
+  const transform = { react: { runtime: "automatic" }, useDefineForClassFields: false };
+  return ["@swc/jest", { inputSourceMap: false, sourceMaps: true, jsc: { parser, transform } }];
+}
+
+const swcPathPattern = `/node_modules/(${SWC_PACKAGE_PREFIXES.join("|")}).+`;
+const libraryTransforms = {
+  [`${swcPathPattern}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
+  [`${swcPathPattern}\\.js$`]: createSwcTransform({
+    syntax: "flow",
+    jsx: true,
+    all: true,
+    components: true,
+    enums: true,
+  }),
+};
+
 const sharedOptions = {
   roots: ["<rootDir>/tests"],
   resolver: "<rootDir>/tests/support/jest/resolver.js",
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
   transformIgnorePatterns: [
-    `/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join("|")})`,
+    `/node_modules/(?!${[...BABEL_PACKAGE_PREFIXES, ...SWC_PACKAGE_PREFIXES].join("|")})`,
     "/node_modules/@react-native/babel-preset/",
   ],
 };
@@ -40,6 +78,7 @@ module.exports = {
   testTimeout: 120_000,
   // The default on 2 cores is one worker, which is idle whenever it waits for an emulator.
   maxWorkers: Math.min(availableParallelism(), 4),
+  testSequencer: "<rootDir>/tests/support/jest/TestSequencer.js",
   // The Auth SDK leaves a 30 s timer running after each request that fails offline.
   forceExit: true,
   projects: [
@@ -47,6 +86,7 @@ module.exports = {
       ...sharedOptions,
       displayName: "node",
       testEnvironment: "node",
+      transform: { ...libraryTransforms, "\\.js$": "babel-jest" },
       testMatch: ["<rootDir>/tests/**/*.test.js"],
       testPathIgnorePatterns: [`<rootDir>/tests/(${APP_TEST_DIRECTORIES.join("|")}|browser)/`],
     },
@@ -54,6 +94,7 @@ module.exports = {
       ...sharedOptions,
       displayName: "app",
       preset: "jest-expo",
+      transform: libraryTransforms,
       testMatch: [`<rootDir>/tests/{${APP_TEST_DIRECTORIES.join(",")}}/**/*.test.js`],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",

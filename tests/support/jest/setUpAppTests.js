@@ -3,6 +3,11 @@ import { recordConsoleErrors, takeConsoleErrors } from "../consoleErrors";
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+// The preset's mock records every call, and React's scheduler calls this for each component.
+performance.now = Date.now;
+
 beforeEach(() => {
   // The sync engine updates the store at any time, so updates outside act() are expected.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
