@@ -1,16 +1,20 @@
+const path = require("node:path");
 const DefaultSequencer = require("@jest/test-sequencer").default;
-const partition = require("lodash/partition");
+const sortBy = require("lodash/sortBy");
 
-/**
- * Runs the app project first. Its tests make most of the queries, and the Firestore emulator scans
- * every stored document for each query, so they are fastest while the database is small.
- */
+// A query in the Firestore emulator slows down with every stored document, so the directories that
+// query most run first. The unit tests follow, and keep each worker busy until the end.
+const DIRECTORY_ORDER = ["screens", "acceptance", "scenarios", "sync", "dev", "functions", "rules"];
+
+function getDirectoryIndex(test) {
+  const [testsDirectory] = test.context.config.roots;
+  const [directory] = path.relative(testsDirectory, test.path).split(path.sep);
+  const index = DIRECTORY_ORDER.indexOf(directory);
+  return index === -1 ? DIRECTORY_ORDER.length : index;
+}
+
 module.exports = class TestSequencer extends DefaultSequencer {
   sort(tests) {
-    const [appTests, otherTests] = partition(
-      super.sort(tests),
-      (test) => test.context.config.displayName.name === "app",
-    );
-    return [...appTests, ...otherTests];
+    return sortBy(super.sort(tests), getDirectoryIndex);
   }
 };
