@@ -11,7 +11,7 @@ const ROLE_OPTIONS = buildOptions(ROLE_LABELS);
 
 const ROLE_DESCRIPTIONS = {
   inspector: "Inspects, orders from labs and sees all of the organization's records.",
-  lab: "Sees only the orders sent to their lab, and posts results. No site notes or photos.",
+  lab: "Sees only the orders submitted to their lab, and posts results. No site notes or photos.",
   admin: "Does all that an inspector does, and manages members, labs and templates.",
 };
 

@@ -25,6 +25,7 @@ export default function SpecialtyField({ value, error, onChange }) {
             style={[
               styles.option,
               !isNarrow && styles.equalWidth,
+              Boolean(error) && styles.invalid,
               specialty === value && styles.selected,
             ]}
           >
@@ -52,6 +53,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderRadius: RADIUS.control,
   },
   equalWidth: { flexBasis: "31%" },
+  invalid: { borderColor: tones.danger.text },
   selected: {
     paddingVertical: SPACING.sm,
     borderWidth: 2,

@@ -1,8 +1,8 @@
 import lowerFirst from "lodash/lowerFirst";
 
 import { getFieldStates } from "../../domain/forms/fieldStates";
+import { isPositiveXrfReading } from "../../domain/forms/xrfReadings";
 import { formatResultLines } from "../../domain/results/formatFinding";
-import { LEAD_PAINT_MILLIGRAMS_PER_CM2 } from "../../domain/results/referenceLimits";
 import { getSampleTitle, SURFACE_TYPE_LABELS } from "../../domain/samples/types";
 import { formatCount } from "../../utils/format";
 
@@ -19,9 +19,7 @@ const ADVERSE_ANSWERS = [
 
 function describeXrfReadings(states) {
   const rows = states.get("xrfReadings")?.rows ?? [];
-  const positiveCount = rows.filter(
-    (row) => row.states.get("leadLoading")?.value >= LEAD_PAINT_MILLIGRAMS_PER_CM2,
-  ).length;
+  const positiveCount = rows.filter(isPositiveXrfReading).length;
   if (positiveCount === 0) {
     return [];
   }

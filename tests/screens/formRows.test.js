@@ -53,6 +53,17 @@ test("a reading without its required answers stays open with errors", async () =
   expect(await screen.findByText("Enter the lead reading")).toBeOnTheScreen();
 });
 
+test("marks a reading of 1.0 mg/cm² as positive, and not one of 0.9", async () => {
+  const answers = buildXrfAnswers(2);
+  answers.xrfReadings[0].leadLoading = 0.9;
+  answers.xrfReadings[1].leadLoading = 1;
+
+  await openLeadForm(2, { answers });
+
+  expect(await screen.findByText("Positive · 1 mg/cm²")).toBeOnTheScreen();
+  expect(screen.getByText("0.9 mg/cm²")).toBeOnTheScreen();
+});
+
 test("finds and corrects one of 200 readings", async () => {
   const { inspection } = await openLeadForm(200);
 
