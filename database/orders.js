@@ -16,7 +16,8 @@ export function getOrderDraftKey(inspectionId) {
 export async function restoreOrderDraft(database, order) {
   const draftKey = getOrderDraftKey(order.inspectionId);
   if (!(await database.readDraft(draftKey))) {
-    await database.writeDraft(draftKey, buildDraftFromOrder(order));
+    const samples = await database.loadChildRows("samples", order.inspectionId);
+    await database.writeDraft(draftKey, buildDraftFromOrder(order, samples));
   }
 }
 

@@ -20,14 +20,19 @@ export const EMPTY_ORDER_DRAFT = {
   notes: "",
 };
 
-/** Returns a draft with the choices of an earlier `order`. */
-export function buildDraftFromOrder({ labId, sampleLines, turnaround, isPositiveStop, notes }) {
+/** Returns a draft with the choices of an earlier `order`. `samples` are all of the inspection's. */
+export function buildDraftFromOrder(order, samples) {
+  const { labId, sampleLines, turnaround, isPositiveStop, notes } = order;
+  const orderedIds = new Set(sampleLines.map((line) => line.sampleId));
+  const isSelectedBySampleId = Object.fromEntries(
+    samples.map(({ id }) => [id, orderedIds.has(id)]),
+  );
   const analysisCodeBySampleId = Object.fromEntries(
     sampleLines.map((line) => [line.sampleId, line.analysisCode]),
   );
   return {
-    ...EMPTY_ORDER_DRAFT,
     labId,
+    isSelectedBySampleId,
     analysisCodeBySampleId,
     turnaround,
     isPositiveStop,

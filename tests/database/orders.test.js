@@ -1,6 +1,12 @@
-import { createSignature, submitOrder } from "../../database/orders";
+import {
+  createSignature,
+  getOrderDraftKey,
+  restoreOrderDraft,
+  submitOrder,
+} from "../../database/orders";
 import { getMediaFileKey } from "../../domain/media";
 import { buildSampleLine } from "../../domain/orders/buildOrder";
+import { buildDraftItems } from "../../domain/orders/orderDraft";
 import { buildInspection } from "../support/factories/inspections";
 import { buildLab } from "../support/factories/labs";
 import { buildAirSample } from "../support/factories/samples";
@@ -94,5 +100,27 @@ describe("submitOrder", () => {
     await submitSignedOrder(signature);
 
     expect(await database.loadRows("orders")).toMatchObject([{ id: signature.orderId }]);
+  });
+});
+
+describe("restoreOrderDraft", () => {
+  test("selects only the samples of the order", async () => {
+    const otherSample = await database.createRow(
+      "samples",
+      buildAirSample({ id: "sample-2", sampleCode: "02" }),
+    );
+    await submitSignedOrder(signOrder());
+    const [order] = await database.loadRows("orders");
+
+    await restoreOrderDraft(database, order);
+
+    const draft = await database.readDraft(getOrderDraftKey(inspection.id));
+    const items = buildDraftItems({
+      draft,
+      samples: [sample, otherSample],
+      lab,
+      specialty: inspection.specialty,
+    });
+    expect(items.map((item) => item.isSelected)).toEqual([true, false]);
   });
 });
