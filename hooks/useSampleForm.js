@@ -11,6 +11,7 @@ import {
 import { getAreaChanges, suggestNewSample, suggestNextSample } from "../domain/samples/suggestions";
 import { getUsedSampleCodes } from "../domain/samples/validateSample";
 import { useChildForm } from "./useChildForm";
+import { useHomogeneousAreas } from "./useHomogeneousAreas";
 import { useSampleActions } from "./useSamples";
 
 /**
@@ -28,6 +29,7 @@ export function useSampleForm({
   const { decimalSeparator } = useServices();
   const { showSuccess } = useFeedback();
   const { saveSample } = useSampleActions();
+  const { areas } = useHomogeneousAreas(inspection.id);
   const getUsedCodes = useMemo(
     () => memoize((sampleId) => getUsedSampleCodes(samples, sampleId)),
     [samples],
@@ -57,7 +59,7 @@ export function useSampleForm({
 
   function selectArea(area) {
     const inspectionNumber = inspection.number;
-    form.setValues(getAreaChanges({ values: form.values, area, samples, inspectionNumber }));
+    form.setValues(getAreaChanges({ values: form.values, area, areas, samples, inspectionNumber }));
   }
 
   // The area editor returns to an open sample editor by changing the route's area.

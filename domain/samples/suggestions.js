@@ -86,15 +86,21 @@ export function suggestNextSample({ savedSample, samples }) {
   };
 }
 
-/** Returns the form changes that move a sample to `area`. Only a suggested code changes with it. */
-export function getAreaChanges({ values, area, samples, inspectionNumber }) {
+/**
+ * Returns the form changes that move a sample to `area`. A typed code or material is kept; a
+ * material that is the description of one of `areas` counts as suggested.
+ */
+export function getAreaChanges({ values, area, areas, samples, inspectionNumber }) {
   function suggestCode(homogeneousAreaId) {
     return suggestSampleCode({ samples, inspectionNumber, homogeneousAreaId });
   }
   const isCodeSuggested = values.sampleCode === suggestCode(values.homogeneousAreaId);
+  const material = values.material.trim();
+  const isMaterialTyped =
+    material !== "" && !areas.some(({ description }) => description === material);
   return {
     homogeneousAreaId: area.id,
-    material: area.description,
+    material: isMaterialTyped ? values.material : area.description,
     sampleCode: isCodeSuggested ? suggestCode(area.id) : values.sampleCode,
   };
 }

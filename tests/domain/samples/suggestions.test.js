@@ -158,13 +158,31 @@ test.each([
 ])("getAreaChanges turns the %s code %s into %s", (_, sampleCode, expectedCode) => {
   const samples = [buildBulkSample({ sampleCode: "01A", homogeneousAreaId: "tile" })];
   const area = buildHomogeneousArea({ id: "mastic", description: "Black mastic" });
-  const values = { sampleCode, homogeneousAreaId: "tile" };
+  const values = { sampleCode, homogeneousAreaId: "tile", material: "" };
 
-  const changes = getAreaChanges({ values, area, samples, inspectionNumber });
+  const changes = getAreaChanges({ values, area, areas: [area], samples, inspectionNumber });
 
   expect(changes).toEqual({
     homogeneousAreaId: "mastic",
     material: "Black mastic",
     sampleCode: expectedCode,
   });
+});
+
+test.each([
+  ["keeps a typed material in another area", "Mastic, north end", "mastic", "Mastic, north end"],
+  ["keeps a typed material in the same area", "Cracked tile", "tile", "Cracked tile"],
+  ["replaces the material that an area suggested", "Floor tile", "mastic", "Black mastic"],
+  ["fills a blank material", " ", "mastic", "Black mastic"],
+])("getAreaChanges %s", (_, material, areaId, expectedMaterial) => {
+  const areas = [
+    buildHomogeneousArea({ id: "tile", description: "Floor tile" }),
+    buildHomogeneousArea({ id: "mastic", description: "Black mastic" }),
+  ];
+  const area = areas.find(({ id }) => id === areaId);
+  const values = { sampleCode: "01A", homogeneousAreaId: "tile", material };
+
+  const changes = getAreaChanges({ values, area, areas, samples: [], inspectionNumber });
+
+  expect(changes.material).toBe(expectedMaterial);
 });
