@@ -2,6 +2,7 @@ import minBy from "lodash/minBy";
 import Papa from "papaparse";
 
 import { formatNumber } from "../../utils/format";
+import { findKnownUnit } from "./units";
 
 export const CSV_COLUMN_TITLES = {
   sampleCode: "Sample ID",
@@ -13,7 +14,8 @@ export const CSV_COLUMN_TITLES = {
 };
 
 const REQUIRED_FIELDS = ["sampleCode", "text", "unit"];
-const NON_NUMERIC_FIELDS = ["analyte", "comment"];
+const UNTITLED_FIELD = "";
+const NON_NUMERIC_FIELDS = ["analyte", "comment", "flag", UNTITLED_FIELD];
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_TITLE_ROW_COUNT = 50;
 const MAX_ROW_COUNT = 10_000;
@@ -33,7 +35,7 @@ const FIELDS = Object.keys(HEADER_PATTERNS);
 function getHeaderFields(cells) {
   return cells.map((cell) => {
     const key = cell.toLowerCase().replace(/[^a-z0-9]/g, "");
-    return key && FIELDS.find((field) => HEADER_PATTERNS[field].test(key));
+    return key ? FIELDS.find((field) => HEADER_PATTERNS[field].test(key)) : UNTITLED_FIELD;
   });
 }
 
@@ -74,12 +76,22 @@ function getHeaderError(header) {
   return null;
 }
 
+/** Returns whether `cell`, in the column of `field`, is the end of a number: "400" or "400 ppm". */
+function isNumberRemainder(cell, field) {
+  const [, digits, unitText] = /^(\d[\d.]*)(.*)$/.exec(cell.trimEnd()) ?? [];
+  if (!digits || (unitText && !findKnownUnit(unitText))) {
+    return false;
+  }
+  // Layers can be numbered, but not with three digits.
+  return field === "layer" ? /^\d{3}/.test(digits) : NON_NUMERIC_FIELDS.includes(field);
+}
+
 /** An unquoted "2,400" becomes two cells and shifts the rest of its row to the right. */
 function isRowMisaligned(cells, { fields, delimiter }) {
   const nextIndex = fields.indexOf("text") + 1;
-  const nextCell = delimiter === "," ? cells[nextIndex] : "";
+  const nextCell = delimiter === "," ? (cells[nextIndex] ?? "") : "";
   // A row without trailing commas gains no extra cell; the "400" fills an optional column.
-  if (NON_NUMERIC_FIELDS.includes(fields[nextIndex]) && /^\d[\d.]*$/.test(nextCell)) {
+  if (isNumberRemainder(nextCell, fields[nextIndex])) {
     return true;
   }
   return cells.slice(fields.length).some((cell) => cell.trim() !== "" || /^\d/.test(nextCell));

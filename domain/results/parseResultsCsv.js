@@ -4,21 +4,13 @@ import truncate from "lodash/truncate";
 import { formatByteCount, joinParts } from "../../utils/format";
 import { MAX_RESULTS_CSV_BYTES } from "../limits";
 import { parseDecimal } from "../numbers";
+import { applyFlag } from "./csvFlags";
 import { readCsvTable } from "./csvTable";
-import { isTextNoneDetected, parseResultText } from "./parseResultText";
+import { parseResultText } from "./parseResultText";
 import { normalizeUnit, RATING_UNIT } from "./units";
 
 // A tab or a bar is used with either decimal separator.
 const DECIMAL_SEPARATORS_BY_DELIMITER = { ",": ".", ";": "," };
-const PREFIXES_BY_FLAG = new Map([
-  ["<", "<"],
-  ["U", "ND <"],
-  ["UJ", "ND <"],
-  ["ND", "ND <"],
-  [">", ">"],
-]);
-// EPA's flag for a non-detect among other flags: "H,U" or "UJ*".
-const UNDETECTED_FLAG_PATTERN = /\bUJ?\b/i;
 
 /** Returns the message for a CSV file of `byteCount` bytes that is too large, or null. */
 export function getCsvSizeError(byteCount) {
@@ -55,32 +47,15 @@ function findDecimalSeparator({ delimiter, records }) {
   return separators.length === 1 ? separators[0] : null;
 }
 
-function getCellError({ sampleCode, text, unit, analyte, layer, comment, isMisaligned }) {
+function getCellError({ sampleCode, text, unit, analyte, layer, comment, flag, isMisaligned }) {
   if (isMisaligned || /^\d[\d.]*%?$/.test(unit)) {
     return "The cells don't line up with the header. Put a value that contains a comma in quotes";
   }
-  if ([sampleCode, text, unit, analyte, layer, comment].some((cell) => cell.includes("\uFFFD"))) {
+  const cells = [sampleCode, text, unit, analyte, layer, comment, flag];
+  if (cells.some((cell) => cell.includes("\uFFFD"))) {
     return "Some characters can't be read. Save the file as CSV UTF-8";
   }
   return sampleCode === "" ? "Enter the Sample ID" : null;
-}
-
-/**
- * Some labs export "<" or "U" in a column of its own, with the detection limit as the result. A
- * flag outside PREFIXES_BY_FLAG can say more than its prefix, so the comment preserves it.
- */
-function applyFlag({ flag, ...record }) {
-  const isPlainNumber = /^[\d.,]/.test(record.text);
-  const prefix = PREFIXES_BY_FLAG.get(flag.toUpperCase());
-  if (isPlainNumber && prefix) {
-    return { ...record, text: prefix + record.text };
-  }
-  const isNoneDetected = isTextNoneDetected(flag) || UNDETECTED_FLAG_PATTERN.test(flag);
-  return {
-    ...record,
-    text: isPlainNumber && isNoneDetected ? `ND <${record.text}` : record.text,
-    comment: joinParts([record.comment, flag && `Lab flag ${flag}`]),
-  };
 }
 
 function describeParseError(record, error) {
@@ -96,16 +71,21 @@ function parseRecord(record, decimalSeparator) {
   if (cellError) {
     return { message: cellError };
   }
-  const { rowNumber, sampleCode, comment } = record;
-  const { disposition, finding, error } = parseResultText(record, decimalSeparator);
-  if (error) {
-    return { message: describeParseError(record, error) };
+  const parsed = parseResultText(record, decimalSeparator);
+  if (parsed.error) {
+    return { message: describeParseError(record, parsed.error) };
   }
-  return { row: { rowNumber, sampleCode, disposition, ...finding, comment: comment || null } };
+  const { finding, flagComment, error } = applyFlag(parsed.finding, record.flag);
+  if (error) {
+    return { message: error };
+  }
+  const { rowNumber, sampleCode } = record;
+  const comment = joinParts([record.comment, flagComment]) || null;
+  return { row: { rowNumber, sampleCode, disposition: parsed.disposition, ...finding, comment } };
 }
 
-function isRecordBlank({ text, analyte, layer, comment, isMisaligned }) {
-  return !isMisaligned && [text, analyte, layer, comment].every((cell) => cell === "");
+function isRecordBlank({ text, analyte, layer, comment, flag, isMisaligned }) {
+  return !isMisaligned && [text, analyte, layer, comment, flag].every((cell) => cell === "");
 }
 
 function buildFileFailure({ rowNumber = null, message }) {
@@ -138,7 +118,7 @@ export function parseResultsCsv(text) {
   const errors = [];
   // A row without a code may be another layer of the sample above, so its error affects that one.
   let sampleCode = "";
-  for (const record of table.records.map(applyFlag)) {
+  for (const record of table.records) {
     sampleCode = record.sampleCode || sampleCode;
     const { row, message } = parseRecord(record, decimalSeparator);
     if (row) {

@@ -225,32 +225,22 @@ test("asks for UTF-8 when the file is UTF-16", () => {
   ]);
 });
 
-describe("the Qualifier column", () => {
-  function parseFlaggedResult(flag) {
-    return parseResultsCsv(`Sample ID,Result,Unit,Qualifier\nA,5,ppm,"${flag}"`).rows[0];
-  }
+test.each([
+  ["Qualifier", "2,400"],
+  ["Layer", "2,400"],
+  ["", "2,400"],
+  ["Comment", "2,400 ug/ft2"],
+])("with the column %j after Result, an unquoted %s is a row error", (columnTitle, text) => {
+  expect(parseResultsCsv(`Sample ID,Unit,Result,${columnTitle}\nW-1,ug/ft2,${text}`)).toMatchObject(
+    {
+      rows: [],
+      errors: [{ rowNumber: 2, message: expect.stringContaining("don't line up") }],
+    },
+  );
+});
 
-  test.each([
-    ["<", "below_detection_limit"],
-    [">", "greater_than"],
-    ["U", "none_detected"],
-    ["nd", "none_detected"],
-    ["N.D.", "none_detected"],
-    ["BDL", "none_detected"],
-    ["<RL", "none_detected"],
-    ["H,U", "none_detected"],
-    ["U*", "none_detected"],
-    ["J", "measured"],
-    ["DUP", "measured"],
-  ])("with %j makes a number %s", (flag, qualifier) => {
-    expect(parseFlaggedResult(flag)).toMatchObject({ qualifier, value: 5 });
-  });
-
-  test.each([
-    ["U", null],
-    ["J", "Lab flag J"],
-    ["H,U", "Lab flag H,U"],
-  ])("with %j gives the comment %j", (flag, comment) => {
-    expect(parseFlaggedResult(flag).comment).toBe(comment);
-  });
+test("reads a layer number after the result", () => {
+  expect(parseResultsCsv("Sample ID,Unit,Result,Layer\n01A,%,4,2").rows).toMatchObject([
+    { value: 4, layer: "2" },
+  ]);
 });
