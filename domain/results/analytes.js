@@ -1,4 +1,4 @@
-import { isBulkAsbestosMethod } from "./findings";
+import { isBulkAsbestosMethod, isDetection } from "./findings";
 
 export const ASBESTOS_MINERALS = [
   "Chrysotile",
@@ -31,6 +31,11 @@ const NON_ASBESTOS_PATTERN =
 const UNNAMED_ANALYTE_KEYS = ["", "-", "n/a", "none", "nonedetected", "total"];
 const LEAD_PATTERN = /\b(lead|pb)\b/i;
 
+// An analyte that consists of these words names no mineral or taxon.
+const GENERIC_ASBESTOS_WORD_PATTERN = /^(asbestos|content|percent|fibers|structures|plm|tem)$/;
+const GENERIC_SPORE_WORD_PATTERN =
+  /^(grand|totals?|fungi|fungal|molds?|spores?|structures|counts?|concentration)$/;
+
 export function isMoldMethod(method) {
   return MOLD_METHODS.includes(method);
 }
@@ -47,15 +52,36 @@ export function getNameKey(name) {
   return (name ?? "").toLowerCase().replace(/[\s.]/g, "");
 }
 
-export function isTotalAnalyte(analyte) {
-  return /\btotal\b/i.test(analyte ?? "");
+function hasOnlyWords(analyte, wordPattern) {
+  const words = (analyte ?? "").toLowerCase().match(/[a-z]+/g) ?? [];
+  return words.every((word) => wordPattern.test(word));
+}
+
+/** Returns whether `analyte` covers every mineral: "Total asbestos", "Asbestos" or no name. */
+export function isAsbestosTotal(analyte) {
+  return (
+    UNNAMED_ANALYTE_KEYS.includes(getNameKey(analyte)) ||
+    /\btotal\b/i.test(analyte) ||
+    hasOnlyWords(analyte, GENERIC_ASBESTOS_WORD_PATTERN)
+  );
+}
+
+/** Returns whether `analyte` covers every taxon: "Total fungi" or no name, but not "Total pollen". */
+export function isSporeTotal(analyte) {
+  return hasOnlyWords(analyte, GENERIC_SPORE_WORD_PATTERN);
 }
 
 /**
- * Returns whether `analyte` is the `substance` (asbestos, lead or fibers) that a limit regulates:
- * "regulated", "unrelated" (cellulose in a PLM result) or "unknown" (a misspelled mineral).
+ * Returns whether `finding` reports the `substance` (asbestos, lead or fibers) that a limit
+ * regulates: "regulated", "unrelated" (cellulose in a PLM result) or "unknown" (a misspelled mineral).
  */
-export function classifyAnalyte(analyte, substance) {
+export function classifyFinding(finding, substance) {
+  const { analyte, value, unit } = finding;
+  const isTotalPercentage = getNameKey(analyte) === "total" && unit === "%" && isDetection(finding);
+  if (substance === "asbestos" && isTotalPercentage) {
+    // 100% is the sum of a layer's components. A lower "Total" may include other fibers.
+    return value === 100 ? "unrelated" : "unknown";
+  }
   if (UNNAMED_ANALYTE_KEYS.includes(getNameKey(analyte)) || substance === "fibers") {
     return "regulated";
   }

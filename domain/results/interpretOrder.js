@@ -1,9 +1,10 @@
+import groupBy from "lodash/groupBy";
 import uniq from "lodash/uniq";
 
 import { formatNumber, getCalendarDate } from "../../utils/format";
-import { calculatePcmDetectionLimit } from "../samples/measurements";
 import { isFieldBlank } from "../samples/types";
-import { classifyAnalyte } from "./analytes";
+import { classifyFinding } from "./analytes";
+import { isClearanceSample, isPcmVolumeLow } from "./clearance";
 import { describeOutcome } from "./describeOutcome";
 import { applyTraceConvention, isDetection } from "./findings";
 import { getIntervalOutcome, getMeanInterval, getSampleInterval } from "./intervals";
@@ -20,6 +21,8 @@ import { summarizeSamples } from "./summarizeSamples";
  * @property {"danger"|"warning"|"success"|"neutral"} tone
  * @property {boolean} isReportable A detection that matters even below the limit.
  * @property {string|null} note A sentence that qualifies the outcome.
+ * @property {{ sampleCount: number }} [mean] Set when `outcome` is that of a mean. The samples of
+ *   one mean share the object.
  */
 
 const POINT_COUNT_NOTE = "Trace is a detection. A point count may be required (40 CFR 61.141).";
@@ -30,20 +33,13 @@ const SPANNING_NOTE = "As reported, the true value could lie on either side of t
 const BLANK_DETECTION_NOTE = "A detection in a field blank can mean contamination.";
 const POSITIVE_AREA_NOTE = "Another sample makes this whole area asbestos-containing.";
 
-function isPcmVolumeTooLow(line, limit) {
-  if (line.method !== "pcm" || !line.volumeL) {
-    return false;
-  }
-  return calculatePcmDetectionLimit(line.volumeL) > limit.thresholds[0].value;
-}
-
 function compareFindings(findings, limit, line) {
   const interval = getSampleInterval(findings, limit, line);
   const outcome = getIntervalOutcome(interval, limit);
   if (outcome === "exceeds") {
     return { outcome, note: null };
   }
-  if (isPcmVolumeTooLow(line, limit)) {
+  if (line.method === "pcm" && isPcmVolumeLow(line.volumeL)) {
     return { outcome: "indeterminate", note: LOW_VOLUME_NOTE };
   }
   if (outcome === "indeterminate") {
@@ -51,8 +47,7 @@ function compareFindings(findings, limit, line) {
     return { outcome, note: isUnknown ? UNCOMPARABLE_NOTE : SPANNING_NOTE };
   }
   const isDetected = findings.some(
-    (finding) =>
-      isDetection(finding) && classifyAnalyte(finding.analyte, limit.substance) !== "unrelated",
+    (finding) => isDetection(finding) && classifyFinding(finding, limit.substance) !== "unrelated",
   );
   if (isDetected && limit === BULK_ASBESTOS_LIMIT) {
     return { outcome, isReportable: true, note: line.method === "plm" ? POINT_COUNT_NOTE : null };
@@ -61,14 +56,8 @@ function compareFindings(findings, limit, line) {
   return { outcome, isReportable: note !== null, note };
 }
 
-/** A duplicate among clearance samples is also compared with the clearance limit. */
-function findLineLimit(line, order) {
-  const isClearanceDuplicate =
-    line.purpose === "duplicate" &&
-    order.sampleLines.some(
-      ({ method, purpose }) => method === line.method && purpose === "clearance",
-    );
-  const purpose = isClearanceDuplicate ? "clearance" : line.purpose;
+function findLineLimit(line, peerLines, order) {
+  const purpose = isClearanceSample(line, peerLines) ? "clearance" : line.purpose;
   const collectionDate = getCalendarDate(line.collectedAt ?? order.relinquishedAt);
   return findReferenceLimit({ ...line, purpose }, collectionDate);
 }
@@ -108,7 +97,8 @@ function compareMean(samples, limit) {
   );
   const outcome = getIntervalOutcome(interval, limit);
   const sentences = [describeMean(interval, limit), outcome === "exceeds" && limit.exceedanceNote];
-  return { outcome, note: sentences.filter(Boolean).join(" ") };
+  const note = sentences.filter(Boolean).join(" ");
+  return { outcome, note, mean: { sampleCount: samples.length } };
 }
 
 /** Gives each analyzed sample under a limit on the mean the outcome of that mean. */
@@ -161,10 +151,11 @@ export function interpretOrder({ order, results, revision = order.revision }) {
       .filter((result) => result.orderId === order.id && result.revision === revision)
       .map((result) => [result.sampleId, result]),
   );
+  const linesByMethod = groupBy(order.sampleLines, "method");
   const comparedSamples = order.sampleLines.map((line) => {
     const storedResult = resultsBySampleId.get(line.sampleId);
     const result = storedResult ? normalizeResult(storedResult, line.method) : null;
-    return compareSample(line, result, findLineLimit(line, order));
+    return compareSample(line, result, findLineLimit(line, linesByMethod[line.method], order));
   });
   const describedSamples = applyMeanLimits(comparedSamples).map((sample) => ({
     ...sample,

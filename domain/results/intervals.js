@@ -3,8 +3,8 @@ import sumBy from "lodash/sumBy";
 
 import { removeFloatingPointError } from "../numbers";
 import { isFieldBlank } from "../samples/types";
-import { classifyAnalyte, getNameKey, isTotalAnalyte } from "./analytes";
-import { isBulkAsbestosMethod } from "./findings";
+import { classifyFinding, getNameKey, isAsbestosTotal } from "./analytes";
+import { isBulkAsbestosMethod, isDetection } from "./findings";
 import { BULK_ASBESTOS_LIMIT } from "./referenceLimits";
 import { convertValue } from "./units";
 
@@ -82,31 +82,49 @@ function groupFindings(findings, field) {
   return Object.values(groupBy(findings, (finding) => getNameKey(finding[field])));
 }
 
-/** `findings` report one analyte, possibly in several units; only the convertible ones count. */
+/**
+ * `findings` report one analyte, possibly in several units. A detection in an unconvertible unit
+ * has no upper bound, unless it repeats a compared value in the limit's `secondaryUnit`.
+ */
 function getAnalyteInterval(findings, limit, line) {
-  const intervals = findings.map((finding) => getFindingInterval(finding, limit, line));
-  const interval = getMaximumInterval(intervals.filter(Boolean));
+  const intervals = [];
+  const unconvertibleDetections = [];
+  for (const finding of findings) {
+    const findingInterval = getFindingInterval(finding, limit, line);
+    if (findingInterval) {
+      intervals.push(findingInterval);
+    } else if (isDetection(finding)) {
+      unconvertibleDetections.push(finding);
+    }
+  }
+  const hasComparedValue = intervals.some(({ max }) => max > 0);
+  const isRepeatedValue = ({ unit }) => hasComparedValue && unit === limit.secondaryUnit;
+  if (!unconvertibleDetections.every(isRepeatedValue)) {
+    intervals.push(UNKNOWN_INTERVAL);
+  }
+  const interval = getMaximumInterval(intervals);
   // An unrecognized analyte may or may not be the regulated substance.
-  return isRegulated(findings[0], limit) ? interval : { ...interval, min: 0, isMinOpen: false };
+  const isRecognized = findings.every((finding) => isRegulated(finding, limit));
+  return isRecognized ? interval : { ...interval, min: 0, isMinOpen: false };
 }
 
-function isRegulated({ analyte }, limit) {
-  return classifyAnalyte(analyte, limit.substance) === "regulated";
+function isRegulated(finding, limit) {
+  return classifyFinding(finding, limit.substance) === "regulated";
 }
 
 function getLayerInterval(findings, limit, line) {
   if (!findings.some((finding) => isRegulated(finding, limit))) {
     return UNKNOWN_INTERVAL;
   }
+  const relevantFindings = findings.filter(
+    (finding) => classifyFinding(finding, limit.substance) !== "unrelated",
+  );
   const totalIntervals = [];
   const componentIntervals = [];
-  for (const analyteFindings of groupFindings(findings, "analyte")) {
+  for (const analyteFindings of groupFindings(relevantFindings, "analyte")) {
     const { analyte } = analyteFindings[0];
-    if (classifyAnalyte(analyte, limit.substance) === "unrelated") {
-      continue;
-    }
     // The asbestos minerals of a layer add up; a total that the lab reports already includes them.
-    const isComponent = limit.substance === "asbestos" && !isTotalAnalyte(analyte);
+    const isComponent = limit.substance === "asbestos" && !isAsbestosTotal(analyte);
     const intervals = isComponent ? componentIntervals : totalIntervals;
     intervals.push(getAnalyteInterval(analyteFindings, limit, line));
   }

@@ -12,8 +12,10 @@ const WATER_RULE_DATE = "2027-11-01";
  * @property {string} citation "40 CFR 745.227(e)(8)"
  * @property {"asbestos"|"fibers"|"lead"} substance
  * @property {{ value: number, unit: string }[]} thresholds Alternatives, selected by result unit.
+ * @property {string} [secondaryUnit] An unconvertible unit in which labs repeat the same count.
  * @property {boolean} [isInclusive] A result equal to the threshold exceeds it.
  * @property {number} [minimumMeanCount] Set when the mean of this many samples or more is compared.
+ * @property {string} [meanSampleNoun] What the summary calls a sample of that mean.
  * @property {boolean} [needsDetectionLimit] Common reporting limits lie above the threshold, so
  *   "None detected" without one is indeterminate.
  * @property {string} [detectionNote] Applies to any detection that does not exceed.
@@ -32,6 +34,7 @@ const PCM_CLEARANCE_LIMIT = {
   citation: "40 CFR 763.90(i)",
   substance: "fibers",
   thresholds: [{ value: PCM_CLEARANCE_FIBERS_PER_CC, unit: "f/cc" }],
+  secondaryUnit: "f/mm²",
 };
 
 const TEM_CLEARANCE_LIMIT = {
@@ -39,7 +42,9 @@ const TEM_CLEARANCE_LIMIT = {
   citation: "40 CFR 763.90(i)",
   substance: "asbestos",
   thresholds: [{ value: 70, unit: "s/mm²" }],
+  secondaryUnit: "s/cc",
   minimumMeanCount: 5,
+  meanSampleNoun: "TEM sample",
   exceedanceNote: "A Z-test against the outside samples decides clearance.",
 };
 
@@ -67,6 +72,7 @@ const YARD_SOIL_LIMIT = {
   text: "Hazard level 1,200 ppm, mean of yard samples",
   thresholds: [{ value: 1200, unit: "ppm" }],
   minimumMeanCount: 1,
+  meanSampleNoun: "yard sample",
 };
 
 const DUST_HAZARD_NOTE =

@@ -1,10 +1,12 @@
+import groupBy from "lodash/groupBy";
+import maxBy from "lodash/maxBy";
 import orderBy from "lodash/orderBy";
 import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
 
 import { formatNumber } from "../../utils/format";
 import { isFieldBlank } from "../samples/types";
-import { getNameKey, isTotalAnalyte } from "./analytes";
+import { getNameKey, isSporeTotal } from "./analytes";
 import { isDetection } from "./findings";
 import { getFindingParts } from "./formatFinding";
 
@@ -27,14 +29,22 @@ function getBarLength(finding) {
   return isDetection(finding) && finding.qualifier !== "trace" ? finding.value : 0;
 }
 
-/** Returns a Map of taxon key → `{ taxon, value, text }`. A finding with no analyte is the total. */
+function getTaxon({ analyte }) {
+  return isSporeTotal(analyte) ? TOTAL_TAXON : analyte;
+}
+
+/**
+ * Returns a Map of taxon key → `{ taxon, value, text }`. Of several findings for one taxon it uses
+ * the highest number, and a rating only when there is no number.
+ */
 function getCountsByTaxon(result) {
+  const sporeCounts = result.findings.filter(isSporeCount);
+  const findingsByKey = groupBy(sporeCounts, (finding) => getNameKey(getTaxon(finding)));
   const counts = new Map();
-  for (const finding of result.findings.filter(isSporeCount)) {
-    const taxon =
-      !finding.analyte || isTotalAnalyte(finding.analyte) ? TOTAL_TAXON : finding.analyte;
-    const value = getBarLength(finding);
-    counts.set(getNameKey(taxon), { taxon, value, text: getFindingParts(finding).valueText });
+  for (const [key, findings] of Object.entries(findingsByKey)) {
+    const finding = maxBy(findings, "value") ?? findings[0];
+    const text = getFindingParts(finding).valueText;
+    counts.set(key, { taxon: getTaxon(finding), value: getBarLength(finding), text });
   }
   return counts;
 }

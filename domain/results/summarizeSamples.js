@@ -1,3 +1,5 @@
+import uniqBy from "lodash/uniqBy";
+
 import { formatCount } from "../../utils/format";
 import { isFieldBlank } from "../samples/types";
 import { isMoldMethod } from "./analytes";
@@ -21,6 +23,15 @@ const UNANALYZED_PREDICATE = ["was not analyzed", "were not analyzed"];
 const STOPPED_PREDICATE = ["was skipped after a positive", "were skipped after a positive"];
 const NO_LIMIT_PREDICATE = ["has no reference limit", "have no reference limit"];
 const OUTSTANDING_PREDICATE = ["has no result yet", "have no result yet"];
+
+const INCLUSIVE_MEAN_PREDICATES = {
+  exceeds: "is at or above its action level",
+  does_not_exceed: "is below its action level",
+};
+const GENERAL_MEAN_PREDICATES = {
+  exceeds: "exceeds its limit",
+  does_not_exceed: "is within its limit",
+};
 
 // 40 CFR 763.90(i)(5)
 const PCM_CLEARANCE_SAMPLE_COUNT = 5;
@@ -69,12 +80,25 @@ function describeIncompletePcmClearance(samples) {
   return isIncomplete ? `An AHERA clearance needs ${PCM_CLEARANCE_SAMPLE_COUNT} samples.` : null;
 }
 
+/** Returns a sentence for each mean that is not indeterminate. */
+function describeMeans(samples) {
+  const meanSamples = samples.filter(({ mean, outcome }) => mean && outcome !== "indeterminate");
+  return uniqBy(meanSamples, "mean").map(({ mean, limit, outcome }) => {
+    const predicates = limit.isInclusive ? INCLUSIVE_MEAN_PREDICATES : GENERAL_MEAN_PREDICATES;
+    const samplesText = formatCount(mean.sampleCount, limit.meanSampleNoun);
+    return `The mean of ${samplesText} ${predicates[outcome]}.`;
+  });
+}
+
 function summarizeSamplesWithinLimits(samples, comparedSamples) {
-  const predicates = getPredicates(comparedSamples);
+  const individualSamples = comparedSamples.filter(({ mean }) => !mean);
+  const meanSentences = describeMeans(samples);
+  const subject = meanSentences.length > 0 ? "No other sample" : "No sample";
   const noLimitCount = samples.filter(({ limit, line }) => !limit && !isFieldBlank(line)).length;
   const warnings = [describeReportableSamples(samples), describeIncompletePcmClearance(samples)];
   const sentences = [
-    `No sample ${predicates.exceeds[0]}.`,
+    ...meanSentences,
+    individualSamples.length > 0 && `${subject} ${getPredicates(individualSamples).exceeds[0]}.`,
     ...warnings,
     buildSentence(noLimitCount, NO_LIMIT_PREDICATE),
   ];
@@ -82,7 +106,7 @@ function summarizeSamplesWithinLimits(samples, comparedSamples) {
     return buildSummary("warning", sentences);
   }
   // Negative bulk samples never get the success tone: an area can be assumed or undersampled.
-  const isPass = noLimitCount === 0 && predicates !== ASBESTOS_PREDICATES;
+  const isPass = noLimitCount === 0 && getPredicates(comparedSamples) !== ASBESTOS_PREDICATES;
   return buildSummary(isPass ? "success" : "info", sentences);
 }
 
@@ -94,23 +118,28 @@ export function summarizeSamples(samples) {
   const outstandingCount = samples.filter(({ result }) => result === null).length;
 
   if (exceedingSamples.length > 0) {
-    const predicate = getPredicates(exceedingSamples).exceeds;
+    const individualSamples = exceedingSamples.filter(({ mean }) => !mean);
+    const predicate = getPredicates(individualSamples).exceeds;
     const stoppedSamples = samples.filter(({ result }) => result?.disposition === "positive_stop");
     return buildSummary("danger", [
-      buildSentence(exceedingSamples.length, predicate, samples.length),
+      buildSentence(individualSamples.length, predicate, samples.length),
+      ...describeMeans(samples),
       buildSentence(stoppedSamples.length, STOPPED_PREDICATE),
       buildSentence(indeterminateCount, INDETERMINATE_PREDICATE),
+      describeIncompletePcmClearance(samples),
     ]);
   }
   if (outstandingCount > 0) {
     return buildSummary("neutral", [
       buildSentence(outstandingCount, OUTSTANDING_PREDICATE, samples.length),
+      describeIncompletePcmClearance(samples),
     ]);
   }
   if (indeterminateCount > 0) {
     return buildSummary("warning", [
       buildSentence(indeterminateCount, INDETERMINATE_PREDICATE, samples.length),
       describeReportableSamples(samples),
+      describeIncompletePcmClearance(samples),
     ]);
   }
   if (comparedSamples.length === 0) {

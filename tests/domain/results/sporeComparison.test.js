@@ -81,3 +81,29 @@ test("returns null without an indoor spore trap", () => {
     ]),
   ).toBeNull();
 });
+
+test.each(["Total pollen", "Total Aspergillus"])("%s is not the spore total", (analyte) => {
+  const comparison = compareTypedResults([
+    [
+      SPORE_TRAP,
+      [
+        { analyte: "Total fungi", text: "2400" },
+        { analyte, text: "13" },
+      ],
+    ],
+  ]);
+
+  expect(comparison.indoorSamples[0].getTaxa()).toMatchObject([
+    { taxon: "Total spores", indoor: { value: 2400 } },
+    { taxon: analyte, indoor: { value: 13 } },
+  ]);
+});
+
+test.each([
+  ["after", [{ text: "2400" }, { text: "2+", unit: "rating" }]],
+  ["before", [{ text: "2+", unit: "rating" }, { text: "2400" }]],
+])("a rating %s a count does not replace it", (_, inputs) => {
+  const comparison = compareTypedResults([[SPORE_TRAP, inputs]]);
+
+  expect(comparison.indoorSamples[0].getTaxa()).toMatchObject([{ indoor: { text: "2,400" } }]);
+});

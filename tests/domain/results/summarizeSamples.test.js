@@ -1,4 +1,5 @@
 import { interpretOrder } from "../../../domain/results/interpretOrder";
+import { summarizeSamples } from "../../../domain/results/summarizeSamples";
 import { buildResult } from "../../support/factories/results";
 import {
   buildOrderOfLines,
@@ -7,6 +8,7 @@ import {
   interpretTypedResults,
   parseTypedResult,
   PCM_CLEARANCE,
+  TEM_CLEARANCE,
 } from "../../support/resultFixtures";
 
 test.each([
@@ -73,4 +75,60 @@ test("counts positive stops, separately from negative samples", () => {
   expect(summary.text).toBe(
     "1 of 2 samples contains more than 1% asbestos. 1 was skipped after a positive.",
   );
+});
+
+test.each([
+  ["overloaded", "1 of 2 samples is indeterminate. An AHERA clearance needs 5 samples."],
+  ["0.02", "1 of 2 samples exceeds its limit. An AHERA clearance needs 5 samples."],
+])("warns about a PCM clearance of two samples when one is %s", (typedResult, expectedText) => {
+  const { summary } = interpretTypedResults([
+    [PCM_CLEARANCE, "0.004"],
+    [PCM_CLEARANCE, typedResult],
+  ]);
+
+  expect(summary.text).toBe(expectedText);
+});
+
+describe("a limit on a mean", () => {
+  const YARD_SOIL = { method: "lead_soil", surfaceType: "yard", defaultUnit: "mg/kg" };
+  const LOW_YARD_RESULTS = [
+    [YARD_SOIL, "2000"],
+    [YARD_SOIL, "100"],
+  ];
+
+  test.each([
+    [["ND", "ND", "ND", "ND", "400"], "danger", "The mean of 5 TEM samples exceeds its limit."],
+    [["ND", "ND", "ND", "ND", "300"], "success", "The mean of 5 TEM samples is within its limit."],
+    [["ND", "ND", "ND", "300"], "warning", "4 of 4 samples are indeterminate."],
+  ])("the summary of the TEM results %j has the tone %s", (typedResults, tone, text) => {
+    const { summary } = interpretTypedResults(
+      typedResults.map((typedResult) => [TEM_CLEARANCE, typedResult]),
+    );
+
+    expect(summary).toEqual({ tone, text });
+  });
+
+  test.each([
+    [
+      "<2.5",
+      "The mean of 2 yard samples is below its action level. No other sample is at or above its action level.",
+    ],
+    [
+      "7.2",
+      "1 of 3 samples is at or above its action level. The mean of 2 yard samples is below its action level.",
+    ],
+  ])("a floor wipe of %s is counted apart from the yard mean", (typedResult, expectedText) => {
+    const { summary } = interpretTypedResults([...LOW_YARD_RESULTS, [FLOOR_WIPE, typedResult]]);
+
+    expect(summary.text).toBe(expectedText);
+  });
+
+  test("the mean of each order has its own sentence", () => {
+    const { samples: lowSamples } = interpretTypedResults(LOW_YARD_RESULTS);
+    const { samples: highSamples } = interpretTypedResults(Array(3).fill([YARD_SOIL, "1200"]));
+
+    expect(summarizeSamples([...lowSamples, ...highSamples]).text).toBe(
+      "The mean of 2 yard samples is below its action level. The mean of 3 yard samples is at or above its action level.",
+    );
+  });
 });
