@@ -2,13 +2,9 @@ import partition from "lodash/partition";
 
 import { formatCount } from "../../utils/format";
 import { getSamplingProgress } from "../homogeneousAreas";
-import { PCM_CLEARANCE_FIBERS_PER_CC } from "../results/referenceLimits";
+import { isClearanceSample, isPcmVolumeLow } from "../results/clearance";
 import { formatCodeList } from "./codes";
-import {
-  calculateFlowDrift,
-  calculatePcmDetectionLimit,
-  MAX_FLOW_DRIFT_PERCENT,
-} from "./measurements";
+import { calculateFlowDrift, MAX_FLOW_DRIFT_PERCENT } from "./measurements";
 import { hasPump, isFieldBlank } from "./types";
 
 export const LOW_VOLUME_MESSAGE = "PCM clearance needs at least 270 L of air.";
@@ -27,11 +23,8 @@ export function hasExcessiveDrift(sample) {
 }
 
 /** Returns whether the volume of an asbestos `sample` is too low for PCM to show clearance. */
-export function isClearanceVolumeLow({ purpose, volumeL }) {
-  if (purpose !== "clearance" || !volumeL) {
-    return false;
-  }
-  return calculatePcmDetectionLimit(volumeL) > PCM_CLEARANCE_FIBERS_PER_CC;
+export function isClearanceVolumeLow(sample, peerSamples = []) {
+  return isPcmVolumeLow(sample.volumeL) && isClearanceSample(sample, peerSamples);
 }
 
 function checkAsbestosBlanks({ specialty, samples }) {
@@ -102,7 +95,10 @@ function checkClearancePurpose({ specialty, samples }) {
 }
 
 function checkClearanceVolume({ specialty, samples }) {
-  const codes = samples.filter(isClearanceVolumeLow).map((sample) => sample.sampleCode);
+  const pumpSamples = samples.filter(hasPump);
+  const codes = pumpSamples
+    .filter((sample) => isClearanceVolumeLow(sample, pumpSamples))
+    .map((sample) => sample.sampleCode);
   if (specialty !== "asbestos" || codes.length === 0) {
     return null;
   }

@@ -45,6 +45,16 @@ describe("asbestos air", () => {
     expect(getMessages("asbestos", [sample, ...TWO_BLANKS])).toEqual(expectedMessages);
   });
 
+  test.each([
+    ["clearance", ["PCM clearance needs at least 270 L of air. Too low: D1."]],
+    ["personal", []],
+  ])("a 200 L duplicate among %s samples gives %j", (purpose, expectedMessages) => {
+    const sample = buildAirSample({ purpose, volumeL: 1200 });
+    const duplicate = buildAirSample({ sampleCode: "D1", purpose: "duplicate", volumeL: 200 });
+
+    expect(getMessages("asbestos", [sample, duplicate, ...TWO_BLANKS])).toEqual(expectedMessages);
+  });
+
   test("warns that routine samples are not evaluated as a clearance", () => {
     expect(getMessages("asbestos", [buildAirSample(), ...TWO_BLANKS])).toEqual([
       "Routine air samples aren't compared with a limit. For a clearance, set their purpose to Clearance.",
