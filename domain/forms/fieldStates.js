@@ -3,7 +3,7 @@ import { MAX_REPEATING_ROWS } from "../limits";
 import { compileTemplate } from "./compileTemplate";
 import { isConditionMet } from "./conditions";
 import { evaluateFormula } from "./evaluateFormula";
-import { formatInlineLabel } from "./formatAnswer";
+import { formatAnswer, formatInlineLabel } from "./formatAnswer";
 import { getRangeError, getRequiredMessage, parseAnswer } from "./parseAnswer";
 
 /**
@@ -26,11 +26,13 @@ function getAnswer(answers, key) {
 
 function evaluateCalculation(field, scope) {
   const { value, error } = evaluateFormula(field.formula, scope.getValue);
-  return {
-    value,
-    error: value === null ? error : getRangeError(field, value),
-    inputs: field.formula.keys.map(scope.getState),
-  };
+  const inputs = field.formula.keys.map(scope.getState);
+  const rangeError = value === null ? null : getRangeError(field, value);
+  if (rangeError) {
+    const valueText = formatAnswer({ field, value });
+    return { value: null, error: `Calculated as ${valueText}. ${rangeError}`, inputs };
+  }
+  return { value, error, inputs };
 }
 
 function getRowsError(field, rows) {

@@ -167,3 +167,23 @@ test("one changed answer replaces only its own state and those of its dependents
     ["double", 42],
   ]);
 });
+
+describe("a calculated value outside its range", () => {
+  const { fields } = compileTemplate({
+    fields: [
+      buildField("reading"),
+      buildField("doubled", { formula: "reading * 2", max: 100 }),
+      buildField("incremented", { formula: "doubled + 1" }),
+    ],
+  });
+
+  test("is unanswered in a later formula", () => {
+    expect(evaluateFields(fields, { reading: 80 }).get("incremented").value).toBeNull();
+  });
+
+  test("is named in its error", () => {
+    expect(evaluateFields(fields, { reading: 80 }).get("doubled").error).toBe(
+      "Calculated as 160. Must be 100 or less",
+    );
+  });
+});
