@@ -1,3 +1,5 @@
+import { error as logError } from "firebase-functions/logger";
+
 import { buildQuery, readRows } from "./core/rows";
 import { removeMedia } from "./media/mediaAccess";
 import { deleteUploadRecord, readUploadRecords } from "./media/mediaStorage";
@@ -22,19 +24,24 @@ async function removeUnreferencedFile(uploadRecord) {
  * serves every organization, so it rejects only after it has tried every document.
  */
 export async function removeOrphanedData() {
-  const errorsByPath = new Map();
+  const failedPaths = [];
+  // onSchedule logs only the message of a rejection, so each cause is logged here.
+  function recordFailure(path, error) {
+    logError(`Cleanup failed for ${path}`, error);
+    failedPaths.push(path);
+  }
+
   for (const inspection of await readUnpurgedInspections()) {
     await purgeInspection(inspection).catch((error) =>
-      errorsByPath.set(`inspections/${inspection.id}`, error),
+      recordFailure(`inspections/${inspection.id}`, error),
     );
   }
   for (const uploadRecord of await readUploadRecords(Date.now() - UNREFERENCED_FILE_LIFETIME_MS)) {
     await removeUnreferencedFile(uploadRecord).catch((error) =>
-      errorsByPath.set(`mediaUploads/${uploadRecord.uploadId}`, error),
+      recordFailure(`mediaUploads/${uploadRecord.uploadId}`, error),
     );
   }
-  if (errorsByPath.size > 0) {
-    const pathsText = [...errorsByPath.keys()].join(", ");
-    throw new AggregateError(errorsByPath.values(), `Cleanup failed for ${pathsText}`);
+  if (failedPaths.length > 0) {
+    throw new Error(`Cleanup failed for ${failedPaths.join(", ")}`);
   }
 }

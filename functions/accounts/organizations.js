@@ -56,6 +56,7 @@ export async function updateOrganization(payload, caller) {
   const { orgId } = await requireMember(caller, ADMIN_ROLES);
   assertNoErrors(validateOrganizationDetails(payload));
   const batch = firestore.batch();
+  // The schema accepts a number as text; trim converts it, and trimToNull would throw.
   updateSyncedRow(batch, "organizations", orgId, {
     name: trim(payload.name),
     contactEmail: trim(payload.contactEmail) || null,

@@ -7,7 +7,7 @@ import { AppError } from "../../domain/errors";
 import { firestore } from "./firebase";
 import { buildInvalidRequestError } from "./rejections";
 
-/** Every document reference is built here, so an ID from a request can never act as a path. */
+/** Throws for a malformed `id`, so that an ID from a request cannot act as a path. */
 export function getRowReference(table, id) {
   if (!isDocumentId(id)) {
     throw buildInvalidRequestError(`${table} ID is malformed: ${JSON.stringify(id)}`);
@@ -37,7 +37,7 @@ export function buildQuery(table, valuesByField) {
   return query;
 }
 
-// Devices pull by syncedAt, so every write to a synced table goes through one of these two.
+// Devices pull by syncedAt, so these two set it to the commit time.
 
 export function setSyncedRow(transaction, table, row) {
   const syncedAt = FieldValue.serverTimestamp();

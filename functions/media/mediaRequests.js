@@ -1,3 +1,4 @@
+import { warn as logWarning } from "firebase-functions/logger";
 import { Buffer } from "node:buffer";
 
 import { AppError } from "../../domain/errors";
@@ -22,6 +23,7 @@ async function authenticateRequest(request) {
   try {
     return await auth.verifyIdToken(idToken);
   } catch (cause) {
+    logWarning("verifyIdToken rejected the ID token of a media request", cause);
     throw new AppError("The Authorization header has no valid ID token", {
       code: "unauthenticated",
       cause,

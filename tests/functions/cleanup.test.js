@@ -1,5 +1,7 @@
 import "../support/server/adminEnvironment";
 
+import { error as logError } from "firebase-functions/logger";
+
 import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { removeOrphanedData } from "../../functions/cleanup";
 import { firestore } from "../../functions/core/firebase";
@@ -13,6 +15,8 @@ import {
 } from "../support/organization";
 import { addInspection, addOwnedRow, createOrder, uploadMedia } from "../support/server/records";
 import { waitUntil } from "../support/waitUntil";
+
+jest.mock("firebase-functions/logger");
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -82,6 +86,15 @@ describe("with an inspection that cannot be purged", () => {
   });
 
   afterEach(() => firestore.doc(`photos/${photo.id}`).delete());
+
+  test("logs the cause", async () => {
+    await expect(removeOrphanedData()).rejects.toThrow("Cleanup failed");
+
+    expect(logError).toHaveBeenCalledWith(
+      `Cleanup failed for inspections/${photo.inspectionId}`,
+      expect.any(Error),
+    );
+  });
 
   test("removes an unused file before it reports the failure", async () => {
     const mediaKey = await uploadMedia(team.inspector, "signature");
