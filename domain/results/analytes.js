@@ -30,6 +30,8 @@ const NON_ASBESTOS_PATTERN =
   /non[- ]?(asbestos|fibrous)|cellulose|glass|wool|synthetic|binder|matrix|gypsum|quartz|calcite/i;
 const UNNAMED_ANALYTE_KEYS = ["", "-", "n/a", "none", "nonedetected", "total"];
 const LEAD_PATTERN = /\b(lead|pb)\b/i;
+const OTHER_METAL_PATTERN =
+  /\b(arsenic|barium|beryllium|cadmium|chromium|copper|mercury|nickel|selenium|silver|zinc)\b/i;
 
 // An analyte that consists of these words names no mineral or taxon.
 const GENERIC_ASBESTOS_WORD_PATTERN = /^(asbestos|content|percent|fibers|structures|plm|tem)$/;
@@ -71,6 +73,13 @@ export function isSporeTotal(analyte) {
   return hasOnlyWords(analyte, GENERIC_SPORE_WORD_PATTERN);
 }
 
+function classifyMetal(analyte) {
+  if (LEAD_PATTERN.test(analyte)) {
+    return "regulated";
+  }
+  return OTHER_METAL_PATTERN.test(analyte) ? "unrelated" : "unknown";
+}
+
 /**
  * Returns whether `finding` reports the `substance` (asbestos, lead or fibers) that a limit
  * regulates: "regulated", "unrelated" (cellulose in a PLM result) or "unknown" (a misspelled mineral).
@@ -86,7 +95,7 @@ export function classifyFinding(finding, substance) {
     return "regulated";
   }
   if (substance === "lead") {
-    return LEAD_PATTERN.test(analyte) ? "regulated" : "unknown";
+    return classifyMetal(analyte);
   }
   const matchesAsbestos = ASBESTOS_PATTERN.test(analyte.replace(/non[- ]?asbestos/i, ""));
   const matchesOtherMaterial = NON_ASBESTOS_PATTERN.test(analyte);

@@ -1,4 +1,9 @@
-import { BULK_ASBESTOS, interpretTypedResult, PCM_CLEARANCE } from "../../support/resultFixtures";
+import {
+  BULK_ASBESTOS,
+  FLOOR_WIPE,
+  interpretTypedResult,
+  PCM_CLEARANCE,
+} from "../../support/resultFixtures";
 
 const LEAD_PAINT = { method: "lead_paint", defaultUnit: "mg/cm²" };
 
@@ -60,4 +65,13 @@ describe("a second value in an unconvertible unit", () => {
 
     expect(interpretTypedResult(PCM_CLEARANCE, inputs).outcome).toBe(outcome);
   });
+});
+
+test("another metal in a dust wipe is not reportable lead", () => {
+  const sample = interpretTypedResult(FLOOR_WIPE, [
+    { analyte: "Lead", text: "<2" },
+    { analyte: "Cadmium", text: "3" },
+  ]);
+
+  expect(sample).toMatchObject({ outcome: "does_not_exceed", isReportable: false });
 });
