@@ -5,6 +5,8 @@ import ScannerModal from "../scanner/ScannerModal";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 
+// The package also has the carrier's barcodes, which the scanner must not read.
+const LABEL_BARCODE_TYPES = ["qr"];
 // One message for every cause, so that it reveals nothing about another lab's order.
 const UNKNOWN_LABEL_MESSAGE = "It may be for another lab, or the order hasn't synced yet.";
 
@@ -38,7 +40,8 @@ export default function LabelScanButton({ orders }) {
       <ScannerModal
         isVisible={isScanning}
         title="Scan a label"
-        hint="Point the camera at the code on the shipping label."
+        hint="Point the camera at the QR code on the shipping label."
+        barcodeTypes={LABEL_BARCODE_TYPES}
         onScan={handleScan}
         onClose={() => setIsScanning(false)}
       />

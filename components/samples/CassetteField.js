@@ -5,6 +5,17 @@ import TextField from "../form/TextField";
 import ScannerModal from "../scanner/ScannerModal";
 import IconButton from "../ui/IconButton";
 
+const CASSETTE_BARCODE_TYPES = [
+  "qr",
+  "code128",
+  "code39",
+  "code93",
+  "datamatrix",
+  "codabar",
+  "itf14",
+  "ean13",
+];
+
 /** The serial number of the cassette of `sampleId`, typed or scanned. */
 function CassetteField({ sampleId, samples, ...fieldProps }) {
   const [isScanning, setIsScanning] = useState(false);
@@ -44,6 +55,7 @@ function CassetteField({ sampleId, samples, ...fieldProps }) {
         isVisible={isScanning}
         title="Scan the cassette"
         hint="Hold the barcode inside the frame."
+        barcodeTypes={CASSETTE_BARCODE_TYPES}
         onScan={handleScan}
         onClose={() => setIsScanning(false)}
       />

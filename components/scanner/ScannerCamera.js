@@ -7,7 +7,7 @@ import MediaScreen from "../photos/MediaScreen";
 import TorchButton from "../photos/TorchButton";
 import AppText from "../ui/AppText";
 
-export default function ScannerCamera({ title, hint, onScan, onError, onClose }) {
+export default function ScannerCamera({ title, hint, barcodeTypes, onScan, onError, onClose }) {
   const { camera, haptics } = useServices();
   const styles = useStyles();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -27,6 +27,7 @@ export default function ScannerCamera({ title, hint, onScan, onError, onClose })
       <View style={styles.viewfinder}>
         <camera.CameraView
           isTorchOn={isTorchOn}
+          barcodeTypes={barcodeTypes}
           onBarcode={handleBarcode}
           onError={onError}
           style={StyleSheet.absoluteFill}

@@ -1,3 +1,5 @@
+import { useIsFocused } from "@react-navigation/native";
+
 import { useCameraStatus } from "../../hooks/useCameraStatus";
 import MediaScreen from "../photos/MediaScreen";
 import AppModal from "../ui/AppModal";
@@ -6,7 +8,7 @@ import CameraErrorState from "./CameraErrorState";
 import ScannerCamera from "./ScannerCamera";
 import ScannerMessage from "./ScannerMessage";
 
-function Scanner({ title, hint, onScan, onClose }) {
+function Scanner({ title, hint, barcodeTypes, onScan, onClose }) {
   const { status, markCameraFailed, retryCamera } = useCameraStatus();
 
   if (status === "loading") {
@@ -34,6 +36,7 @@ function Scanner({ title, hint, onScan, onClose }) {
     <ScannerCamera
       title={title}
       hint={hint}
+      barcodeTypes={barcodeTypes}
       onScan={onScan}
       onError={markCameraFailed}
       onClose={onClose}
@@ -41,9 +44,14 @@ function Scanner({ title, hint, onScan, onClose }) {
   );
 }
 
-/** A full-screen barcode scanner. It calls `onScan(text)` once for a code that stays in view. */
+/**
+ * A full-screen scanner of the symbologies in `barcodeTypes`. It calls `onScan(text)` once for a
+ * code that stays in view.
+ */
 export default function ScannerModal({ isVisible, ...scannerProps }) {
-  if (!isVisible) {
+  // On Android, a camera that starts on another screen would unbind a covered one permanently.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
     return null;
   }
   return (

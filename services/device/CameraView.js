@@ -3,9 +3,6 @@ import { useImperativeHandle, useRef } from "react";
 import { Platform } from "react-native";
 
 const PICTURE_QUALITY = 0.9;
-const BARCODE_SETTINGS = {
-  barcodeTypes: ["qr", "code128", "code39", "code93", "datamatrix", "codabar", "itf14", "ean13"],
-};
 
 // Android multiplies its largest ratio, about 10, by `zoom`, and ignores a result below 1.
 const ANDROID_ZOOM_RANGE = { min: 0.1, max: 1 };
@@ -17,11 +14,15 @@ function convertToNativeZoom(zoom) {
   return zoom === 0 ? 0 : min + zoom * (max - min);
 }
 
-/** The back camera. Call `ref.takePicture()` only after `onReady`. `zoom` is from 0 to 1. */
+/**
+ * The back camera. Call `ref.takePicture()` only after `onReady`. `zoom` is from 0 to 1.
+ * `onBarcode(text)` receives the codes whose symbology is in `barcodeTypes`.
+ */
 export default function CameraView({
   ref,
   isTorchOn = false,
   zoom = 0,
+  barcodeTypes,
   onReady,
   onError,
   onBarcode,
@@ -46,10 +47,10 @@ export default function CameraView({
       zoom={convertToNativeZoom(zoom)}
       // The app is locked to portrait, and a picture taken sideways must still be upright.
       responsiveOrientationWhenOrientationLocked
-      barcodeScannerSettings={onBarcode && BARCODE_SETTINGS}
+      barcodeScannerSettings={onBarcode && { barcodeTypes }}
       onBarcodeScanned={onBarcode && ((barcode) => onBarcode(barcode.data))}
       onCameraReady={onReady}
-      onMountError={onError}
+      onMountError={({ message }) => onError(new Error(`Starting the camera failed: ${message}`))}
       style={style}
     />
   );

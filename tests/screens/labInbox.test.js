@@ -62,6 +62,14 @@ describe("inbox", () => {
     });
   });
 
+  test("the label scanner reads only QR codes", async () => {
+    await renderApp({ user: team.labStaff });
+
+    await pressButton("Scan a label");
+
+    expect(await screen.findByTestId("camera-view")).toHaveProp("barcodeTypes", ["qr"]);
+  });
+
   test("scanning another lab's label reveals nothing about its order", async () => {
     const { device } = await renderApp({ user: team.labStaff });
 

@@ -41,9 +41,28 @@ describe("CameraView", () => {
     expect(screen.UNSAFE_getByType(ExpoCameraView).props.zoom).toBeCloseTo(expectedZoom);
   });
 
+  test("converts a mount failure to an Error", () => {
+    const handleError = jest.fn();
+    render(<CameraView onError={handleError} />);
+
+    fireEvent(screen.root, "mountError", { nativeEvent: { message: "Camera is in use" } });
+
+    expect(handleError).toHaveBeenCalledWith(
+      new Error("Starting the camera failed: Camera is in use"),
+    );
+  });
+
+  test("scans only the requested symbologies", () => {
+    render(<CameraView barcodeTypes={["qr"]} onBarcode={jest.fn()} />);
+
+    expect(screen.UNSAFE_getByType(ExpoCameraView).props.barcodeScannerSettings).toEqual({
+      barcodeTypes: ["qr"],
+    });
+  });
+
   test("reports the text of a barcode", () => {
     const handleBarcode = jest.fn();
-    render(<CameraView onBarcode={handleBarcode} />);
+    render(<CameraView barcodeTypes={["qr"]} onBarcode={handleBarcode} />);
 
     fireEvent(screen.root, "barcodeScanned", { nativeEvent: { type: "qr", data: "order-1" } });
 
