@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,12 +17,19 @@ import Viewfinder from "./Viewfinder";
 /** The camera, once it is permitted. `sample` is `{ id, sampleCode }` or null. */
 export default function PhotoCamera({ inspection, sample, onError }) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const cameraRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { fix, isLocationDenied } = useWatchedFix();
   const { items } = usePhotoItems(inspection.id);
   const shutter = useShutter({ cameraRef, inspection, sample, fix, photoCount: items.length });
+  // On Android, a camera that starts on another screen unbinds this one permanently, so this one is
+  // unmounted while covered. Unmounting during an exposure would cancel it.
+  const isCameraMounted = isFocused || shutter.isBusy;
+  if (!isCameraMounted && isReady) {
+    setIsReady(false);
+  }
 
   const headerActions = (
     <>
@@ -42,6 +49,7 @@ export default function PhotoCamera({ inspection, sample, onError }) {
         ref={cameraRef}
         watermark={{ fix, inspectionNumber: inspection.number, sampleCode: sample?.sampleCode }}
         reviewedCapture={shutter.reviewedCapture}
+        isCameraMounted={isCameraMounted}
         isTorchOn={isTorchOn}
         onReady={() => setIsReady(true)}
         onError={onError}

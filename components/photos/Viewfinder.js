@@ -21,7 +21,12 @@ function LiveWatermark({ watermark, shortEdge }) {
  * The live picture with the watermark that it would get, or `reviewedCapture` above it. The camera
  * stays mounted during the review so that it is ready for the next capture.
  */
-export default function Viewfinder({ watermark, reviewedCapture, ...cameraProps }) {
+export default function Viewfinder({
+  watermark,
+  reviewedCapture,
+  isCameraMounted,
+  ...cameraProps
+}) {
   const { CameraView } = useServices().camera;
   const styles = useStyles();
   const windowSize = useWindowDimensions();
@@ -32,7 +37,9 @@ export default function Viewfinder({ watermark, reviewedCapture, ...cameraProps 
   return (
     <View style={styles.container} onLayout={(event) => setContainerSize(event.nativeEvent.layout)}>
       <View style={{ width, aspectRatio: ASPECT_RATIO }}>
-        <CameraView {...cameraProps} zoom={zoomPercent / 100} style={StyleSheet.absoluteFill} />
+        {isCameraMounted && (
+          <CameraView {...cameraProps} zoom={zoomPercent / 100} style={StyleSheet.absoluteFill} />
+        )}
         {reviewedCapture ? (
           <View style={[StyleSheet.absoluteFill, styles.review]}>
             <Image
