@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { AccessibilityInfo, Keyboard } from "react-native";
 
-import { AppError, getUserMessage } from "../domain/errors";
+import { getUserMessage, isUnexpectedError } from "../domain/errors";
 import { waitForNextFrame } from "../utils/waitForNextFrame";
 import { FeedbackContext, FeedbackStateContext, IsConfirmingContext } from "./FeedbackContext";
 import { useServices } from "./ServicesContext";
@@ -57,7 +57,7 @@ export default function FeedbackProvider({ children }) {
         setToast({ tone: "success", message, durationMs: SUCCESS_TOAST_DURATION_MS });
       },
       showError(error) {
-        if (!(error instanceof AppError)) {
+        if (isUnexpectedError(error)) {
           reportError(error);
         }
         haptics.notifyError();

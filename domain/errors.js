@@ -12,6 +12,7 @@ const MESSAGES_BY_CODE = new Map([
 /**
  * The one error type that crosses layers. `message` is for developers and `userMessage` for users.
  * `code` is a Firebase status code without its prefix. `reason` identifies a permanent rejection.
+ * `isUnexpected` marks a `cause`, such as a native failure, that belongs in `services.reportError`.
  */
 export class AppError extends Error {
   constructor(message, options = {}) {
@@ -22,7 +23,13 @@ export class AppError extends Error {
     this.userMessage = options.userMessage ?? null;
     this.fieldErrors = options.fieldErrors ?? null;
     this.details = options.details ?? null;
+    this.isUnexpected = options.isUnexpected ?? false;
   }
+}
+
+/** Returns whether the code that handles `error` must also pass it to `services.reportError`. */
+export function isUnexpectedError(error) {
+  return !(error instanceof AppError) || error.isUnexpected;
 }
 
 /** Returns the text to display for any thrown value. It never exposes `error.message`. */

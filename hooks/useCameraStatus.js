@@ -15,13 +15,18 @@ function getCameraStatus(permission, hasFailed) {
 
 /** Requests the camera permission on mount. `status` is loading, denied, failed or ready. */
 export function useCameraStatus() {
-  const { camera } = useServices();
+  const { camera, reportError } = useServices();
   const permission = usePermission(camera, { shouldRequest: true });
   const [hasFailed, setHasFailed] = useState(false);
 
+  function markCameraFailed(error) {
+    reportError(error);
+    setHasFailed(true);
+  }
+
   return {
     status: getCameraStatus(permission, hasFailed),
-    markCameraFailed: () => setHasFailed(true),
+    markCameraFailed,
     retryCamera: () => setHasFailed(false),
   };
 }

@@ -1,9 +1,13 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useRef, useState } from "react";
 
+import { useServices } from "../context/ServicesContext";
+import { isUnexpectedError } from "../domain/errors";
+
 const INITIAL_OUTCOME = { value: null, error: null, loadValue: null };
 
 function useLazyQuery(loadValue) {
+  const { reportError } = useServices();
   const [outcome, setOutcome] = useState(INITIAL_OUTCOME);
   const latestRequestRef = useRef(null);
 
@@ -14,10 +18,13 @@ function useLazyQuery(loadValue) {
     );
     latestRequestRef.current = request;
     const fields = await request;
+    if (fields.error && isUnexpectedError(fields.error)) {
+      reportError(fields.error);
+    }
     if (latestRequestRef.current === request) {
       setOutcome((previousOutcome) => ({ ...previousOutcome, ...fields, loadValue }));
     }
-  }, [loadValue]);
+  }, [loadValue, reportError]);
 
   function resetQuery() {
     setOutcome(INITIAL_OUTCOME);
@@ -30,7 +37,7 @@ function useLazyQuery(loadValue) {
 
 /**
  * Calls the memoized, asynchronous `loadValue` on mount and whenever it or `reloadKey` changes, and
- * returns the outcome of the latest call.
+ * returns the outcome of the latest call. An unexpected `error` is also reported.
  *
  * - `value` is null until the first success, and is kept after a later `error`.
  * - `isStale` is true until a call of the current `loadValue` has settled.

@@ -1,6 +1,5 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useMemo } from "react";
 
-import { useServices } from "../context/ServicesContext";
 import { loadOrderResults } from "../database/results";
 import { rollUpAreas } from "../domain/results/areaRollup";
 import { interpretOrder, interpretPostedOrders } from "../domain/results/interpretOrder";
@@ -28,20 +27,13 @@ export function useInterpretedOrder(order, revision) {
 /** Returns the rollup of each homogeneous area over all of the orders of `order`'s inspection. */
 export function useAreaRollups(order) {
   const database = useDatabase();
-  const { reportError } = useServices();
   const { rows: homogeneousAreas } = useChildRows("homogeneousAreas", order.inspectionId);
   const { rows: samples } = useChildRows("samples", order.inspectionId);
   const { rows: orders } = useChildRows("orders", order.inspectionId);
   const { rows: ownResults } = useChildRows("results", order.id);
   const loadResults = useCallback(() => loadOrderResults(database, orders), [database, orders]);
   // `ownResults` is the reload key because an order's results can download after the order.
-  const { value: results, error } = useQuery(loadResults, ownResults);
-
-  useEffect(() => {
-    if (error) {
-      reportError(error);
-    }
-  }, [error, reportError]);
+  const { value: results } = useQuery(loadResults, ownResults);
 
   return useMemo(() => {
     if (results === null) {

@@ -14,6 +14,7 @@ async function readPicture(cameraView) {
     throw new AppError(`takePicture failed: ${cause.message}`, {
       userMessage: "The camera couldn't take the photo. Try again.",
       cause,
+      isUnexpected: true,
     });
   }
 }

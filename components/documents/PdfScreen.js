@@ -10,8 +10,13 @@ import Screen from "../ui/Screen";
 /** Shows the local PDF at `uri`, with Share and Print. */
 export default function PdfScreen({ title, subtitle, uri, fileName }) {
   const styles = useStyles();
-  const { PdfView, printer, sharing } = useServices();
+  const { PdfView, printer, sharing, reportError } = useServices();
   const [isUnreadable, setIsUnreadable] = useState(false);
+
+  function handleError(error) {
+    reportError(error);
+    setIsUnreadable(true);
+  }
 
   const footer = (
     <ButtonRow>
@@ -47,7 +52,7 @@ export default function PdfScreen({ title, subtitle, uri, fileName }) {
           message="It may be damaged or need a password. Share it to open it in another app."
         />
       ) : (
-        <PdfView uri={uri} onError={() => setIsUnreadable(true)} style={styles.pdf} />
+        <PdfView uri={uri} onError={handleError} style={styles.pdf} />
       )}
     </Screen>
   );

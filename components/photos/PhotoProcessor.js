@@ -2,8 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 
 import { CaptureQueueContext } from "../../context/CaptureQueueContext";
 import { useFeedback } from "../../context/FeedbackContext";
-import { useServices } from "../../context/ServicesContext";
-import { AppError } from "../../domain/errors";
+import { AppError, isUnexpectedError } from "../../domain/errors";
 import { useStoredCaptures } from "../../hooks/useStoredCaptures";
 import PhotoStamper from "./PhotoStamper";
 
@@ -12,7 +11,6 @@ const FAILURE_MESSAGE = "A photo couldn't be stamped. It's kept in Photos, where
 /** Converts captures to photos serially. It is mounted above the navigator to outlive the camera. */
 export default function PhotoProcessor({ children }) {
   const { showError } = useFeedback();
-  const { reportError } = useServices();
   const { captures, actions } = useStoredCaptures();
   const [deferredCaptureId, setDeferredCaptureId] = useState(null);
   const nextCapture = captures.find(
@@ -36,12 +34,12 @@ export default function PhotoProcessor({ children }) {
     if (error.code === "not-found") {
       return;
     }
-    if (!(error instanceof AppError)) {
-      reportError(error);
-    }
-    const userMessage = error.userMessage ?? FAILURE_MESSAGE;
     showError(
-      new AppError(`Stamping capture ${nextCapture.id} failed`, { userMessage, cause: error }),
+      new AppError(`Stamping capture ${nextCapture.id} failed: ${error.message}`, {
+        userMessage: error.userMessage ?? FAILURE_MESSAGE,
+        cause: error,
+        isUnexpected: isUnexpectedError(error),
+      }),
     );
   }
 

@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
@@ -17,6 +16,7 @@ import PdfView from "./PdfView";
 import { printer } from "./printer";
 import { sharing } from "./sharing";
 import SignaturePad from "./SignaturePad";
+import { createStorageService } from "./storage";
 import { system } from "./system";
 import { clearTemporaryFiles } from "./temporaryFiles";
 
@@ -31,7 +31,7 @@ export function createDeviceServices({ pushProjectId }) {
   clearTemporaryFiles().catch(reportError);
 
   return {
-    storage: AsyncStorage,
+    storage: createStorageService({ reportError }),
     getTime: () => Date.now(),
     createId: () => randomUUID(),
     decimalSeparator: getLocales()[0].decimalSeparator === "," ? "," : ".",

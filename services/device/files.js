@@ -26,6 +26,7 @@ async function writeDocument(key, writeContent) {
       code: "resource-exhausted",
       userMessage: "This phone couldn't save the file. Free some space and try again.",
       cause,
+      isUnexpected: true,
     });
   }
 }

@@ -1,5 +1,7 @@
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 
+import { ServicesContext } from "../../context/ServicesContext";
+import { AppError } from "../../domain/errors";
 import { useQuery } from "../../hooks/useQuery";
 
 function loadForever() {
@@ -7,9 +9,12 @@ function loadForever() {
 }
 
 function renderQuery(initialLoadValue) {
-  return renderHook(({ loadValue }) => useQuery(loadValue), {
+  const services = { reportError: jest.fn() };
+  const view = renderHook(({ loadValue }) => useQuery(loadValue), {
     initialProps: { loadValue: initialLoadValue },
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
+  return { ...view, services };
 }
 
 test("marks the value of a previous loadValue as stale", async () => {
@@ -49,4 +54,22 @@ test("resetQuery clears the error while the next call is pending", async () => {
 
   expect(loadValue).toHaveBeenCalledTimes(2);
   expect(result.current.error).toBeNull();
+});
+
+test("reports an unexpected error", async () => {
+  const error = new TypeError("rows is undefined");
+  const { result, services } = renderQuery(() => Promise.reject(error));
+
+  await waitFor(() => expect(result.current.error).toBe(error));
+
+  expect(services.reportError.mock.calls).toEqual([[error]]);
+});
+
+test("does not report an unreachable server", async () => {
+  const error = new AppError("The request failed", { code: "unavailable" });
+  const { result, services } = renderQuery(() => Promise.reject(error));
+
+  await waitFor(() => expect(result.current.error).toBe(error));
+
+  expect(services.reportError).not.toHaveBeenCalled();
 });

@@ -109,6 +109,18 @@ describe("camera", () => {
 
     expect(await screen.findByText("The camera couldn't take the photo. Try again.")).toBeVisible();
     expect(await takePhoto()).toContain("Inspection 270108-A301");
+    expect(takeConsoleErrors()).toEqual([expect.stringContaining("Camera is busy")]);
+  });
+
+  test("starts a new camera after another screen has covered it", async () => {
+    await openCamera();
+    const coveredCamera = await screen.findByTestId("camera-view");
+
+    await navigateTo("OrderDetail", { orderId: randomUUID() });
+    await navigateBack();
+
+    expect(coveredCamera).not.toBeOnTheScreen();
+    expect(await takePhoto()).toContain("Inspection 270108-A301");
   });
 
   test("offers the camera again after it is allowed in Settings", async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { strFromU8, unzipSync } from "fflate";
 import { randomUUID } from "node:crypto";
 
+import { takeConsoleErrors } from "../support/consoleErrors";
 import { getDocumentText } from "../support/exportContext";
 import { buildFinding, buildResultsPayload, buildSampleResult } from "../support/factories/results";
 import { buildPdfBytes } from "../support/fileContents";
@@ -128,5 +129,6 @@ describe("a posted order", () => {
 
     expect(screen.getByText("This PDF can't be shown")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Share" })).toBeOnTheScreen();
+    expect(takeConsoleErrors()).toEqual([expect.stringContaining("Password required")]);
   });
 });
