@@ -7,7 +7,10 @@ import PickerButton from "../form/PickerButton";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 
-const NO_FIX_MESSAGE = "GPS unavailable. Step outside or near a window and try again.";
+const ERROR_MESSAGES_BY_REASON = {
+  location_off: "Location is off on this phone. Turn it on and try again.",
+  no_fix: "GPS unavailable. Step outside or near a window and try again.",
+};
 
 /** `onChange` receives `{ lat, lng }`, both null when the pin is cleared. */
 export default function GpsPinField({ lat, lng, onChange }) {
@@ -17,6 +20,11 @@ export default function GpsPinField({ lat, lng, onChange }) {
 
   async function readPosition() {
     setFailureReason(null);
+    // Checked first, because iOS reports the permission as denied while Location is off.
+    if (!(await location.isEnabled())) {
+      setFailureReason("location_off");
+      return;
+    }
     if ((await location.requestPermission()) !== "granted") {
       setFailureReason("permission_denied");
       return;
@@ -33,7 +41,7 @@ export default function GpsPinField({ lat, lng, onChange }) {
     <FieldFrame
       label="GPS pin"
       hint="Sorts sites by distance and gives exact directions."
-      error={failureReason === "no_fix" ? NO_FIX_MESSAGE : null}
+      error={ERROR_MESSAGES_BY_REASON[failureReason]}
     >
       {hasPin && (
         <PickerButton

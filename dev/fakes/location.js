@@ -8,10 +8,11 @@ export function createFakeLocation({ getTime }) {
   const permission = createFakePermission();
   const changes = createEmitter();
   let fix = DEFAULT_FIX;
+  let isEnabled = true;
 
   async function getCurrentFix() {
     const isGranted = (await permission.getPermission()) === "granted";
-    return isGranted && fix ? { time: getTime(), ...fix } : null;
+    return isGranted && isEnabled && fix ? { time: getTime(), ...fix } : null;
   }
 
   function watchFix(listener) {
@@ -37,5 +38,17 @@ export function createFakeLocation({ getTime }) {
     changes.emit();
   }
 
-  return { ...permission, getCurrentFix, watchFix, setFix };
+  function setEnabled(nextIsEnabled) {
+    isEnabled = nextIsEnabled;
+    changes.emit();
+  }
+
+  return {
+    ...permission,
+    isEnabled: async () => isEnabled,
+    getCurrentFix,
+    watchFix,
+    setFix,
+    setEnabled,
+  };
 }

@@ -3,6 +3,7 @@ import * as Location from "expo-location";
 import { convertToPermissionStatus } from "./permissionStatus";
 
 const FIX_TIMEOUT_MS = 15_000;
+const AVAILABILITY_POLL_INTERVAL_MS = 2000;
 const WATCH_OPTIONS = {
   accuracy: Location.Accuracy.High,
   // A stationary user needs updates too, or the last fix becomes too old to use.
@@ -28,8 +29,13 @@ async function requestPermission() {
   return (await Location.requestForegroundPermissionsAsync()).status;
 }
 
+/** Resolves to the state of the phone's Location switch, which is independent of the permission. */
+function isEnabled() {
+  return Location.hasServicesEnabledAsync();
+}
+
 async function isLocationAvailable() {
-  return (await getPermission()) === "granted" && Location.hasServicesEnabledAsync();
+  return (await getPermission()) === "granted" && isEnabled();
 }
 
 export function createLocationService({ reportError }) {
@@ -43,11 +49,19 @@ export function createLocationService({ reportError }) {
       }
     }
 
-    const pendingSubscription = isLocationAvailable()
-      .then((isAvailable) =>
-        isAvailable ? Location.watchPositionAsync(WATCH_OPTIONS, handlePosition) : null,
-      )
-      .catch(reportError);
+    // Polled, because the Location switch has no event, and Android's quick settings change it
+    // while the app stays in the foreground.
+    async function subscribeWhenAvailable() {
+      while (isActive) {
+        if (await isLocationAvailable()) {
+          return Location.watchPositionAsync(WATCH_OPTIONS, handlePosition);
+        }
+        await new Promise((resolve) => setTimeout(resolve, AVAILABILITY_POLL_INTERVAL_MS));
+      }
+      return null;
+    }
+
+    const pendingSubscription = subscribeWhenAvailable().catch(reportError);
 
     return () => {
       isActive = false;
@@ -81,5 +95,5 @@ export function createLocationService({ reportError }) {
     });
   }
 
-  return { getPermission, requestPermission, getCurrentFix, watchFix };
+  return { getPermission, requestPermission, isEnabled, getCurrentFix, watchFix };
 }

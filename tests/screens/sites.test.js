@@ -57,6 +57,15 @@ describe("site editor", () => {
     expect(device.system.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  test("asks to turn Location on when the phone's switch is off", async () => {
+    const { device } = await openSiteEditor();
+    device.location.setEnabled(false);
+
+    await pressButton("Use my location");
+
+    expect(await screen.findByText(/^Location is off on this phone/)).toBeOnTheScreen();
+  });
+
   test("keeps typed text when the user declines to discard it", async () => {
     await openSiteEditor();
     await typeText("Name", "Canal Warehouse");

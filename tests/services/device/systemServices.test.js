@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Camera } from "expo-camera";
 import * as Location from "expo-location";
 import { addNetworkStateListener } from "expo-network";
@@ -10,6 +11,7 @@ import { createLocationService } from "../../../services/device/location";
 import { network } from "../../../services/device/network";
 import { createNotificationService } from "../../../services/device/notifications";
 import { printer } from "../../../services/device/printer";
+import { createStorageService } from "../../../services/device/storage";
 import { system } from "../../../services/device/system";
 
 // Automatic mocks have only the libraries' real exports, so a misspelled function fails.
@@ -17,6 +19,9 @@ jest.mock("expo-location");
 jest.mock("expo-network");
 jest.mock("expo-notifications");
 jest.mock("expo-print");
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
 // jest-expo identifies as Expo Go, where importing expo-notifications logs a warning.
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 
@@ -98,6 +103,31 @@ describe("location", () => {
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
+  test("starts a watch when Location is turned on later", async () => {
+    const listener = jest.fn();
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+    location.watchFix(listener);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    await jest.advanceTimersByTimeAsync(2000);
+    await emitPosition({ latitude: 40, ageMs: 0 });
+
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ lat: 40 }));
+  });
+
+  test("starts no watch that was stopped while Location was off", async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValue(false);
+    const stopWatching = location.watchFix(jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+
+    stopWatching();
+    Location.hasServicesEnabledAsync.mockResolvedValue(true);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(Location.watchPositionAsync).not.toHaveBeenCalled();
+  });
+
   test("removes a watch that was stopped before it started", async () => {
     const stopWatching = location.watchFix(jest.fn());
 
@@ -106,6 +136,21 @@ describe("location", () => {
 
     expect(subscription.remove).toHaveBeenCalled();
   });
+});
+
+describe("storage", () => {
+  test.each(["getItem", "setItem", "removeItem", "getAllKeys", "multiRemove"])(
+    "%s reports its failure and rejects",
+    async (methodName) => {
+      const error = new Error("database or disk is full");
+      jest.spyOn(AsyncStorage, methodName).mockRejectedValueOnce(error);
+      const services = { reportError: jest.fn() };
+
+      await expect(createStorageService(services)[methodName]()).rejects.toBe(error);
+
+      expect(services.reportError).toHaveBeenCalledWith(error);
+    },
+  );
 });
 
 describe("network", () => {
