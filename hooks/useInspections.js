@@ -1,6 +1,5 @@
 import { useMemo } from "react";
 
-import { useServices } from "../context/ServicesContext";
 import { useSession } from "../context/SessionContext";
 import {
   assertInspectionDeletable,
@@ -11,9 +10,9 @@ import {
 } from "../database/inspections";
 import { filterInspections, sortInspectionsByDate } from "../domain/inspections";
 import { isPumpRunning } from "../domain/samples/measurements";
-import { getPumpReminderId } from "../domain/samples/pumps";
 import { searchSites } from "../domain/sites";
 import { useDatabase } from "./useDatabase";
+import { useReminderActions } from "./useReminderActions";
 import { useChildRows, useRow, useRows } from "./useRows";
 
 export function useInspection(inspectionId) {
@@ -61,14 +60,12 @@ export function useSiteInspections(siteId) {
 export function useInspectionActions() {
   const database = useDatabase();
   const { member } = useSession();
-  const { notifications } = useServices();
+  const { cancelReminder } = useReminderActions();
 
   async function deleteInspectionAndReminders(inspectionId) {
     const samples = await database.loadChildRows("samples", inspectionId);
     await deleteInspection(database, inspectionId);
-    for (const sample of samples.filter(isPumpRunning)) {
-      await notifications.cancelReminder(getPumpReminderId(sample));
-    }
+    samples.filter(isPumpRunning).forEach(cancelReminder);
   }
 
   return {

@@ -3,6 +3,7 @@ import times from "lodash/times";
 
 import * as PumpCardModule from "../../components/samples/PumpCard";
 import * as SampleListModule from "../../components/samples/SampleList";
+import { takeConsoleErrors } from "../support/consoleErrors";
 import {
   buildAirSample,
   buildBulkSample,
@@ -144,6 +145,21 @@ describe("pumps", () => {
     await writeRows("samples", [{ ...sample, ...stopFields, updatedAt: sample.updatedAt + 1 }]);
 
     await waitFor(() => expect(device.notifications.getReminders()).toEqual([]));
+  });
+
+  test("deleting the inspection succeeds when its reminder cannot be cancelled", async () => {
+    const { device } = await openSamplesTab({ samples: [buildRunningSample()] });
+    await screen.findByText(/L so far/);
+    jest
+      .spyOn(device.notifications, "cancelReminder")
+      .mockRejectedValue(new Error("No alarm service"));
+
+    await pressButton("More actions");
+    await pressText("Delete inspection");
+    await pressButton("Delete");
+
+    expect(await screen.findByText("Inspection deleted")).toBeOnTheScreen();
+    expect(takeConsoleErrors()).toContainEqual(expect.stringContaining("No alarm service"));
   });
 
   test("a reminder that sign-out cancelled returns when the account opens again", async () => {
