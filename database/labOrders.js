@@ -1,5 +1,6 @@
 import { validateReceipt } from "../domain/results/validateReceipt";
 import { assertNoErrors, trimToNull } from "../domain/validation";
+import { getCurrentInstant } from "./currentInstant";
 
 export async function markOrderReceived(database, orderId, receipt) {
   assertNoErrors(validateReceipt(receipt));
@@ -7,7 +8,7 @@ export async function markOrderReceived(database, orderId, receipt) {
     orderId,
     receivedNote: trimToNull(receipt.receivedNote),
     sampleConditions: receipt.sampleConditions,
-    receivedAt: new Date(database.getTime()).toISOString(),
+    receivedAt: getCurrentInstant(database),
   });
 }
 

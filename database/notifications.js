@@ -1,5 +1,7 @@
+import { getCurrentInstant } from "./currentInstant";
+
 export async function markNotificationsRead(database, notifications) {
-  const readAt = new Date(database.getTime()).toISOString();
+  const readAt = getCurrentInstant(database);
   const unreadIds = notifications.filter((row) => !row.readAt).map((row) => row.id);
   await database.updateRows("notifications", unreadIds, { readAt });
 }

@@ -7,6 +7,7 @@ import { validateOrder } from "../domain/orders/validateOrder";
 import { formatOrderNumber } from "../domain/recordNumbers";
 import { assertNoErrors } from "../domain/validation";
 import { formatByteCount, getCalendarDate } from "../utils/format";
+import { getCurrentInstant } from "./currentInstant";
 
 export function getOrderDraftKey(inspectionId) {
   return `order/${inspectionId}`;
@@ -39,7 +40,7 @@ export function createSignature(database, { lab, sampleLines, imageBase64 }) {
     orderId,
     labId: lab.id,
     sampleLines,
-    signedAt: new Date(database.getTime()).toISOString(),
+    signedAt: getCurrentInstant(database),
     imageKey: buildMediaKey({ orgId, kind: "signature", uid, id: orderId }),
     imageBase64,
   };
@@ -50,7 +51,7 @@ async function assertLinesUnchanged(database, inspectionId, sampleLines) {
   const [changedCode] = findChangedSampleCodes(sampleLines, samples);
   if (changedCode) {
     throw new AppError(`Sample ${changedCode} differs from its signed line`, {
-      reason: "sample_changed",
+      reason: "samples_changed",
       userMessage: `Sample ${changedCode} changed after you signed. Sign again.`,
     });
   }

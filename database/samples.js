@@ -6,13 +6,10 @@ import { calculateVolume, isPumpRunning } from "../domain/samples/measurements";
 import { getUsedSampleCodes, validateSample } from "../domain/samples/validateSample";
 import { assertNoErrors } from "../domain/validation";
 import { formatNumber } from "../utils/format";
+import { getCurrentInstant } from "./currentInstant";
 
 /** Device-only list of the inspections that can have a running pump, so Home loads no others. */
 export const PUMP_INDEX_KEY = "pumpInspectionIds";
-
-function getCurrentInstant(database) {
-  return new Date(database.getTime()).toISOString();
-}
 
 function assertBelowSampleLimit(samples) {
   if (samples.length >= MAX_SAMPLES_PER_INSPECTION) {

@@ -84,6 +84,7 @@ describe("submitOrder", () => {
     await database.updateRow("samples", sample.id, { locationDesc: "Attic" });
 
     await expect(submitSignedOrder(signature)).rejects.toMatchObject({
+      reason: "samples_changed",
       userMessage: "Sample 270108-A301-01 changed after you signed. Sign again.",
     });
     expect(await database.loadRows("orders")).toEqual([]);
