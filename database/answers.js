@@ -6,12 +6,13 @@ import {
   LICENSE_REQUIRED_MESSAGE,
 } from "../domain/forms/completion";
 import { AppError } from "../domain/errors";
-import { evaluateForm } from "../domain/forms/evaluateForm";
+import { getFieldErrors } from "../domain/forms/fieldErrors";
 import { getFieldStates } from "../domain/forms/fieldStates";
 import { upsertRow } from "../domain/forms/rows";
 import { MAX_ANSWERS_BYTES } from "../domain/limits";
 import { assertNoErrors, getJsonByteCount } from "../domain/validation";
 import { formatByteCount } from "../utils/format";
+import { getCurrentInstant } from "./currentInstant";
 
 function assertDraft(inspection) {
   if (inspection.status !== "draft") {
@@ -74,11 +75,12 @@ export function completeInspection(database, inspectionId, template) {
         userMessage: LICENSE_REQUIRED_MESSAGE,
       });
     }
-    assertNoErrors(evaluateForm(template, inspection.answers).errors);
+    const states = getFieldStates(template, inspection.answers);
+    assertNoErrors(getFieldErrors(states));
     return {
-      answers: getFinalAnswers(getFieldStates(template, inspection.answers)),
+      answers: getFinalAnswers(states),
       status: "completed",
-      completedAt: new Date(database.getTime()).toISOString(),
+      completedAt: getCurrentInstant(database),
     };
   });
 }

@@ -1,11 +1,11 @@
 import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { seedDemoOrganization } from "../../dev/seed/seedDemoOrganization";
-import { evaluateForm } from "../../domain/forms/evaluateForm";
 import { findTemplate } from "../../domain/forms/templates";
 import { validateOrder } from "../../domain/orders/validateOrder";
 import { validateResults } from "../../domain/results/validateResults";
 import { validateSample } from "../../domain/samples/validateSample";
 import { SPECIALTIES } from "../../domain/specialties";
+import { evaluateForm } from "../support/evaluateForm";
 import { findRows, readRow } from "../support/organization";
 import { OWNED_TABLES } from "../support/server/records";
 import { mergeRowAs } from "../support/server/rulesClient";

@@ -1,7 +1,7 @@
 import { compileTemplate } from "../../../domain/forms/compileTemplate";
-import { evaluateForm } from "../../../domain/forms/evaluateForm";
 import { evaluateFields } from "../../../domain/forms/fieldStates";
 import { getFormProgress } from "../../../domain/forms/progress";
+import { evaluateForm } from "../../support/evaluateForm";
 import { buildField, buildFields } from "../../support/factories/templates";
 
 function getError(fieldOverrides, answer) {

@@ -1,8 +1,8 @@
 import { describeAnswers } from "../../../domain/forms/describeAnswers";
-import { evaluateForm } from "../../../domain/forms/evaluateForm";
 import { findTemplate, getLatestTemplate } from "../../../domain/forms/templates";
 import { validateTemplate } from "../../../domain/forms/validateTemplate";
 import { SPECIALTIES } from "../../../domain/specialties";
+import { evaluateForm } from "../../support/evaluateForm";
 import { buildAnswers, buildXrfAnswers } from "../../support/factories/answers";
 
 function evaluateAnswers(specialty, overrides) {
