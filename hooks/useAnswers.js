@@ -13,8 +13,10 @@ import { compileTemplate } from "../domain/forms/compileTemplate";
 import { describeHiddenRows, isLicenseMissing } from "../domain/forms/completion";
 import { getFieldStates, getInvalidStates } from "../domain/forms/fieldStates";
 import { createFormStore } from "../domain/forms/formStore";
+import { getRowTitle } from "../domain/forms/rows";
 import { useDatabase } from "./useDatabase";
 import { useInspection } from "./useInspections";
+import { getRowDraftKey } from "./useRowEditor";
 import { useTemplate } from "./useTemplates";
 
 /** Returns the result of `useInspection` with the inspection's `template` and `isEditable`. */
@@ -32,6 +34,20 @@ export function useInspectionForm(inspectionId) {
     isEditable: isOwner && inspection.status === "draft",
     isLoading: isLoading || isLoadingTemplate,
   };
+}
+
+/** Resolves to "Reading 3 in XRF readings" for the row drafts of visible sections, or to null. */
+async function describeRowDrafts(database, inspectionId, states) {
+  const sectionStates = [...states.values()].filter(
+    ({ field, isVisible }) => field.type === "rows" && isVisible,
+  );
+  const descriptions = await Promise.all(
+    sectionStates.map(async ({ field: section, rows }) => {
+      const draft = await database.readDraft(getRowDraftKey(inspectionId, section.key));
+      return draft && `${getRowTitle(section, rows, draft.rowId)} in ${section.label}`;
+    }),
+  );
+  return descriptions.filter(Boolean).join(" and ") || null;
 }
 
 /**
@@ -67,6 +83,21 @@ export function useAnswers(inspection, template) {
     };
   }, [appState, autosave]);
 
+  // A row draft outlives completion, so reopening the inspection offers it again.
+  async function confirmRowDraftOmission() {
+    const rowDraftsText = await describeRowDrafts(database, inspection.id, store.getStates());
+    if (rowDraftsText === null) {
+      return true;
+    }
+    return confirmAction({
+      title: "Complete without saving?",
+      message: `What you entered for ${rowDraftsText} isn't saved yet, so the report will leave it out.`,
+      confirmTitle: "Complete anyway",
+      cancelTitle: "Keep editing",
+      isDestructive: true,
+    });
+  }
+
   // Completing clears the rows of every hidden section, and one changed answer can hide a section.
   async function confirmHiddenRowRemoval() {
     const hiddenRowsText = describeHiddenRows(store.getStates());
@@ -90,7 +121,7 @@ export function useAnswers(inspection, template) {
       haptics.notifyError();
       return;
     }
-    if (!(await confirmHiddenRowRemoval())) {
+    if (!(await confirmRowDraftOmission()) || !(await confirmHiddenRowRemoval())) {
       return;
     }
     await completeInspection(database, inspection.id, template);

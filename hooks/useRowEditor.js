@@ -2,14 +2,18 @@ import { useState } from "react";
 
 import { useFeedback } from "../context/FeedbackContext";
 import { useServices } from "../context/ServicesContext";
-import { buildNextRow } from "../domain/forms/rows";
+import { buildNextRow, getRowTitle } from "../domain/forms/rows";
 import { useCloseEditor } from "./useCloseEditor";
 import { useDraft } from "./useDraft";
 import { useRowForm } from "./useRowForm";
 
+export function getRowDraftKey(inspectionId, sectionKey) {
+  return `formRow:${inspectionId}:${sectionKey}`;
+}
+
 /** A section has one draft, so an interrupted entry is restored whichever row is opened next. */
 export function useRowDraft({ inspectionId, sectionKey }) {
-  return useDraft(`formRow:${inspectionId}:${sectionKey}`);
+  return useDraft(getRowDraftKey(inspectionId, sectionKey));
 }
 
 /**
@@ -36,8 +40,7 @@ export function useRowEditor({ answerRows, initialRow, rowDraft }) {
   });
 
   const storedRow = rows.find((row) => row.id === form.rowId);
-  const rowNumber = storedRow?.number ?? rows.length + 1;
-  const title = `${section.rowLabel} ${rowNumber}`;
+  const title = getRowTitle(section, rows, form.rowId);
 
   /** Resolves to the saved answers, or to null when the row is invalid. */
   async function saveValidRow() {
@@ -61,7 +64,7 @@ export function useRowEditor({ answerRows, initialRow, rowDraft }) {
       return;
     }
     showSuccess(`${title} saved`);
-    const nextRow = rows.find((row) => row.number === rowNumber + 1);
+    const nextRow = storedRow && rows.find((row) => row.number === storedRow.number + 1);
     form.resetRow(nextRow?.answers ?? buildNextRow(section, savedAnswers, createId()));
     setIsDirty(false);
     setIsRestored(false);

@@ -1,6 +1,6 @@
 import { isSampleOrdered } from "../../domain/samples/types";
 import { useChildDrafts } from "../../hooks/useChildDrafts";
-import Banner from "../ui/Banner";
+import UnsavedBanner from "../ui/UnsavedBanner";
 
 /**
  * A banner for each row of `table` with unsaved entries, named by its `codeField`.
@@ -15,14 +15,11 @@ export default function UnsavedRowBanners({ table, inspectionId, rows, codeField
       return null;
     }
     return (
-      <Banner
+      <UnsavedBanner
         key={rowKey}
-        tone="info"
-        icon="create-outline"
-        title={row ? "Unsaved changes" : "Not saved yet"}
-        message={(row ?? values)[codeField]}
-        actionTitle="Continue"
-        onAction={() => onOpen(row?.id)}
+        name={(row ?? values)[codeField]}
+        isStored={Boolean(row)}
+        onContinue={() => onOpen(row?.id)}
       />
     );
   });

@@ -65,6 +65,7 @@ export default function InspectionForm({ inspection, template, isOwner, isEditab
       <TemplateForm
         template={template}
         store={store}
+        inspectionId={inspectionId}
         isSubmitted={isSubmitted}
         isReadOnly={!isEditable}
         onOpenRow={openRow}

@@ -6,12 +6,14 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import ListCard from "../ui/ListCard";
 import AnswerRow from "./AnswerRow";
+import RowDraftBanner from "./RowDraftBanner";
 
 const MAX_INLINE_ROWS = 5;
 
 /** A repeating section within a form. With `onOpenRowList`, only its latest rows are listed. */
 export default function RepeatingSectionCard({
   store,
+  inspectionId,
   sectionKey,
   isSubmitted,
   isReadOnly,
@@ -30,6 +32,14 @@ export default function RepeatingSectionCard({
   }
   return (
     <>
+      {Boolean(inspectionId) && !isReadOnly && (
+        <RowDraftBanner
+          inspectionId={inspectionId}
+          section={section}
+          rows={rows}
+          onContinue={() => onOpenRow(sectionKey)}
+        />
+      )}
       <ListCard>
         {inlineRows.length < rows.length && (
           <Button

@@ -28,8 +28,17 @@ function useMountedFieldCount(fieldCount) {
 /**
  * The visible sections of `template`, as children of a scrolling Screen.
  * `onOpenRow(sectionKey, rowId)` opens a row of a repeating section, or a new one with no `rowId`.
+ * A template preview has no `inspectionId`.
  */
-function TemplateForm({ template, store, isSubmitted, isReadOnly, onOpenRow, onOpenRowList }) {
+function TemplateForm({
+  template,
+  store,
+  inspectionId,
+  isSubmitted,
+  isReadOnly,
+  onOpenRow,
+  onOpenRowList,
+}) {
   const { sections, fields } = compileTemplate(template);
   const visibleKeys = useSyncExternalStore(store.subscribe, store.getVisibleKeys);
   const mountedCount = useMountedFieldCount(fields.length);
@@ -51,6 +60,7 @@ function TemplateForm({ template, store, isSubmitted, isReadOnly, onOpenRow, onO
         {section.repeats ? (
           <RepeatingSectionCard
             {...cardProps}
+            inspectionId={inspectionId}
             sectionKey={section.key}
             onOpenRow={onOpenRow}
             onOpenRowList={onOpenRowList}

@@ -82,3 +82,9 @@ export function summarizeRow(section, row) {
     details: joinParts(detailStates.map((state) => formatDetail(section, state))),
   };
 }
+
+/** Returns "Reading 3" for `rowId`. An ID that is not in `rows` has the next number. */
+export function getRowTitle(section, rows, rowId) {
+  const storedRow = rows.find((row) => row.id === rowId);
+  return `${section.rowLabel} ${storedRow?.number ?? rows.length + 1}`;
+}

@@ -22,6 +22,12 @@ async function openLeadForm(readingCount, overrides) {
   });
 }
 
+async function restartDuringReading(params) {
+  await pressButton("Add reading");
+  await typeText("Room", "Back porch");
+  await restartApp({ route: "Inspection", params });
+}
+
 test("Save & next stores a reading and starts the next in the same room", async () => {
   const { inspection } = await openLeadForm(0);
   await pressButton("Add reading");
@@ -92,15 +98,23 @@ test("deletes a reading after confirmation", async () => {
   );
 });
 
-test("a half-filled reading is restored after termination", async () => {
+test("the form leads to a half-filled reading after termination", async () => {
   const { params } = await openLeadForm(0);
-  await pressButton("Add reading");
-  await typeText("Room", "Back porch");
+  await restartDuringReading(params);
+  await screen.findByText("Not saved yet");
 
-  await restartApp({ route: "Inspection", params });
-  await pressButton("Add reading");
+  await pressButton("Continue");
 
   expect(await screen.findByDisplayValue("Back porch")).toBeOnTheScreen();
+});
+
+test("Complete asks before it omits a half-filled reading", async () => {
+  const { params } = await openLeadForm(2, { licenses: [buildLicense()] });
+  await restartDuringReading(params);
+
+  await pressButton("Complete");
+
+  expect(await screen.findByText(/Reading 3 in XRF readings/)).toBeOnTheScreen();
 });
 
 test("a discarded reading is not restored", async () => {

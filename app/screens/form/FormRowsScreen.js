@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import AnswerRow from "../../../components/template/AnswerRow";
+import RowDraftBanner from "../../../components/template/RowDraftBanner";
 import Button from "../../../components/ui/Button";
 import CardList from "../../../components/ui/CardList";
 import EmptyState from "../../../components/ui/EmptyState";
@@ -61,7 +62,17 @@ export default function FormRowsScreen({ navigation, route }) {
           <AnswerRow section={section} row={row} onPress={() => openRow(row.id)} />
         )}
         header={
-          <SearchBar value={query} onChange={setQuery} placeholder="Number, location or value" />
+          <>
+            <SearchBar value={query} onChange={setQuery} placeholder="Number, location or value" />
+            {isEditable && (
+              <RowDraftBanner
+                inspectionId={inspectionId}
+                section={section}
+                rows={rows}
+                onContinue={() => openRow()}
+              />
+            )}
+          </>
         }
         empty={emptyState}
       />

@@ -52,6 +52,19 @@ async function openDraft({ demo, navigateTo }, overrides) {
     { ...inspection, ...draft, licenseIds: [], licenses: [], ...overrides },
   ]);
   await navigateTo("Inspection", { inspectionId: id });
+  return id;
+}
+
+async function captureUnsavedRow(phone, inspectionId) {
+  await phone.pressButton("Add reading");
+  await phone.typeText("Location", "Room 104");
+  await phone.restartOffline();
+  await phone.waitForText("Recent inspections");
+  await phone.navigateTo("Inspection", { inspectionId });
+  await phone.captureScreen("row-unsaved", { visibleText: "Add reading" });
+  await phone.pressButton("Complete");
+  await phone.waitForButton("Complete anyway");
+  await phone.captureScreen("row-unsaved-confirm");
 }
 
 async function captureMoldForm(phone) {
@@ -68,7 +81,7 @@ async function captureMoldForm(phone) {
   await scrollToText("Conditions");
   await captureScreen("mold-draft");
   await pressButton("Back");
-  await openDraft(phone, { specialty: "mold" });
+  const inspectionId = await openDraft(phone, { specialty: "mold" });
   await waitForText("Scope");
   await captureScreen("mold-empty");
   await typeText("Client", "Springfield Public Schools");
@@ -85,7 +98,8 @@ async function captureMoldForm(phone) {
   await waitForText("Enter the area affected");
   await captureScreen("mold-errors");
   await pressOption("Visible growth?", "No");
-  await pressButton("Complete");
+  await captureUnsavedRow(phone, inspectionId);
+  await pressButton("Complete anyway");
   await waitForText("Reopen");
   await captureScreen("mold-completed");
 }
