@@ -1,44 +1,70 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 
 import { useFeedback } from "../context/FeedbackContext";
+import { AppError } from "../domain/errors";
 import { useDatabase } from "./useDatabase";
+
+function assertDraftRead(database, key) {
+  if (database.getDraft(key) === undefined) {
+    throw new AppError(`The draft of key ${key} must be read before it is changed`, {
+      code: "failed-precondition",
+      userMessage: "Your earlier entries couldn't be read, so this change wasn't kept.",
+    });
+  }
+}
 
 /**
  * Returns the device-only value of `key`, shared by every component that uses that key. `saveDraft`
- * and `clearDraft` resolve when durable, and show a failure themselves. A null `key` stores nothing.
+ * and `clearDraft` resolve when durable, show a failure themselves, and never change an unread
+ * draft. While `isUnreadable`, an editor shows `UnreadableDraftScreen`, which calls `retryRead`.
  */
 export function useDraft(key) {
   const database = useDatabase();
   const { showError } = useFeedback();
   const [unreadableKey, setUnreadableKey] = useState(null);
-  const draft = useSyncExternalStore(database.subscribeToDrafts, () =>
-    key ? database.getDraft(key) : null,
-  );
+  const draft = useSyncExternalStore(database.subscribeToDrafts, () => database.getDraft(key));
 
-  useEffect(() => {
-    if (key) {
+  const readDraft = useCallback(
+    () =>
       database.readDraft(key).catch((error) => {
         showError(error);
         setUnreadableKey(key);
-      });
-    }
-  }, [database, key, showError]);
+      }),
+    [database, key, showError],
+  );
+
+  useEffect(() => {
+    readDraft();
+  }, [readDraft]);
 
   const saveDraft = useCallback(
     async (value) => {
-      if (key) {
-        await database.writeDraft(key, value).catch(showError);
+      try {
+        assertDraftRead(database, key);
+        await database.writeDraft(key, value);
+      } catch (error) {
+        showError(error);
       }
     },
     [database, key, showError],
   );
 
   const clearDraft = useCallback(async () => {
-    if (key) {
-      await database.removeDraft(key).catch(showError);
+    try {
+      assertDraftRead(database, key);
+      await database.removeDraft(key);
+    } catch (error) {
+      showError(error);
     }
   }, [database, key, showError]);
 
-  const isLoading = draft === undefined && unreadableKey !== key;
-  return { draft: draft ?? null, isLoading, saveDraft, clearDraft };
+  const isUnread = draft === undefined;
+  return {
+    draft: draft ?? null,
+    isLoading: isUnread && unreadableKey !== key,
+    isUnreadable: isUnread && unreadableKey === key,
+    retryRead: readDraft,
+    saveDraft,
+    clearDraft,
+  };
 }

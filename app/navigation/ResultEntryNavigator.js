@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { memo, useState } from "react";
 
 import RecordFallbackScreen from "../../components/ui/RecordFallbackScreen";
+import UnreadableDraftScreen from "../../components/ui/UnreadableDraftScreen";
 import { ResultDraftContext, useResultDraft } from "../../context/ResultDraftContext";
 import { useResultDraftState, useUnpostedDraft } from "../../hooks/useResultDraftState";
 import { useResults } from "../../hooks/useResults";
@@ -54,10 +55,13 @@ const ResultStack = memo(function ResultStack({ orderId }) {
 });
 
 function DraftLoader({ order }) {
-  const { draft, isLoading: isLoadingDraft } = useUnpostedDraft(order);
+  const { draft, isLoading: isLoadingDraft, isUnreadable, retryRead } = useUnpostedDraft(order);
   const { results, isLoading, isComplete } = useResults(order);
   // Latched, so that a report arriving during entry does not unmount the screens.
   const [isReady, setIsReady] = useState(false);
+  if (isUnreadable) {
+    return <UnreadableDraftScreen title="Results" onRetry={retryRead} />;
+  }
   // A new amendment starts from the current results, so it needs all of them.
   if (!isReady && !isLoadingDraft && (draft !== null || isComplete)) {
     setIsReady(true);

@@ -3,6 +3,7 @@ import RowDetails from "../../../components/template/RowDetails";
 import RowEditor from "../../../components/template/RowEditor";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
 import Screen from "../../../components/ui/Screen";
+import UnreadableDraftScreen from "../../../components/ui/UnreadableDraftScreen";
 import { useAnswerRows } from "../../../hooks/useAnswers";
 import { useRowDraft } from "../../../hooks/useRowEditor";
 
@@ -16,6 +17,9 @@ export default function FormRowEditorScreen({ route }) {
 
   if (isLoading || !section || (!isEditable && !row)) {
     return <RecordFallbackScreen noun="entry" isLoading={isLoading} />;
+  }
+  if (isEditable && rowDraft.isUnreadable) {
+    return <UnreadableDraftScreen title={section.rowLabel} onRetry={rowDraft.retryRead} />;
   }
   if (isEditable) {
     return <RowEditor answerRows={answerRows} initialRow={row} rowDraft={rowDraft} />;

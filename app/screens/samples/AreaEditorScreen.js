@@ -1,6 +1,7 @@
 import AreaDetails from "../../../components/areas/AreaDetails";
 import AreaForm from "../../../components/areas/AreaForm";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import UnreadableDraftScreen from "../../../components/ui/UnreadableDraftScreen";
 import { useChildDrafts } from "../../../hooks/useChildDrafts";
 import { useHomogeneousAreas } from "../../../hooks/useHomogeneousAreas";
 import { useInspection } from "../../../hooks/useInspections";
@@ -24,6 +25,9 @@ export default function AreaEditorScreen({ route }) {
   }
   if (!isOwner) {
     return <AreaDetails inspection={inspection} siteName={siteName} area={area} />;
+  }
+  if (childDrafts.isUnreadable) {
+    return <UnreadableDraftScreen title="Area" onRetry={childDrafts.retryRead} />;
   }
   return (
     <AreaForm

@@ -1,6 +1,7 @@
 import SampleDetails from "../../../components/samples/SampleDetails";
 import SampleForm from "../../../components/samples/SampleForm";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import UnreadableDraftScreen from "../../../components/ui/UnreadableDraftScreen";
 import { isSampleOrdered } from "../../../domain/samples/types";
 import { useChildDrafts } from "../../../hooks/useChildDrafts";
 import { useHomogeneousAreas } from "../../../hooks/useHomogeneousAreas";
@@ -35,6 +36,9 @@ export default function SampleEditorScreen({ route }) {
         area={areas.find((area) => area.id === sample.homogeneousAreaId)}
       />
     );
+  }
+  if (childDrafts.isUnreadable) {
+    return <UnreadableDraftScreen title="Sample" onRetry={childDrafts.retryRead} />;
   }
   return (
     <SampleForm

@@ -1,5 +1,6 @@
 import TemplateEditor from "../../../components/template/TemplateEditor";
 import RecordFallbackScreen from "../../../components/ui/RecordFallbackScreen";
+import UnreadableDraftScreen from "../../../components/ui/UnreadableDraftScreen";
 import { useLatestTemplates, useTemplateDraft } from "../../../hooks/useTemplates";
 
 export default function TemplateEditorScreen({ route }) {
@@ -9,6 +10,9 @@ export default function TemplateEditorScreen({ route }) {
 
   if (isLoading || templateDraft.isLoading) {
     return <RecordFallbackScreen noun="template" isLoading />;
+  }
+  if (templateDraft.isUnreadable) {
+    return <UnreadableDraftScreen title="Template" onRetry={templateDraft.retryRead} />;
   }
   const latestTemplate = templates.find((template) => template.specialty === specialty);
   return <TemplateEditor latestTemplate={latestTemplate} />;

@@ -69,6 +69,19 @@ async function captureLoadFailures(phone) {
   await phone.pressText("Lab report");
   await phone.waitForText("This PDF can't be shown");
   await phone.captureScreen("pdf-unreadable");
+
+  await phone.navigateTo("TemplateEditor", { specialty: "mold" });
+  await phone.typeText("Template JSON", "{}");
+  await phone.restartOffline();
+  await phone.waitForText("Recent inspections");
+  await breakService(page, {
+    serviceName: "storage",
+    methodName: "getItem",
+    errorMessage: "Injected storage failure",
+  });
+  await phone.navigateTo("TemplateEditor", { specialty: "mold" });
+  await phone.waitForButton("Retry");
+  await phone.captureScreen("draft-unreadable");
 }
 
 async function captureRecovery(phone) {
