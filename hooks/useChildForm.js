@@ -1,10 +1,32 @@
+import isEmpty from "lodash/isEmpty";
+import omit from "lodash/omit";
 import pickBy from "lodash/pickBy";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
 import { hasErrors } from "../domain/validation";
 import { NEW_ROW_KEY } from "./useChildDrafts";
 import { useForm } from "./useForm";
+
+function pickChangedValues(values, previousValues) {
+  return pickBy(values, (value, name) => value !== previousValues[name]);
+}
+
+/** Calls `onChange(changes)` when fields of a stored row change. A new row has null `storedValues`. */
+function useStoredChangeEvent(storedValues, onChange) {
+  const previousValuesRef = useRef(storedValues);
+  useEffect(() => {
+    const previousValues = previousValuesRef.current;
+    previousValuesRef.current = storedValues;
+    if (!storedValues || storedValues.id !== previousValues?.id) {
+      return;
+    }
+    const changes = pickChangedValues(storedValues, previousValues);
+    if (!isEmpty(changes)) {
+      onChange(changes);
+    }
+  });
+}
 
 /** Tracks which row is being edited, and the values that it had before the user's changes. */
 function useEditedRow({ rows, rowId, drafts, suggestFields, buildValues }) {
@@ -27,13 +49,21 @@ function useEditedRow({ rows, rowId, drafts, suggestFields, buildValues }) {
   const [initialValues] = useState({ ...uneditedValues, ...drafts[rowKey] });
   const [isRestored, setIsRestored] = useState(rowKey in drafts);
 
+  function getEditedValues(values) {
+    return pickChangedValues(values, uneditedValues);
+  }
+
   // Only changed fields overwrite a stored row, whose pump may have been stopped in the meantime.
   function getUnsavedValues(values) {
-    return pickBy(values, (value, name) => !storedValues || value !== uneditedValues[name]);
+    return storedValues ? getEditedValues(values) : values;
+  }
+
+  function mergeUneditedValues(values) {
+    setUneditedValues((previousValues) => ({ ...previousValues, ...values }));
   }
 
   function markUnedited(values) {
-    setUneditedValues(values);
+    mergeUneditedValues(values);
     setIsRestored(false);
   }
 
@@ -42,7 +72,9 @@ function useEditedRow({ rows, rowId, drafts, suggestFields, buildValues }) {
     storedValues,
     initialValues,
     isRestored,
+    getEditedValues,
     getUnsavedValues,
+    mergeUneditedValues,
     markUnedited,
     buildNewValues,
   };
@@ -70,7 +102,7 @@ export function useChildForm({
 
   async function saveRow(values) {
     const row = await saveValues({ ...storedValues, ...getUnsavedValues(values) });
-    markUnedited(values);
+    markUnedited(editedRow.getEditedValues(values));
     await setRowDraft(rowKey, null);
     return row;
   }
@@ -80,6 +112,13 @@ export function useChildForm({
     validate,
     onSubmit: async (values, submitOptions) => onSaved(await saveRow(values), submitOptions),
     onChange: (values) => setRowDraft(rowKey, getUnsavedValues(values)),
+  });
+
+  // A field that the user has not edited follows the stored row.
+  useStoredChangeEvent(storedValues, (changes) => {
+    const uneditedChanges = omit(changes, Object.keys(editedRow.getEditedValues(form.values)));
+    editedRow.mergeUneditedValues(uneditedChanges);
+    form.setValues(uneditedChanges);
   });
 
   function resetValues(values) {

@@ -15,6 +15,9 @@ import {
 import { writeRows } from "../support/organization";
 import { getCurrentRoute, navigateBack, restartApp } from "../support/renderApp";
 import { openSamplesTab, waitForServerSamples } from "../support/sampleScreens";
+import { findStorageKeys } from "../support/sync/offlineStore";
+
+const STOP_FIELDS = { stopAt: "2027-01-08T10:10:00.000Z", volumeL: 150 };
 
 const renderFieldFrame = jest.spyOn(FieldFrameModule, "default");
 
@@ -23,6 +26,11 @@ async function openNewSample(options) {
   await pressButton("Add sample");
   await screen.findByLabelText("Sample ID");
   return context;
+}
+
+async function stopPumpElsewhere(sample) {
+  await writeRows("samples", [{ ...sample, ...STOP_FIELDS, updatedAt: sample.updatedAt + 1 }]);
+  await screen.findByText("Ready to order", { includeHiddenElements: true });
 }
 
 describe("a new sample", () => {
@@ -131,6 +139,20 @@ describe("unsaved entries", () => {
     expect(screen.getByLabelText("Flow rate")).toHaveDisplayValue("15.");
   });
 
+  test("a draft whose read failed is restored by Retry", async () => {
+    const { inspectionId, device } = await openNewSample();
+    await typeText("Location", "Main entr");
+    const [draftKey] = findStorageKeys(device.storage, "drafts/samples:");
+    device.storage.failReadsOf(draftKey);
+    await restartApp({ route: "SampleEditor", params: { inspectionId } });
+    await screen.findByText("Unsaved entries can't be read");
+    device.storage.clearFaults();
+
+    await pressButton("Retry");
+
+    expect(await screen.findByLabelText("Location")).toHaveDisplayValue("Main entr");
+  });
+
   test("a sample keeps the ID of its photos after termination in the camera", async () => {
     const { inspectionId } = await openNewSample({ specialty: "asbestos" });
     await pressButton("Take a photo");
@@ -193,15 +215,22 @@ describe("a stored sample", () => {
     const { inspectionId, sampleRows } = await openSamplesTab({ samples: [buildRunningSample()] });
     await pressText("Room 104");
     await typeText("Notes", "Door open");
-    const stopFields = { stopAt: "2027-01-08T10:10:00.000Z", volumeL: 150 };
-    await writeRows("samples", [
-      { ...sampleRows[0], ...stopFields, updatedAt: sampleRows[0].updatedAt + 1 },
-    ]);
-    await screen.findByText("Ready to order", { includeHiddenElements: true });
+    await stopPumpElsewhere(sampleRows[0]);
 
     await pressButton("Save");
 
-    await waitForServerSamples(inspectionId, [{ notes: "Door open", ...stopFields }]);
+    await waitForServerSamples(inspectionId, [{ notes: "Door open", ...STOP_FIELDS }]);
+  });
+
+  test("an open editor drops Stop now when another device stops the pump", async () => {
+    const { sampleRows } = await openSamplesTab({ samples: [buildRunningSample()] });
+    await pressText("Room 104");
+    await screen.findByRole("button", { name: "Stop now" });
+
+    await stopPumpElsewhere(sampleRows[0]);
+
+    expect(screen.queryByRole("button", { name: "Stop now" })).not.toBeOnTheScreen();
+    expect(screen.getByText("150 L")).toBeOnTheScreen();
   });
 
   test("is deleted after a confirmation", async () => {
