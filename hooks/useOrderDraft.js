@@ -14,6 +14,7 @@ import {
   selectLab,
 } from "../domain/orders/orderDraft";
 import { groupSamples } from "../domain/samples/groupSamples";
+import { useChildDrafts } from "./useChildDrafts";
 import { useDatabase } from "./useDatabase";
 import { useDraft } from "./useDraft";
 import { useHomogeneousAreas } from "./useHomogeneousAreas";
@@ -59,7 +60,9 @@ function useOrderSamples({ inspectionId, specialty, lab, draft }) {
 
 function useOrderSignature({ inspectionId, lab, sampleLines }) {
   const database = useDatabase();
-  const { draft, isLoading, saveDraft, clearDraft } = useDraft(`orderSignature/${inspectionId}`);
+  const { draft, isLoading, isUnreadable, retryRead, saveDraft, clearDraft } = useDraft(
+    `orderSignature/${inspectionId}`,
+  );
   const { orders, isLoading: isLoadingOrders } = useInspectionOrders(inspectionId);
   // Termination just after a submit leaves the signature of an existing order in storage.
   const isUnused = Boolean(draft) && !orders.some((order) => order.id === draft.orderId);
@@ -74,12 +77,15 @@ function useOrderSignature({ inspectionId, lab, sampleLines }) {
       saveDraft(createSignature(database, { lab, sampleLines, imageBase64 })),
     clearSignature: clearDraft,
     isLoading: isLoading || isLoadingOrders,
+    isUnreadable,
+    retryRead,
   };
 }
 
 /**
  * The order that is being prepared for an inspection, shared by its three screens and stored on the
  * device until it is submitted. `signature` is null unless it covers the current lab and lines.
+ * `unsavedSamples` are the selected samples that have unsaved changes, which an order would omit.
  */
 export function useOrderDraft(inspectionId) {
   const database = useDatabase();
@@ -95,7 +101,12 @@ export function useOrderDraft(inspectionId) {
   const sampleState = useOrderSamples({ inspectionId, specialty, lab, draft });
   const { sampleLines } = sampleState;
   const signatureState = useOrderSignature({ inspectionId, lab, sampleLines });
-  const states = [inspectionState, storedDraft, labState, sampleState, signatureState];
+  const sampleDrafts = useChildDrafts("samples", inspectionId);
+  const unsavedSamples = sampleState.items
+    .filter((item) => item.isSelected && item.sample.id in sampleDrafts.drafts)
+    .map((item) => item.sample);
+  const draftStates = [storedDraft, signatureState, sampleDrafts];
+  const states = [inspectionState, labState, sampleState, ...draftStates];
 
   // The first edit stores the preselected lab, since the chosen analysis codes belong to it.
   function saveDraft(nextDraft) {
@@ -128,6 +139,9 @@ export function useOrderDraft(inspectionId) {
     draft,
     saveDraft,
     submitDraft,
+    unsavedSamples,
     isLoading: states.some((state) => state.isLoading),
+    isUnreadable: draftStates.some((state) => state.isUnreadable),
+    retryRead: () => Promise.all(draftStates.map((state) => state.retryRead())),
   };
 }

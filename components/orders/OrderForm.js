@@ -8,6 +8,7 @@ import { canUsePositiveStop, setLab } from "../../domain/orders/orderDraft";
 import { validateOrder } from "../../domain/orders/validateOrder";
 import { hasErrors } from "../../domain/validation";
 import { buildOptions, formatCount } from "../../utils/format";
+import FieldError from "../form/FieldError";
 import SwitchField from "../form/SwitchField";
 import TextField from "../form/TextField";
 import Banner from "../ui/Banner";
@@ -16,17 +17,18 @@ import Card from "../ui/Card";
 import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
 import SegmentedControl from "../ui/SegmentedControl";
+import UnsavedBanner from "../ui/UnsavedBanner";
 import DraftSampleList from "./DraftSampleList";
 import LabField from "./LabField";
 import SignatureField from "./SignatureField";
 
 const TURNAROUND_OPTIONS = buildOptions(TURNAROUND_LABELS);
 // Correcting one of these voids a signature, so they are checked before signing.
-const SIGNED_FIELDS = ["labId", "sampleLines"];
+const SIGNED_FIELDS = ["labId", "sampleLines", "unsavedSamples"];
 const ALL_FIELDS = [...SIGNED_FIELDS, "signatureImageKey", "notes"];
 
 /** `validateFields(names)` shows those fields' errors and returns whether they are valid. */
-function useOrderErrors({ draft, inspection, lab, sampleLines, signature }) {
+function useOrderErrors({ draft, inspection, lab, sampleLines, signature, unsavedSamples }) {
   const { haptics } = useServices();
   const [validation, setValidation] = useState({ attemptCount: 0, fieldNames: [] });
   const allErrors = validateOrder(
@@ -38,6 +40,10 @@ function useOrderErrors({ draft, inspection, lab, sampleLines, signature }) {
     },
     lab,
   );
+  if (unsavedSamples.length > 0) {
+    const samplesText = formatCount(unsavedSamples.length, "sample");
+    allErrors.unsavedSamples = `Save or discard the changes to ${samplesText}`;
+  }
 
   function validateFields(fieldNames) {
     setValidation({ attemptCount: validation.attemptCount + 1, fieldNames });
@@ -98,6 +104,15 @@ export default function OrderForm({ orderDraft, onSubmit }) {
         error={errors.sampleLines}
         onShowAll={() => navigation.navigate("OrderSamples", routeParams)}
       />
+      <FieldError message={errors.unsavedSamples} />
+      {orderDraft.unsavedSamples.map(({ id: sampleId, sampleCode }) => (
+        <UnsavedBanner
+          key={sampleId}
+          name={sampleCode}
+          isStored
+          onContinue={() => navigation.navigate("SampleEditor", { ...routeParams, sampleId })}
+        />
+      ))}
       {orderDraft.warnings.map((message) => (
         <Banner key={message} message={message} />
       ))}

@@ -17,7 +17,7 @@ import {
 } from "../support/interactions";
 import { seedJob, signOrder, submitOrderElsewhere } from "../support/orderScreens";
 import { addLab, findRows, writeRows } from "../support/organization";
-import { navigateTo, renderApp, restartApp } from "../support/renderApp";
+import { navigateBack, navigateTo, renderApp, restartApp } from "../support/renderApp";
 import { setOnline } from "../support/userFlows";
 
 const SUBMITTED_TEXT = "The lab has this order and is waiting for the samples.";
@@ -214,6 +214,39 @@ describe("the samples", () => {
     await pressButton("Done");
 
     expect(await screen.findByRole("button", { name: "Submit 1 sample" })).toBeOnTheScreen();
+  });
+});
+
+describe("a sample with unsaved changes", () => {
+  async function leaveUnsavedChange(job) {
+    await navigateTo("SampleEditor", { ...job.params, sampleId: job.samples[0].id });
+    await typeText("Location", "Attic");
+    await navigateBack();
+  }
+
+  test("blocks a signed order", async () => {
+    const job = await seedJob();
+    await openBuilder(job);
+    await signOrder();
+    await leaveUnsavedChange(job);
+
+    await pressButton("Submit 3 samples");
+
+    expect(screen.getByText("Save or discard the changes to 1 sample")).toBeOnTheScreen();
+  });
+
+  test("is ordered with the changes that are saved after Continue", async () => {
+    const job = await seedJob();
+    await openBuilder(job);
+    await leaveUnsavedChange(job);
+
+    await pressButton("Continue");
+    await pressButton("Save");
+    await signOrder();
+    await pressButton("Submit 3 samples");
+
+    const [order] = await findSubmittedOrders(job);
+    expect(order.sampleLines[0].locationDesc).toBe("Attic");
   });
 });
 

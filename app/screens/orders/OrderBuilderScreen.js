@@ -3,6 +3,7 @@ import EmptyState from "../../../components/ui/EmptyState";
 import LoadingState from "../../../components/ui/LoadingState";
 import MissingRecordState from "../../../components/ui/MissingRecordState";
 import Screen from "../../../components/ui/Screen";
+import UnreadableDraftScreen from "../../../components/ui/UnreadableDraftScreen";
 import { useServices } from "../../../context/ServicesContext";
 import { describeBlockedSamples } from "../../../domain/orders/orderDraft";
 import { SPECIALTY_LABELS } from "../../../domain/specialties";
@@ -73,6 +74,9 @@ export default function OrderBuilderScreen({ navigation, route }) {
     navigation.replace("Label", { orderId });
   });
 
+  if (orderDraft.isUnreadable) {
+    return <UnreadableDraftScreen title="New order" onRetry={orderDraft.retryRead} />;
+  }
   if (!isLoading && isOwner && items.length > 0 && availableLabs.length > 0) {
     return <OrderForm orderDraft={orderDraft} onSubmit={submission.runAction} />;
   }

@@ -79,10 +79,19 @@ async function captureOfflineOrder(phone) {
   await captureScreen("detail-discard");
 }
 
-async function captureBuilderStates({ captureScreen, demo, navigateTo, pressButton, waitForText }) {
-  const { inspections } = demo.ids;
+async function captureBuilderStates(phone) {
+  const { captureScreen, demo, navigateTo, pressButton, typeText, waitForText } = phone;
+  const { inspections, samples } = demo.ids;
   await navigateTo("OrderBuilder", { inspectionId: inspections.asbestosDraft });
   await captureScreen("builder-asbestos");
+  await navigateTo("SampleEditor", {
+    inspectionId: inspections.asbestosDraft,
+    sampleId: samples.asbestosDraft[0],
+  });
+  await typeText("Notes", "Two layers");
+  await pressButton("Close");
+  await pressButton(/^Submit/);
+  await captureScreen("builder-unsaved-sample", { visibleText: "Continue" });
   await navigateTo("OrderBuilder", { inspectionId: inspections.leadClearance });
   await captureScreen("builder-no-samples");
   await navigateTo("OrderBuilder", { inspectionId: inspections.water });
