@@ -10,6 +10,14 @@ function breakService(page, fault) {
   }, fault);
 }
 
+/** Runs in the page. */
+function failDraftReads() {
+  const { storage } = window.preview.services;
+  const { getItem } = storage;
+  storage.getItem = (key) =>
+    key.includes("/drafts/") ? Promise.reject(new Error("Injected read failure")) : getItem(key);
+}
+
 async function captureFirstDownload(phone) {
   await breakService(phone.page, { serviceName: "remoteDatabase", methodName: "fetchRows" });
   await phone.signIn(phone.demo.users.inspector);
@@ -74,11 +82,7 @@ async function captureLoadFailures(phone) {
   await phone.typeText("Template JSON", "{}");
   await phone.restartOffline();
   await phone.waitForText("Recent inspections");
-  await breakService(page, {
-    serviceName: "storage",
-    methodName: "getItem",
-    errorMessage: "Injected storage failure",
-  });
+  await page.evaluate(failDraftReads);
   await phone.navigateTo("TemplateEditor", { specialty: "mold" });
   await phone.waitForButton("Retry");
   await phone.captureScreen("draft-unreadable");
