@@ -52,22 +52,20 @@ function createSwcTransform(parser) {
   return ["@swc/jest", { inputSourceMap: false, sourceMaps: true, jsc: { parser, transform } }];
 }
 
-const swcPathPattern = `/node_modules/(${SWC_PACKAGE_PREFIXES.join("|")}).+`;
-const libraryTransforms = {
-  [`${swcPathPattern}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
-  [`${swcPathPattern}\\.js$`]: createSwcTransform({
-    syntax: "flow",
-    jsx: true,
-    all: true,
-    components: true,
-    enums: true,
-  }),
-};
+const SWC_PATH_PATTERN = `/node_modules/(${SWC_PACKAGE_PREFIXES.join("|")}).+`;
+const FLOW_PARSER = { syntax: "flow", jsx: true, all: true, components: true, enums: true };
+// With `engine`, the preset applies the transforms of a phone build.
+const BABEL_CALLER = { name: "metro", bundler: "jest", platform: "ios", engine: "hermes" };
 
 const sharedOptions = {
   roots: ["<rootDir>/tests"],
   resolver: "<rootDir>/tests/support/jest/resolver.js",
   sandboxInjectedGlobals: INJECTED_GLOBALS,
+  transform: {
+    [`${SWC_PATH_PATTERN}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
+    [`${SWC_PATH_PATTERN}\\.js$`]: createSwcTransform(FLOW_PARSER),
+    "\\.[jt]sx?$": ["babel-jest", { caller: BABEL_CALLER }],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${[...BABEL_PACKAGE_PREFIXES, ...SWC_PACKAGE_PREFIXES].join("|")})`,
     "/node_modules/@react-native/babel-preset/",
@@ -86,7 +84,6 @@ module.exports = {
       ...sharedOptions,
       displayName: "node",
       testEnvironment: "node",
-      transform: { ...libraryTransforms, "\\.js$": "babel-jest" },
       testMatch: ["<rootDir>/tests/**/*.test.js"],
       testPathIgnorePatterns: [`<rootDir>/tests/(${APP_TEST_DIRECTORIES.join("|")}|browser)/`],
     },
@@ -94,7 +91,6 @@ module.exports = {
       ...sharedOptions,
       displayName: "app",
       preset: "jest-expo",
-      transform: libraryTransforms,
       testMatch: [`<rootDir>/tests/{${APP_TEST_DIRECTORIES.join(",")}}/**/*.test.js`],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",
