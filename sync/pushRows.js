@@ -1,18 +1,17 @@
 import chunk from "lodash/chunk";
-import clamp from "lodash/clamp";
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
 import { TABLES } from "../database/core/tables";
+import { getNextWindowSize, INITIAL_WINDOW_SIZE, MAX_WINDOW_SIZE } from "./pushWindow";
 import { isPermanentError } from "./retryPolicy";
 import { createBatchCommitter } from "./rowTransaction";
 
 const MAX_BATCH_ROW_COUNT = 100;
 // The rules read each child's inspection, and may read 20 documents in one transaction.
 const MAX_BATCH_PARENT_COUNT = 15;
-const CONCURRENT_BATCH_COUNT = 5;
-const MAX_WINDOW_SIZE = MAX_BATCH_ROW_COUNT * CONCURRENT_BATCH_COUNT;
+const CONCURRENT_BATCH_COUNT = MAX_WINDOW_SIZE / MAX_BATCH_ROW_COUNT;
 
 function buildBatches(items) {
   const [childItems, topLevelItems] = partition(items, (item) => TABLES[item.table].parentField);
@@ -24,9 +23,7 @@ function buildBatches(items) {
 /** Returns `pushRows(items)`, which resolves to `{ item, error }` for each transient failure. */
 export function createRowPusher({ services, connection, journal }) {
   const commitBatch = createBatchCommitter({ services, connection, journal });
-  // The number of rows in flight. On a phone, the SDK reads each row of a transaction in its own
-  // request with a 15 s timeout, so on a slow connection only a small window ever completes.
-  let windowSize = MAX_BATCH_ROW_COUNT;
+  let windowSize = INITIAL_WINDOW_SIZE;
 
   async function handleBatchError(items, error) {
     const isRejected = isPermanentError(error);
@@ -63,11 +60,13 @@ export function createRowPusher({ services, connection, journal }) {
   }
 
   async function pushWindow(items) {
+    const startTime = performance.now();
     const failures = await pushBatches(buildBatches(items));
-    windowSize =
-      failures.length > 0
-        ? Math.ceil(items.length / 4)
-        : clamp(items.length * 2, windowSize, MAX_WINDOW_SIZE);
+    windowSize = getNextWindowSize(windowSize, {
+      rowCount: items.length,
+      durationMs: performance.now() - startTime,
+      hasFailed: failures.length > 0,
+    });
     return failures;
   }
 
