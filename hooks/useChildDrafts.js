@@ -12,7 +12,7 @@ export const NEW_ROW_KEY = "new";
  * values that were changed, and NEW_ROW_KEY to all values of a row that has not been saved yet.
  */
 export function useChildDrafts(table, inspectionId) {
-  const { draft, isLoading, isUnreadable, retryRead, saveDraft, clearDraft } = useDraft(
+  const { draft, isLoading, unreadableKey, saveDraft, clearDraft } = useDraft(
     `${table}:${inspectionId}`,
   );
   const { rows, isLoading: isLoadingRows } = useChildRows(table, inspectionId);
@@ -33,5 +33,5 @@ export function useChildDrafts(table, inspectionId) {
     return isEmpty(nextDrafts) ? clearDraft() : saveDraft(nextDrafts);
   }
 
-  return { drafts, setRowDraft, isLoading: isLoading || isLoadingRows, isUnreadable, retryRead };
+  return { drafts, setRowDraft, isLoading: isLoading || isLoadingRows, unreadableKey };
 }

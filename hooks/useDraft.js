@@ -16,26 +16,20 @@ function assertDraftRead(database, key) {
 /**
  * Returns the device-only value of `key`, shared by every component that uses that key. `saveDraft`
  * and `clearDraft` resolve when durable, show a failure themselves, and never change an unread
- * draft. While `isUnreadable`, an editor shows `UnreadableDraftScreen`, which calls `retryRead`.
+ * draft. After a failed read, `unreadableKey` is `key`, and an editor shows `UnreadableDraftScreen`.
  */
 export function useDraft(key) {
   const database = useDatabase();
   const { showError } = useFeedback();
-  const [unreadableKey, setUnreadableKey] = useState(null);
+  const [failedKey, setFailedKey] = useState(null);
   const draft = useSyncExternalStore(database.subscribeToDrafts, () => database.getDraft(key));
 
-  const readDraft = useCallback(
-    () =>
-      database.readDraft(key).catch((error) => {
-        showError(error);
-        setUnreadableKey(key);
-      }),
-    [database, key, showError],
-  );
-
   useEffect(() => {
-    readDraft();
-  }, [readDraft]);
+    database.readDraft(key).catch((error) => {
+      showError(error);
+      setFailedKey(key);
+    });
+  }, [database, key, showError]);
 
   const saveDraft = useCallback(
     async (value) => {
@@ -61,10 +55,18 @@ export function useDraft(key) {
   const isUnread = draft === undefined;
   return {
     draft: draft ?? null,
-    isLoading: isUnread && unreadableKey !== key,
-    isUnreadable: isUnread && unreadableKey === key,
-    retryRead: readDraft,
+    isLoading: isUnread && failedKey !== key,
+    unreadableKey: isUnread && failedKey === key ? key : null,
     saveDraft,
     clearDraft,
+  };
+}
+
+/** Returns the actions on the draft of `key` after its read has failed. */
+export function useUnreadableDraftActions(key) {
+  const database = useDatabase();
+  return {
+    retryRead: () => database.readDraft(key),
+    discardDraft: () => database.removeDraft(key),
   };
 }

@@ -60,7 +60,7 @@ function useOrderSamples({ inspectionId, specialty, lab, draft }) {
 
 function useOrderSignature({ inspectionId, lab, sampleLines }) {
   const database = useDatabase();
-  const { draft, isLoading, isUnreadable, retryRead, saveDraft, clearDraft } = useDraft(
+  const { draft, isLoading, unreadableKey, saveDraft, clearDraft } = useDraft(
     `orderSignature/${inspectionId}`,
   );
   const { orders, isLoading: isLoadingOrders } = useInspectionOrders(inspectionId);
@@ -77,8 +77,7 @@ function useOrderSignature({ inspectionId, lab, sampleLines }) {
       saveDraft(createSignature(database, { lab, sampleLines, imageBase64 })),
     clearSignature: clearDraft,
     isLoading: isLoading || isLoadingOrders,
-    isUnreadable,
-    retryRead,
+    unreadableKey,
   };
 }
 
@@ -141,7 +140,6 @@ export function useOrderDraft(inspectionId) {
     submitDraft,
     unsavedSamples,
     isLoading: states.some((state) => state.isLoading),
-    isUnreadable: draftStates.some((state) => state.isUnreadable),
-    retryRead: () => Promise.all(draftStates.map((state) => state.retryRead())),
+    unreadableKey: draftStates.map((state) => state.unreadableKey).find(Boolean) ?? null,
   };
 }

@@ -18,7 +18,7 @@ function getDraftKey(order) {
  * server has accepted its report, so it is returned again after a rejection.
  */
 export function useUnpostedDraft(order) {
-  const { draft, isLoading, isUnreadable, retryRead, clearDraft } = useDraft(getDraftKey(order));
+  const { draft, isLoading, unreadableKey, clearDraft } = useDraft(getDraftKey(order));
   const { item } = useOutboxItem("orders", order.id);
   const isPosted = draft !== null && isReportPosted(order, draft.commandId);
   const isAccepted = isPosted && item === null;
@@ -29,7 +29,7 @@ export function useUnpostedDraft(order) {
     }
   }, [isAccepted, clearDraft]);
 
-  return { draft: isPosted ? null : draft, isLoading, isUnreadable, retryRead };
+  return { draft: isPosted ? null : draft, isLoading, unreadableKey };
 }
 
 // Until the first edit, storage holds nothing or the draft of an earlier report.

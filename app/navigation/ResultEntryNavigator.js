@@ -55,12 +55,12 @@ const ResultStack = memo(function ResultStack({ orderId }) {
 });
 
 function DraftLoader({ order }) {
-  const { draft, isLoading: isLoadingDraft, isUnreadable, retryRead } = useUnpostedDraft(order);
+  const { draft, isLoading: isLoadingDraft, unreadableKey } = useUnpostedDraft(order);
   const { results, isLoading, isComplete } = useResults(order);
   // Latched, so that a report arriving during entry does not unmount the screens.
   const [isReady, setIsReady] = useState(false);
-  if (isUnreadable) {
-    return <UnreadableDraftScreen title="Results" onRetry={retryRead} />;
+  if (unreadableKey) {
+    return <UnreadableDraftScreen title="Results" draftKey={unreadableKey} />;
   }
   // A new amendment starts from the current results, so it needs all of them.
   if (!isReady && !isLoadingDraft && (draft !== null || isComplete)) {

@@ -1,8 +1,20 @@
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
+import { useUnreadableDraftActions } from "../../hooks/useDraft";
+import Button from "./Button";
 import EmptyState from "./EmptyState";
 import Screen from "./Screen";
 
 /** Replaces an editor whose draft could not be read, since an edit would overwrite that draft. */
-export default function UnreadableDraftScreen({ title, onRetry }) {
+export default function UnreadableDraftScreen({ title, draftKey }) {
+  const { retryRead, discardDraft } = useUnreadableDraftActions(draftKey);
+  const handleDiscard = useConfirmedAction({
+    title: "Discard the unsaved entries?",
+    message: "You can't get them back. Everything that you saved stays.",
+    confirmTitle: "Discard",
+    isDestructive: true,
+    onConfirm: discardDraft,
+  });
+
   return (
     <Screen title={title}>
       <EmptyState
@@ -11,8 +23,9 @@ export default function UnreadableDraftScreen({ title, onRetry }) {
         title="Unsaved entries can't be read"
         message="What you entered earlier hasn't been removed. Retry, or restart the app if this keeps happening."
         actionTitle="Retry"
-        onAction={onRetry}
+        onAction={retryRead}
       />
+      <Button variant="link" title="Discard them" onPress={handleDiscard} />
     </Screen>
   );
 }

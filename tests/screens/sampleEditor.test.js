@@ -127,6 +127,16 @@ describe("a new sample", () => {
 });
 
 describe("unsaved entries", () => {
+  async function openUnreadableDraft() {
+    const { inspectionId, device } = await openNewSample();
+    await typeText("Location", "Main entr");
+    const [draftKey] = findStorageKeys(device.storage, "drafts/samples:");
+    device.storage.failReadsOf(draftKey);
+    await restartApp({ route: "SampleEditor", params: { inspectionId } });
+    await screen.findByText("Unsaved entries can't be read");
+    return device;
+  }
+
   test("a half-filled sample is restored after termination", async () => {
     const { tabRoute } = await openNewSample();
     await typeText("Location", "Main entr");
@@ -140,17 +150,21 @@ describe("unsaved entries", () => {
   });
 
   test("a draft whose read failed is restored by Retry", async () => {
-    const { inspectionId, device } = await openNewSample();
-    await typeText("Location", "Main entr");
-    const [draftKey] = findStorageKeys(device.storage, "drafts/samples:");
-    device.storage.failReadsOf(draftKey);
-    await restartApp({ route: "SampleEditor", params: { inspectionId } });
-    await screen.findByText("Unsaved entries can't be read");
+    const device = await openUnreadableDraft();
     device.storage.clearFaults();
 
     await pressButton("Retry");
 
     expect(await screen.findByLabelText("Location")).toHaveDisplayValue("Main entr");
+  });
+
+  test("discarding a draft that cannot be read opens an empty editor", async () => {
+    await openUnreadableDraft();
+
+    await pressButton("Discard them");
+    await pressButton("Discard");
+
+    expect(await screen.findByLabelText("Location")).toHaveDisplayValue("");
   });
 
   test("a sample keeps the ID of its photos after termination in the camera", async () => {

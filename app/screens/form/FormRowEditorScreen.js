@@ -18,8 +18,8 @@ export default function FormRowEditorScreen({ route }) {
   if (isLoading || !section || (!isEditable && !row)) {
     return <RecordFallbackScreen noun="entry" isLoading={isLoading} />;
   }
-  if (isEditable && rowDraft.isUnreadable) {
-    return <UnreadableDraftScreen title={section.rowLabel} onRetry={rowDraft.retryRead} />;
+  if (isEditable && rowDraft.unreadableKey) {
+    return <UnreadableDraftScreen title={section.rowLabel} draftKey={rowDraft.unreadableKey} />;
   }
   if (isEditable) {
     return <RowEditor answerRows={answerRows} initialRow={row} rowDraft={rowDraft} />;

@@ -74,8 +74,8 @@ export default function OrderBuilderScreen({ navigation, route }) {
     navigation.replace("Label", { orderId });
   });
 
-  if (orderDraft.isUnreadable) {
-    return <UnreadableDraftScreen title="New order" onRetry={orderDraft.retryRead} />;
+  if (orderDraft.unreadableKey) {
+    return <UnreadableDraftScreen title="New order" draftKey={orderDraft.unreadableKey} />;
   }
   if (!isLoading && isOwner && items.length > 0 && availableLabs.length > 0) {
     return <OrderForm orderDraft={orderDraft} onSubmit={submission.runAction} />;

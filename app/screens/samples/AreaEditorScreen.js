@@ -26,8 +26,8 @@ export default function AreaEditorScreen({ route }) {
   if (!isOwner) {
     return <AreaDetails inspection={inspection} siteName={siteName} area={area} />;
   }
-  if (childDrafts.isUnreadable) {
-    return <UnreadableDraftScreen title="Area" onRetry={childDrafts.retryRead} />;
+  if (childDrafts.unreadableKey) {
+    return <UnreadableDraftScreen title="Area" draftKey={childDrafts.unreadableKey} />;
   }
   return (
     <AreaForm

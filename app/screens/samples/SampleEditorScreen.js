@@ -37,8 +37,8 @@ export default function SampleEditorScreen({ route }) {
       />
     );
   }
-  if (childDrafts.isUnreadable) {
-    return <UnreadableDraftScreen title="Sample" onRetry={childDrafts.retryRead} />;
+  if (childDrafts.unreadableKey) {
+    return <UnreadableDraftScreen title="Sample" draftKey={childDrafts.unreadableKey} />;
   }
   return (
     <SampleForm

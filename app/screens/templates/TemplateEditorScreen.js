@@ -11,8 +11,8 @@ export default function TemplateEditorScreen({ route }) {
   if (isLoading || templateDraft.isLoading) {
     return <RecordFallbackScreen noun="template" isLoading />;
   }
-  if (templateDraft.isUnreadable) {
-    return <UnreadableDraftScreen title="Template" onRetry={templateDraft.retryRead} />;
+  if (templateDraft.unreadableKey) {
+    return <UnreadableDraftScreen title="Template" draftKey={templateDraft.unreadableKey} />;
   }
   const latestTemplate = templates.find((template) => template.specialty === specialty);
   return <TemplateEditor latestTemplate={latestTemplate} />;
