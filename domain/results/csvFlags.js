@@ -9,7 +9,9 @@ const PLAIN_FLAGS = ["<", ">", "U", "UJ", "ND"];
 
 // A flag for a non-detect among other flags: "H,U", "UJ*" or "H ND".
 const UNDETECTED_FLAG_PATTERN = /\b(UJ?|ND|BDL)\b/i;
-const LEADING_SIGN_PATTERN = /^[<>](?!=)/;
+// A sign that makes the result a bound: alone, before another flag, or with a quantitation limit.
+// "<AL" and ">MDL" instead compare a measured value with a level.
+const BOUND_SIGN_PATTERN = /^([<>]\s*($|[,;*])|<\s*(L?LOQ|LOD|[MP]?[DQR]L)\b|>\s*(ULOQ|UQL)\b)/i;
 const ANY_SIGN_PATTERN = /[<>≤≥]/;
 
 // Flag type → qualifier of the Result cell → combined qualifier. A missing pair is a conflict.
@@ -29,11 +31,16 @@ const COMBINED_QUALIFIERS = {
 };
 
 /** Returns "ND", "<" or ">", or null when `flag` does not qualify a value. */
-function findFlagType(flag) {
+function findFlagType(flag, { qualifier }) {
+  const sign = BOUND_SIGN_PATTERN.test(flag) ? flag[0] : null;
+  // "<RL" adds nothing to "<1" or "trace", which is a detection in a bulk asbestos sample.
+  if (sign && ["below_detection_limit", "trace"].includes(qualifier)) {
+    return sign;
+  }
   if (isTextNoneDetected(flag) || UNDETECTED_FLAG_PATTERN.test(flag)) {
     return "ND";
   }
-  return LEADING_SIGN_PATTERN.exec(flag)?.[0] ?? null;
+  return sign;
 }
 
 /**
@@ -44,10 +51,10 @@ function findFlagType(flag) {
  */
 export function applyFlag(finding, flag) {
   const flagComment = flag ? `Lab flag ${flag}` : null;
-  const flagType = findFlagType(flag);
+  const flagType = findFlagType(flag, finding);
   if (flagType === null && finding.qualifier === "measured" && ANY_SIGN_PATTERN.test(flag)) {
     return {
-      error: `The qualifier "${truncate(flag)}" is unclear. Use < or > alone, or remove it`,
+      error: `The qualifier "${truncate(flag)}" is unclear. Remove it if the result is a measured value, or use < or > alone`,
     };
   }
   if (flagType === null || finding.qualifier === null || finding.qualifier === "rating") {

@@ -91,7 +91,8 @@ function isRowMisaligned(cells, { fields, delimiter }) {
   const nextIndex = fields.indexOf("text") + 1;
   const nextCell = delimiter === "," ? (cells[nextIndex] ?? "") : "";
   // A row without trailing commas gains no extra cell; the "400" fills an optional column.
-  if (isNumberRemainder(nextCell, fields[nextIndex])) {
+  const endsWithInteger = /(^|[^\d.])\d+$/.test(cells[nextIndex - 1]);
+  if (endsWithInteger && isNumberRemainder(nextCell, fields[nextIndex])) {
     return true;
   }
   return cells.slice(fields.length).some((cell) => cell.trim() !== "" || /^\d/.test(nextCell));

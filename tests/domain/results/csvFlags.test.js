@@ -29,6 +29,8 @@ test.each([
   ["<1", "ND", "none_detected"],
   ["<1", "U", "none_detected"],
   ["<1", "<", "below_detection_limit"],
+  ["<1", "<RL", "below_detection_limit"],
+  ["trace", "<RL", "trace"],
   ["ND", "<", "none_detected"],
   ["trace", "<", "trace"],
   ["Chrysotile 1", ">", "greater_than"],
@@ -41,6 +43,8 @@ test.each([
   ["<5", ">", "contradicts the result"],
   ["trace", "ND", "contradicts the result"],
   ["5", "<=", "is unclear"],
+  ["3.2", "<AL", "is unclear"],
+  ["3.2", ">MDL", "is unclear"],
   ["5", "H,<", "is unclear"],
   ["", "ND", "Enter a result"],
 ])("the result %j with the flag %j is a row error", (text, flag, message) => {

@@ -244,3 +244,15 @@ test("reads a layer number after the result", () => {
     { value: 4, layer: "2" },
   ]);
 });
+
+test.each([
+  ["Qualifier", "7.2,1"],
+  ["Qualifier", "ND,2"],
+  ["Layer", "ND,001"],
+  ["", "7.2,0.25"],
+])("with the column %j after Result, %s is two values", (columnTitle, text) => {
+  const { rows, errors } = parseResultsCsv(`Sample ID,Unit,Result,${columnTitle}\nA,%,${text}`);
+
+  expect(errors).toEqual([]);
+  expect(rows).toHaveLength(1);
+});
