@@ -89,7 +89,10 @@ export function useResultDraftState({ order, currentResults, unpostedDraft }) {
         commandId: services.createId(),
       }),
   );
-  const { draft, ...updaters } = useEditableDraft(getDraftKey(order), initialDraft);
+  const draftKey = getDraftKey(order);
+  // The draft of a report that is still queued. An amendment is stored under the same key.
+  const [postedDraft] = useState(() => (unpostedDraft ? null : database.getDraft(draftKey)));
+  const { draft, ...updaters } = useEditableDraft(draftKey, initialDraft);
   const { entries, decimalSeparator } = draft;
   const evaluations = useMemo(
     () => evaluateDraft({ entries, decimalSeparator }, order),
@@ -100,7 +103,11 @@ export function useResultDraftState({ order, currentResults, unpostedDraft }) {
     if (item?.isFailed && item.payload.commandId === draft.commandId) {
       await discardItem();
     }
-    await database.removeDraft(getDraftKey(order));
+    if (postedDraft) {
+      await database.writeDraft(draftKey, postedDraft);
+    } else {
+      await database.removeDraft(draftKey);
+    }
     await removeReportFile(draft.reportFile);
   }
 

@@ -215,3 +215,20 @@ test("a report rejected as stale keeps its draft and PDF, and posts as an amendm
   expect(await readServerResults(order, 2)).toEqual([["7.2 µg/ft²"]]);
   expect(await screen.findByText("PDF · 1 KB")).toBeOnTheScreen();
 });
+
+test("discarding an amendment keeps the draft of the report that is still queued", async () => {
+  const { labStaff, order, device } = await openResultEntry([FLOOR_WIPE]);
+  await setOnline(device, false);
+  await typeText(FIRST_RESULT, "7.2");
+  await postWithReport(device);
+  await pressText("Amend results");
+  await typeText(FIRST_RESULT, "8");
+  await pressButton("Discard draft");
+  await pressText("Discard");
+
+  await postTypedResults(labStaff, order, ["4.9"]);
+  await setOnline(device, true);
+  await pressText("Continue draft");
+
+  expect(await screen.findByLabelText(FIRST_RESULT)).toHaveDisplayValue("7.2");
+});
