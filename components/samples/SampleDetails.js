@@ -1,20 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { formatAreaName } from "../../domain/homogeneousAreas";
-import {
-  formatDimensions,
-  formatFlow,
-  formatSampleQuantity,
-} from "../../domain/samples/measurements";
-import {
-  getSampleTitle,
-  hasPump,
-  isSampleOrdered,
-  SAMPLE_PURPOSE_LABELS,
-  SAMPLE_TYPE_LABELS,
-  SURFACE_TYPE_LABELS,
-} from "../../domain/samples/types";
-import { formatDateTime } from "../../utils/format";
+import { describePump, describeSample } from "../../domain/samples/describeSample";
+import { formatDimensions, formatSampleQuantity } from "../../domain/samples/measurements";
+import { getSampleTitle, hasPump, isSampleOrdered } from "../../domain/samples/types";
 import OwnerOnlyBanner from "../inspections/OwnerOnlyBanner";
 import SamplePhotos from "../photos/SamplePhotos";
 import Banner from "../ui/Banner";
@@ -26,30 +14,6 @@ import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
 import FlowDriftRow from "./FlowDriftRow";
 import PumpResults from "./PumpResults";
-
-function describeSample(sample, area) {
-  return {
-    "Sample ID": sample.sampleCode,
-    Type: SAMPLE_TYPE_LABELS[sample.type],
-    Purpose: SAMPLE_PURPOSE_LABELS[sample.purpose],
-    "Homogeneous area": area && formatAreaName(area),
-    Location: sample.locationDesc,
-    Material: sample.material,
-    Surface: SURFACE_TYPE_LABELS[sample.surfaceType],
-    "Cassette serial number": sample.cassetteSerialNumber,
-    Collected: sample.collectedAt && formatDateTime(sample.collectedAt),
-    Notes: sample.notes,
-  };
-}
-
-function describePump({ flowLpm, postCalibrationFlowLpm, startAt, stopAt }) {
-  return {
-    "Flow rate": flowLpm && formatFlow(flowLpm),
-    "Post-calibration flow": postCalibrationFlowLpm && formatFlow(postCalibrationFlowLpm),
-    Start: startAt && formatDateTime(startAt),
-    Stop: stopAt && formatDateTime(stopAt),
-  };
-}
 
 /** The read-only view of an ordered sample or a colleague's. */
 export default function SampleDetails({ inspection, siteName, isOwner, sample, area }) {

@@ -37,8 +37,9 @@ export default function VersionComparison({ conflict }) {
   const { table, payload: replacedRow } = conflict;
   const currentRow = useCurrentRow(conflict);
   const { template } = useTemplate(replacedRow.specialty, replacedRow.templateVersion);
+  const { rows: areas } = useChildRows("homogeneousAreas", conflict.inspectionId);
   const differences = currentRow
-    ? findRowDifferences({ table, currentRow, replacedRow, template })
+    ? findRowDifferences({ table, currentRow, replacedRow, template, areas })
     : [];
   const hiddenCount = differences.length - MAX_DIFFERENCE_COUNT;
 

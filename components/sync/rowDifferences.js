@@ -1,3 +1,4 @@
+import find from "lodash/find";
 import union from "lodash/union";
 
 import { describeAnswers } from "../../domain/forms/describeAnswers";
@@ -6,9 +7,9 @@ import {
   formatAreaQuantity,
   MATERIAL_CLASS_LABELS,
 } from "../../domain/homogeneousAreas";
-import { formatFlow, formatSampleQuantity } from "../../domain/samples/measurements";
-import { SAMPLE_PURPOSE_LABELS, SAMPLE_TYPE_LABELS } from "../../domain/samples/types";
-import { formatCoordinates, formatDate, formatDateTime } from "../../utils/format";
+import { describePump, describeSample } from "../../domain/samples/describeSample";
+import { formatSampleQuantity } from "../../domain/samples/measurements";
+import { formatCoordinates, formatDate } from "../../utils/format";
 
 function describeSection({ title, items, table }) {
   return [
@@ -25,24 +26,17 @@ const ROW_DESCRIBERS = {
     "GPS pin": typeof site.lat === "number" && formatCoordinates(site),
     Notes: site.notes,
   }),
-  inspections: (inspection, template) => ({
+  inspections: (inspection, { template }) => ({
     Date: formatDate(inspection.date),
     Status: inspection.status === "draft" ? "Draft" : "Completed",
     Licenses: inspection.licenses.map((license) => license.number).join(", "),
     ...(template &&
       Object.fromEntries(describeAnswers(template, inspection.answers).flatMap(describeSection))),
   }),
-  samples: (sample) => ({
-    "Sample ID": sample.sampleCode,
-    Type: SAMPLE_TYPE_LABELS[sample.type],
-    Purpose: SAMPLE_PURPOSE_LABELS[sample.purpose],
-    Location: sample.locationDesc,
-    Material: sample.material,
-    "Flow rate": sample.flowLpm && formatFlow(sample.flowLpm),
-    Start: sample.startAt && formatDateTime(sample.startAt),
-    Stop: sample.stopAt && formatDateTime(sample.stopAt),
+  samples: (sample, { areas }) => ({
+    ...describeSample(sample, find(areas, { id: sample.homogeneousAreaId })),
+    ...describePump(sample),
     "Volume or area": formatSampleQuantity(sample),
-    Notes: sample.notes,
   }),
   homogeneousAreas: (area) => ({
     Code: area.code,
@@ -64,9 +58,9 @@ const ROW_DESCRIBERS = {
 };
 
 /** Returns `[{ label, currentText, replacedText }]` for the displayed fields that differ. */
-export function findRowDifferences({ table, currentRow, replacedRow, template }) {
-  const currentTexts = ROW_DESCRIBERS[table](currentRow, template);
-  const replacedTexts = ROW_DESCRIBERS[table](replacedRow, template);
+export function findRowDifferences({ table, currentRow, replacedRow, template, areas }) {
+  const currentTexts = ROW_DESCRIBERS[table](currentRow, { template, areas });
+  const replacedTexts = ROW_DESCRIBERS[table](replacedRow, { template, areas });
   return union(Object.keys(currentTexts), Object.keys(replacedTexts))
     .map((label) => ({
       label,
