@@ -19,13 +19,16 @@ export function listUnsentWork(recordSets) {
     return record.op === "command" || !isDeleted;
   }
 
+  const activeUploads = uploads
+    .getRecords()
+    .filter((upload) => isActive(upload) && !outbox.hasPendingDeletion("photos", upload.rowId));
   const openConflicts = [
     ...deletions.filter((conflict) => !hasDeletedParent(conflict)),
     ...conflicts.getRecords().filter(isActive),
   ];
   return {
     items: outbox.getItems().filter(isActive),
-    uploads: sortBy(uploads.getRecords().filter(isActive), "savedAt"),
+    uploads: sortBy(activeUploads, "savedAt"),
     conflicts: sortBy(openConflicts, "savedAt"),
     unreadableRecords: Object.entries(recordSets).flatMap(([source, recordSet]) =>
       recordSet.getUnreadableIds().map((id) => ({ source, id })),

@@ -105,13 +105,23 @@ export function createRowEditor(dependencies) {
     ];
   }
 
+  // The deletion of a row that the server may hold can be superseded or rejected. A file that is not
+  // uploaded is the only copy, so it then stays until the server confirms the deletion.
+  async function removePhotoFile({ id, remoteKey }) {
+    const canBeOnServer = outbox.getRowItem("photos", id).baseVersions.length > 0;
+    if (canBeOnServer && uploads.getRecord(remoteKey)) {
+      return;
+    }
+    await uploads.removeRecords([remoteKey]);
+    await mediaFiles.removeFiles([remoteKey]);
+  }
+
   async function deleteRow(table, id) {
     const row = await requireWritableRow(table, id, "delete");
     const childVersions = table === "inspections" ? await loadChildVersions(id) : undefined;
     await saveRow(table, { ...row, deleted: true }, childVersions);
     if (table === "photos") {
-      await uploads.removeRecords([row.remoteKey]);
-      await mediaFiles.removeFiles([row.remoteKey]);
+      await removePhotoFile(row);
     }
   }
 

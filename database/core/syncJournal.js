@@ -1,6 +1,7 @@
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
 
+import { getDeletionConflictId } from "./conflicts";
 import { buildFailureState } from "./retryState";
 import { createTombstoneWriter } from "./tombstones";
 
@@ -78,6 +79,11 @@ export function createSyncJournal(dependencies) {
 
   /** Returns whether the photo was deleted while its file was in flight. */
   async function completeUpload(upload) {
+    // Restore finds the photo through its upload, so that record stays.
+    const conflictIds = [upload.rowId, upload.inspectionId].map(getDeletionConflictId);
+    if (conflictIds.some(conflicts.getRecord)) {
+      return true;
+    }
     const isDeleted = uploads.getRecord(upload.id) === null;
     await uploads.removeRecords([upload.id]);
     return isDeleted;

@@ -8,11 +8,17 @@ export function createTombstoneWriter(dependencies) {
   const { services, rowStore, loader, outbox, uploads, conflicts, unsentWork, mediaFiles } =
     dependencies;
 
+  function findUnsentRecords(rowId) {
+    return [outbox, uploads, conflicts].flatMap((recordSet) =>
+      unsentWork.findRowRecords(recordSet, rowId),
+    );
+  }
+
   /** Returns the version of a deleted row to offer for Restore, or null when nothing is unsent. */
   async function findUnsentVersion(table, id) {
-    const [ownRecord] = [outbox, uploads, conflicts]
-      .flatMap((recordSet) => unsentWork.findRowRecords(recordSet, id))
-      .filter((record) => record.rowId === id && !record.payload.deleted);
+    const [ownRecord] = findUnsentRecords(id).filter(
+      (record) => record.rowId === id && !record.payload.deleted,
+    );
     if (ownRecord) {
       return ownRecord.payload;
     }
@@ -48,9 +54,7 @@ export function createTombstoneWriter(dependencies) {
     const photos = await rowStore.readChildRows("photos", inspectionId);
     const sentPhotos = photos
       .filter(isDeleted)
-      .filter(
-        ({ id, remoteKey }) => !uploads.getRecord(remoteKey) && !outbox.getRowItem("photos", id),
-      );
+      .filter(({ id }) => findUnsentRecords(id).length === 0);
     await mediaFiles.removeFiles(sentPhotos.map((photo) => photo.remoteKey));
   }
 
