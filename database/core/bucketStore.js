@@ -73,13 +73,14 @@ function planChunkWrites(bucket, chunks, rows) {
  * Stores named sets of server rows. A bucket is a sequence of chunks, one value each. An unreadable
  * chunk is passed to `onUnreadableChunk`, then neither returned nor overwritten.
  */
-export function createBucketStore(values, onUnreadableChunk) {
+export function createBucketStore(values, { onReadableChunk, onUnreadableChunk }) {
   async function readChunk(table, key) {
     try {
       const rows = await values.readValue(key);
       if (!Array.isArray(rows) || !rows.every((row) => typeof row?.id === "string")) {
         throw new TypeError(`Value of ${key} must be an array of rows`);
       }
+      onReadableChunk(key);
       return { key, rows, isReadable: true };
     } catch (error) {
       onUnreadableChunk({ table, key, error });

@@ -37,6 +37,7 @@ async function openRows({ services, member, values, outbox, pullState }) {
   const rowStore = createRowStore({
     values,
     uid: member.id,
+    onReadableChunk: (key) => pullState.markKeyReadable(key).catch(services.reportError),
     onUnreadableChunk({ table, key, error }) {
       services.reportError(error);
       loader.invalidateLoads();

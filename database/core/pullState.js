@@ -1,5 +1,6 @@
 import isEqual from "lodash/isEqual";
 import omit from "lodash/omit";
+import without from "lodash/without";
 
 import { createEmitter } from "../../utils/emitter";
 import { createTaskQueue } from "../../utils/taskQueue";
@@ -45,6 +46,13 @@ export async function openPullState({ values, member, reportError }) {
     await write;
   }
 
+  /** Allows another repair for `key`, whose read failure was transient. */
+  async function markKeyReadable(key) {
+    if (state.unreadableKeys.includes(key)) {
+      await updateState({ unreadableKeys: without(state.unreadableKeys, key) });
+    }
+  }
+
   // The new access is stored last, so that the next start repeats an interrupted change.
   async function changeAccess(nextMember, removeRows) {
     await updateState({ cursors: {}, unreadableKeys: [] });
@@ -62,6 +70,7 @@ export async function openPullState({ values, member, reportError }) {
     saveLastSyncAt: (lastSyncAt) => updateState({ lastSyncAt }),
     hasUnreadableKeys: () => state.unreadableKeys.length > 0,
     repairTable,
+    markKeyReadable,
     /** The listener receives the table whose cursor `repairTable` removed. */
     subscribeToResets: resets.subscribe,
   };

@@ -131,7 +131,7 @@ function createRowWriter({ updateBucket, removeAllBuckets }, uid) {
  * Stores the last known server version of each row. Rows are hashed into a fixed number of buckets,
  * because iOS rewrites its list of all keys whenever one is added.
  */
-export function createRowStore({ values, uid, onUnreadableChunk }) {
-  const bucketStore = createBucketStore(values, onUnreadableChunk);
+export function createRowStore({ values, uid, ...chunkListeners }) {
+  const bucketStore = createBucketStore(values, chunkListeners);
   return { ...createRowReader(bucketStore), ...createRowWriter(bucketStore, uid) };
 }

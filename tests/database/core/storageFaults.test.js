@@ -1,6 +1,7 @@
 import range from "lodash/range";
 
 import { buildInspection } from "../../support/factories/inspections";
+import { buildLab } from "../../support/factories/labs";
 import { buildAirSample } from "../../support/factories/samples";
 import { buildSite } from "../../support/factories/sites";
 import { createFakeStorage } from "../../support/fakeStorage";
@@ -158,6 +159,22 @@ describe.each(CORRUPT_VALUES)("the corrupt value %j", (corruptValue) => {
     expect(errors[0].message).toContain("rows/sites/");
     expect(store.storage.values.get(key)).toBe(corruptValue);
   });
+});
+
+test("a chunk that becomes corrupt after a transient read error is downloaded again", async () => {
+  await store.journal.storeServerRows("labs", [buildLab()]);
+  const [key] = findStorageKeys(store.storage, "/rows/labs/");
+  store.storage.failReadsOf(key);
+  await store.journal.storeServerRows("labs", [buildLab()]);
+  store.storage.clearFaults();
+  await store.journal.storeServerRows("labs", [buildLab()]);
+  await store.pullState.saveCursor("labs", { syncedAt: 1, backfillPosition: null });
+  store.storage.values.set(key, "{");
+
+  const { database, pullState } = await store.reopenStore();
+  await database.loadRows("labs");
+
+  expect(pullState.getCursor("labs")).toBeNull();
 });
 
 test("a corrupt draft is moved to quarantine and reported", async () => {
