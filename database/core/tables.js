@@ -59,7 +59,8 @@ export function compareNewestFirst(left, right) {
 
 /**
  * Returns whether the server row `row` replaces `storedRow`. An acknowledged write keeps the
- * `syncedAt` of the version before it until its own is pulled, so `updatedAt` breaks a tie.
+ * `syncedAt` of the version before it until its own is pulled, so `updatedAt` breaks a tie, or
+ * `readAt` for a notification.
  */
 export function isNewerVersion(row, storedRow) {
   if (!storedRow) {
@@ -71,5 +72,6 @@ export function isNewerVersion(row, storedRow) {
   if (row.syncedAt !== storedRow.syncedAt) {
     return row.syncedAt > storedRow.syncedAt;
   }
-  return (row.updatedAt ?? 0) > (storedRow.updatedAt ?? 0);
+  const isNewlyRead = Boolean(row.readAt) && !storedRow.readAt;
+  return isNewlyRead || (row.updatedAt ?? 0) > (storedRow.updatedAt ?? 0);
 }

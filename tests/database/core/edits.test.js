@@ -1,6 +1,7 @@
 import { buildConflict } from "../../../database/core/conflicts";
 import { buildInspection } from "../../support/factories/inspections";
 import { buildLab } from "../../support/factories/labs";
+import { buildNotification } from "../../support/factories/notifications";
 import { buildTestOrder } from "../../support/factories/orders";
 import { buildAirSample } from "../../support/factories/samples";
 import { buildSite } from "../../support/factories/sites";
@@ -156,6 +157,18 @@ test("a row saved again while its deletion is in flight stays queued", async () 
   await store.journal.completeRowPush([{ item: deletion, serverRow: null }]);
 
   expect(database.getUnsentWork().items.at(-1)).toMatchObject({ op: "upsert", rowId: "sample-1" });
+});
+
+test("a notification stays read between its acknowledgement and its next pull", async () => {
+  const notification = buildNotification({ syncedAt: 5 });
+  const readAt = "2027-01-08T16:00:00.000Z";
+  await store.journal.storeServerRows("notifications", [notification]);
+  await database.updateRow("notifications", notification.id, { readAt });
+  const [item] = await store.journal.beginRowPush(database.getUnsentWork().items.slice(-1));
+
+  await store.journal.completeRowPush([{ item, serverRow: { ...notification, readAt } }]);
+
+  expect(database.getRow("notifications", notification.id).readAt).toBe(readAt);
 });
 
 test("a corrected command replaces the rejected one", async () => {
