@@ -103,7 +103,7 @@ export function createPuller(dependencies) {
     const hasAllRows = getQueries().every((query) => isDownloadComplete(query, pullState));
     // Without its installation code the device cannot start an inspection offline.
     const isFirstDownload = !hasAllRows || registration.isAwaitingCode();
-    const error = streams.getFirstError();
+    const error = streams.getFirstError() ?? registration.getBlockingError();
     return {
       isFirstDownload,
       downloadedRowCount: isFirstDownload ? downloadedRowCount : 0,

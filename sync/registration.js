@@ -3,6 +3,7 @@ import { AppError } from "../domain/errors";
 /** Obtains the installation code that makes this device's numbers unique without the network. */
 export function createRegistration({ services, connection, installation, pullState }) {
   let registration = null;
+  let lastError = null;
 
   async function requestCode(installationId) {
     const response = await connection.runRequest(() =>
@@ -14,6 +15,7 @@ export function createRegistration({ services, connection, installation, pullSta
   function registerOnce() {
     registration ??= installation.registerInstallation(requestCode).catch((error) => {
       registration = null;
+      lastError = error;
       throw error;
     });
     return registration;
@@ -26,6 +28,11 @@ export function createRegistration({ services, connection, installation, pullSta
 
   function isAwaitingCode() {
     return canIssueNumbers() && !installation.isRegistered();
+  }
+
+  /** Returns the failure that has left the device without a code, or null. */
+  function getBlockingError() {
+    return isAwaitingCode() ? lastError : null;
   }
 
   /** The server recycles the longest unused code, so each start renews it. */
@@ -49,5 +56,5 @@ export function createRegistration({ services, connection, installation, pullSta
     return installation.issueNumberSuffix();
   }
 
-  return { isAwaitingCode, renewRegistration, issueNumberSuffix };
+  return { isAwaitingCode, getBlockingError, renewRegistration, issueNumberSuffix };
 }

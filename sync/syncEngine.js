@@ -29,7 +29,7 @@ export function startSyncEngine(accountDependencies) {
   const puller = createPuller(dependencies);
   const pusher = createPusher({ ...dependencies, puller });
   const registrationWorker = createWorker({
-    runPass: () => registration.renewRegistration().then(emit),
+    runPass: () => registration.renewRegistration().finally(emit),
     canRun: connection.canSend,
     onError: reportUnexpectedError,
     timers,

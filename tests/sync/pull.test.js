@@ -5,7 +5,7 @@ import { buildSite } from "../support/factories/sites";
 import { createTestOrganization, readRow, writeRows } from "../support/organization";
 import { addInspection, addPhoto, addSite, hasMediaFile } from "../support/sync/fieldWork";
 import { findStorageKeys } from "../support/sync/offlineStore";
-import { createResponseGate, dropResponse } from "../support/sync/requestFaults";
+import { createResponseGate, dropResponse, rejectRequest } from "../support/sync/requestFaults";
 import { createSignedInDevice, startSyncClient } from "../support/sync/syncClient";
 import { waitUntil } from "../support/waitUntil";
 
@@ -242,6 +242,19 @@ describe("a first download that awaits only the installation code", () => {
     gate.releaseResponse();
 
     await phone.waitForStatus({ isFirstDownload: false });
+  });
+
+  test("shows the error of a rejected request", async () => {
+    const gate = createResponseGate();
+    const phone = await startUnregisteredClient((sendRequest) =>
+      gate.interceptRequest(sendRequest).then(rejectRequest),
+    );
+    const messages = [];
+    phone.account.syncEngine.subscribe(() => messages.push(phone.getStatus().pullErrorMessage));
+
+    gate.releaseResponse();
+
+    await waitUntil(() => expect(messages).toContainEqual(expect.any(String)));
   });
 
   test("requests it again with backoff after two lost responses", async () => {
