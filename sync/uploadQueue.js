@@ -54,8 +54,8 @@ export function createUploadQueue(dependencies) {
       await recordAttempt(upload, error);
       return;
     }
-    const isDeleted = await journal.completeUpload(upload);
-    if (isDeleted) {
+    const isDiscarded = await journal.completeUpload(upload);
+    if (isDiscarded) {
       // The server's trigger may have handled the tombstone before these bytes arrived.
       await connection.runRequest(() => dependencies.mediaStore.remove(upload.id));
     }

@@ -77,16 +77,16 @@ export function createSyncJournal(dependencies) {
     return uploads.updateRecord(upload.id, buildFailureState(upload, error, isFailed));
   }
 
-  /** Returns whether the photo was deleted while its file was in flight. */
+  /** Returns whether the upload was discarded while its file was in flight. */
   async function completeUpload(upload) {
-    // Restore finds the photo through its upload, so that record stays.
+    // Restore needs the upload record and the file of a photo that was deleted elsewhere.
     const conflictIds = [upload.rowId, upload.inspectionId].map(getDeletionConflictId);
     if (conflictIds.some(conflicts.getRecord)) {
-      return true;
+      return false;
     }
-    const isDeleted = uploads.getRecord(upload.id) === null;
+    const isDiscarded = uploads.getRecord(upload.id) === null;
     await uploads.removeRecords([upload.id]);
-    return isDeleted;
+    return isDiscarded;
   }
 
   /** Returns whether `conflict` was not stored before. */
