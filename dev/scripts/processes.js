@@ -30,7 +30,10 @@ export function runCommand(command, commandArguments, options) {
 }
 
 export async function stopProcess(child) {
-  child.kill("SIGINT");
+  // After a second signal, the Firebase CLI exits without stopping the Firestore emulator.
+  if (!child.killed) {
+    child.kill("SIGINT");
+  }
   await once(child, "exit");
 }
 
