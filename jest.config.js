@@ -9,8 +9,8 @@ const APP_TEST_DIRECTORIES = [
   "services/device",
 ];
 
-// Jest has to compile these packages. Expo's need its Babel preset, which compiles the app's code
-// too. SWC compiles the others several times as fast.
+// Jest has to compile these packages. Expo's need its Babel preset. SWC compiles the others several
+// times as fast.
 const BABEL_PACKAGE_PREFIXES = ["@expo", "expo"];
 const SWC_PACKAGE_PREFIXES = [
   "@react-native",
@@ -61,11 +61,6 @@ const sharedOptions = {
   roots: ["<rootDir>/tests"],
   resolver: "<rootDir>/tests/support/jest/resolver.js",
   sandboxInjectedGlobals: INJECTED_GLOBALS,
-  transform: {
-    [`${SWC_PATH_PATTERN}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
-    [`${SWC_PATH_PATTERN}\\.js$`]: createSwcTransform(FLOW_PARSER),
-    "\\.[jt]sx?$": ["babel-jest", { caller: BABEL_CALLER }],
-  },
   transformIgnorePatterns: [
     `/node_modules/(?!${[...BABEL_PACKAGE_PREFIXES, ...SWC_PACKAGE_PREFIXES].join("|")})`,
     "/node_modules/@react-native/babel-preset/",
@@ -84,6 +79,8 @@ module.exports = {
       ...sharedOptions,
       displayName: "node",
       testEnvironment: "node",
+      transform: { "\\.js$": createSwcTransform({ syntax: "ecmascript", jsx: true }) },
+      setupFiles: ["<rootDir>/tests/support/jest/cacheProtoDefinitions.js"],
       testMatch: ["<rootDir>/tests/**/*.test.js"],
       testPathIgnorePatterns: [`<rootDir>/tests/(${APP_TEST_DIRECTORIES.join("|")}|browser)/`],
     },
@@ -91,9 +88,15 @@ module.exports = {
       ...sharedOptions,
       displayName: "app",
       preset: "jest-expo",
+      transform: {
+        [`${SWC_PATH_PATTERN}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
+        [`${SWC_PATH_PATTERN}\\.js$`]: createSwcTransform(FLOW_PARSER),
+        "\\.[jt]sx?$": ["babel-jest", { caller: BABEL_CALLER }],
+      },
       testMatch: [`<rootDir>/tests/{${APP_TEST_DIRECTORIES.join(",")}}/**/*.test.js`],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",
+        "<rootDir>/tests/support/jest/cacheProtoDefinitions.js",
         "<rootDir>/tests/support/jest/mockNativeModules.js",
       ],
       setupFilesAfterEnv: ["<rootDir>/tests/support/jest/setUpAppTests.js"],
