@@ -1,7 +1,7 @@
 import { requestMediaAs } from "../../dev/emulatorAdmin";
 import { getMediaFileKey } from "../../domain/media";
 import { buildJpegBytes } from "../support/fileContents";
-import { createTestOrganization, readRow } from "../support/organization";
+import { createTestOrganization, readRow, writeRows } from "../support/organization";
 import {
   addInspection,
   addPhoto,
@@ -132,6 +132,24 @@ test("a photo deleted during its upload leaves no bytes on the server", async ()
   await waitUntil(async () =>
     expect((await requestMediaAs(phone.user, "GET", photo.remoteKey)).status).toBe(404),
   );
+});
+
+test("a photo whose inspection is deleted elsewhere during its upload keeps its file for Restore", async () => {
+  const gate = createResponseGate();
+  phone.interceptNext("putMedia", gate.interceptRequest);
+  await phone.reconnect();
+  await gate.arrival;
+  await writeRows("inspections", [{ ...inspection, deleted: true }]);
+  await phone.waitForStatus({ conflictCount: 1 });
+  await waitUntil(async () => expect(await readRow("photos", photo.id)).toBeNull());
+  // Uploads are serial, so the first has been handled once this one has ended.
+  await addPhoto(phone, await addInspection(phone));
+
+  gate.releaseResponse();
+  await phone.syncNow();
+  await phone.waitForStatus({ pendingCount: 0 });
+
+  expect(await hasMediaFile(phone, photo.remoteKey)).toBe(true);
 });
 
 test("freeing space removes only the files that are on the server", async () => {
