@@ -1,3 +1,5 @@
+import noop from "lodash/noop";
+
 import { isNewerVersion } from "./tables";
 
 const KEY_PREFIX = "rows/";
@@ -73,7 +75,7 @@ function planChunkWrites(bucket, chunks, rows) {
  * Stores named sets of server rows. A bucket is a sequence of chunks, one value each. An unreadable
  * chunk is passed to `onUnreadableChunk`, then neither returned nor overwritten.
  */
-export function createBucketStore(values, { onReadableChunk, onUnreadableChunk }) {
+export function createBucketStore(values, { onReadableChunk = noop, onUnreadableChunk }) {
   async function readChunk(table, key) {
     try {
       const rows = await values.readValue(key);
