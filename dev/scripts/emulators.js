@@ -62,12 +62,15 @@ export async function startEmulators({ configPath = "firebase.test.json" } = {})
   return emulators;
 }
 
-/** Starts the emulators unless `npm run dev` or `npm run emulators` is already running them. */
+/**
+ * Starts the emulators and resolves to their process, or to null when `npm run dev` or
+ * `npm run emulators` is already running them.
+ */
 export async function ensureEmulators() {
   const portStates = await Promise.all(Object.values(EMULATOR_PORTS).map(isPortInUse));
   if (portStates.every(Boolean)) {
     console.log("Using the running emulators.");
-  } else {
-    await startEmulators();
+    return null;
   }
+  return startEmulators();
 }
