@@ -33,9 +33,9 @@ const LEAD_PATTERN = /\b(lead|pb)\b/i;
 const OTHER_METAL_PATTERN =
   /\b(arsenic|barium|beryllium|cadmium|chromium|copper|mercury|nickel|selenium|silver|zinc)\b/i;
 
-// An analyte that consists of these words names no mineral or taxon.
-const GENERIC_ASBESTOS_WORD_PATTERN = /^(asbestos|content|percent|fibers|structures|plm|tem)$/;
-const GENERIC_SPORE_WORD_PATTERN =
+// An analyte that consists of these tokens names no mineral or taxon.
+const GENERIC_ASBESTOS_TOKEN_PATTERN = /^(asbestos|content|percent|fibers|structures|plm|tem)$/;
+const GENERIC_SPORE_TOKEN_PATTERN =
   /^(grand|totals?|fungi|fungal|molds?|spores?|structures|counts?|concentration)$/;
 
 export function isMoldMethod(method) {
@@ -54,9 +54,9 @@ export function getNameKey(name) {
   return (name ?? "").toLowerCase().replace(/[\s.]/g, "");
 }
 
-function hasOnlyWords(analyte, wordPattern) {
-  const words = (analyte ?? "").toLowerCase().match(/[a-z]+/g) ?? [];
-  return words.every((word) => wordPattern.test(word));
+function hasOnlyTokens(analyte, tokenPattern) {
+  const tokens = (analyte ?? "").toLowerCase().match(/[a-z]+/g) ?? [];
+  return tokens.every((token) => tokenPattern.test(token));
 }
 
 /** Returns whether `analyte` covers every mineral: "Total asbestos", "Asbestos" or no name. */
@@ -64,13 +64,13 @@ export function isAsbestosTotal(analyte) {
   return (
     UNNAMED_ANALYTE_KEYS.includes(getNameKey(analyte)) ||
     /\btotal\b/i.test(analyte) ||
-    hasOnlyWords(analyte, GENERIC_ASBESTOS_WORD_PATTERN)
+    hasOnlyTokens(analyte, GENERIC_ASBESTOS_TOKEN_PATTERN)
   );
 }
 
 /** Returns whether `analyte` covers every taxon: "Total fungi" or no name, but not "Total pollen". */
 export function isSporeTotal(analyte) {
-  return hasOnlyWords(analyte, GENERIC_SPORE_WORD_PATTERN);
+  return hasOnlyTokens(analyte, GENERIC_SPORE_TOKEN_PATTERN);
 }
 
 function classifyMetal(analyte) {
