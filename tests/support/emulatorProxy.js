@@ -2,7 +2,7 @@ import { once } from "node:events";
 import http2 from "node:http2";
 import net from "node:net";
 import { EMULATOR_PORTS, LOOPBACK_HOST } from "../../dev/emulatorSettings";
-import { createListenFrameFilter } from "./listenFrames";
+import { createListenFrameFilter, NO_CHANGE_FRAME } from "./listenFrames";
 import { forwardListenRequests } from "./listenTargets";
 
 const GRPC_HEADERS = { ":status": 200, "content-type": "application/grpc" };
@@ -67,6 +67,8 @@ function forwardGrpcCall(stream, headers, session) {
   stream.on("wantTrailers", () => stream.sendTrailers(trailers));
   stream.respond(GRPC_HEADERS, { waitForTrailers: true });
   if (isListenCall) {
+    // The SDK resumes an interrupted call that has had a response, and otherwise goes offline.
+    stream.write(NO_CHANGE_FRAME);
     stream.on("end", interruptCall);
     stream.setTimeout(LISTEN_IDLE_TIMEOUT_MS, interruptCall);
   }

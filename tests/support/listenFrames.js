@@ -8,6 +8,9 @@ export const HEADER_BYTE_COUNT = 5;
 const LISTEN_RESPONSE_TAGS = [0x12, 0x1a, 0x22, 0x2a, 0x32];
 const MAX_FIELD_PREFIX_BYTE_COUNT = 5;
 
+/** The frame of a ListenResponse with an empty target change, which affects no target. */
+export const NO_CHANGE_FRAME = Buffer.from([0, 0, 0, 0, 2, 0x12, 0]);
+
 /** Returns the length that a message starting with `prefix` must have, or null for another type. */
 function getExpectedMessageLength(prefix) {
   if (!LISTEN_RESPONSE_TAGS.includes(prefix[0])) {

@@ -2,20 +2,26 @@ import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { doc, getDoc, runTransaction, serverTimestamp, setLogLevel } from "firebase/firestore";
 import memoize from "lodash/memoize";
 
-import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from "../../../dev/emulatorSettings";
+import { LOOPBACK_HOST, PROJECT_ID } from "../../../dev/emulatorSettings";
+import { startEmulatorProxy } from "../emulatorProxy";
 
 // The SDK logs every denied request.
 setLogLevel("silent");
 
+let proxy;
 let testEnvironment;
 
 // The emulator has already loaded firestore.rules.
 beforeAll(async () => {
-  const firestore = { host: LOOPBACK_HOST, port: EMULATOR_PORTS.firestore };
+  proxy = await startEmulatorProxy();
+  const firestore = { host: LOOPBACK_HOST, port: proxy.ports.firestore };
   testEnvironment = await initializeTestEnvironment({ projectId: PROJECT_ID, firestore });
 });
 
-afterAll(() => testEnvironment.cleanup());
+afterAll(async () => {
+  await testEnvironment.cleanup();
+  proxy.close();
+});
 
 /** Returns the Firestore client of `user`, which is null for a signed-out client. */
 export const getFirestoreAs = memoize((user) => {
