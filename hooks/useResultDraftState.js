@@ -1,9 +1,15 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
+import { useSelector } from "react-redux";
 
 import { useServices } from "../context/ServicesContext";
+import { selectUnsentPayload } from "../context/store/syncSlice";
 import { postResults } from "../database/results";
 import { isReportPosted } from "../domain/orders/transitions";
-import { createResultDraft, evaluateDraft } from "../domain/results/resultDraft";
+import {
+  createResultDraft,
+  evaluateDraft,
+  restorePostedDraft,
+} from "../domain/results/resultDraft";
 import { useDatabase } from "./useDatabase";
 import { useDraft } from "./useDraft";
 import { useOutboxItem } from "./useOutboxItem";
@@ -90,10 +96,11 @@ export function useResultDraftState({ order, currentResults, unpostedDraft }) {
       }),
   );
   const draftKey = getDraftKey(order);
-  // The draft of a report that is still queued. An amendment is stored under the same key.
-  const [postedDraft] = useState(() => (unpostedDraft ? null : database.getDraft(draftKey)));
   const { draft, ...updaters } = useEditableDraft(draftKey, initialDraft);
-  const { entries, decimalSeparator } = draft;
+  const { entries, decimalSeparator, baseCommandId } = draft;
+  const amendedPayload = useSelector((state) =>
+    selectUnsentPayload(state, order.id, baseCommandId),
+  );
   const evaluations = useMemo(
     () => evaluateDraft({ entries, decimalSeparator }, order),
     [entries, decimalSeparator, order],
@@ -103,7 +110,9 @@ export function useResultDraftState({ order, currentResults, unpostedDraft }) {
     if (item?.isFailed && item.payload.commandId === draft.commandId) {
       await discardItem();
     }
-    if (postedDraft) {
+    // The amendment overwrote the draft of a report that the server can still reject.
+    if (amendedPayload) {
+      const postedDraft = restorePostedDraft(amendedPayload, order, decimalSeparator);
       await database.writeDraft(draftKey, postedDraft);
     } else {
       await database.removeDraft(draftKey);

@@ -31,6 +31,12 @@ export function selectOutboxItem(state, table, rowId) {
   return selectItemsByRowKey(state)[getRowKey(table, rowId)]?.[0] ?? null;
 }
 
+/** Returns the payload of an order's command that the server has not accepted, or null. */
+export function selectUnsentPayload(state, orderId, commandId) {
+  const items = selectItemsByRowKey(state)[getRowKey("orders", orderId)] ?? [];
+  return items.find(({ payload }) => payload.commandId === commandId)?.payload ?? null;
+}
+
 export function selectUploadState(state, mediaKey) {
   const upload = selectUploadsByMediaKey(state)[mediaKey];
   if (!upload) {

@@ -169,6 +169,17 @@ export function buildPostPayload(draft, order) {
   };
 }
 
+/** Returns the draft for which `buildPostPayload` returned `payload`. */
+export function restorePostedDraft(payload, order, decimalSeparator) {
+  const { commandId, expectedRevision, results, resultFileKey, fileName, byteCount } = payload;
+  return {
+    ...createResultDraft({ order, currentResults: results, decimalSeparator, commandId }),
+    baseCommandId: order.reports[expectedRevision - 1]?.commandId ?? null,
+    reportFile: resultFileKey === null ? null : { resultFileKey, fileName, byteCount },
+    amendmentReason: payload.amendmentReason ?? "",
+  };
+}
+
 /**
  * Returns the entries of `draft` with those of `matches`, from `matchCsvRows`, replaced. An entry
  * keeps its comment when the imported result has none.

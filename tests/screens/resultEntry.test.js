@@ -216,13 +216,15 @@ test("a report rejected as stale keeps its draft and PDF, and posts as an amendm
   expect(await screen.findByText("PDF · 1 KB")).toBeOnTheScreen();
 });
 
-test("discarding an amendment keeps the draft of the report that is still queued", async () => {
+test("discarding a reopened amendment keeps the draft of the report that is still queued", async () => {
   const { labStaff, order, device } = await openResultEntry([FLOOR_WIPE]);
   await setOnline(device, false);
   await typeText(FIRST_RESULT, "7.2");
   await postWithReport(device);
   await pressText("Amend results");
   await typeText(FIRST_RESULT, "8");
+  await restartApp({ route: "LabOrder", params: { orderId: order.id } });
+  await pressText("Continue draft");
   await pressButton("Discard draft");
   await pressText("Discard");
 

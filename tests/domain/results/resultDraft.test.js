@@ -5,6 +5,7 @@ import {
   evaluateDraft,
   isDraftStale,
   mergeImportedResults,
+  restorePostedDraft,
 } from "../../../domain/results/resultDraft";
 import { buildOrderOfLines, BULK_ASBESTOS, parseTypedResult } from "../../support/resultFixtures";
 
@@ -118,4 +119,24 @@ test.each([
   const entries = mergeImportedResults(draft, [{ line, result }]);
 
   expect(entries["sample-1"].comment).toBe(expectedComment);
+});
+
+test.each([
+  ["a first report", [], {}],
+  [
+    "an amendment with a PDF",
+    [{ commandId: "command-0" }],
+    {
+      amendmentReason: "Rerun",
+      reportFile: { resultFileKey: "report-1", fileName: "report.pdf", byteCount: 900 },
+    },
+  ],
+])("the draft of %s is restored from its payload", (_, reports, draftFields) => {
+  const order = buildOrderOfLines([BULK_ASBESTOS], { reports, revision: reports.length });
+  const draft = { ...createDraft(order), ...draftFields };
+  draft.entries["sample-1"].inputs = [
+    createFindingInput({ text: "4.50", unit: "%", analyte: "Chrysotile", layer: "Mastic" }),
+  ];
+
+  expect(restorePostedDraft(buildPostPayload(draft, order), order, ".")).toEqual(draft);
 });
