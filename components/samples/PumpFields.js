@@ -15,7 +15,7 @@ import PumpResults from "./PumpResults";
 const RUN_FIELD_NAMES = ["flowLpm", "targetVolumeL", "startAt", "stopAt"];
 
 /** `sample` is the parsed form of `form.values`. */
-export default function PumpFields({ form, sample, specialty }) {
+export default function PumpFields({ form, sample, inspection }) {
   const { getTime, haptics } = useServices();
   const { values, getField } = form;
   const isSaved = !RUN_FIELD_NAMES.some((name) => name in form.unsavedValues);
@@ -48,7 +48,7 @@ export default function PumpFields({ form, sample, specialty }) {
           <TimeField label="Start" isRequired {...getField("startAt")} />
           <TimeField label="Stop" {...getField("stopAt")} />
         </FieldRow>
-        <PumpResults sample={sample} specialty={specialty} isSaved={isSaved} />
+        <PumpResults sample={sample} inspection={inspection} isSaved={isSaved} />
         {/* Stop is apart from Start, so that a second tap cannot end the run. */}
         {isPumpRunning(sample) && (
           <Button

@@ -5,8 +5,10 @@ import {
   isPumpRunning,
 } from "../../domain/samples/measurements";
 import { formatElapsedTime } from "../../domain/samples/pumps";
+import { hasPump } from "../../domain/samples/types";
 import { isClearanceVolumeLow, LOW_VOLUME_MESSAGE } from "../../domain/samples/warnings";
 import { useNow } from "../../hooks/useNow";
+import { useSamples } from "../../hooks/useSamples";
 import { formatNumber } from "../../utils/format";
 import CalculatedRow from "../ui/CalculatedRow";
 
@@ -22,8 +24,10 @@ function ElapsedTimeRow({ startAt, isSaved }) {
   );
 }
 
-function DetectionLimitRow({ sample }) {
-  const isTooLow = isClearanceVolumeLow(sample);
+function DetectionLimitRow({ sample, inspectionId }) {
+  const { samples } = useSamples(inspectionId);
+  const peerSamples = samples.filter((peer) => hasPump(peer) && peer.id !== sample.id);
+  const isTooLow = isClearanceVolumeLow(sample, peerSamples);
   return (
     <CalculatedRow
       tone={isTooLow ? "warning" : "info"}
@@ -35,7 +39,7 @@ function DetectionLimitRow({ sample }) {
 }
 
 /** The values calculated from a pump's flow and times, for a `sample` that may be incomplete. */
-export default function PumpResults({ sample, specialty, isSaved = true }) {
+export default function PumpResults({ sample, inspection, isSaved = true }) {
   if (isPumpRunning(sample)) {
     return <ElapsedTimeRow startAt={sample.startAt} isSaved={isSaved} />;
   }
@@ -49,7 +53,9 @@ export default function PumpResults({ sample, specialty, isSaved = true }) {
         inputs={formatPumpRun(sample)}
         value={formatVolume(sample.volumeL)}
       />
-      {specialty === "asbestos" && <DetectionLimitRow sample={sample} />}
+      {inspection.specialty === "asbestos" && (
+        <DetectionLimitRow sample={sample} inspectionId={inspection.id} />
+      )}
     </>
   );
 }

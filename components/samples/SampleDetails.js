@@ -14,6 +14,7 @@ import Screen from "../ui/Screen";
 import SectionHeader from "../ui/SectionHeader";
 import FlowDriftRow from "./FlowDriftRow";
 import PumpResults from "./PumpResults";
+import UnsavedSampleChanges from "./UnsavedSampleChanges";
 
 /** The read-only view of an ordered sample or a colleague's. */
 export default function SampleDetails({ inspection, siteName, isOwner, sample, area }) {
@@ -45,6 +46,7 @@ export default function SampleDetails({ inspection, siteName, isOwner, sample, a
       ) : (
         <OwnerOnlyBanner inspection={inspection} subject="this sample" />
       )}
+      <UnsavedSampleChanges sample={sample} />
       <DetailCard valuesByLabel={describeSample(sample, area)}>
         {Boolean(sample.areaCm2) && (
           <CalculatedRow
@@ -58,7 +60,7 @@ export default function SampleDetails({ inspection, siteName, isOwner, sample, a
         <>
           <SectionHeader title="Pump" />
           <DetailCard valuesByLabel={describePump(sample)}>
-            <PumpResults sample={sample} specialty={inspection.specialty} />
+            <PumpResults sample={sample} inspection={inspection} />
             <FlowDriftRow sample={sample} />
           </DetailCard>
         </>

@@ -74,9 +74,7 @@ export default function SampleForm({ siteName, ...formOptions }) {
     >
       <RestoredDraftBanner form={form} code={sample.sampleCode} />
       <SampleIdentityFields form={form} inspection={inspection} samples={samples} areas={areas} />
-      {hasPump(sample) && (
-        <PumpFields form={form} sample={sample} specialty={inspection.specialty} />
-      )}
+      {hasPump(sample) && <PumpFields form={form} sample={sample} inspection={inspection} />}
       <SurfaceFields form={form} sample={sample} />
       <SampleNotesFields form={form} samples={samples} />
       <SamplePhotos inspectionId={inspection.id} sampleId={sample.id} />

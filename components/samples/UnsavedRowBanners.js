@@ -1,4 +1,3 @@
-import { isSampleOrdered } from "../../domain/samples/types";
 import { useChildDrafts } from "../../hooks/useChildDrafts";
 import UnsavedBanner from "../ui/UnsavedBanner";
 
@@ -11,9 +10,6 @@ export default function UnsavedRowBanners({ table, inspectionId, rows, codeField
 
   return Object.entries(drafts).map(([rowKey, values]) => {
     const row = rows.find((candidate) => candidate.id === rowKey);
-    if (row && isSampleOrdered(row)) {
-      return null;
-    }
     return (
       <UnsavedBanner
         key={rowKey}

@@ -13,20 +13,11 @@ import {
   typeText,
 } from "../support/interactions";
 import { writeRows } from "../support/organization";
-import { getCurrentRoute, navigateBack, restartApp } from "../support/renderApp";
-import { openSamplesTab, waitForServerSamples } from "../support/sampleScreens";
-import { findStorageKeys } from "../support/sync/offlineStore";
+import { openNewSample, openSamplesTab, waitForServerSamples } from "../support/sampleScreens";
 
 const STOP_FIELDS = { stopAt: "2027-01-08T10:10:00.000Z", volumeL: 150 };
 
 const renderFieldFrame = jest.spyOn(FieldFrameModule, "default");
-
-async function openNewSample(options) {
-  const context = await openSamplesTab(options);
-  await pressButton("Add sample");
-  await screen.findByLabelText("Sample ID");
-  return context;
-}
 
 async function stopPumpElsewhere(sample) {
   await writeRows("samples", [{ ...sample, ...STOP_FIELDS, updatedAt: sample.updatedAt + 1 }]);
@@ -126,87 +117,6 @@ describe("a new sample", () => {
   });
 });
 
-describe("unsaved entries", () => {
-  async function openUnreadableDraft() {
-    const { inspectionId, device } = await openNewSample();
-    await typeText("Location", "Main entr");
-    const [draftKey] = findStorageKeys(device.storage, "drafts/samples:");
-    device.storage.failReadsOf(draftKey);
-    await restartApp({ route: "SampleEditor", params: { inspectionId } });
-    await screen.findByText("Unsaved entries can't be read");
-    return device;
-  }
-
-  test("a half-filled sample is restored after termination", async () => {
-    const { tabRoute } = await openNewSample();
-    await typeText("Location", "Main entr");
-    await typeText("Flow rate", "15.");
-
-    await restartApp(tabRoute);
-    await pressButton("Continue");
-
-    expect(await screen.findByLabelText("Location")).toHaveDisplayValue("Main entr");
-    expect(screen.getByLabelText("Flow rate")).toHaveDisplayValue("15.");
-  });
-
-  test("a draft whose read failed is restored by Retry", async () => {
-    const device = await openUnreadableDraft();
-    device.storage.clearFaults();
-
-    await pressButton("Retry");
-
-    expect(await screen.findByLabelText("Location")).toHaveDisplayValue("Main entr");
-  });
-
-  test("discarding a draft that cannot be read opens an empty editor", async () => {
-    await openUnreadableDraft();
-
-    await pressButton("Discard them");
-    await pressButton("Discard");
-
-    expect(await screen.findByLabelText("Location")).toHaveDisplayValue("");
-  });
-
-  test("a sample keeps the ID of its photos after termination in the camera", async () => {
-    const { inspectionId } = await openNewSample({ specialty: "asbestos" });
-    await pressButton("Take a photo");
-    const { sampleId } = getCurrentRoute().params;
-
-    await restartApp({ route: "SampleEditor", params: { inspectionId } });
-    await typeText("Location", "Attic");
-    await pressButton("Save");
-
-    await waitForServerSamples(inspectionId, [{ id: sampleId }]);
-  });
-
-  test("discarding a change that Back preserved restores the stored value", async () => {
-    await openSamplesTab({ samples: [buildAirSample({ locationDesc: "Library" })] });
-    await pressText("Library");
-    await typeText("Location", "Gym");
-    await navigateBack();
-    await pressButton("Continue");
-    await screen.findByDisplayValue("Gym");
-
-    await pressButton("Discard");
-    await pressButton("Discard entries");
-
-    expect(await screen.findByDisplayValue("Library")).toBeOnTheScreen();
-  });
-
-  test("a save that failed on a full disk succeeds when repeated", async () => {
-    const { inspectionId, device } = await openNewSample({ specialty: "asbestos" });
-    await typeText("Location", "Attic");
-    device.storage.setDiskFull(true);
-    await pressButton("Save & next");
-    await screen.findByText(/storage|space/i);
-    device.storage.setDiskFull(false);
-
-    await pressButton("Save");
-
-    await waitForServerSamples(inspectionId, [{ locationDesc: "Attic" }]);
-  });
-});
-
 describe("a stored sample", () => {
   test.each([
     ["the start of daylight saving", "2026-03-08T06:55:07.250Z", "2026-03-08T07:05:07.250Z"],
@@ -245,6 +155,16 @@ describe("a stored sample", () => {
 
     expect(screen.queryByRole("button", { name: "Stop now" })).not.toBeOnTheScreen();
     expect(screen.getByText("150 L")).toBeOnTheScreen();
+  });
+
+  test("a duplicate of a clearance sample warns of too little air", async () => {
+    const clearance = buildAirSample({ sampleCode: "C-1", purpose: "clearance" });
+    const duplicate = buildAirSample({ purpose: "duplicate", locationDesc: "Gym" });
+    await openSamplesTab({ specialty: "asbestos", samples: [clearance, duplicate] });
+
+    await pressText("Gym");
+
+    expect(await screen.findByText("PCM clearance needs at least 270 L of air.")).toBeOnTheScreen();
   });
 
   test("is deleted after a confirmation", async () => {

@@ -1,8 +1,9 @@
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { sortBySampleCode } from "../../domain/samples/codes";
 import { seedInspection } from "./formScreens";
+import { pressButton } from "./interactions";
 import { createTestOrganization, findRows, writeRows } from "./organization";
 import { renderApp } from "./renderApp";
 
@@ -35,6 +36,13 @@ export async function openSamplesTab({
   const tabRoute = { route: "Inspection", params: { inspectionId, screen: "SamplesTab" } };
   const { device } = await renderApp({ user: isColleague ? admin : inspector, ...tabRoute });
   return { device, inspectionId, tabRoute, sampleRows };
+}
+
+export async function openNewSample(options) {
+  const context = await openSamplesTab(options);
+  await pressButton("Add sample");
+  await screen.findByLabelText("Sample ID");
+  return context;
 }
 
 /** Waits until the server's samples of the inspection, in code order, match `expectedSamples`. */

@@ -133,6 +133,19 @@ async function capturePulledSamples(phone) {
   await phone.captureScreen("sample-missing");
 }
 
+async function captureOrderedDraft(phone) {
+  const { samples } = phone.demo.ids;
+  await openSample(phone, "moldDraft", 0);
+  await phone.typeText("Flow rate", "14.5");
+  await phone.typeText("Notes", "Door was open during the run");
+  const sample = await readRow("samples", samples.moldDraft[0]);
+  await writeRows("samples", [{ ...sample, orderId: randomUUID() }]);
+  await phone.waitForText("Not in the order");
+  await phone.captureScreen("sample-ordered-unsaved");
+  await phone.pressButton("Discard");
+  await phone.captureScreen("sample-ordered-discard");
+}
+
 async function captureColleagueArea(phone) {
   const { inspections, homogeneousAreas } = phone.demo.ids;
   await phone.navigateTo("AreaEditor", {
@@ -147,5 +160,6 @@ export const scenes = [
   { name: "areas", role: "inspector", run: captureAreas },
   { name: "states", role: "inspector", run: captureOtherStates },
   { name: "pulled", role: "inspector", run: capturePulledSamples },
+  { name: "ordered-draft", role: "inspector", run: captureOrderedDraft },
   { name: "colleague", role: "admin", run: captureColleagueArea },
 ];
