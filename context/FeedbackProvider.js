@@ -46,7 +46,9 @@ export default function FeedbackProvider({ children }) {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.durationMs);
+    // The timer can fire after a newer toast is set and before the cleanup runs.
+    const hideToast = () => setToast((latestToast) => (latestToast === toast ? null : latestToast));
+    const timer = setTimeout(hideToast, toast.durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
