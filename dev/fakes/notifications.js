@@ -1,14 +1,14 @@
 import { createEmitter } from "../../utils/emitter";
 import { createFakePermission } from "./permission";
 
-export function createFakeNotifications({ deviceId }) {
+export function createFakeNotifications({ deviceId, hasPushToken = true }) {
   const taps = createEmitter();
   const remindersById = new Map();
   let launchTap = null;
 
   return {
     ...createFakePermission(),
-    getPushToken: async () => `ExponentPushToken[${deviceId}]`,
+    getPushToken: async () => (hasPushToken ? `ExponentPushToken[${deviceId}]` : null),
     subscribeToTaps: taps.subscribe,
     takeLaunchTap() {
       const data = launchTap;

@@ -249,7 +249,7 @@ describe("purging", () => {
     await deleteInspection(inspection);
 
     expect(await getPhotoStatus(photo)).toBe(404);
-    expect(await findRows(chunksPath, {})).toEqual([]);
+    await waitForRows(chunksPath, {}, 0);
   });
 
   test("removes the file of a deleted photo", async () => {

@@ -99,6 +99,7 @@ function startAppProcess({ deviceId, deviceServices, authStorage, ports }) {
 export async function createTestDevice({
   storage = createFakeStorage(),
   decimalSeparator = ".",
+  hasPushToken = true,
 } = {}) {
   const deviceId = randomUUID();
   const proxy = await startEmulatorProxy();
@@ -116,7 +117,7 @@ export async function createTestDevice({
     appState: createFakeAppState(),
     camera: createFakeCamera(),
     location: createFakeLocation({ getTime }),
-    notifications: createFakeNotifications({ deviceId }),
+    notifications: createFakeNotifications({ deviceId, hasPushToken }),
     ...createFakePeripherals(files),
   };
   const processOptions = {

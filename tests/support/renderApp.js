@@ -54,7 +54,8 @@ export async function waitUntilSynced() {
  */
 export async function renderApp({ user, device: existingDevice, route, params } = {}) {
   terminateApp();
-  const device = existingDevice ?? (await createTestDevice());
+  // Registering a push token changes the member row, which re-renders the app at an arbitrary time.
+  const device = existingDevice ?? (await createTestDevice({ hasPushToken: false }));
   if (terminatedDevices.delete(device)) {
     await device.restartServices();
   }

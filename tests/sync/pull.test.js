@@ -132,6 +132,7 @@ test("a row that commits after a later syncedAt is still pulled", async () => {
 
 test("a row whose write failed on a full disk is pulled again", async () => {
   const phone = await startSyncClient(inspector);
+  await phone.waitForStatus({ isFirstDownload: false });
   phone.device.storage.setDiskFull(true);
   const [site] = await writeSitesOfAges([60, 0]);
   await phone.waitForStatus({ pullErrorMessage: expect.stringMatching(/out of storage/) });
