@@ -1,4 +1,5 @@
 import pick from "lodash/pick";
+import some from "lodash/some";
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 
@@ -86,9 +87,15 @@ export function suggestNextSample({ savedSample, samples }) {
   };
 }
 
+/** Returns whether a new sample repeats a material of its area, as it does after "Save & next". */
+function isMaterialInherited({ id, homogeneousAreaId, material }, samples) {
+  const isNewSample = !some(samples, { id });
+  return isNewSample && some(samples, { homogeneousAreaId, material });
+}
+
 /**
- * Returns the form changes that move a sample to `area`. A typed code or material is kept; a
- * material that is the description of one of `areas` counts as suggested.
+ * Returns the form changes that move a sample to `area`. A typed code or material is kept. A material
+ * is not typed if it is the description of one of `areas`, or was inherited in another area.
  */
 export function getAreaChanges({ values, area, areas, samples, inspectionNumber }) {
   function suggestCode(homogeneousAreaId) {
@@ -96,11 +103,13 @@ export function getAreaChanges({ values, area, areas, samples, inspectionNumber 
   }
   const isCodeSuggested = values.sampleCode === suggestCode(values.homogeneousAreaId);
   const material = values.material.trim();
-  const isMaterialTyped =
-    material !== "" && !areas.some(({ description }) => description === material);
+  const isMaterialSuggested =
+    material === "" ||
+    some(areas, { description: material }) ||
+    (area.id !== values.homogeneousAreaId && isMaterialInherited(values, samples));
   return {
     homogeneousAreaId: area.id,
-    material: isMaterialTyped ? values.material : area.description,
+    material: isMaterialSuggested ? area.description : values.material,
     sampleCode: isCodeSuggested ? suggestCode(area.id) : values.sampleCode,
   };
 }

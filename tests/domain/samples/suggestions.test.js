@@ -186,3 +186,27 @@ test.each([
 
   expect(changes.material).toBe(expectedMaterial);
 });
+
+test.each([
+  ["replaces an inherited material in another area", "new", "mastic", "Black mastic"],
+  ["keeps an inherited material in the same area", "new", "tile", "Gray tile"],
+  ["keeps the material of a stored sample", "stored", "mastic", "Gray tile"],
+])("getAreaChanges %s", (_, sampleId, areaId, expectedMaterial) => {
+  const storedSample = buildBulkSample({
+    id: "stored",
+    homogeneousAreaId: "tile",
+    material: "Gray tile",
+  });
+  const area = buildHomogeneousArea({ id: areaId, description: "Black mastic" });
+  const values = { ...storedSample, id: sampleId };
+
+  const changes = getAreaChanges({
+    values,
+    area,
+    areas: [area],
+    samples: [storedSample],
+    inspectionNumber,
+  });
+
+  expect(changes.material).toBe(expectedMaterial);
+});
