@@ -138,6 +138,7 @@ export function summarizeSamples(samples) {
   if (indeterminateCount > 0) {
     return buildSummary("warning", [
       buildSentence(indeterminateCount, INDETERMINATE_PREDICATE, samples.length),
+      ...describeMeans(samples),
       describeReportableSamples(samples),
       describeIncompletePcmClearance(samples),
     ]);

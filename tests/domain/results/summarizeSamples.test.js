@@ -117,6 +117,10 @@ describe("a limit on a mean", () => {
       "7.2",
       "1 of 3 samples is at or above its action level. The mean of 2 yard samples is below its action level.",
     ],
+    [
+      "<10",
+      "1 of 3 samples is indeterminate. The mean of 2 yard samples is below its action level.",
+    ],
   ])("a floor wipe of %s is counted apart from the yard mean", (typedResult, expectedText) => {
     const { summary } = interpretTypedResults([...LOW_YARD_RESULTS, [FLOOR_WIPE, typedResult]]);
 
