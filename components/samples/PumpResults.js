@@ -5,8 +5,11 @@ import {
   isPumpRunning,
 } from "../../domain/samples/measurements";
 import { formatElapsedTime } from "../../domain/samples/pumps";
-import { hasPump } from "../../domain/samples/types";
-import { isClearanceVolumeLow, LOW_VOLUME_MESSAGE } from "../../domain/samples/warnings";
+import {
+  getPumpPeers,
+  isClearanceVolumeLow,
+  LOW_VOLUME_MESSAGE,
+} from "../../domain/samples/warnings";
 import { useNow } from "../../hooks/useNow";
 import { useSamples } from "../../hooks/useSamples";
 import { formatNumber } from "../../utils/format";
@@ -26,8 +29,7 @@ function ElapsedTimeRow({ startAt, isSaved }) {
 
 function DetectionLimitRow({ sample, inspectionId }) {
   const { samples } = useSamples(inspectionId);
-  const peerSamples = samples.filter((peer) => hasPump(peer) && peer.id !== sample.id);
-  const isTooLow = isClearanceVolumeLow(sample, peerSamples);
+  const isTooLow = isClearanceVolumeLow(sample, getPumpPeers(sample, samples));
   return (
     <CalculatedRow
       tone={isTooLow ? "warning" : "info"}

@@ -22,6 +22,13 @@ export function hasExcessiveDrift(sample) {
   return calculateFlowDrift(sample) > MAX_FLOW_DRIFT_PERCENT;
 }
 
+/** Returns the other pump samples in the order of `sample`, or the unordered ones if it has none. */
+export function getPumpPeers({ id, orderId = null }, samples) {
+  return samples.filter(
+    (peer) => hasPump(peer) && peer.id !== id && (peer.orderId ?? null) === orderId,
+  );
+}
+
 /** Returns whether the volume of an asbestos `sample` is too low for PCM to show clearance. */
 export function isClearanceVolumeLow(sample, peerSamples = []) {
   return isPcmVolumeLow(sample.volumeL) && isClearanceSample(sample, peerSamples);

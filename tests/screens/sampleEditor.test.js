@@ -157,15 +157,24 @@ describe("a stored sample", () => {
     expect(screen.getByText("150 L")).toBeOnTheScreen();
   });
 
-  test("a duplicate of a clearance sample warns of too little air", async () => {
-    const clearance = buildAirSample({ sampleCode: "C-1", purpose: "clearance" });
-    const duplicate = buildAirSample({ purpose: "duplicate", locationDesc: "Gym" });
-    await openSamplesTab({ specialty: "asbestos", samples: [clearance, duplicate] });
+  test.each([
+    [1, null],
+    [0, "order-1"],
+  ])(
+    "a duplicate has %i low-volume warnings when the clearance's orderId is %j",
+    async (expectedCount, orderId) => {
+      const clearance = buildAirSample({ sampleCode: "C-1", purpose: "clearance", orderId });
+      const duplicate = buildAirSample({ purpose: "duplicate", locationDesc: "Gym" });
+      await openSamplesTab({ specialty: "asbestos", samples: [clearance, duplicate] });
 
-    await pressText("Gym");
+      await pressText("Gym");
+      await screen.findByText("PCM detection limit");
 
-    expect(await screen.findByText("PCM clearance needs at least 270 L of air.")).toBeOnTheScreen();
-  });
+      expect(screen.queryAllByText("PCM clearance needs at least 270 L of air.")).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 
   test("is deleted after a confirmation", async () => {
     const { inspectionId } = await openSamplesTab({ samples: [buildBulkSample()] });
