@@ -104,7 +104,7 @@ export function useOrderDraft(inspectionId) {
   const unsavedSamples = sampleState.items
     .filter((item) => item.isSelected && item.sample.id in sampleDrafts.drafts)
     .map((item) => item.sample);
-  const draftStates = [storedDraft, signatureState, sampleDrafts];
+  const draftStates = [sampleDrafts, storedDraft, signatureState];
   const states = [inspectionState, labState, sampleState, ...draftStates];
 
   // The first edit stores the preselected lab, since the chosen analysis codes belong to it.
@@ -141,5 +141,6 @@ export function useOrderDraft(inspectionId) {
     unsavedSamples,
     isLoading: states.some((state) => state.isLoading),
     unreadableKey: draftStates.map((state) => state.unreadableKey).find(Boolean) ?? null,
+    isSampleDraftUnreadable: sampleDrafts.unreadableKey !== null,
   };
 }

@@ -8,7 +8,7 @@ import {
   MATERIAL_CLASS_LABELS,
 } from "../../domain/homogeneousAreas";
 import { describePump, describeSample } from "../../domain/samples/describeSample";
-import { formatSampleQuantity } from "../../domain/samples/measurements";
+import { formatDimensions, formatSampleQuantity } from "../../domain/samples/measurements";
 import { formatCoordinates, formatDate } from "../../utils/format";
 
 function describeSection({ title, items, table }) {
@@ -36,6 +36,7 @@ const ROW_DESCRIBERS = {
   samples: (sample, { areas }) => ({
     ...describeSample(sample, find(areas, { id: sample.homogeneousAreaId })),
     ...describePump(sample),
+    Dimensions: sample.areaCm2 && formatDimensions(sample),
     "Volume or area": formatSampleQuantity(sample),
   }),
   homogeneousAreas: (area) => ({

@@ -5,10 +5,10 @@ import EmptyState from "./EmptyState";
 import Screen from "./Screen";
 
 /** Replaces an editor whose draft could not be read, since an edit would overwrite that draft. */
-export default function UnreadableDraftScreen({ title, draftKey }) {
+export default function UnreadableDraftScreen({ title, draftKey, pluralNoun = "entries" }) {
   const { retryRead, discardDraft } = useUnreadableDraftActions(draftKey);
   const handleDiscard = useConfirmedAction({
-    title: "Discard the unsaved entries?",
+    title: `Discard the unsaved ${pluralNoun}?`,
     message: "You can't get them back. Everything that you saved stays.",
     confirmTitle: "Discard",
     isDestructive: true,
@@ -20,7 +20,7 @@ export default function UnreadableDraftScreen({ title, draftKey }) {
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"
-        title="Unsaved entries can't be read"
+        title={`Unsaved ${pluralNoun} can't be read`}
         message="What you entered earlier hasn't been removed. Retry, or restart the app if this keeps happening."
         actionTitle="Retry"
         onAction={retryRead}

@@ -1,5 +1,5 @@
 import { findRowDifferences } from "../../components/sync/rowDifferences";
-import { buildAirSample } from "../support/factories/samples";
+import { buildAirSample, buildWipeSample } from "../support/factories/samples";
 
 const AREAS = [{ id: "area-2", code: "HA-2", description: "Floor tile" }];
 
@@ -22,4 +22,13 @@ test.each([
   });
 
   expect(differences).toMatchObject([{ label }]);
+});
+
+test("a conflict lists different dimensions of an equal area", () => {
+  const currentRow = buildWipeSample({ length: 12, width: 12 });
+  const replacedRow = { ...currentRow, length: 6, width: 24 };
+
+  expect(findRowDifferences({ table: "samples", currentRow, replacedRow, areas: [] })).toEqual([
+    { label: "Dimensions", currentText: "12 × 12 in", replacedText: "6 × 24 in" },
+  ]);
 });

@@ -7,13 +7,13 @@ import { getCurrentRoute, navigateBack, restartApp } from "../support/renderApp"
 import { openNewSample, openSamplesTab, waitForServerSamples } from "../support/sampleScreens";
 import { findStorageKeys } from "../support/sync/offlineStore";
 
-async function openUnreadableDraft() {
+async function openUnreadableDraft(route = "SampleEditor") {
   const { inspectionId, device } = await openNewSample();
   await typeText("Location", "Main entr");
   const [draftKey] = findStorageKeys(device.storage, "drafts/samples:");
   device.storage.failReadsOf(draftKey);
-  await restartApp({ route: "SampleEditor", params: { inspectionId } });
-  await screen.findByText("Unsaved entries can't be read");
+  await restartApp({ route, params: { inspectionId } });
+  await screen.findByText(/entries can't be read$/);
   return device;
 }
 
@@ -47,6 +47,14 @@ test("discarding a draft that cannot be read opens an empty editor", async () =>
   expect(await screen.findByLabelText("Location")).toHaveDisplayValue("");
 });
 
+test("the order builder names sample entries before discarding them", async () => {
+  await openUnreadableDraft("OrderBuilder");
+
+  await pressButton("Discard them");
+
+  expect(screen.getByText("Discard the unsaved sample entries?")).toBeOnTheScreen();
+});
+
 test("a sample keeps the ID of its photos after termination in the camera", async () => {
   const { inspectionId } = await openNewSample({ specialty: "asbestos" });
   await pressButton("Take a photo");
@@ -73,25 +81,34 @@ test("discarding a change that Back preserved restores the stored value", async 
   expect(await screen.findByDisplayValue("Library")).toBeOnTheScreen();
 });
 
-async function openChangeOfOrderedSample() {
+async function openChangeOfOrderedSample(label, text, orderedFields) {
   const { sampleRows } = await openSamplesTab({ samples: [buildAirSample()] });
   await pressText("Room 104");
-  await typeText("Notes", "Door open");
+  await typeText(label, text);
   await navigateBack();
-  await writeRows("samples", [{ ...sampleRows[0], orderId: "order-1" }]);
+  await writeRows("samples", [{ ...sampleRows[0], ...orderedFields, orderId: "order-1" }]);
   await waitFor(() => expect(screen.queryByText("Ready to order")).not.toBeOnTheScreen());
   await pressButton("Continue");
-  await screen.findByText("Not in the order");
+  await screen.findByText("View order");
 }
 
-test("a change stays readable after another device orders the sample", async () => {
-  await openChangeOfOrderedSample();
+test.each([
+  ["Notes", "Door open"],
+  ["Flow rate", "14..5"],
+])("%s of %j stays readable after another device orders the sample", async (label, text) => {
+  await openChangeOfOrderedSample(label, text);
 
-  expect(screen.getByText("Door open")).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("a change that the ordered sample also has is not reported as missing", async () => {
+  await openChangeOfOrderedSample("Notes", "Door open", { notes: "Door open" });
+
+  expect(screen.getByText("The order already has your unsaved changes.")).toBeOnTheScreen();
 });
 
 test("a change to an ordered sample can be discarded", async () => {
-  await openChangeOfOrderedSample();
+  await openChangeOfOrderedSample("Notes", "Door open");
 
   await pressButton("Discard");
   await pressButton("Discard changes");

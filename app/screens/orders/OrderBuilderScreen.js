@@ -75,7 +75,13 @@ export default function OrderBuilderScreen({ navigation, route }) {
   });
 
   if (orderDraft.unreadableKey) {
-    return <UnreadableDraftScreen title="New order" draftKey={orderDraft.unreadableKey} />;
+    return (
+      <UnreadableDraftScreen
+        title="New order"
+        draftKey={orderDraft.unreadableKey}
+        pluralNoun={orderDraft.isSampleDraftUnreadable ? "sample entries" : "order entries"}
+      />
+    );
   }
   if (!isLoading && isOwner && items.length > 0 && availableLabs.length > 0) {
     return <OrderForm orderDraft={orderDraft} onSubmit={submission.runAction} />;
