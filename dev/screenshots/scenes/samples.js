@@ -136,12 +136,15 @@ async function capturePulledSamples(phone) {
 async function captureOrderedDraft(phone) {
   const { samples } = phone.demo.ids;
   await openSample(phone, "moldDraft", 0);
-  await phone.typeText("Flow rate", "14.5");
-  await phone.typeText("Notes", "Door was open during the run");
+  const notes = "Door was open during the run";
+  await phone.typeText("Notes", notes);
   const sample = await readRow("samples", samples.moldDraft[0]);
-  await writeRows("samples", [{ ...sample, orderId: randomUUID() }]);
+  const orderedSample = { ...sample, orderId: randomUUID() };
+  await writeRows("samples", [orderedSample]);
   await phone.waitForText("Not in the order");
   await phone.captureScreen("sample-ordered-unsaved");
+  await writeRows("samples", [{ ...orderedSample, notes }]);
+  await phone.waitForText("The order already has your unsaved changes.");
   await phone.pressButton("Discard");
   await phone.captureScreen("sample-ordered-discard");
 }

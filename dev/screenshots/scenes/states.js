@@ -88,6 +88,25 @@ async function captureLoadFailures(phone) {
   await phone.captureScreen("draft-unreadable");
 }
 
+async function captureUnreadableSampleDraft(phone) {
+  const inspectionId = phone.demo.ids.inspections.moldDraft;
+  await phone.navigateTo("SampleEditor", { inspectionId });
+  await phone.typeText("Location", "Main entr");
+  await phone.restartOffline();
+  await phone.waitForText("Recent inspections");
+  await phone.page.evaluate(failDraftReads);
+  await phone.navigateTo("OrderBuilder", { inspectionId });
+  await phone.waitForText("Unsaved sample entries can't be read");
+  await phone.captureScreen("sample-draft-unreadable");
+}
+
+async function captureLocationOff(phone) {
+  await phone.page.evaluate(() => window.preview.services.location.setEnabled(false));
+  await phone.navigateTo("SiteEditor");
+  await phone.pressButton("Use my location");
+  await phone.captureScreen("location-off", { visibleText: /^Location is off/ });
+}
+
 async function captureRecovery(phone) {
   await phone.page.evaluate(() => {
     // React logs the injected render error, which would otherwise fail the phone.
@@ -169,6 +188,8 @@ async function captureRejectedReceipt(phone) {
 }
 
 export const scenes = [
+  { name: "sample-draft", role: "inspector", run: captureUnreadableSampleDraft },
+  { name: "location-off", role: "inspector", run: captureLocationOff },
   { name: "first-download", role: null, run: captureFirstDownload },
   { name: "failed-save", role: "inspector", run: captureFailedSave },
   { name: "slow-storage", role: "inspector", run: captureSlowStorage },

@@ -92,4 +92,20 @@ export const scenes = [
       await captureScreen("first-download", { isLoading: true });
     },
   },
+  {
+    name: "sample-conflict",
+    role: "inspector",
+    async run(phone) {
+      await phone.setOnline(false);
+      await moveSample(phone, "moldDraft");
+      await phone.waitForButton("Offline · pending 1");
+      await editOnAnotherDevice("samples", phone.demo.ids.samples.moldDraft[0], {
+        postCalibrationFlowLpm: 14.6,
+        updatedAt: Date.now(),
+      });
+      await phone.setOnline(true);
+      await phone.navigateTo("Sync");
+      await phone.captureScreen("sample-conflict", { visibleText: "Post-calibration flow" });
+    },
+  },
 ];
