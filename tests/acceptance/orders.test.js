@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createTestDevice } from "../support/device";
 import { buildAirSample } from "../support/factories/samples";
 import { pressButton, pressText, typeText } from "../support/interactions";
 import { seedJob, submitOrderElsewhere } from "../support/orderScreens";
@@ -65,7 +66,8 @@ describe("an order of 3 samples made in airplane mode", () => {
 test("the lab's receipt notifies the inspector and appears in the timeline", async () => {
   const job = await seedJob();
   const order = await submitOrderElsewhere(job);
-  const { device: inspectorDevice } = await renderApp({ user: job.inspector });
+  const inspectorDevice = await createTestDevice();
+  await renderApp({ user: job.inspector, device: inspectorDevice });
   const pushToken = await inspectorDevice.notifications.getPushToken();
   await waitForServerRow("members", job.inspector.uid, { pushTokens: [pushToken] });
 
