@@ -20,6 +20,12 @@ const SWC_PACKAGE_PREFIXES = [
   "react-native",
   "standard-navigation",
 ];
+const UNMAPPED_PACKAGE_PREFIXES = ["@firebase", "@grpc"];
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  ...BABEL_PACKAGE_PREFIXES,
+  ...SWC_PACKAGE_PREFIXES,
+  ...UNMAPPED_PACKAGE_PREFIXES,
+];
 
 // Reading a global is slow in Jest's sandbox, so each module receives these as parameters.
 const INJECTED_GLOBALS = [
@@ -57,12 +63,17 @@ const FLOW_PARSER = { syntax: "flow", jsx: true, all: true, components: true, en
 // With `engine`, the preset applies the transforms of a phone build.
 const BABEL_CALLER = { name: "metro", bundler: "jest", platform: "ios", engine: "hermes" };
 
+const sharedTransforms = {
+  [`/node_modules/(${UNMAPPED_PACKAGE_PREFIXES.join("|")})/.+\\.js$`]:
+    "<rootDir>/tests/support/jest/omitSourceMap.js",
+};
+
 const sharedOptions = {
   roots: ["<rootDir>/tests"],
   resolver: "<rootDir>/tests/support/jest/resolver.js",
   sandboxInjectedGlobals: INJECTED_GLOBALS,
   transformIgnorePatterns: [
-    `/node_modules/(?!${[...BABEL_PACKAGE_PREFIXES, ...SWC_PACKAGE_PREFIXES].join("|")})`,
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
     "/node_modules/@react-native/babel-preset/",
   ],
 };
@@ -79,7 +90,10 @@ module.exports = {
       ...sharedOptions,
       displayName: "node",
       testEnvironment: "node",
-      transform: { "\\.js$": createSwcTransform({ syntax: "ecmascript", jsx: true }) },
+      transform: {
+        ...sharedTransforms,
+        "\\.js$": createSwcTransform({ syntax: "ecmascript", jsx: true }),
+      },
       setupFiles: ["<rootDir>/tests/support/jest/cacheProtoDefinitions.js"],
       testMatch: ["<rootDir>/tests/**/*.test.js"],
       testPathIgnorePatterns: [`<rootDir>/tests/(${APP_TEST_DIRECTORIES.join("|")}|browser)/`],
@@ -89,6 +103,7 @@ module.exports = {
       displayName: "app",
       preset: "jest-expo",
       transform: {
+        ...sharedTransforms,
         [`${SWC_PATH_PATTERN}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
         [`${SWC_PATH_PATTERN}\\.js$`]: createSwcTransform(FLOW_PARSER),
         "\\.[jt]sx?$": ["babel-jest", { caller: BABEL_CALLER }],
@@ -99,7 +114,10 @@ module.exports = {
         "<rootDir>/tests/support/jest/cacheProtoDefinitions.js",
         "<rootDir>/tests/support/jest/mockNativeModules.js",
       ],
-      setupFilesAfterEnv: ["<rootDir>/tests/support/jest/setUpAppTests.js"],
+      setupFilesAfterEnv: [
+        "<rootDir>/tests/support/jest/omitElementStacks.js",
+        "<rootDir>/tests/support/jest/setUpAppTests.js",
+      ],
     },
   ],
 };

@@ -3,7 +3,7 @@ import { recordConsoleErrors, takeConsoleErrors } from "../consoleErrors";
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// React's development build captures a stack for each element, and Jest raises the limit to 100.
+// Each failed poll of a query captures a stack trace, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
 // The preset's mock records every call, and React's scheduler calls this for each component.
 performance.now = Date.now;
