@@ -4,7 +4,7 @@ const sortBy = require("lodash/sortBy");
 
 // A query in the Firestore emulator slows down with every stored document, so the directories that
 // query most run first. The unit tests follow, and keep each worker busy until the end.
-const DIRECTORY_ORDER = ["rules", "screens", "acceptance", "scenarios", "sync", "dev", "functions"];
+const DIRECTORY_ORDER = ["screens", "acceptance", "scenarios", "sync", "dev", "functions", "rules"];
 
 function getDirectoryIndex(test) {
   const [testsDirectory] = test.context.config.roots;
@@ -13,16 +13,8 @@ function getDirectoryIndex(test) {
   return index === -1 ? DIRECTORY_ORDER.length : index;
 }
 
-function isAppTest(test) {
-  return test.context.config.displayName.name === "app";
-}
-
 module.exports = class TestSequencer extends DefaultSequencer {
   sort(tests) {
-    const sortedTests = sortBy(super.sort(tests), getDirectoryIndex);
-    // One worker compiles the app into the cache while the others test the rules. Otherwise every
-    // worker would compile it.
-    const firstAppTest = sortedTests.find(isAppTest);
-    return sortBy(sortedTests, (test) => test !== firstAppTest);
+    return sortBy(super.sort(tests), getDirectoryIndex);
   }
 };
