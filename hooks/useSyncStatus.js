@@ -14,6 +14,10 @@ export function useSyncStatus() {
   return { ...status, state: "failed", failedCount: status.failedCount + failedCaptureCount };
 }
 
+export function useIsOnline() {
+  return useSelector((state) => selectSyncStatus(state).isOnline);
+}
+
 /** Returns the number of pending and failed changes on this device. */
 export function useUnsentCount() {
   const { pendingCount, failedCount } = useSyncStatus();

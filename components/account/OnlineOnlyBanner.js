@@ -1,12 +1,12 @@
 import { useSession } from "../../context/SessionContext";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useIsOnline } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 import SignInBanner from "./SignInBanner";
 
 /** Renders while offline or unauthenticated. `action` completes a sentence: "invite a member". */
 export default function OnlineOnlyBanner({ action }) {
   const { needsSignIn } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   if (needsSignIn) {
     return <SignInBanner message={`Sign in to ${action}.`} />;

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useOutboxItem } from "../../hooks/useOutboxItem";
 import { useUnpostedDraft } from "../../hooks/useResultDraftState";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useIsOnline } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 
 /** Reports a lab action on `order` that is queued offline or that the server rejected. */
 export default function UnsentActionBanner({ order }) {
   const navigation = useNavigation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { item } = useOutboxItem("orders", order.id);
   const { draft } = useUnpostedDraft(order);
   if (item === null || (isOnline && !item.isFailed)) {

@@ -13,22 +13,30 @@ import AppText from "../ui/AppText";
 import BrandMark from "../ui/BrandMark";
 import DrawerMenuItem from "./DrawerMenuItem";
 
+function NotificationsMenuItem(itemProps) {
+  const counter = { count: useUnreadCount(), tone: "info", description: "unread" };
+  return <DrawerMenuItem {...itemProps} counter={counter} />;
+}
+
+function SyncMenuItem(itemProps) {
+  const { pendingCount, failedCount } = useSyncStatus();
+  const counter = {
+    count: pendingCount + failedCount,
+    tone: failedCount > 0 ? "danger" : "warning",
+    description: "not sent",
+  };
+  return <DrawerMenuItem {...itemProps} counter={counter} />;
+}
+
+// The menu stays mounted while it is closed. These items read their own counts, so that a saved
+// edit re-renders one item instead of the whole menu.
+const ITEM_COMPONENTS_BY_ROUTE_NAME = { Notifications: NotificationsMenuItem, Sync: SyncMenuItem };
+
 export default function DrawerMenu({ routes, activeRouteName, onSelect }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === "open";
   const { member, organization } = useSession();
-  const unreadCount = useUnreadCount();
-  const { pendingCount, failedCount } = useSyncStatus();
-
-  const counters = {
-    Notifications: { count: unreadCount, tone: "info", description: "unread" },
-    Sync: {
-      count: pendingCount + failedCount,
-      tone: failedCount > 0 ? "danger" : "warning",
-      description: "not sent",
-    },
-  };
 
   return (
     <View testID="drawer-menu" aria-hidden={!isOpen} style={styles.menu}>
@@ -43,16 +51,18 @@ export default function DrawerMenu({ routes, activeRouteName, onSelect }) {
         </AppText>
       </View>
       <ScrollView contentContainerStyle={[styles.items, { paddingBottom: insets.bottom }]}>
-        {routes.map(({ name, title = name, icon }) => (
-          <DrawerMenuItem
-            key={name}
-            title={title}
-            icon={icon}
-            counter={counters[name]}
-            isActive={name === activeRouteName}
-            onPress={() => onSelect(name)}
-          />
-        ))}
+        {routes.map(({ name, title = name, icon }) => {
+          const MenuItem = ITEM_COMPONENTS_BY_ROUTE_NAME[name] ?? DrawerMenuItem;
+          return (
+            <MenuItem
+              key={name}
+              title={title}
+              icon={icon}
+              isActive={name === activeRouteName}
+              onPress={() => onSelect(name)}
+            />
+          );
+        })}
       </ScrollView>
     </View>
   );

@@ -1,10 +1,10 @@
 import { useOrderCommand } from "../../hooks/useOrders";
-import { useSyncStatus } from "../../hooks/useSyncStatus";
+import { useIsOnline } from "../../hooks/useSyncStatus";
 import Banner from "../ui/Banner";
 
 /** A banner for the status of `order` before receipt, or for the server's rejection of a command. */
 export default function OrderNotice({ order }) {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { failure, isPending, isRejected, discardCommand } = useOrderCommand(order);
 
   if (isRejected) {

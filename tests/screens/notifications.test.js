@@ -42,6 +42,16 @@ test("opens the order of a tapped row", async () => {
   expect(getCurrentRoute()).toMatchObject({ name: "OrderDetail", params: { orderId: "order-1" } });
 });
 
+test("the menu counts unread notifications as they arrive", async () => {
+  await renderApp({ user: inspector });
+  await pressButton("Open menu");
+
+  await storeNotification();
+
+  const menuItemQuery = { name: "Notifications", value: { text: "1 unread" } };
+  expect(await screen.findByRole("button", menuItemQuery)).toBeOnTheScreen();
+});
+
 test("marks only the notifications of the opened order read", async () => {
   await storeNotification({ orderId: "order-1", status: "submitted" });
   await storeNotification({ orderId: "order-1", status: "received" });

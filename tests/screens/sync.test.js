@@ -45,6 +45,20 @@ test("lists pending work by name, and nothing once it is sent", async () => {
   expect(await screen.findByText("Nothing to send")).toBeVisible();
 });
 
+test("the menu counts pending work until it is sent", async () => {
+  client.setOnline(false);
+  await addSite(client);
+  await client.close();
+  await renderApp({ device: client.device });
+  await pressButton("Open menu");
+  const menuItem = await screen.findByRole("button", { name: "Sync" });
+  expect(menuItem).toHaveAccessibilityValue({ text: "1 not sent" });
+
+  client.setOnline(true);
+
+  await waitFor(() => expect(menuItem).not.toHaveAccessibilityValue({ text: /not sent/ }));
+});
+
 test("Sync now shows an error when the server cannot be reached", async () => {
   client.setOnline(false);
   await openSyncScreen("Offline");

@@ -11,7 +11,7 @@ import NoMatchState from "../../../components/ui/NoMatchState";
 import SearchBar from "../../../components/ui/SearchBar";
 import { useSession } from "../../../context/SessionContext";
 import { useMembers } from "../../../hooks/useMembers";
-import { useSyncNow, useSyncStatus } from "../../../hooks/useSyncStatus";
+import { useIsOnline, useSyncNow } from "../../../hooks/useSyncStatus";
 import { createRowSearch } from "../../../utils/search";
 
 const searchMembers = createRowSearch((member) => [member.displayName, member.email]);
@@ -19,7 +19,7 @@ const searchMembers = createRowSearch((member) => [member.displayName, member.em
 export default function MembersScreen({ navigation }) {
   const [query, setQuery] = useState("");
   const { needsSignIn } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const syncNow = useSyncNow();
   const { activeMembers, deactivatedMembers } = useMembers();
   const [labStaff, team] = partition(searchMembers(activeMembers, query), { role: "lab" });

@@ -15,7 +15,7 @@ import { formatResultLines } from "../../../domain/results/formatFinding";
 import { formatLineTitle } from "../../../domain/results/formatSampleLine";
 import { reviewResults } from "../../../domain/results/reviewResults";
 import { validateAmendmentReason } from "../../../domain/results/validateResults";
-import { useSyncStatus } from "../../../hooks/useSyncStatus";
+import { useIsOnline } from "../../../hooks/useSyncStatus";
 
 const NO_PDF_CONFIRMATION = {
   title: "Post without a PDF?",
@@ -79,7 +79,7 @@ function ReportFields({ reasonError }) {
 export default function ResultReviewScreen({ navigation }) {
   const { order, currentResults, draft, evaluations, postDraft } = useResultDraft();
   const { confirmAction, showSuccess } = useFeedback();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const listRef = useRef(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isAmendment = order.revision > 0;
