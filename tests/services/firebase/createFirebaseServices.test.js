@@ -1,4 +1,9 @@
+import { inMemoryPersistence } from "firebase/auth";
+
+import { createEmulatorClients } from "../../../dev/emulatorClients";
+import { LOOPBACK_HOST } from "../../../dev/emulatorSettings";
 import { getUserMessage } from "../../../domain/errors";
+import { createFirebaseServices } from "../../../services/firebase/createFirebaseServices";
 import { translateCallableError } from "../../../services/firebase/errors";
 import { createTestDevice } from "../../support/device";
 import { createTestOrganization } from "../../support/organization";
@@ -89,6 +94,19 @@ describe("callFunction", () => {
 
   test("resolves to the response", async () => {
     const response = await device.services.callFunction("getMembership");
+
+    expect(response.member.id).toBe(inspector.uid);
+  });
+
+  test("reaches a callable at its own URL, without the test devices' routeCallable", async () => {
+    const clients = createEmulatorClients({
+      host: LOOPBACK_HOST,
+      persistence: inMemoryPersistence,
+    });
+    const services = createFirebaseServices({ clients });
+    await services.auth.signIn(inspector.email, inspector.password);
+
+    const response = await services.callFunction("getMembership");
 
     expect(response.member.id).toBe(inspector.uid);
   });
