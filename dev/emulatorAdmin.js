@@ -20,6 +20,7 @@ import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from "./emulatorSettings";
 // needs no credentials and leaves no connection open.
 
 const ROWS_PER_BATCH = 400;
+const MAX_IN_FILTER_VALUE_COUNT = 30;
 const AUTH_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}/identitytoolkit.googleapis.com/v1`;
 const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.functions}/${PROJECT_ID}/us-central1`;
 export const MEDIA_URL = `${FUNCTIONS_URL}/serveMedia`;
@@ -62,16 +63,29 @@ export async function createAuthUser(email, password) {
   return { uid: localId, email, password, idToken };
 }
 
-/** Replaces the document of each row, bypassing the rules. `getSyncedAt(row)` may return a Date. */
-export async function writeRows(table, rows, getSyncedAt = serverTimestamp) {
-  for (const rowGroup of chunk(rows, ROWS_PER_BATCH)) {
+async function commitWrites(items, addWrite) {
+  for (const itemGroup of chunk(items, ROWS_PER_BATCH)) {
     // A function's transaction can hold a lock in the emulator. A batch would abort on that
     // contention, whereas the SDK repeats a transaction.
     await runTransaction(firestore, async (transaction) => {
-      for (const row of rowGroup) {
-        transaction.set(doc(firestore, table, row.id), { ...row, syncedAt: getSyncedAt(row) });
-      }
+      itemGroup.forEach((item) => addWrite(transaction, item));
     });
+  }
+}
+
+/** Replaces the document of each row, bypassing the rules. `getSyncedAt(row)` may return a Date. */
+export function writeRows(table, rows, getSyncedAt = serverTimestamp) {
+  return commitWrites(rows, (transaction, row) =>
+    transaction.set(doc(firestore, table, row.id), { ...row, syncedAt: getSyncedAt(row) }),
+  );
+}
+
+/** Deletes the documents of `table` that belong to one of `orgIds`, leaving no tombstone. */
+export async function deleteOrganizationRows(table, orgIds) {
+  for (const orgIdGroup of chunk(orgIds, MAX_IN_FILTER_VALUE_COUNT)) {
+    const rowQuery = query(collection(firestore, table), where("orgId", "in", orgIdGroup));
+    const { docs } = await getDocs(rowQuery);
+    await commitWrites(docs, (transaction, snapshot) => transaction.delete(snapshot.ref));
   }
 }
 
@@ -114,7 +128,7 @@ export async function createMemberAccount({ email, password, ...memberFields }) 
 /** Calls a callable as `user`, or signed out when it is null. A rejection is an AppError. */
 export async function callAs(user, name, payload = {}, headers = {}) {
   const { result, error } = await postJson(
-    `${FUNCTIONS_URL}/${name}`,
+    `${FUNCTIONS_URL}/routeCallable/${name}`,
     { data: payload },
     { ...headers, ...getAuthorizationHeaders(user) },
   );

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { deleteApp } from "firebase/app";
 import { getReactNativePersistence } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
+import { getFunctions } from "firebase/functions";
 import mapValues from "lodash/mapValues";
 import { createEmulatorClients } from "../../dev/emulatorClients";
 import { LOOPBACK_HOST } from "../../dev/emulatorSettings";
@@ -16,13 +17,17 @@ import { startEmulatorProxy } from "./emulatorProxy";
 import { createFakePeripherals } from "./fakes/peripherals";
 import { createFakeStorage } from "./fakeStorage";
 import { trackListeners } from "./listenerTracker";
+import { deleteTestOrganizations } from "./organization";
 
 // The SDK logs every failed request, and tests inject those failures.
 setLogLevel("silent");
 
 const openDevices = new Set();
 
-afterAll(() => Promise.all([...openDevices].map((device) => device.close())));
+afterAll(async () => {
+  await Promise.all([...openDevices].map((device) => device.close()));
+  await deleteTestOrganizations();
+});
 
 function createFileSystem() {
   const volume = new Map();
@@ -73,7 +78,8 @@ function startAppProcess({ deviceId, deviceServices, authStorage, ports }) {
     ...suspendAfterTermination(deviceServices.files),
     getUri: deviceServices.files.getUri,
   };
-  const firebaseServices = createFirebaseServices({ clients, files });
+  const functions = getFunctions(clients.app, `${clients.functionsUrl}/routeCallable`);
+  const firebaseServices = createFirebaseServices({ clients: { ...clients, functions }, files });
   const remoteDatabase = trackListeners(firebaseServices.remoteDatabase);
 
   return {

@@ -1,12 +1,20 @@
 import { randomUUID } from "node:crypto";
 
-import { createAuthUser, createMemberAccount, writeRows } from "../../dev/emulatorAdmin";
+import { TABLE_NAMES } from "../../database/core/tables";
+import {
+  createAuthUser,
+  createMemberAccount,
+  deleteOrganizationRows,
+  writeRows,
+} from "../../dev/emulatorAdmin";
 import { buildLab } from "./factories/labs";
 
 export { callAs, findRows, readRow, writeRows } from "../../dev/emulatorAdmin";
 
 const PASSWORD = "test-password";
 const DISPLAY_NAMES_BY_ROLE = { admin: "Morgan Ellis", inspector: "Dana Reyes", lab: "Priya Nair" };
+
+const createdOrgIds = [];
 
 export function createEmailAddress() {
   return `${randomUUID()}@test.example`;
@@ -50,6 +58,7 @@ export async function createTestOrganization({ hasLab = true } = {}) {
     address: null,
     createdAt: Date.now(),
   };
+  createdOrgIds.push(orgId);
   const [admin, inspector, labStaff, lab] = await Promise.all([
     addMember(orgId, { role: "admin" }),
     addMember(orgId, { role: "inspector" }),
@@ -58,4 +67,10 @@ export async function createTestOrganization({ hasLab = true } = {}) {
     writeRows("organizations", [organization]),
   ]);
   return { orgId, organization, lab, admin, inspector, labStaff };
+}
+
+/** The emulator scans a whole collection for each query, so leftover rows slow every later test. */
+export async function deleteTestOrganizations() {
+  const orgIds = createdOrgIds.splice(0);
+  await Promise.all(TABLE_NAMES.map((table) => deleteOrganizationRows(table, orgIds)));
 }
