@@ -53,13 +53,17 @@ process.env.METADATA_SERVER_DETECTION = "none";
 // A zone with daylight saving time and a negative offset exposes calendar-date mistakes.
 process.env.TZ = "America/New_York";
 
-function createSwcTransform(parser) {
+function createSwcTransform(parser, options) {
   const transform = { react: { runtime: "automatic" }, useDefineForClassFields: false };
-  return ["@swc/jest", { inputSourceMap: false, sourceMaps: true, jsc: { parser, transform } }];
+  const jsc = { parser, transform };
+  return ["@swc/jest", { inputSourceMap: false, sourceMaps: true, jsc, ...options }];
 }
 
 const SWC_PATH_PATTERN = `/node_modules/(${SWC_PACKAGE_PREFIXES.join("|")}).+`;
+const TYPESCRIPT_PARSER = { syntax: "typescript", tsx: true };
 const FLOW_PARSER = { syntax: "flow", jsx: true, all: true, components: true, enums: true };
+// A library's module is evaluated on first use, as with Metro's inline requires.
+const LAZY_IMPORT_OPTIONS = { module: { lazy: { patterns: [".*"] } } };
 // With `engine`, the preset applies the transforms of a phone build.
 const BABEL_CALLER = { name: "metro", bundler: "jest", platform: "ios", engine: "hermes" };
 
@@ -104,14 +108,15 @@ module.exports = {
       preset: "jest-expo",
       transform: {
         ...sharedTransforms,
-        [`${SWC_PATH_PATTERN}\\.tsx?$`]: createSwcTransform({ syntax: "typescript", tsx: true }),
-        [`${SWC_PATH_PATTERN}\\.js$`]: createSwcTransform(FLOW_PARSER),
+        [`${SWC_PATH_PATTERN}\\.tsx?$`]: createSwcTransform(TYPESCRIPT_PARSER, LAZY_IMPORT_OPTIONS),
+        [`${SWC_PATH_PATTERN}\\.js$`]: createSwcTransform(FLOW_PARSER, LAZY_IMPORT_OPTIONS),
         "\\.[jt]sx?$": ["babel-jest", { caller: BABEL_CALLER }],
       },
       testMatch: [`<rootDir>/tests/{${APP_TEST_DIRECTORIES.join(",")}}/**/*.test.js`],
       setupFiles: [
         "react-native-gesture-handler/jestSetup",
         "<rootDir>/tests/support/jest/cacheProtoDefinitions.js",
+        "<rootDir>/tests/support/jest/cacheReactNativeExports.js",
         "<rootDir>/tests/support/jest/mockNativeModules.js",
       ],
       setupFilesAfterEnv: [

@@ -70,8 +70,8 @@ export async function renderApp({ user, device: existingDevice, route, params } 
   runningApp = { device, navigationRef, view };
 
   if (user) {
-    await waitUntilSynced();
     await waitFor(() => expectListenersRunning(device, user.member));
+    await waitUntilSynced();
   }
   if (route) {
     await navigateTo(route, params);
