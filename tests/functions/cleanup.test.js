@@ -82,7 +82,10 @@ describe("with an inspection that cannot be purged", () => {
   let photo;
 
   beforeEach(async () => {
-    photo = await addOwnedRow("photos", await addUnpurgedTombstone(), { remoteKey: "malformed" });
+    photo = await addOwnedRow("photos", await addUnpurgedTombstone(), { deleted: true });
+    // Only an existing tombstone gets the malformed key. If the trigger threw on it, the emulator
+    // would kill its process and could drop another test's event.
+    await writeRows("photos", [{ ...photo, remoteKey: "malformed" }]);
   });
 
   afterEach(() => firestore.doc(`photos/${photo.id}`).delete());
