@@ -10,6 +10,9 @@ let isExiting = false;
 
 /** Starts a child process that is stopped when the script ends. `options` are those of spawn. */
 export function startProcess(command, commandArguments, options = {}) {
+  if (isExiting) {
+    throw new Error(`Cannot start ${command} while the script is exiting`);
+  }
   const env = { ...process.env, ...options.env };
   const child = spawn(command, commandArguments, { stdio: "inherit", ...options, env });
   child.on("spawn", () => runningProcesses.add(child));
