@@ -62,7 +62,7 @@ function createSwcTransform(parser, options) {
 const SWC_PATH_PATTERN = `/node_modules/(${SWC_PACKAGE_PREFIXES.join("|")}).+`;
 const TYPESCRIPT_PARSER = { syntax: "typescript", tsx: true };
 const FLOW_PARSER = { syntax: "flow", jsx: true, all: true, components: true, enums: true };
-// A library's module is evaluated on first use, as with Metro's inline requires.
+// A test file uses a fraction of the libraries' modules, so each is evaluated on first use.
 const LAZY_IMPORT_OPTIONS = { module: { lazy: { patterns: [".*"] } } };
 // With `engine`, the preset applies the transforms of a phone build.
 const BABEL_CALLER = { name: "metro", bundler: "jest", platform: "ios", engine: "hermes" };

@@ -48,7 +48,7 @@ function createFileSystem() {
 }
 
 /** Builds the services of one run of the app. After `terminate` that run has no further effect. */
-function startAppProcess({ deviceId, deviceServices, authStorage, ports }) {
+function startAppProcess({ deviceId, deviceServices, authStorage, ports, usesCallableRouter }) {
   let isTerminated = false;
 
   function suspendAfterTermination(service) {
@@ -78,7 +78,9 @@ function startAppProcess({ deviceId, deviceServices, authStorage, ports }) {
     ...suspendAfterTermination(deviceServices.files),
     getUri: deviceServices.files.getUri,
   };
-  const functions = getFunctions(clients.app, `${clients.functionsUrl}/routeCallable`);
+  const functions = usesCallableRouter
+    ? getFunctions(clients.app, `${clients.functionsUrl}/routeCallable`)
+    : clients.functions;
   const firebaseServices = createFirebaseServices({ clients: { ...clients, functions }, files });
   const remoteDatabase = trackListeners(firebaseServices.remoteDatabase);
 
@@ -106,6 +108,7 @@ export async function createTestDevice({
   storage = createFakeStorage(),
   decimalSeparator = ".",
   hasPushToken = true,
+  usesCallableRouter = true,
 } = {}) {
   const deviceId = randomUUID();
   const proxy = await startEmulatorProxy();
@@ -131,6 +134,7 @@ export async function createTestDevice({
     deviceServices,
     authStorage: createFakeStorage(),
     ports: proxy.ports,
+    usesCallableRouter,
   };
   let appProcess = startAppProcess(processOptions);
 

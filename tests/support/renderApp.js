@@ -70,6 +70,7 @@ export async function renderApp({ user, device: existingDevice, route, params } 
   runningApp = { device, navigationRef, view };
 
   if (user) {
+    // This check is first because a poll of the element tree costs far more.
     await waitFor(() => expectListenersRunning(device, user.member));
     await waitUntilSynced();
   }

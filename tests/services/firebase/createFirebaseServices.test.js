@@ -1,9 +1,4 @@
-import { inMemoryPersistence } from "firebase/auth";
-
-import { createEmulatorClients } from "../../../dev/emulatorClients";
-import { LOOPBACK_HOST } from "../../../dev/emulatorSettings";
 import { getUserMessage } from "../../../domain/errors";
-import { createFirebaseServices } from "../../../services/firebase/createFirebaseServices";
 import { translateCallableError } from "../../../services/firebase/errors";
 import { createTestDevice } from "../../support/device";
 import { createTestOrganization } from "../../support/organization";
@@ -98,12 +93,8 @@ describe("callFunction", () => {
     expect(response.member.id).toBe(inspector.uid);
   });
 
-  test("reaches a callable at its own URL, without the test devices' routeCallable", async () => {
-    const clients = createEmulatorClients({
-      host: LOOPBACK_HOST,
-      persistence: inMemoryPersistence,
-    });
-    const services = createFirebaseServices({ clients });
+  test("reaches a callable at its own URL", async () => {
+    const { services } = await createTestDevice({ usesCallableRouter: false });
     await services.auth.signIn(inspector.email, inspector.password);
 
     const response = await services.callFunction("getMembership");
