@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { createFinding } from "../../../domain/results/findings";
 import { getSuggestedUnit } from "../../../domain/results/units";
-import { callAs, readRow } from "../../emulatorAdmin";
+import { callAs, readRow, writeRows } from "../../emulatorAdmin";
 
 const REPORT_FILE = {
   name: "Brookfield report 24-1187.pdf",
@@ -30,6 +30,26 @@ function postFromAnotherDevice(user, order) {
       sampleId: line.sampleId,
       disposition: "analyzed",
       findings: [createFinding({ ...finding, unit: getSuggestedUnit(line) })],
+    })),
+  });
+}
+
+/** Turns the demo's PCM clearance into a TEM one, whose limit applies to the mean. */
+async function postTemClearance({ ids, users }) {
+  const order = await readRow("orders", ids.orders.pcmAmended);
+  const analysis = { analysisCode: "TEM", analysisName: "TEM, AHERA", method: "tem" };
+  const sampleLines = order.sampleLines.map((line) => ({ ...line, ...analysis }));
+  const values = [15, 31, 46, 62, 230, 0, 0];
+  await writeRows("orders", [{ ...order, sampleLines }]);
+  await callAs(users.labStaff, "postOrderResults", {
+    orderId: order.id,
+    commandId: randomUUID(),
+    expectedRevision: order.revision,
+    amendmentReason: "Analyzed again by TEM.",
+    results: sampleLines.map(({ sampleId }, index) => ({
+      sampleId,
+      disposition: "analyzed",
+      findings: [createFinding({ qualifier: "measured", value: values[index], unit: "s/mm²" })],
     })),
   });
 }
@@ -187,6 +207,15 @@ export const scenes = [
       await captureScreen("results-amended");
       await pressText("Revision 1 · superseded");
       await captureScreen("results-superseded");
+    },
+  },
+  {
+    name: "mean",
+    role: "inspector",
+    async run({ demo, captureScreen, navigateTo }) {
+      await postTemClearance(demo);
+      await navigateTo("OrderDetail", { orderId: demo.ids.orders.pcmAmended });
+      await captureScreen("results-mean", { visibleText: /^The mean of 5 TEM samples/ });
     },
   },
 ];

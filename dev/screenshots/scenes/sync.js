@@ -1,3 +1,4 @@
+import { calculateArea } from "../../../domain/samples/measurements";
 import { readRow, writeRows } from "../../emulatorAdmin";
 
 async function editOnAnotherDevice(table, id, changes) {
@@ -106,6 +107,29 @@ export const scenes = [
       await phone.setOnline(true);
       await phone.navigateTo("Sync");
       await phone.captureScreen("sample-conflict", { visibleText: "Post-calibration flow" });
+    },
+  },
+  {
+    name: "dimensions-conflict",
+    role: "inspector",
+    async run(phone) {
+      const { inspections, samples } = phone.demo.ids;
+      const [sampleId] = samples.leadClearance;
+      await editOnAnotherDevice("samples", sampleId, { orderId: null });
+      await phone.navigateTo("SampleEditor", { inspectionId: inspections.leadClearance, sampleId });
+      await phone.typeText("Length", "18");
+      await phone.setOnline(false);
+      await phone.pressButton("Save");
+      await phone.waitForButton("Offline · pending 1");
+      const dimensions = { length: 24, width: 12, dimensionUnit: "in" };
+      await editOnAnotherDevice("samples", sampleId, {
+        ...dimensions,
+        areaCm2: calculateArea(dimensions),
+        updatedAt: Date.now(),
+      });
+      await phone.setOnline(true);
+      await phone.navigateTo("Sync");
+      await phone.captureScreen("dimensions-conflict", { visibleText: "Dimensions" });
     },
   },
 ];
